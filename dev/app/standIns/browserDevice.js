@@ -1,0 +1,46 @@
+import { setStringAsync } from "expo-clipboard";
+import { createStore, del, get, set } from "idb-keyval";
+
+/** The browser's twin of services/DeviceService.js. */
+export function createBrowserDevice({ announce }) {
+  const store = createStore("gablemark-dev", "kept-files");
+  // An object URL holds on to its file until revoked, so make one per name.
+  const urls = new Map();
+
+  function forgetUrl(name) {
+    URL.revokeObjectURL(urls.get(name));
+    urls.delete(name);
+  }
+
+  return {
+    async keepFile(uri, name) {
+      const picked = await fetch(uri);
+      await set(name, await picked.blob(), store);
+      forgetUrl(name);
+    },
+    async fileUri(name) {
+      const blob = await get(name, store);
+      if (!blob) return null;
+      if (!urls.has(name)) urls.set(name, URL.createObjectURL(blob));
+      return urls.get(name);
+    },
+    async dropFile(name) {
+      await del(name, store);
+      forgetUrl(name);
+    },
+    async shareText({ title, text }) {
+      if (!(await setStringAsync(text))) {
+        throw new Error("The browser refused access to the clipboard.");
+      }
+      announce({ title: "Copied to the clipboard", detail: title });
+    },
+    async shareFile({ name, mimeType, text }) {
+      const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      Object.assign(document.createElement("a"), {
+        href,
+        download: name,
+      }).click();
+      URL.revokeObjectURL(href);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import "./stayLocal.js";
+import { getFirestore } from "firebase-admin/firestore";
+import { onCall } from "firebase-functions/https";
+import { createFunctions } from "../../functions/createFunctions.js";
+import { createMailer } from "../../functions/lib/mailer.js";
+import { DEV_STACK, LOOPBACK, originOf, TEST_STACK } from "../stacks.js";
+import { createServerClient } from "../standInClient.js";
+import { createRelayPushSender } from "./relayPushSender.js";
+
+const stack = [DEV_STACK, TEST_STACK].find(
+  ({ projectId }) => projectId === process.env.GCLOUD_PROJECT,
+);
+const standIns = createServerClient(originOf(stack, "standIns"));
+
+export const {
+  accounts,
+  deals,
+  reviews,
+  searches,
+  showings,
+  places,
+  deliverNotification,
+  alertBuyers,
+  housekeeping,
+} = createFunctions({
+  mailer: createMailer({
+    host: LOOPBACK,
+    port: stack.ports.smtp,
+    from: "Gablemark <no-reply@example.com>",
+  }),
+  mediaStore: { remove: standIns.removeFile },
+  pushSender: createRelayPushSender({ getDb: getFirestore, standIns }),
+  codeSecret: () => "for-the-emulators-only",
+});
+
+/** The least that a callable which changes something can do: the bench's baseline. */
+export const bare = onCall(() => {
+  const db = getFirestore();
+  const counter = db.doc("bench/bare");
+  return db.runTransaction(async (tx) => {
+    const calls = ((await tx.get(counter)).get("calls") ?? 0) + 1;
+    tx.set(counter, { calls });
+    return { calls };
+  });
+});

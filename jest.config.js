@@ -1,0 +1,10 @@
+import { nodeProject, phoneProjects } from "./test/support/jest/projects.js";
+
+/** The tests that need no server. */
+export default {
+  testTimeout: 30_000,
+  projects: [
+    nodeProject("domain", ["domain/**/*.test.js", "dev/*.test.js"]),
+    ...phoneProjects(["screens/**/*.test.js"]),
+  ],
+};

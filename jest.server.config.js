@@ -1,0 +1,12 @@
+import { nodeProject, phoneProjects } from "./test/support/jest/projects.js";
+
+/** The tests that need the test stack, which `npm run test:server` starts. */
+export default {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject("server", ["{rules,functions,dev/server}/**/*.test.js"]),
+    ...phoneProjects(["dev/phone/**/*.test.js"], {
+      testEnvironment: "<rootDir>/test/support/jest/onlinePhoneEnvironment.cjs",
+    }),
+  ],
+};

@@ -1,0 +1,69 @@
+import path from "node:path";
+import android from "jest-expo/android/jest-preset.js";
+import ios from "jest-expo/ios/jest-preset.js";
+
+const PRESETS = { ios, android };
+const SCRIPTS = "\\.[jt]sx?$";
+
+/** Prefixes of the packages that ship JSX or only ES modules. */
+const UNCOMPILED = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@?firebase/",
+  "p-retry",
+  "is-network-error",
+  "supercluster",
+  "kdbush",
+  "d3-",
+  "internmap",
+];
+
+const shared = {
+  rootDir: path.join(import.meta.dirname, "../../.."),
+  modulePathIgnorePatterns: ["<rootDir>/dev/.data", "<rootDir>/dist"],
+};
+
+const inTestFolder = (pattern) => `<rootDir>/test/${pattern}`;
+
+export function nodeProject(displayName, patterns) {
+  return {
+    ...shared,
+    displayName,
+    testEnvironment: "node",
+    testMatch: patterns.map(inTestFolder),
+    transform: {
+      [SCRIPTS]: [
+        "babel-jest",
+        {
+          plugins: [
+            "@babel/plugin-transform-export-namespace-from",
+            "@babel/plugin-transform-dynamic-import",
+            "@babel/plugin-transform-modules-commonjs",
+          ],
+        },
+      ],
+    },
+  };
+}
+
+export function phoneProjects(patterns, overrides) {
+  return Object.entries(PRESETS).map(([platform, preset]) => {
+    const [transformer, options] = preset.transform[SCRIPTS];
+    const babel = [transformer, { ...options, presets: ["babel-preset-expo"] }];
+    return {
+      ...shared,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: patterns.map(inTestFolder),
+      transform: { [SCRIPTS]: babel, "\\.mjs$": babel },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNCOMPILED.join("|")})`,
+        "/node_modules/@react-native/babel-preset/",
+      ],
+      setupFiles: ["<rootDir>/test/support/jest/phoneSetup.js"],
+      ...overrides,
+    };
+  });
+}
