@@ -1,0 +1,184 @@
+import { typedDollars } from "../fields.js";
+import { formatDollars } from "../money.js";
+import { demandAt } from "../search.js";
+import { formatDay, MONTHS } from "../time.js";
+import { asTyped, parseDollars } from "../typing.js";
+import { OUTLOOKS } from "../vocabulary.js";
+import { itemTitle, REASONS } from "./reasons.js";
+import { adviceSchema, targetField } from "./schema.js";
+
+// In a draft item, `text` and `target` are null until the reviewer edits them.
+// Null follows the figures; what was typed is never rewritten.
+
+export const draftItem = (reason, context) => ({
+  reason,
+  mustFix: true,
+  text: null,
+  target: null,
+  field: REASONS[reason].field,
+  shots: [],
+  photoKeys: [],
+  ...REASONS[reason].pointers?.(context),
+});
+
+/** An earlier round's item as a draft for this one, with the target it was given. */
+export const carriedItem = (item, { deal }) => ({
+  reason: item.reason,
+  mustFix: item.mustFix,
+  text: item.wasEdited ? item.text : null,
+  target: typeof item.target === "number" ? asTyped(item.target) : item.target,
+  field: item.field,
+  shots: item.shots.filter(
+    (shot) => !deal.photos.some((photo) => photo.shot === shot),
+  ),
+  photoKeys: item.photoKeys.filter((key) =>
+    deal.photos.some((photo) => photo.key === key),
+  ),
+});
+
+export const formatTarget = (target) =>
+  typeof target === "number" ? formatDollars(target) : formatDay(target);
+
+const AMOUNTS =
+  /\$ ?\d(?:[\d,.]*\d)?(?: ?(?:k|m|million)\b)?|\b\d{1,3}(?:,\d{3})+\b(?! ?sq)|\b\d{1,4}(?:\.\d+)?k\b|\b\d{6,8}\b/gi;
+const DATES = new RegExp(
+  `\\b(?:(${MONTHS.join("|")})[a-z]*\\.? |(\\d{1,2})/)(\\d{1,2})(?!\\d)`,
+  "gi",
+);
+
+/** True when the text names amounts (or dates) and the target is none of them. */
+function contradicts({ text, target }) {
+  if (target === null) return false;
+  const [, month, date] = String(target).split("-").map(Number);
+  const agreements =
+    typeof target === "number"
+      ? (text.match(AMOUNTS) ?? []).map(
+          (amount) => parseDollars(amount) === target,
+        )
+      : [...text.matchAll(DATES)].map(
+          ([, name, number, day]) =>
+            Number(day) === date &&
+            (Number(number) === month ||
+              name?.toLowerCase() === MONTHS[month - 1].toLowerCase()),
+        );
+  return agreements.length > 0 && !agreements.includes(true);
+}
+
+/** Why a well-formed item still can't be sent about this deal, as { field, message }, or null. */
+export function itemProblem(item, deal) {
+  const { field, meets } = REASONS[item.reason];
+  if (
+    item.target !== null &&
+    deal[field] !== null &&
+    meets(deal[field], item.target)
+  ) {
+    return {
+      field: "target",
+      message: `Their ${formatTarget(deal[field])} already meets this target. Change it, or your figures.`,
+    };
+  }
+  if (contradicts(item)) {
+    return {
+      field: "text",
+      message: `Your text doesn’t mention the target, ${formatTarget(item.target)}. Update one of them.`,
+    };
+  }
+  return null;
+}
+
+/** A draft item as it would be sent now, with its `problem`, if any. */
+export function resolveItem(draft, context) {
+  const reason = REASONS[draft.reason];
+  const isTyped = reason.targetKind === "dollars" && draft.target !== null;
+  const edited = isTyped
+    ? typedDollars(targetField(draft.reason)).safeParse(draft.target)
+    : { data: draft.target };
+  const aimed = {
+    ...draft,
+    target: edited.data ?? reason.target?.(context) ?? null,
+  };
+  const item = { ...aimed, text: draft.text ?? reason.draft(aimed, context) };
+  const problem = edited.error
+    ? { field: "target", message: edited.error.issues[0].message }
+    : itemProblem(item, context.deal);
+  return { item, problem };
+}
+
+/** The hardest outlook among the must-fix items. Null for free text alone. */
+export function suggestedOutlook(items, context) {
+  if (items.length === 0) return null;
+  const outlooks = items
+    .filter(({ mustFix }) => mustFix)
+    .map((item) => REASONS[item.reason].outlook?.(item, context));
+  return (
+    ["unlikely", "needs_seller"].find((outlook) =>
+      outlooks.includes(outlook),
+    ) ?? "quick_fix"
+  );
+}
+
+/** The advice form as the server takes it. It can be sent once there are no `problems`. */
+export function readAdviceForm(values, context) {
+  const resolved = values.items.map((draft) => resolveItem(draft, context));
+  const items = resolved.map(({ item }) => item);
+  const advice = {
+    ...values,
+    items,
+    outlook: values.outlook ?? suggestedOutlook(items, context),
+  };
+  const parsed = adviceSchema.safeParse(advice);
+  const problems = [
+    ...resolved.flatMap(({ problem }, at) =>
+      problem
+        ? { path: `items.${at}.${problem.field}`, message: problem.message }
+        : [],
+    ),
+    ...(parsed.error?.issues ?? []).map(({ path, message }) => ({
+      path: path.join("."),
+      message,
+    })),
+  ];
+  return { advice: parsed.data ?? advice, problems };
+}
+
+/**
+ * Advice as the timeline keeps it, with the figures, standard and demand of its
+ * day, so nothing that changes later can move a target.
+ */
+export function freezeAdvice(advice, context, { round, raisedBefore }) {
+  const { deal, pricing, standard, repairList, appetite } = context;
+  const target = advice.items.find(({ reason }) => reason === "price")?.target;
+  const items = advice.items.map((item) => ({
+    ...item,
+    isNew: round > 1 && !raisedBefore.includes(item.reason),
+    wasEdited: item.text !== REASONS[item.reason].draft(item, context),
+  }));
+  return {
+    ...advice,
+    items: items.sort((a, b) => b.mustFix - a.mustFix),
+    figures: { arv: pricing.arv, repairs: pricing.repairs },
+    standard,
+    repairList,
+    demand:
+      appetite && target
+        ? {
+            atAsking: demandAt(appetite, deal.askingPrice, pricing),
+            atTarget: demandAt(appetite, target, pricing),
+          }
+        : null,
+  };
+}
+
+export const itemWeight = (item) => (item.mustFix ? "Must fix" : "Suggestion");
+
+export const adviceAsText = ({ outlook, praise, items, text }) =>
+  [
+    outlook && `${OUTLOOKS[outlook].label}. ${OUTLOOKS[outlook].meaning}`,
+    praise,
+    ...items.map(
+      (item) => `${itemWeight(item)}: ${itemTitle(item)}\n${item.text}`,
+    ),
+    text,
+  ]
+    .filter(Boolean)
+    .join("\n\n");

@@ -1,0 +1,148 @@
+import { z } from "zod/v3";
+import { dollarsField, typed, typedDollars } from "./fields.js";
+import { percentOf } from "./money.js";
+import { readQuantity } from "./typing.js";
+
+const share = (amount, percent) => Math.round(percentOf(amount, percent));
+
+export function monthlyPayment({ principal, annualRatePercent, years }) {
+  const months = years * 12;
+  const rate = annualRatePercent / 1200;
+  if (rate === 0) return Math.round(principal / months);
+  return Math.round(
+    (principal * rate) / -Math.expm1(-months * Math.log1p(rate)),
+  );
+}
+
+export const flipProfit = ({
+  arv,
+  price,
+  repairs,
+  buyingCosts = 0,
+  holdingCosts = 0,
+  financingCosts = 0,
+  sellingPercent = 0,
+}) =>
+  arv -
+  price -
+  repairs -
+  buyingCosts -
+  holdingCosts -
+  financingCosts -
+  share(arv, sellingPercent);
+
+/** Yearly figures. `cashOnCashPercent` is null when no cash goes in. */
+export function rentalReturn({
+  annualRent,
+  vacancyPercent = 0,
+  runningCosts,
+  cost,
+  loanPayments = 0,
+  cashIn = cost,
+}) {
+  const vacancy = share(annualRent, vacancyPercent);
+  const netIncome = annualRent - vacancy - runningCosts;
+  const cashFlow = netIncome - loanPayments;
+  return {
+    vacancy,
+    netIncome,
+    cashFlow,
+    capRatePercent: (netIncome * 100) / cost,
+    cashOnCashPercent: cashIn > 0 ? (cashFlow * 100) / cashIn : null,
+  };
+}
+
+function assumed(least, most) {
+  const message = `Enter ${least} to ${most}.`;
+  return typed(
+    readQuantity("7.5"),
+    z.number({ message }).min(least, message).max(most, message),
+  );
+}
+
+const assumedDollars = (name) => typedDollars(dollarsField(name, 0, 1_000_000));
+
+export const flipAssumptionsSchema = z.object({
+  buyingPercent: assumed(0, 100),
+  sellingPercent: assumed(0, 100),
+  months: assumed(0, 120),
+  monthlyHolding: assumedDollars("the monthly cost, or 0"),
+  borrowedPercent: assumed(0, 100),
+  ratePercent: assumed(0, 100),
+});
+
+export const rentalAssumptionsSchema = z.object({
+  monthlyRent: assumedDollars("the rent you expect"),
+  vacancyPercent: assumed(0, 100),
+  managementPercent: assumed(0, 100),
+  yearlyCosts: assumedDollars("the yearly cost, or 0"),
+  downPercent: assumed(0, 100),
+  ratePercent: assumed(0, 100),
+  years: assumed(1, 50),
+  buyingPercent: assumed(0, 100),
+});
+
+export const USUAL_ASSUMPTIONS = {
+  flip: {
+    buyingPercent: "2",
+    sellingPercent: "8",
+    months: "5",
+    monthlyHolding: "600",
+    borrowedPercent: "0",
+    ratePercent: "12",
+  },
+  rental: {
+    vacancyPercent: "8",
+    managementPercent: "10",
+    yearlyCosts: "4,500",
+    downPercent: "25",
+    ratePercent: "7",
+    years: "30",
+    buyingPercent: "2",
+  },
+};
+
+/** A flip on a deal's assessed figures, with an interest-only loan. */
+export function workFlip(deal, assumptions) {
+  const { assessedArv: arv, askingPrice: price, totalRepairs: repairs } = deal;
+  const { sellingPercent, months } = assumptions;
+  const loan = share(price + repairs, assumptions.borrowedPercent);
+  const costs = {
+    buyingCosts: share(price, assumptions.buyingPercent),
+    holdingCosts: Math.round(assumptions.monthlyHolding * months),
+    financingCosts: Math.round(
+      (percentOf(loan, assumptions.ratePercent) * months) / 12,
+    ),
+  };
+  return {
+    ...costs,
+    sellingCosts: share(arv, sellingPercent),
+    profit: flipProfit({ arv, price, repairs, sellingPercent, ...costs }),
+  };
+}
+
+/** A rental on a deal's assessed figures, with repairs paid in cash. */
+export function workRental(
+  { askingPrice: price, totalRepairs: repairs },
+  assumptions,
+) {
+  const annualRent = assumptions.monthlyRent * 12;
+  const down = share(price, assumptions.downPercent);
+  const inputs = {
+    annualRent,
+    vacancyPercent: assumptions.vacancyPercent,
+    runningCosts:
+      share(annualRent, assumptions.managementPercent) +
+      assumptions.yearlyCosts,
+    cost: price + repairs,
+    loanPayments:
+      12 *
+      monthlyPayment({
+        principal: price - down,
+        annualRatePercent: assumptions.ratePercent,
+        years: assumptions.years,
+      }),
+    cashIn: down + repairs + share(price, assumptions.buyingPercent),
+  };
+  return { ...inputs, ...rentalReturn(inputs) };
+}

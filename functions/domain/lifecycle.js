@@ -1,0 +1,43 @@
+export const DEAL_STATUSES = {
+  draft: { label: "Draft" },
+  submitted: { label: "Submitted" },
+  rejected: { label: "Rejected" },
+  live: { label: "Live" },
+  under_contract: { label: "Under contract" },
+  sold: { label: "Sold" },
+  withdrawn: { label: "Withdrawn" },
+};
+
+/** The server's checks and the buttons on screen both come from this table. */
+export const MOVES = {
+  submit: { actor: "wholesaler", from: ["draft"], to: "submitted" },
+  resubmit: { actor: "wholesaler", from: ["rejected"], to: "submitted" },
+  revise: { actor: "wholesaler", from: ["live"], to: "submitted" },
+  withdraw: {
+    actor: "wholesaler",
+    from: ["submitted", "live"],
+    to: "withdrawn",
+  },
+  accept: { actor: "reviewer", from: ["submitted"], to: "live" },
+  reject: { actor: "reviewer", from: ["submitted"], to: "rejected" },
+  markUnderContract: {
+    actor: "reviewer",
+    from: ["live"],
+    to: "under_contract",
+  },
+  markSold: { actor: "reviewer", from: ["under_contract"], to: "sold" },
+};
+
+export const canMove = ({ action, role, status }) =>
+  MOVES[action].actor === role && MOVES[action].from.includes(status);
+
+/** The latest submission in a timeline, the one before it, and the advice it got, if any. */
+export function latestRound(events) {
+  const [submission, previous] = events
+    .filter((event) => event.content)
+    .sort((a, b) => b.version - a.version);
+  const rejection = events.find(
+    (event) => event.advice && event.round === submission.round,
+  );
+  return { submission, previous, rejection };
+}

@@ -1,0 +1,47 @@
+/** Each kind of notification: its push title, its name in settings, and who gets it. */
+export const NOTIFICATION_KINDS = {
+  deal_accepted: {
+    title: "Your deal is live",
+    setting: "Deal accepted",
+    roles: ["wholesaler"],
+  },
+  deal_rejected: {
+    title: "Your deal needs changes",
+    setting: "Deal rejected",
+    roles: ["wholesaler"],
+  },
+  new_match: {
+    title: "A new deal matches your search",
+    setting: "New matches",
+    roles: ["buyer"],
+  },
+  showing_booked: {
+    title: "Showing booked",
+    setting: "Showing booked",
+    roles: ["buyer", "reviewer"],
+  },
+  showing_cancelled: {
+    title: "Showing canceled",
+    setting: "Showing canceled",
+    roles: ["buyer", "reviewer"],
+  },
+  showing_reminder: {
+    title: "Your showing is coming up",
+    setting: "Showing reminders",
+    roles: ["buyer"],
+  },
+  qualification_decided: {
+    title: "Your application was reviewed",
+    setting: "Pre-qualification",
+    roles: ["buyer"],
+  },
+  review_due: {
+    title: "A deal has waited 20 hours",
+    setting: "Deals waiting 20 hours",
+    roles: ["reviewer"],
+  },
+};
+
+/** Settings list what is muted, by channel ("push" or "email"), so a new kind starts on. */
+export const wantsNotice = (user, channel, kind) =>
+  !user.notificationSettings.muted[channel].includes(kind);

@@ -1,0 +1,160 @@
+/** Every way the server says no: its callable error code and the words users see. */
+export const REFUSALS = {
+  invalid_input: [
+    "invalid-argument",
+    "Something in that wasn’t valid. Check it and try again.",
+  ],
+  signed_out: ["unauthenticated", "Sign in again to continue."],
+  not_allowed: ["permission-denied", "Your account isn’t allowed to do that."],
+  account_closed: ["permission-denied", "This account has been deleted."],
+  account_suspended: [
+    "permission-denied",
+    "This account is suspended. Contact support to reopen it.",
+  ],
+  busy: ["aborted", "Too much is happening at once. Try again."],
+  not_found: ["not-found", "We couldn’t find that. It may have been removed."],
+
+  code_too_soon: [
+    "resource-exhausted",
+    "We just sent a code. Wait a minute before asking for another.",
+  ],
+  code_limit: [
+    "resource-exhausted",
+    "Too many tries for this address today. Try again tomorrow.",
+  ],
+  mail_busy: [
+    "resource-exhausted",
+    "We can’t send more codes right now. Try again in an hour.",
+  ],
+  mail_failed: [
+    "unavailable",
+    "We couldn’t send the email. Check the address and try again.",
+  ],
+  code_wrong: [
+    "invalid-argument",
+    "That code isn’t right. Check the latest email and try again.",
+  ],
+  code_expired: [
+    "failed-precondition",
+    "That code no longer works. Ask for a new one.",
+  ],
+  role_taken: [
+    "failed-precondition",
+    "This account already has a different role.",
+  ],
+
+  foreign_file: [
+    "permission-denied",
+    "One of those files isn’t yours. Remove it and add it again.",
+  ],
+  wrong_status: [
+    "failed-precondition",
+    "This deal has moved on, so that’s no longer possible.",
+  ],
+  deal_changed: [
+    "failed-precondition",
+    "This deal changed since you opened it. Read the latest version first.",
+  ],
+  deal_withdrawn: ["failed-precondition", "The wholesaler withdrew this deal."],
+  already_accepted: [
+    "failed-precondition",
+    "This round was already accepted. Your draft is kept.",
+  ],
+  already_rejected: [
+    "failed-precondition",
+    "This round was already rejected. Your draft is kept.",
+  ],
+  report_changed: [
+    "failed-precondition",
+    "Someone corrected this report since you opened it. Read their version first.",
+  ],
+  nothing_changed: [
+    "failed-precondition",
+    "Change something or reply to the advice before you resubmit.",
+  ],
+  closing_passed: [
+    "failed-precondition",
+    "The closing date has passed. Choose today or later.",
+  ],
+
+  application_open: [
+    "failed-precondition",
+    "Your application is already with us.",
+  ],
+  application_decided: [
+    "failed-precondition",
+    "This application was already decided or has been replaced.",
+  ],
+  search_limit: [
+    "resource-exhausted",
+    "You have 20 saved searches. Delete one to save another.",
+  ],
+
+  deal_not_live: ["failed-precondition", "This deal is no longer available."],
+  report_unread: ["failed-precondition", "Review the Damage Report first."],
+  slot_off_grid: [
+    "invalid-argument",
+    "Showings last 30 minutes and start on the hour or half hour.",
+  ],
+  slot_outside_window: [
+    "failed-precondition",
+    "That time is no longer offered. Choose another.",
+  ],
+  slot_past: [
+    "failed-precondition",
+    "That time has passed. Choose a later one.",
+  ],
+  slot_too_far: [
+    "failed-precondition",
+    "Showings can be booked up to 14 days ahead.",
+  ],
+  slot_needs_notice: [
+    "failed-precondition",
+    "This home is occupied, so showings need at least 48 hours’ notice.",
+  ],
+  slot_taken: [
+    "already-exists",
+    "Someone just took that time. Choose another.",
+  ],
+  showing_limit: [
+    "resource-exhausted",
+    "You already hold two showings for this deal. Cancel or reschedule one.",
+  ],
+  showing_started: [
+    "failed-precondition",
+    "This showing has started, so it can’t be changed.",
+  ],
+  showing_not_started: [
+    "failed-precondition",
+    "This showing hasn’t started yet.",
+  ],
+  showing_closed: ["failed-precondition", "This showing is no longer booked."],
+  times_overlap: [
+    "already-exists",
+    "Those times overlap ones that are already open.",
+  ],
+  times_too_far: [
+    "invalid-argument",
+    "Times can be opened up to 60 days ahead.",
+  ],
+  time_skipped: [
+    "invalid-argument",
+    "The clocks skip that time for daylight saving. Choose another.",
+  ],
+  times_booked: [
+    "failed-precondition",
+    "Someone has just booked in that time. Check its bookings and try again.",
+  ],
+};
+
+export class Refusal extends Error {
+  constructor(reason, details = {}) {
+    const [code, message] = REFUSALS[reason];
+    super(message);
+    Object.assign(this, { name: "Refusal", code, reason, details });
+  }
+}
+
+export function refuseIf(condition, reason, details) {
+  if (condition) throw new Refusal(reason, details);
+}

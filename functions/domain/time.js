@@ -1,0 +1,23 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(
+  " ",
+);
+
+// A "day" is a calendar date, YYYY-MM-DD. It has no zone, so a closing date
+// reads the same to everyone.
+
+export const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
+
+export const plusDays = (day, count) => utcDay(Date.parse(day) + count * DAY);
+
+export const daysBetween = (from, to) =>
+  (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** "Jan 19, 2027" */
+export function formatDay(day) {
+  const [year, month, date] = day.split("-").map(Number);
+  return `${MONTHS[month - 1]} ${date}, ${year}`;
+}

@@ -1,0 +1,113 @@
+import { groupDigits } from "./words.js";
+
+// Each reader takes text as a person typed it and returns { value } or
+// { problem }. None guesses: ambiguous text is a problem that names its cause.
+
+const LONGEST = 40;
+const ZEROS = { k: 3, thousand: 3, m: 6, mm: 6, mil: 6, million: 6 };
+const FIGURE = /^([\d., ]*\d[.,]?) ?(k|thousand|m|mm|mil|million)?$/;
+const WHOLE = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+)$/;
+
+const plain = (text) =>
+  text
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\s+/g, " ")
+    .trim()
+    .toLowerCase();
+
+function readFigure(text, { units, example }) {
+  const typed = plain(text);
+  const match =
+    typed.length <= LONGEST && FIGURE.exec(typed.replace(units, "").trim());
+  if (!match) return { problem: `Enter a number, like ${example}.` };
+
+  const [whole, fraction = "", ...more] = match[1].split(".");
+  const zeros = ZEROS[match[2]] ?? 0;
+  const periodMayGroup =
+    !zeros && fraction.length === 3 && /^[1-9]/.test(whole);
+  if (more.length > 0 || /\D/.test(fraction) || periodMayGroup) {
+    return {
+      problem: `The period in “${typed}” could mean thousands or a decimal. Write it like ${example}.`,
+    };
+  }
+  if (!WHOLE.test(whole)) {
+    const mark = whole.includes(",") ? "comma" : "space";
+    return {
+      problem: `The ${mark} in “${typed}” isn’t before a group of three digits. Write it like ${example}.`,
+    };
+  }
+  const value = Number(
+    `${whole.replace(/\D/g, "") || 0}.${fraction || 0}e${zeros}`,
+  );
+  return value > Number.MAX_SAFE_INTEGER
+    ? { problem: "That number is too large." }
+    : { value };
+}
+
+export function readDollars(text) {
+  const read = readFigure(text, {
+    units: /^(usd|us ?\$|\$)|(\$|usd|dollars?|(\/ ?|per |a )mo(nth)?)$/g,
+    example: "125,000 or 125k",
+  });
+  return read.problem || Number.isInteger(read.value)
+    ? read
+    : { problem: "Use whole dollars, without cents." };
+}
+
+export const parseDollars = (text) => readDollars(String(text)).value ?? null;
+
+export const readQuantity = (example) => (text) =>
+  readFigure(text.replace(/ ?½|[ -]1\/2/, ".5"), {
+    units:
+      /(sq\.? ?f(ee)?t\.?|square f(ee|oo)t|s\.?f\.?|ft2|bed(room)?s?|bds?|br|bath(room)?s?|ba|mi(les?)?|months?|years?|%)$/,
+    example,
+  });
+
+export function readPhone(text) {
+  const typed = plain(text).replace(/^tel:/, "");
+  if (/\d.?.?(x|ext\.?|#) ?\d+$/.test(typed)) {
+    return { problem: "Leave off the extension and give a direct number." };
+  }
+  const match = /^(?:\+?1|001)?([2-9]\d{9})$/.exec(
+    typed.replace(/[\s()./\u2010-\u2015\u2212-]/g, ""),
+  );
+  return match
+    ? { value: `+1${match[1]}` }
+    : { problem: "Enter a 10-digit US phone number, like (614) 555-0142." };
+}
+
+export function readZip(text) {
+  const match = /^(\d{5})(?: ?-? ?\d{4})?$/.exec(plain(text));
+  return match
+    ? { value: match[1] }
+    : { problem: "Enter a five-digit ZIP code." };
+}
+
+function differsByOneDigit(first, second) {
+  const [short, long] =
+    first.length < second.length ? [first, second] : [second, first];
+  return [...long].some(
+    (character, at) =>
+      character !== "," && long.slice(0, at) + long.slice(at + 1) === short,
+  );
+}
+
+/**
+ * Adds thousands separators while someone types. It moves only commas that it
+ * could have put there itself, so "12,50" stays as typed and gets its message.
+ */
+export function withLiveSeparators(previous, next) {
+  const digits = next.replace(/,/g, "");
+  if (!/^[1-9]\d{0,14}$/.test(digits) || next.length > LONGEST) return next;
+  const wasGrouped = previous === groupDigits(previous.replace(/,/g, ""));
+  const isOurs =
+    next === digits || (wasGrouped && differsByOneDigit(previous, next));
+  return isOurs ? groupDigits(digits) : next;
+}
+
+/** A stored number as the text of a field. */
+export function asTyped(number) {
+  if (number === null || number === undefined) return "";
+  return Number.isInteger(number) ? groupDigits(number) : String(number);
+}

@@ -1,0 +1,28 @@
+export const groupDigits = (number) =>
+  String(number).replace(/^\d+/, (whole) =>
+    whole.replace(/\B(?=(\d{3})+$)/g, ","),
+  );
+
+/** "1 day", "1,200 days" */
+export const counted = (count, one, many = `${one}s`) =>
+  `${groupDigits(count)} ${count === 1 ? one : many}`;
+
+/** "a", "a and b", "a, b and c" */
+export function listed(words, conjunction = "and") {
+  if (words.length < 2) return words.join("");
+  return `${words.slice(0, -1).join(", ")} ${conjunction} ${words.at(-1)}`;
+}
+
+/** Joins the sentences that apply, skipping the falsy ones. */
+export const sentences = (...parts) => parts.filter(Boolean).join(" ");
+
+export const tidyLine = (text) =>
+  text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, " ").trim();
+
+export const tidyParagraphs = (text) =>
+  text
+    .split(/\r\n?|\n/)
+    .map(tidyLine)
+    .join("\n")
+    .replace(/\n{3,}/g, "\n\n")
+    .trim();
