@@ -1,0 +1,173 @@
+rules_version = '2';
+
+// Anything not matched here is refused. Clients write only documents they own;
+// every other change goes through a callable.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function account() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    // The claim alone is not enough: a token outlives deletion by up to an hour.
+    function isActive() {
+      return request.auth.token.role == account().role
+        && account().deletedAt == null
+        && account().suspendedAt == null;
+    }
+
+    function hasRole(role) {
+      return request.auth.token.role == role && isActive();
+    }
+
+    function isSelf(uid) {
+      return request.auth.uid == uid && isActive();
+    }
+
+    function isApprovedBuyer() {
+      return isActive() && account().buyerStatus == 'approved';
+    }
+
+    function dealPath(dealId) {
+      return /databases/$(database)/documents/deals/$(dealId);
+    }
+
+    function seesListing(dealId) {
+      return hasRole('reviewer')
+        || (isApprovedBuyer() && get(dealPath(dealId)).data.status == 'live');
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function changesOnly(keys) {
+      return incoming().diff(resource.data).affectedKeys().hasOnly(keys);
+    }
+
+    match /users/{uid} {
+      function mutesKinds(muted) {
+        return muted.size() <= 8 && muted.hasOnly([
+          'deal_accepted', 'deal_rejected', 'new_match', 'showing_booked',
+          'showing_cancelled', 'showing_reminder', 'qualification_decided', 'review_due'
+        ]);
+      }
+
+      // Open to a closed account's own token too, so that the app can say why it is shut out.
+      allow get: if request.auth.uid == uid || hasRole('reviewer');
+      allow update: if isSelf(uid)
+        && changesOnly(['name', 'phone', 'notificationSettings'])
+        && incoming().name.matches('\\S.{0,79}')
+        && incoming().phone.matches('[+]1[2-9][0-9]{9}')
+        && incoming().notificationSettings.keys().hasOnly(['muted'])
+        && incoming().notificationSettings.muted.keys().hasOnly(['push', 'email'])
+        && mutesKinds(incoming().notificationSettings.muted.push)
+        && mutesKinds(incoming().notificationSettings.muted.email);
+
+      // An older copy never overwrites a newer one.
+      function savesDraft(role) {
+        return request.auth.uid == uid
+          && hasRole(role)
+          && incoming().keys().hasOnly(['values', 'round', 'savedAt'])
+          && incoming().values is string
+          && incoming().values.size() <= 200000
+          && incoming().round is int
+          && incoming().savedAt is int
+          && (resource == null || incoming().savedAt >= resource.data.savedAt);
+      }
+
+      // A draft names the round it grew from, so a late save can't revive a submitted one.
+      match /dealDrafts/{dealId} {
+        allow read, delete: if isSelf(uid);
+        allow create, update: if savesDraft('wholesaler')
+          && (exists(dealPath(dealId))
+            ? get(dealPath(dealId)).data.wholesalerId == uid
+              && get(dealPath(dealId)).data.status == 'rejected'
+              && get(dealPath(dealId)).data.round == incoming().round
+            : incoming().round == 0);
+      }
+
+      match /applicationDrafts/{draftId} {
+        allow read, delete: if isSelf(uid);
+        allow create, update: if savesDraft('buyer')
+          && draftId == uid
+          && account().buyerStatus in [null, 'denied'];
+      }
+
+      match /reviewDrafts/{dealId} {
+        allow read, delete: if isSelf(uid);
+        allow create, update: if savesDraft('reviewer');
+      }
+    }
+
+    match /buyerQualifications/{uid} {
+      allow read: if hasRole('reviewer') || isSelf(uid);
+    }
+
+    match /deals/{dealId} {
+      // A draft has no deal yet, and its owner has to be able to learn that.
+      allow get: if resource == null && isActive();
+      allow read: if hasRole('reviewer')
+        || isSelf(resource.data.wholesalerId)
+        || (isApprovedBuyer() && resource.data.status == 'live');
+
+      match /events/{version} {
+        allow read: if hasRole('reviewer') || isSelf(get(dealPath(dealId)).data.wholesalerId);
+      }
+    }
+
+    match /reviews/{dealId} {
+      allow read: if hasRole('reviewer');
+
+      match /notes/{noteId} {
+        allow read: if hasRole('reviewer');
+      }
+    }
+
+    match /reviewTallies/{day} {
+      allow read: if hasRole('reviewer');
+    }
+
+    match /damageReports/{dealId} {
+      allow get: if seesListing(dealId);
+    }
+
+    match /reportViews/{viewId} {
+      // Decided from the path, so that "not viewed yet" isn't a refusal.
+      allow get: if isSelf(viewId.split('_')[viewId.split('_').size() - 1]);
+      allow create, update: if isApprovedBuyer()
+        && incoming().keys().hasOnly(['dealId', 'buyerId', 'reportVersion', 'viewedAt'])
+        && viewId == incoming().dealId + '_' + request.auth.uid
+        && incoming().buyerId == request.auth.uid
+        && incoming().viewedAt == request.time
+        && get(dealPath(incoming().dealId)).data.status == 'live'
+        && get(dealPath(incoming().dealId)).data.reportVersion == incoming().reportVersion;
+    }
+
+    match /availabilityWindows/{windowId} {
+      allow read: if seesListing(resource.data.dealId);
+    }
+
+    match /bookedSlots/{slotId} {
+      allow read: if seesListing(resource.data.dealId);
+    }
+
+    match /showings/{showingId} {
+      allow read: if hasRole('reviewer') || isSelf(resource.data.buyerId);
+    }
+
+    match /savedCriteria/{searchId} {
+      allow read, delete: if isSelf(resource.data.buyerId);
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isSelf(resource.data.userId);
+      allow update: if isSelf(resource.data.userId)
+        && changesOnly(['read'])
+        && incoming().read is bool;
+    }
+
+    match /settings/review {
+      allow get: if isActive();
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export { deleteAccount } from "./closing.js";
+export { attachPushToken, signOut } from "./devices.js";
+export { apply, decideBuyer } from "./qualification.js";
+export { register } from "./registration.js";
+export { requestCode, verifyCode } from "./signIn.js";

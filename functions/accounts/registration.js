@@ -1,0 +1,37 @@
+import { refuseIf, registrationSchema } from "@gablemark/domain";
+import { readPath, transact } from "../lib/store.js";
+import { nullOn } from "./authUsers.js";
+
+/** Gives an Auth user their one role. Repeating it finishes an interrupted attempt. */
+export async function enroll(server, { uid, email }, { role, name, phone }) {
+  await transact(server, async (call) => {
+    const user = await readPath(call, `users/${uid}`);
+    refuseIf(user && user.role !== role, "role_taken");
+    if (user) return;
+    call.tx.set(call.db.doc(`users/${uid}`), {
+      role,
+      name,
+      phone,
+      email,
+      pushToken: null,
+      buyerStatus: null,
+      notificationSettings: { muted: { push: [], email: [] } },
+      createdAt: new Date(call.now),
+      deletedAt: null,
+      suspendedAt: null,
+    });
+  });
+  await server.auth.setCustomUserClaims(uid, { role });
+}
+
+export const register = {
+  who: "signedIn",
+  input: registrationSchema,
+  async run(call) {
+    const authUser = await call.auth
+      .getUser(call.uid)
+      .catch(nullOn("user-not-found"));
+    refuseIf(!authUser?.emailVerified, "signed_out");
+    await enroll(call, authUser, call.input);
+  },
+};

@@ -1,0 +1,55 @@
+import { initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+import { onDocumentCreated } from "firebase-functions/v2/firestore";
+import { HttpsError, onCall } from "firebase-functions/v2/https";
+import { onSchedule } from "firebase-functions/v2/scheduler";
+import { Refusal } from "@gablemark/domain";
+import { ACTIONS } from "./actions.js";
+import { followUpDealEvent } from "./deals/followUp.js";
+import { keepHouse } from "./housekeeping.js";
+import { runAction } from "./lib/runAction.js";
+import { deliverNotification } from "./notifications/deliver.js";
+
+/** The whole server, handed everything outside Firebase that it uses. */
+export function createFunctions({ secrets = [], ...adapters }) {
+  const app = initializeApp();
+  const server = () => ({
+    ...adapters,
+    db: getFirestore(app),
+    auth: getAuth(app),
+    now: Date.now(),
+  });
+
+  const callable = (actions, options = {}) =>
+    onCall(options, async ({ auth, data }) => {
+      try {
+        return await runAction(server(), actions, { uid: auth?.uid, data });
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        throw new HttpsError(error.code, error.message, {
+          ...error.details,
+          reason: error.reason,
+        });
+      }
+    });
+
+  return {
+    accounts: callable(ACTIONS.accounts, { secrets }),
+    deals: callable(ACTIONS.deals, { memory: "512MiB" }),
+    reviews: callable(ACTIONS.reviews),
+    searches: callable(ACTIONS.searches),
+    showings: callable(ACTIONS.showings),
+    places: callable(ACTIONS.places, { memory: "512MiB" }),
+    deliverNotification: onDocumentCreated(
+      { document: "notifications/{id}", retry: true, secrets },
+      ({ params }) => deliverNotification(server(), params.id),
+    ),
+    followUpDealEvent: onDocumentCreated(
+      { document: "deals/{dealId}/events/{version}", retry: true },
+      ({ params, data }) =>
+        followUpDealEvent(server(), params.dealId, data.data()),
+    ),
+    housekeeping: onSchedule("every 5 minutes", () => keepHouse(server())),
+  };
+}

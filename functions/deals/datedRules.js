@@ -1,0 +1,16 @@
+import { DATED_RULES, HOUR, refuseIf, utcDay } from "@gablemark/domain";
+
+/** The form checked these against the device's date, so refuse only what is wrong in every time zone. */
+export function requireTimely({ now }, fields) {
+  const possibleTodays = [utcDay(now - 12 * HOUR), utcDay(now + 14 * HOUR)];
+  for (const [field, rule] of Object.entries(DATED_RULES)) {
+    const isWrong =
+      field in fields &&
+      possibleTodays.every((today) => rule(fields[field], today));
+    refuseIf(
+      isWrong,
+      field === "closingDate" ? "closing_passed" : "invalid_input",
+      { field },
+    );
+  }
+}

@@ -1,0 +1,16 @@
+import { readPath } from "../lib/store.js";
+import { findDuplicates } from "../reviews/evidence.js";
+import { alertMatchingBuyers } from "../searches/alerts.js";
+
+/** Work that follows an event but shouldn't slow the tap that caused it. Safe to repeat. */
+export async function followUpDealEvent(server, dealId, event) {
+  if (event.action !== "accept" && !event.content) return;
+  const deal = await readPath(server, `deals/${dealId}`);
+  if (deal?.status !== event.status || deal.round !== event.round) return;
+
+  if (event.action === "accept") {
+    await alertMatchingBuyers(server, deal);
+  } else if ((await findDuplicates(server, deal)).length > 0) {
+    await server.db.doc(`reviews/${dealId}`).update({ isDuplicate: true });
+  }
+}

@@ -1,0 +1,215 @@
+import { FieldValue } from "firebase-admin/firestore";
+import {
+  addressKey,
+  changesBetween,
+  checkAdvice,
+  DEAL_FIELDS,
+  dealContentSchema,
+  dealSpread,
+  flagsFor,
+  judgingContext,
+  mediaOwner,
+  MOVES,
+  publicPart,
+  refuseIf,
+  repliesSchema,
+  standardFrom,
+  versionField,
+} from "@gablemark/domain";
+import { dayIn } from "../lib/propertyTime.js";
+import { readPath } from "../lib/store.js";
+import { timeZoneAt } from "../places/timeZone.js";
+import { readOpenWindows } from "../showings/availability.js";
+import { requireTimely } from "./datedRules.js";
+import {
+  dealInput,
+  moveDeal,
+  readsDeal,
+  requireMove,
+  requireVisible,
+} from "./moveDeal.js";
+
+const readsForRound = (input) => ({
+  ...readsDeal(input),
+  settings: "settings/review",
+});
+
+const NO_TIMES = { timesEndAt: new Date(0) };
+
+const NEW_REVIEW = {
+  ...NO_TIMES,
+  claimedBy: null,
+  carriedFigures: null,
+  carriedReport: null,
+  reasonsRaisedOn: {},
+  accessInstructions: "",
+};
+
+function queueRow(call, content, { round, timeZone, settings }) {
+  const { address, city, state, askingPrice, closingDate, occupancy, photos } =
+    content;
+  const context = judgingContext({
+    deal: content,
+    standard: standardFrom(settings),
+    today: dayIn(timeZone, call.now),
+  });
+  return {
+    address,
+    city,
+    state,
+    askingPrice,
+    closingDate,
+    occupancy,
+    coverKey: photos[0].key,
+    photoKeysSeen: FieldValue.arrayUnion(...photos.map(({ key }) => key)),
+    submittedAt: new Date(call.now),
+    resubmitted: round > 1,
+    flagCount: flagsFor(context).length,
+    isDuplicate: false,
+    reminded: false,
+    claimedUntil: null,
+  };
+}
+
+/** Puts content in front of the reviewers, whichever move led there. */
+async function openRound(
+  call,
+  { deal, settings },
+  action,
+  { content, replies = {}, earlier = [], before },
+) {
+  const { db, tx, uid, now } = call;
+  refuseIf(
+    [...content.photos, ...content.documents].some(
+      ({ key }) => mediaOwner(key) !== uid,
+    ),
+    "foreign_file",
+  );
+  const round = deal.round + 1;
+  const timeZone = await timeZoneAt(content);
+  // Open windows suit a vacant house and fixed slots an occupied one, so neither survives a change.
+  const clearsTimes =
+    deal.reportVersion > 0 && before.occupancy !== content.occupancy;
+  const staleWindows = clearsTimes ? await readOpenWindows(call, deal.id) : [];
+
+  const result = await moveDeal(call, deal, action, {
+    changes: {
+      ...publicPart(content),
+      wholesalerId: uid,
+      round,
+      timeZone,
+      addressKey: addressKey(content),
+      spread: dealSpread({ ...deal, ...content }),
+      submissionVersion: deal.version + 1,
+      reportVersion: deal.reportVersion,
+      submittedAt: new Date(now),
+      decidedAt: null,
+      reviewerId: null,
+      advice: null,
+      adviceSummary: null,
+      archived: false,
+    },
+    event: { content, replies, earlier },
+    review: {
+      ...queueRow(call, content, { round, timeZone, settings }),
+      ...(round === 1 && NEW_REVIEW),
+      ...(clearsTimes && NO_TIMES),
+    },
+  });
+  staleWindows.forEach(({ id }) =>
+    tx.delete(db.doc(`availabilityWindows/${id}`)),
+  );
+  tx.delete(db.doc(`users/${uid}/dealDrafts/${deal.id}`));
+  return result;
+}
+
+export const submit = {
+  who: [MOVES.submit.actor],
+  input: dealInput({ content: dealContentSchema }),
+  reads: readsForRound,
+  change(call, docs) {
+    const { dealId, content } = call.input;
+    // A draft lives under its owner until now, so there is no deal document yet.
+    const deal = docs.deal ?? {
+      id: dealId,
+      wholesalerId: call.uid,
+      status: "draft",
+      round: 0,
+      version: 0,
+      reportVersion: 0,
+    };
+    requireVisible({ ...docs, deal });
+    requireMove(deal, "submit");
+    requireTimely(call, content);
+    return openRound(call, { ...docs, deal }, "submit", { content });
+  },
+};
+
+export const resubmit = {
+  who: [MOVES.resubmit.actor],
+  input: dealInput({
+    version: versionField,
+    content: dealContentSchema,
+    replies: repliesSchema,
+  }),
+  // A rejected deal's last two events are always the submission and its rejection.
+  reads: (input) => ({
+    ...readsForRound(input),
+    submission: `deals/${input.dealId}/events/${input.version - 1}`,
+    rejection: `deals/${input.dealId}/events/${input.version}`,
+  }),
+  change(call, docs) {
+    const { version, content, replies } = call.input;
+    requireVisible(docs);
+    requireMove(docs.deal, "resubmit");
+    refuseIf(docs.deal.version !== version, "deal_changed");
+    requireTimely(call, content);
+    const before = docs.submission.content;
+    refuseIf(
+      !changesBetween(before, content).any && Object.keys(replies).length === 0,
+      "nothing_changed",
+    );
+    const earlier = checkAdvice({
+      items: docs.rejection.advice.items,
+      before,
+      after: content,
+      replies,
+    });
+    return openRound(call, docs, "resubmit", {
+      content,
+      replies,
+      earlier,
+      before,
+    });
+  },
+};
+
+export const revise = {
+  who: [MOVES.revise.actor],
+  input: dealInput({
+    askingPrice: DEAL_FIELDS.askingPrice,
+    occupancy: DEAL_FIELDS.occupancy,
+  }),
+  reads: readsForRound,
+  async change(call, docs) {
+    const { dealId, askingPrice, occupancy } = call.input;
+    const { deal } = docs;
+    requireVisible(docs);
+    requireMove(deal, "revise");
+    refuseIf(
+      askingPrice === deal.askingPrice && occupancy === deal.occupancy,
+      "nothing_changed",
+    );
+    const { content: before } = await readPath(
+      call,
+      `deals/${dealId}/events/${deal.submissionVersion}`,
+    );
+    const content = {
+      ...before,
+      askingPrice,
+      occupancy,
+      closingDate: deal.closingDate,
+    };
+    return openRound(call, docs, "revise", { content, before });
+  },
+};

@@ -1,0 +1,11 @@
+import { finishInterruptedClosings } from "./accounts/closing.js";
+import { settleAll } from "./lib/settleAll.js";
+import { remindReviewers } from "./reviews/reminders.js";
+import { remindBuyers } from "./showings/reminders.js";
+
+export const keepHouse = (server) =>
+  settleAll([
+    remindReviewers(server),
+    remindBuyers(server),
+    finishInterruptedClosings(server),
+  ]);

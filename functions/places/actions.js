@@ -1,0 +1,9 @@
+import { z } from "zod/v3";
+import { ROLES } from "@gablemark/domain";
+import { searchPlaces } from "./searchPlaces.js";
+
+export const search = {
+  who: Object.keys(ROLES),
+  input: z.strictObject({ text: z.string().max(300) }),
+  run: async ({ input }) => ({ places: await searchPlaces(input.text) }),
+};

@@ -1,0 +1,18 @@
+import { refuseIf, reviewNoteSchema } from "@gablemark/domain";
+import { dealInput } from "../deals/moveDeal.js";
+import { readsReview } from "./claims.js";
+
+export const addNote = {
+  who: ["reviewer"],
+  input: dealInput(reviewNoteSchema.shape),
+  reads: readsReview,
+  change({ db, tx, uid, now, input }, { review }) {
+    refuseIf(!review, "not_found");
+    tx.set(db.collection(`reviews/${review.id}/notes`).doc(), {
+      text: input.text,
+      reviewerId: uid,
+      round: review.round,
+      at: new Date(now),
+    });
+  },
+};

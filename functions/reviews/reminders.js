@@ -1,0 +1,35 @@
+import { isActive, REMIND_REVIEWERS_AFTER } from "@gablemark/domain";
+import { readPath, readQuery, transact } from "../lib/store.js";
+import { notifyOnce } from "../notifications/notify.js";
+
+export async function remindReviewers(server) {
+  const { db, now } = server;
+  const due = await readQuery(
+    server,
+    db
+      .collection("reviews")
+      .where("status", "==", "submitted")
+      .where("reminded", "==", false)
+      .where("submittedAt", "<=", new Date(now - REMIND_REVIEWERS_AFTER)),
+  );
+  if (due.length === 0) return;
+  const reviewers = await readQuery(
+    server,
+    db.collection("users").where("role", "==", "reviewer"),
+  );
+  const reviewerIds = reviewers.filter(isActive).map(({ id }) => id);
+
+  for (const { id, round, address } of due) {
+    await notifyOnce(server, `${id}_${round}`, reviewerIds, {
+      kind: "review_due",
+      dealId: id,
+      address,
+      body: `${address} still needs an answer. We promise one within 24 hours.`,
+    });
+    await transact(server, async (call) => {
+      const review = await readPath(call, `reviews/${id}`);
+      if (review.round === round)
+        call.tx.update(db.doc(`reviews/${id}`), { reminded: true });
+    });
+  }
+}

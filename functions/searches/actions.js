@@ -1,0 +1,34 @@
+import {
+  idField,
+  MOST_SAVED_SEARCHES,
+  refuseIf,
+  savedSearchSchema,
+  searchBox,
+} from "@gablemark/domain";
+import { readQuery } from "../lib/store.js";
+
+/** Creates or replaces a saved search. The server writes it so that its box and the limit can be trusted. */
+export const save = {
+  who: ["approvedBuyer"],
+  input: savedSearchSchema.extend({
+    searchId: idField.nullable().default(null),
+  }),
+  async change(call) {
+    const { db, tx, uid, now } = call;
+    const { searchId, criteria, ...naming } = call.input;
+    const searches = db.collection("savedCriteria");
+    const own = await readQuery(call, searches.where("buyerId", "==", uid));
+    const replaced = own.find(({ id }) => id === searchId);
+    refuseIf(searchId && !replaced, "not_found");
+    refuseIf(!searchId && own.length >= MOST_SAVED_SEARCHES, "search_limit");
+    const ref = searchId ? searches.doc(searchId) : searches.doc();
+    tx.set(ref, {
+      ...criteria,
+      ...naming,
+      ...searchBox(criteria),
+      buyerId: uid,
+      createdAt: new Date(replaced?.createdAt ?? now),
+    });
+    return { searchId: ref.id };
+  },
+};

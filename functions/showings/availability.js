@@ -1,0 +1,121 @@
+import { z } from "zod/v3";
+import {
+  allDistinct,
+  DAY,
+  dayField,
+  idField,
+  overlaps,
+  refuseIf,
+  SLOT,
+  SLOT_MINUTES,
+} from "@gablemark/domain";
+import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { instantIn } from "../lib/propertyTime.js";
+import { readQuery } from "../lib/store.js";
+import { cancelShowing, readFutureShowings } from "./cancelShowing.js";
+
+const OPENS_AHEAD = 60 * DAY;
+
+const minuteOfDay = z
+  .number()
+  .int()
+  .min(0)
+  .max(24 * 60)
+  .multipleOf(SLOT_MINUTES);
+
+export const readOpenWindows = (call, dealId) =>
+  readQuery(
+    call,
+    call.db
+      .collection("availabilityWindows")
+      .where("dealId", "==", dealId)
+      .where("end", ">", new Date(call.now)),
+  );
+
+/** Lets reviewers list the live deals that have run out of times. */
+const noteLastTime = ({ db, tx }, dealId, windows) =>
+  tx.update(db.doc(`reviews/${dealId}`), {
+    timesEndAt: new Date(Math.max(0, ...windows.map(({ end }) => end))),
+  });
+
+function windowOn({ timeZone, occupancy }, day, { from, to }) {
+  const fixedSlot = occupancy === "occupied";
+  refuseIf(fixedSlot && to - from !== SLOT_MINUTES, "slot_off_grid");
+  const start = instantIn(timeZone, day, from);
+  const end = fixedSlot ? start + SLOT : instantIn(timeZone, day, to);
+  refuseIf(start === null || end === null, "time_skipped");
+  return { start, end, fixedSlot };
+}
+
+/** Opens the same times, in the property's zone, on each of several days. */
+export const addTimes = {
+  who: ["reviewer"],
+  input: dealInput({
+    days: z.array(dayField).min(1).max(15).refine(allDistinct),
+    ranges: z
+      .array(
+        z
+          .strictObject({ from: minuteOfDay, to: minuteOfDay })
+          .refine(({ from, to }) => from < to),
+      )
+      .min(1)
+      .max(30),
+  }),
+  reads: readsDeal,
+  async change(call, { deal }) {
+    const { db, tx, now, input } = call;
+    refuseIf(deal?.status !== "live", "deal_not_live");
+    const added = input.days.flatMap((day) =>
+      input.ranges.map((range) => windowOn(deal, day, range)),
+    );
+    const all = [...added, ...(await readOpenWindows(call, deal.id))];
+    for (const window of added) {
+      refuseIf(window.end - SLOT <= now, "slot_past");
+      refuseIf(window.start > now + OPENS_AHEAD, "times_too_far");
+      refuseIf(
+        all.some((other) => other !== window && overlaps(other, window)),
+        "times_overlap",
+      );
+      tx.set(db.collection("availabilityWindows").doc(), {
+        ...window,
+        dealId: deal.id,
+        start: new Date(window.start),
+        end: new Date(window.end),
+      });
+    }
+    noteLastTime(call, deal.id, all);
+    return { added: added.length };
+  },
+};
+
+/** `bookings` is how many the reviewer was warned of, so a newer one is never cancelled unseen. */
+export const removeTime = {
+  who: ["reviewer"],
+  input: z.strictObject({
+    windowId: idField,
+    bookings: z.number().int().min(0),
+  }),
+  reads: ({ windowId }) => ({ window: `availabilityWindows/${windowId}` }),
+  async change(call, { window }) {
+    refuseIf(!window, "not_found");
+    const [showings, windows] = await Promise.all([
+      readFutureShowings(call, window.dealId),
+      readOpenWindows(call, window.dealId),
+    ]);
+    const inside = showings.filter((showing) => overlaps(showing, window));
+    refuseIf(inside.length > call.input.bookings, "times_booked");
+    for (const showing of inside) {
+      cancelShowing(call, showing, {
+        why: "That time is no longer offered. You can book another.",
+        tell: showing.buyerId,
+      });
+    }
+    call.tx.delete(call.db.doc(`availabilityWindows/${window.id}`));
+    noteLastTime(
+      call,
+      window.dealId,
+      windows.filter(({ id }) => id !== window.id),
+    );
+    return { showingsCancelled: inside.length };
+  },
+};

@@ -1,0 +1,124 @@
+import { parseArgs } from "node:util";
+import {
+  contactSchema,
+  emailSchema,
+  readDollars,
+  readQuantity,
+  standardFrom,
+  standardSchema,
+  typed,
+} from "@gablemark/domain";
+import {
+  findAuthUser,
+  findOrCreateAuthUser,
+} from "../functions/accounts/authUsers.js";
+import {
+  deleteUser,
+  reinstateUser,
+  suspendUser,
+} from "../functions/accounts/closing.js";
+import { enroll } from "../functions/accounts/registration.js";
+import { readPath } from "../functions/lib/store.js";
+
+const STANDARD_OPTIONS = {
+  "ceiling-percent": ["ceilingPercent", readQuantity("75")],
+  "least-spread": ["leastSpread", readDollars],
+  "fee-to-keep": ["feeToKeep", readDollars],
+  "least-days-vacant": ["leastDaysVacant", readQuantity("7")],
+  "least-days-occupied": ["leastDaysOccupied", readQuantity("10")],
+};
+
+function readOption(options, name, field) {
+  const { data, error } = field.safeParse(options[name] ?? "");
+  if (error) throw new Error(`--${name}: ${error.issues[0].message}`);
+  return data;
+}
+
+const onAccount = (act, done, role) => ({
+  options: ["email"],
+  async run(server, options) {
+    const email = readOption(options, "email", emailSchema.shape.email);
+    const authUser = await findAuthUser(server, email);
+    if (!authUser) throw new Error(`No account uses ${email}.`);
+    const user = await readPath(server, `users/${authUser.uid}`);
+    if (!user && act !== deleteUser)
+      throw new Error(`${email} never finished signing up.`);
+    if (role && user?.role !== role)
+      throw new Error(`${email} is not a ${role}.`);
+    await act(server, authUser.uid);
+    return `${email} ${done}.`;
+  },
+});
+
+const COMMANDS = {
+  "add-reviewer": {
+    options: ["email", "name", "phone"],
+    async run(server, options) {
+      const email = readOption(options, "email", emailSchema.shape.email);
+      const name = readOption(options, "name", contactSchema.shape.name);
+      const phone = readOption(options, "phone", contactSchema.shape.phone);
+      await enroll(server, await findOrCreateAuthUser(server, email), {
+        role: "reviewer",
+        name,
+        phone,
+      });
+      return `${email} can now sign in as a reviewer.`;
+    },
+  },
+  "remove-reviewer": onAccount(
+    deleteUser,
+    "is no longer a reviewer, and the account is deleted",
+    "reviewer",
+  ),
+  suspend: onAccount(suspendUser, "is suspended"),
+  reinstate: onAccount(reinstateUser, "can sign in again"),
+  "delete-account": onAccount(deleteUser, "is deleted"),
+  "set-standard": {
+    options: Object.keys(STANDARD_OPTIONS),
+    async run(server, options) {
+      const standard = standardFrom(await readPath(server, "settings/review"));
+      for (const [option, [name, read]] of Object.entries(STANDARD_OPTIONS)) {
+        if (option in options)
+          standard[name] = readOption(
+            options,
+            option,
+            typed(read, standardSchema.shape[name]),
+          );
+      }
+      await server.db.doc("settings/review").set(standard);
+      return Object.entries(STANDARD_OPTIONS)
+        .map(([option, [name]]) => `${option}: ${standard[name]}`)
+        .join("\n");
+    },
+  },
+};
+
+const USAGE = [
+  "Commands:",
+  ...Object.entries(COMMANDS).map(
+    ([name, { options }]) =>
+      `  ${name} ${options.map((option) => `--${option}`).join(" ")}`,
+  ),
+].join("\n");
+
+/** `connect(options)` gives the server to act on. Resolves to the line to print. */
+export async function runCommand([name, ...args], connect) {
+  if (!Object.hasOwn(COMMANDS, name)) throw new Error(USAGE);
+  const { options, run } = COMMANDS[name];
+  const { values } = parseArgs({
+    args,
+    options: Object.fromEntries(
+      ["project", ...options].map((option) => [option, { type: "string" }]),
+    ),
+  });
+  return run({ now: Date.now(), ...connect(values) }, values);
+}
+
+export async function runFromCommandLine(connect) {
+  try {
+    console.log(await runCommand(process.argv.slice(2), connect));
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}
