@@ -4,18 +4,24 @@ import {
   explanationSchema,
   idField,
   isActive,
+  mediaKeysIn,
   mediaOwner,
   refuseIf,
 } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
 
+const draftPath = (uid) => `users/${uid}/applicationDrafts/${uid}`;
+
 export const apply = {
   who: ["buyer"],
   input: applicationSchema,
-  reads: (input, uid) => ({ earlier: `buyerQualifications/${uid}` }),
+  reads: (input, uid) => ({
+    earlier: `buyerQualifications/${uid}`,
+    draft: draftPath(uid),
+  }),
   change(
     { db, tx, uid, now, input: { markets, documents, ...funds } },
-    { earlier },
+    { earlier, draft },
   ) {
     refuseIf(earlier && earlier.status !== "denied", "application_open");
     refuseIf(
@@ -31,14 +37,7 @@ export const apply = {
       documentKeys: documents.map(({ key }) => key),
       documentNames: documents.map(({ name }) => name),
       // Kept so that deleting the account can erase these too.
-      earlierDocumentKeys: earlier
-        ? [
-            ...new Set([
-              ...earlier.earlierDocumentKeys,
-              ...earlier.documentKeys,
-            ]),
-          ]
-        : [],
+      earlierDocumentKeys: [...new Set(mediaKeysIn([earlier, draft]))],
       round: (earlier?.round ?? 0) + 1,
       submittedAt: new Date(now),
       decidedBy: null,
@@ -46,7 +45,7 @@ export const apply = {
       explanation: null,
     });
     tx.update(db.doc(`users/${uid}`), { buyerStatus: "pending" });
-    tx.delete(db.doc(`users/${uid}/applicationDrafts/${uid}`));
+    tx.delete(db.doc(draftPath(uid)));
   },
 };
 

@@ -1,5 +1,7 @@
 import {
-  _FOR_DEMAND,
+  boxAround,
+  DAY,
+  LEAST_SEARCHES_FOR_DEMAND,
   matchesProperty,
   milesBetween,
   MONEY_CRITERIA,

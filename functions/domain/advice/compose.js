@@ -31,9 +31,7 @@ export const carriedItem = (item, { deal }) => ({
   shots: item.shots.filter(
     (shot) => !deal.photos.some((photo) => photo.shot === shot),
   ),
-  photoKeys: item.photoKeys.filter((key) =>
-    deal.photos.some((photo) => photo.key === key),
-  ),
+  photoKeys: item.photoKeys,
 });
 
 export const formatTarget = (target) =>
@@ -95,6 +93,9 @@ export function resolveItem(draft, context) {
     : { data: draft.target };
   const aimed = {
     ...draft,
+    photoKeys: draft.photoKeys.filter((key) =>
+      context.deal.photos.some((photo) => photo.key === key),
+    ),
     target: edited.data ?? reason.target?.(context) ?? null,
   };
   const item = { ...aimed, text: draft.text ?? reason.draft(aimed, context) };
