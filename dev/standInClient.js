@@ -19,6 +19,6 @@ export function listMail(origin, { to = "", limit = 100 } = {}) {
   );
 }
 
-export function signInCodeIn(mail) {
-  return mail.text.match(/\b\d{6}\b/)?.[0];
+export function signInCodeIn({ subject, text }) {
+  return /\bcode\b/.test(subject) ? text.match(/\b\d{6}\b/)?.[0] : undefined;
 }

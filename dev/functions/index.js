@@ -1,6 +1,6 @@
 import "./stayLocal.js";
 import { getFirestore } from "firebase-admin/firestore";
-import { onCall } from "firebase-functions/https";
+import { onCall } from "firebase-functions/v2/https";
 import { createFunctions } from "../../functions/createFunctions.js";
 import { createMailer } from "../../functions/lib/mailer.js";
 import { DEV_STACK, LOOPBACK, originOf, TEST_STACK } from "../stacks.js";
@@ -20,7 +20,7 @@ export const {
   showings,
   places,
   deliverNotification,
-  alertBuyers,
+  followUpDealEvent,
   housekeeping,
 } = createFunctions({
   mailer: createMailer({

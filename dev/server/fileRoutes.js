@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { MOST_FILE_BYTES } from "@gablemark/domain";
 import express from "express";
 import createError from "http-errors";
 import jwt from "jsonwebtoken";
@@ -6,7 +7,7 @@ import { parseKey } from "./fileStore.js";
 
 const LINK_LIFE = "5m";
 
-const readBytes = express.raw({ type: () => true, limit: "15mb" });
+const readBytes = express.raw({ type: () => true, limit: MOST_FILE_BYTES });
 const fileOf = (req) => parseKey(req.params.key.join("/"));
 
 /** What a device may do with files, given its Firebase ID token. */

@@ -29,7 +29,7 @@ const CLI_ENV = {
 
 /** The CLI's errors, and what the functions log above debug level. */
 const isWorthShowing = (line) =>
-  /^(⬢|>)/.test(line) &&
+  /^(⬢|>|\w*Error\b)/.test(line) &&
   !/"severity":"DEBUG"|will drop support for Java/.test(line);
 
 function firebaseConfig({ ports, host, folder, reload }) {
@@ -69,7 +69,7 @@ function reloadOnChange(scope) {
   scope.defer(() => watcher.close());
 }
 
-async function isLoaded(stack, name) {
+async function answers(stack, name) {
   const response = await fetch(callableUrl(stack, name), {
     method: "POST",
     headers: { "Content-Type": "application/json" },
@@ -108,19 +108,16 @@ export async function startEmulators(scope, { stack, host, saveTo, reload }) {
       onLine: (line) => isWorthShowing(line) && console.log(line),
     },
   );
+  // The CLI carries on when the functions fail to load.
+  if (!(await answers(stack, "accounts"))) {
+    throw new SetupError(`${cli.output()}\nThe functions did not load.`);
+  }
   if (reload) reloadOnChange(scope);
 
   const hub = originOf(stack, "hub");
   return {
-    /** Also the check that they loaded: the CLI carries on when they don't. */
-    async warmFunctions() {
-      const loaded = await Promise.all(
-        CALLABLES.map((name) => isLoaded(stack, name)),
-      );
-      if (loaded.includes(false)) {
-        throw new SetupError(`${cli.output()}\nThe functions did not load.`);
-      }
-    },
+    warmFunctions: () =>
+      Promise.all(CALLABLES.map((name) => answers(stack, name))),
     save: () =>
       request(`${hub}/_admin/export`, {
         method: "POST",
