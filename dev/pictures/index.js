@@ -1,0 +1,2 @@
+export { drawDocument } from "./drawDocument.js";
+export { drawPhoto } from "./drawPhoto.js";
