@@ -4,7 +4,7 @@ import { nodeProject, phoneProjects } from "./test/support/jest/projects.js";
 export default {
   testTimeout: 30_000,
   projects: [
-    nodeProject("domain", ["domain/**/*.test.js", "dev/*.test.js"]),
-    ...phoneProjects(["screens/**/*.test.js"]),
+    nodeProject("domain", ["domain/**/*.test.js"]),
+    ...phoneProjects(["screens/**/*.test.js", "dev/*.test.js"]),
   ],
 };

@@ -10,6 +10,7 @@ export const DEV_STACK = {
     firestoreSocket: 9150,
     functions: 5001,
     hub: 4400,
+    logging: 4500,
     eventarc: 9299,
     tasks: 9499,
   },

@@ -20,5 +20,5 @@ export function listMail(origin, { to = "", limit = 100 } = {}) {
 }
 
 export function signInCodeIn({ subject, text }) {
-  return /\bcode\b/.test(subject) ? text.match(/\b\d{6}\b/)?.[0] : undefined;
+  return subject.endsWith(" code") ? text.match(/\b\d{6}\b/)?.[0] : undefined;
 }

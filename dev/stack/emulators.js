@@ -49,6 +49,7 @@ function firebaseConfig({ ports, host, folder, reload }) {
       },
       functions: { host, port: ports.functions },
       hub: { host: LOOPBACK, port: ports.hub },
+      logging: { host: LOOPBACK, port: ports.logging },
       eventarc: { host: LOOPBACK, port: ports.eventarc },
       tasks: { host: LOOPBACK, port: ports.tasks },
       ui: { enabled: false },

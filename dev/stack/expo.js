@@ -5,6 +5,9 @@ import { EXPO_ENV, startServer } from "./programs.js";
 import { SetupError } from "./scope.js";
 
 const READY = /Logs for your project will appear below/;
+/** Progress bars, and what React logs on every page load. */
+const ROUTINE =
+  /[░▓]|\(1 module\)|React DevTools|Running application|"rootTag"|: (ON|OFF)\.$/;
 
 /** Starts Metro and builds the web bundle, so that the first visit is quick. */
 export async function startExpo(scope, { stack, lan }) {
@@ -27,7 +30,7 @@ export async function startExpo(scope, { stack, lan }) {
       },
       ready: READY,
       onLine: (line) =>
-        isPastGreeting && !/[░▓]/.test(line) && console.log(line),
+        isPastGreeting && !ROUTINE.test(line) && console.log(line),
     },
   );
   isPastGreeting = true;

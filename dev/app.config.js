@@ -1,0 +1,3 @@
+import production from "../app.config.js";
+
+export default production;

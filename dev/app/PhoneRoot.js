@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { getReactNativePersistence } from "firebase/auth";
+import App from "../../App";
+import device from "../../services/DeviceService";
+import { DEV_STACK } from "../stacks";
+import { connect } from "./connect";
+import PanelDrawer from "./panel/PanelDrawer";
+import { createPhoneMediaStore } from "./standIns/phoneMediaStore";
+import { createPhonePushSender } from "./standIns/phonePushSender";
+
+const { origin, fileServer, session, sharedAdapters } = connect({
+  stack: DEV_STACK,
+  // The computer that served the bundle also runs the emulators.
+  host: Constants.expoConfig.hostUri.split(":")[0],
+  persistence: getReactNativePersistence(AsyncStorage),
+});
+
+const adapters = {
+  ...sharedAdapters,
+  mediaStore: createPhoneMediaStore(fileServer),
+  pushSender: createPhonePushSender({ origin }),
+  device,
+};
+
+function PhoneRoot() {
+  return (
+    <>
+      <App adapters={adapters} />
+      <PanelDrawer session={session} />
+    </>
+  );
+}
+
+export default PhoneRoot;

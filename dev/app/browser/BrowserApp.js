@@ -1,0 +1,17 @@
+import { use } from "react";
+import App from "../../../App";
+import PanelDrawer from "../panel/PanelDrawer";
+import Banner from "./Banner";
+
+function BrowserApp({ tab, hasDrawer }) {
+  const { adapters, session } = use(tab);
+  return (
+    <>
+      <App adapters={adapters} />
+      {hasDrawer && <PanelDrawer session={session} />}
+      <Banner />
+    </>
+  );
+}
+
+export default BrowserApp;

@@ -1,0 +1,57 @@
+import { NOTIFICATION_KINDS } from "@gablemark/domain";
+import {
+  browserSessionPersistence,
+  signInWithCustomToken,
+} from "firebase/auth";
+import { connect } from "../connect";
+import { createBrowserDevice } from "../standIns/browserDevice";
+import { createBrowserMediaStore } from "../standIns/browserMediaStore";
+import { createBrowserPushSender } from "../standIns/browserPushSender";
+import { showBanner } from "./Banner";
+import { rememberSignIns, restoreLastSignIn } from "./lastSignIn";
+
+/** Reads a parameter meant for the dev entry, and hides it from the app. */
+export function takeParam(name) {
+  const url = new URL(location.href);
+  const value = url.searchParams.get(name);
+  url.searchParams.delete(name);
+  if (value) history.replaceState(history.state, "", url.href);
+  return value;
+}
+
+/** Connects this tab. `?customToken=` signs it in first, which tests use. */
+export async function startTab(stack) {
+  await restoreLastSignIn();
+  const { origin, fileServer, session, sharedAdapters } = connect({
+    stack,
+    host: location.hostname,
+    persistence: browserSessionPersistence,
+  });
+  const { auth } = sharedAdapters.firebase;
+  rememberSignIns(auth);
+
+  const customToken = takeParam("customToken");
+  if (customToken) await signInWithCustomToken(auth, customToken);
+
+  const adapters = {
+    ...sharedAdapters,
+    mediaStore: createBrowserMediaStore(fileServer),
+    pushSender: createBrowserPushSender({
+      origin,
+      tabStorage: sessionStorage,
+      show: ({ kind }, onPress) =>
+        showBanner({
+          testID: "push-banner",
+          icon: "notifications",
+          title: NOTIFICATION_KINDS[kind].title,
+          detail: "Gablemark · Tap to open",
+          onPress,
+        }),
+    }),
+    device: createBrowserDevice({
+      announce: (words) =>
+        showBanner({ testID: "copied-banner", icon: "copy", ...words }),
+    }),
+  };
+  return { adapters, session };
+}
