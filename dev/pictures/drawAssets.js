@@ -7,7 +7,11 @@ import { at, picture, rect, stroke } from "./svg.js";
 
 const { ink, card, attention } = theme.color;
 const PURE_WHITE = "#FFFFFF";
-const WELCOME = { seed: 746, width: 1200, height: 570 };
+const WELCOME = {
+  seed: 746,
+  width: 1200,
+  crop: { left: 0, top: 96, width: 1600, height: 760 },
+};
 
 // `share` is the mark's part of the width. Android masks all but the middle 61%
 // of an adaptive icon, and reads only the alpha of the one-color ones.
@@ -42,6 +46,7 @@ for (const { name, size, share, ground, corner, tint } of ICONS) {
 
 const { full } = await drawPhoto({ shot: "front", seed: WELCOME.seed });
 await sharp(full)
-  .resize(WELCOME.width, WELCOME.height)
+  .extract(WELCOME.crop)
+  .resize(WELCOME.width)
   .jpeg({ quality: 84, mozjpeg: true })
   .toFile(assetPath("welcome.jpg"));

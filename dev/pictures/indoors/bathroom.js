@@ -5,7 +5,6 @@ import {
   IRON,
   LAMPLIGHT,
   lighter,
-  shadow,
   STEEL,
   WHITE,
 } from "../color.js";

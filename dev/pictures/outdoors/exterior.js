@@ -135,10 +135,10 @@ export function front(scene) {
         shrub(scene, x, GROUND + 16, random.between(0.7, 1.05)),
     ),
     framingTrees(scene),
-    scene.propertyType === "single_family" &&
-      at(doors[0] - 190, SIDEWALK - 12, mailbox(scene), 0.85),
     weeds(scene, GROUND + 16, SIDEWALK),
     street(),
+    scene.propertyType === "single_family" &&
+      at(doors[0] - 190, SIDEWALK + 42, mailbox(scene), 0.85),
   ]);
 }
 

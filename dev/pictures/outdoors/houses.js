@@ -175,7 +175,7 @@ const victorian = (scene) => ({
     slope({ ...scene, worn: 0 }, 140, 340, 460, 172, 124),
     [80, 304].map((sill) => plainSash(scene, 240, sill, 104, 116)),
     sash(scene, -200, 80, 90),
-    porch(scene, -340, 120, -20),
+    porch(scene, -340, 130, -20),
   ],
 });
 

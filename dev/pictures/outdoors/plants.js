@@ -4,8 +4,8 @@ import { at, disc, oval, polygon, rect, shape, stroke, times } from "../svg.js";
 const BARK = "#6B4F3D";
 
 const trunk = () => [
-  shape("M-20 0Q-11-30-10-230H10Q11-30 20 0Z", BARK),
-  stroke("M0-120L-52-200M0-150L48-215", BARK, 12),
+  shape("M-20 0Q-11-30-9-280H9Q11-30 20 0Z", BARK),
+  stroke("M0-120L-64-220M0-150L60-232", BARK, 12),
 ];
 
 function shadeTree({ random }, leaf) {

@@ -21,8 +21,8 @@ const platform = (scene, left, right, doorX, color) => [
   spaced(left, right - 8, (right - left) / 18, (x) =>
     rect(x, -28, 8, 34, darker(color, 0.16)),
   ),
-  railing(scene, left, doorX - 62, 32, color),
-  railing(scene, doorX + 62, right, 32, color),
+  railing(scene, left, doorX - 80, 32, color),
+  railing(scene, doorX + 80, right, 32, color),
   rect(left - 6, -35, right - left + 12, 11, color, 2),
 ];
 
@@ -46,11 +46,11 @@ const column = (x) => [
 export const portico = (scene, doorX) => [
   stoop(scene, doorX),
   !scene.rear && [
-    [-72, 72].map((offset) => column(doorX + offset)),
+    [-84, 84].map((offset) => column(doorX + offset)),
     gable(
       { ...scene, wall: WHITE, material: "stucco" },
-      doorX - 84,
-      doorX + 84,
+      doorX - 94,
+      doorX + 94,
       206,
       50,
       15,
@@ -60,7 +60,7 @@ export const portico = (scene, doorX) => [
 
 export function porch(scene, left, right, doorX) {
   if (scene.rear) return deck(scene, doorX);
-  const inner = [doorX - 70, doorX + 70].filter(
+  const inner = [doorX - 86, doorX + 86].filter(
     (x) => x > left + 60 && x < right - 60,
   );
   return [
