@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addressKey } from "../../functions/domain/addressKey.js";
 
 const SEEDED = { seed: 412, numRuns: 500 };

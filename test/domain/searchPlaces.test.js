@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { searchPlaces } from "../../functions/places/searchPlaces.js";
 
 const SEEDED = { seed: 43211, numRuns: 500 };
