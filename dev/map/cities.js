@@ -1,0 +1,167 @@
+/**
+ * The places that the drawn map names, as [name, lat, lng]. Earlier ones win
+ * where two names would overlap. Positions are approximate, and most are
+ * centers worked out from GeoNames postal data (CC BY 4.0).
+ */
+
+// prettier-ignore
+const METROPOLISES = [
+  ["New York", 40.75, -73.98], ["Los Angeles", 34.05, -118.24],
+  ["Chicago", 41.88, -87.65], ["Houston", 29.76, -95.37],
+  ["Columbus", 39.962, -83.001], ["Kansas City", 39.1, -94.58],
+  ["Indianapolis", 39.768, -86.158], ["Phoenix", 33.45, -112.07],
+  ["Philadelphia", 39.98, -75.16], ["Dallas", 32.78, -96.8],
+  ["Seattle", 47.61, -122.33], ["Denver", 39.73, -104.99],
+  ["Miami", 25.77, -80.21], ["Atlanta", 33.79, -84.39],
+  ["San Francisco", 37.77, -122.42], ["Washington", 38.9, -77.03],
+  ["Boston", 42.35, -71.06], ["Minneapolis", 44.98, -93.3],
+  ["Detroit", 42.38, -83.1], ["San Antonio", 29.45, -98.5],
+  ["San Diego", 32.77, -117.13], ["St. Louis", 38.63, -90.22],
+  ["Charlotte", 35.21, -80.83], ["Nashville", 36.16, -86.78],
+  ["Portland", 45.52, -122.64], ["Las Vegas", 36.15, -115.22],
+  ["Austin", 30.31, -97.74], ["Jacksonville", 30.32, -81.65],
+  ["San Jose", 37.32, -121.88], ["Baltimore", 39.31, -76.62],
+  ["Tampa", 28.01, -82.49], ["Pittsburgh", 40.45, -79.98],
+  ["Cincinnati", 39.11, -84.51], ["Cleveland", 41.48, -81.63],
+  ["Orlando", 28.52, -81.38], ["Salt Lake City", 40.75, -111.88],
+  ["New Orleans", 29.96, -90.07],
+];
+
+// prettier-ignore
+const CITIES = [
+  ["Fort Worth", 32.75, -97.33], ["Oklahoma City", 35.48, -97.53],
+  ["El Paso", 31.8, -106.43], ["Memphis", 35.13, -89.98],
+  ["Louisville", 38.22, -85.7], ["Milwaukee", 43.05, -87.94],
+  ["Albuquerque", 35.1, -106.61], ["Tucson", 32.22, -110.95],
+  ["Fresno", 36.79, -119.78], ["Sacramento", 38.57, -121.44],
+  ["Omaha", 41.26, -96.02], ["Colorado Springs", 38.85, -104.74],
+  ["Raleigh", 35.82, -78.64], ["Virginia Beach", 36.83, -76.04],
+  ["Oakland", 37.8, -122.23], ["Tulsa", 36.14, -95.95],
+  ["Bakersfield", 35.39, -119.04], ["Wichita", 37.7, -97.32],
+  ["Honolulu", 21.31, -157.85], ["Anchorage", 61.18, -149.88],
+  ["Lexington", 38.03, -84.5], ["Stockton", 37.97, -121.31],
+  ["Corpus Christi", 27.75, -97.41], ["Riverside", 33.94, -117.39],
+  ["Newark", 40.73, -74.19], ["St. Paul", 44.95, -93.11],
+  ["Greensboro", 36.08, -79.81], ["Lincoln", 40.82, -96.69],
+  ["Buffalo", 42.91, -78.83], ["Toledo", 41.67, -83.57],
+  ["Fort Wayne", 41.07, -85.12], ["Madison", 43.07, -89.38],
+  ["Lubbock", 33.57, -101.88], ["Laredo", 27.56, -99.48],
+  ["Reno", 39.53, -119.82], ["Boise", 43.6, -116.22],
+  ["Richmond", 37.54, -77.46], ["Spokane", 47.66, -117.39],
+  ["Baton Rouge", 30.45, -91.12], ["Des Moines", 41.6, -93.62],
+  ["Birmingham", 33.51, -86.81], ["Rochester", 43.16, -77.61],
+  ["Little Rock", 34.75, -92.34], ["Huntsville", 34.73, -86.62],
+  ["Grand Rapids", 42.95, -85.63], ["Amarillo", 35.2, -101.84],
+  ["Montgomery", 32.37, -86.28], ["Tallahassee", 30.45, -84.27],
+  ["Sioux Falls", 43.54, -96.73], ["Knoxville", 35.96, -83.95],
+  ["Akron", 41.08, -81.52], ["Dayton", 39.75, -84.18],
+  ["Providence", 41.82, -71.43], ["Chattanooga", 35.03, -85.28],
+  ["Mobile", 30.68, -88.1], ["Shreveport", 32.47, -93.77],
+  ["Eugene", 44.06, -123.09], ["Springfield", 37.19, -93.29],
+  ["Jackson", 32.32, -90.19], ["Charleston", 32.8, -79.95],
+  ["Columbia", 34.03, -81], ["Savannah", 32.02, -81.1],
+  ["Syracuse", 43.05, -76.15], ["Albany", 42.68, -73.78],
+  ["Hartford", 41.77, -72.68], ["Fargo", 46.86, -96.81],
+  ["Billings", 45.78, -108.57], ["Tacoma", 47.23, -122.45],
+  ["Fort Myers", 26.57, -81.84], ["Topeka", 39.04, -95.7],
+];
+
+// prettier-ignore
+const TOWNS = [
+  ["Portland", 43.67, -70.27], ["Burlington", 44.5, -73.23],
+  ["Manchester", 42.99, -71.45], ["Wilmington", 39.76, -75.56],
+  ["Charleston", 38.35, -81.61], ["Cheyenne", 41.16, -104.8],
+  ["Casper", 42.85, -106.32], ["Bismarck", 46.83, -100.73],
+  ["Rapid City", 44.06, -103.26], ["Missoula", 46.88, -114.03],
+  ["Santa Fe", 35.66, -105.98], ["Flagstaff", 35.19, -111.66],
+  ["Duluth", 46.79, -92.11], ["Green Bay", 44.5, -88.03],
+  ["Lansing", 42.73, -84.56], ["Peoria", 40.7, -89.6],
+  ["Springfield", 39.8, -89.65], ["Champaign", 40.11, -88.28],
+  ["Cedar Rapids", 41.98, -91.66], ["Harrisburg", 40.27, -76.88],
+  ["Erie", 42.11, -80.08], ["Roanoke", 37.27, -79.94],
+  ["Asheville", 35.6, -82.54], ["Augusta", 33.47, -82.05],
+  ["Pensacola", 30.42, -87.27], ["Waco", 31.55, -97.14],
+  ["Fayetteville", 36.08, -94.16], ["Youngstown", 41.1, -80.65],
+  ["Canton", 40.81, -81.38], ["Springfield", 39.93, -83.81],
+  ["Mansfield", 40.76, -82.52], ["Lima", 40.75, -84.13],
+  ["Newark", 40.058, -82.401], ["Lancaster", 39.714, -82.599],
+  ["Delaware", 40.299, -83.068], ["Zanesville", 39.93, -82.01],
+  ["Marion", 40.6, -83.1], ["Chillicothe", 39.34, -82.99],
+  ["Dublin", 40.099, -83.114], ["Westerville", 40.126, -82.929],
+  ["Grove City", 39.881, -83.093], ["Reynoldsburg", 39.955, -82.812],
+  ["Evansville", 37.97, -87.56], ["South Bend", 41.68, -86.25],
+  ["Bloomington", 39.17, -86.52], ["Lafayette", 40.39, -86.88],
+  ["Muncie", 40.2, -85.4], ["Terre Haute", 39.47, -87.4],
+  ["Kokomo", 40.47, -86.14], ["Anderson", 40.1, -85.67],
+  ["Carmel", 39.978, -86.118], ["Fishers", 39.957, -86.013],
+  ["Greenwood", 39.614, -86.107], ["Noblesville", 40.046, -86.009],
+  ["Plainfield", 39.704, -86.399], ["Columbia", 38.95, -92.33],
+  ["Jefferson City", 38.55, -92.24], ["St. Joseph", 39.76, -94.84],
+  ["Joplin", 37.07, -94.51], ["Lawrence", 38.96, -95.25],
+  ["Overland Park", 38.982, -94.671], ["Olathe", 38.881, -94.819],
+  ["Independence", 39.091, -94.416], ["Lee's Summit", 38.911, -94.382],
+  ["Liberty", 39.246, -94.419], ["Leavenworth", 39.311, -94.922],
+  ["Blue Springs", 39.017, -94.282],
+];
+
+// prettier-ignore
+const SUBURBS = [
+  ["Hilliard", 40.033, -83.158], ["Gahanna", 40.019, -82.879],
+  ["Upper Arlington", 40.02, -83.065], ["Worthington", 40.093, -83.018],
+  ["Whitehall", 39.967, -82.885], ["Bexley", 39.969, -82.938],
+  ["Pickerington", 39.884, -82.754], ["New Albany", 40.081, -82.809],
+  ["Groveport", 39.853, -82.888], ["Canal Winchester", 39.843, -82.805],
+  ["Powell", 40.18, -83.09], ["Pataskala", 40, -82.67],
+  ["Obetz", 39.879, -82.951], ["Marysville", 40.24, -83.36],
+  ["London", 39.9, -83.44], ["Circleville", 39.6, -82.93],
+  ["Sunbury", 40.27, -82.85], ["Plain City", 40.1, -83.27],
+  ["West Jefferson", 39.94, -83.29], ["Johnstown", 40.14, -82.7],
+  ["Ashville", 39.73, -82.94], ["Lawrence", 39.839, -86.025],
+  ["Speedway", 39.793, -86.25], ["Beech Grove", 39.72, -86.09],
+  ["Zionsville", 39.951, -86.262], ["Brownsburg", 39.85, -86.39],
+  ["Avon", 39.76, -86.4], ["Westfield", 40.05, -86.15],
+  ["Southport", 39.665, -86.128], ["Greenfield", 39.79, -85.81],
+  ["Franklin", 39.49, -86.06], ["Mooresville", 39.59, -86.36],
+  ["Shelbyville", 39.5, -85.79], ["Lebanon", 40.04, -86.46],
+  ["Danville", 39.76, -86.53], ["Cumberland", 39.776, -85.957],
+  ["Shawnee", 39.025, -94.72], ["Lenexa", 38.954, -94.734],
+  ["Leawood", 38.92, -94.62], ["Prairie Village", 38.992, -94.634],
+  ["Raytown", 39.009, -94.464], ["Gladstone", 39.204, -94.555],
+  ["Grandview", 38.88, -94.52], ["Belton", 38.82, -94.53],
+  ["Raymore", 38.8, -94.45], ["North Kansas City", 39.143, -94.573],
+  ["Parkville", 39.195, -94.682], ["Bonner Springs", 39.07, -94.92],
+  ["Gardner", 38.81, -94.92], ["Smithville", 39.39, -94.56],
+  ["Kearney", 39.37, -94.36], ["Platte City", 39.36, -94.79],
+  ["Grain Valley", 39.03, -94.21],
+];
+
+// prettier-ignore
+const NEIGHBORHOODS = [
+  ["Clintonville", 40.04, -83.015], ["Linden", 40.02, -82.968],
+  ["Hilltop", 39.95, -83.075], ["Franklinton", 39.957, -83.025],
+  ["German Village", 39.946, -82.993], ["Short North", 39.979, -83.004],
+  ["Northland", 40.075, -82.965], ["Driving Park", 39.944, -82.955],
+  ["Eastmoor", 39.96, -82.912], ["South Side", 39.922, -82.98],
+  ["University District", 39.999, -83.007], ["Broad Ripple", 39.868, -86.141],
+  ["Irvington", 39.769, -86.072], ["Fountain Square", 39.752, -86.14],
+  ["Haughville", 39.778, -86.2], ["Martindale", 39.802, -86.122],
+  ["Garfield Park", 39.731, -86.143], ["Butler-Tarkington", 39.838, -86.165],
+  ["Near Eastside", 39.779, -86.112], ["Eagledale", 39.815, -86.232],
+  ["Westport", 39.053, -94.592], ["Waldo", 38.992, -94.594],
+  ["Brookside", 39.015, -94.588], ["Ivanhoe", 39.052, -94.557],
+  ["Historic Northeast", 39.11, -94.53], ["Ruskin Heights", 38.918, -94.507],
+  ["Argentine", 39.073, -94.665], ["Rosedale", 39.058, -94.62],
+  ["Strawberry Hill", 39.11, -94.622],
+];
+
+const sized = (places, traits) =>
+  places.map(([name, lat, lng]) => ({ name, lat, lng, ...traits }));
+
+/** `fromZoom` is where a name appears; `miles` is the built-up area's radius. */
+export default [
+  ...sized(METROPOLISES, { rank: "major", fromZoom: 0, miles: 10 }),
+  ...sized(CITIES, { rank: "city", fromZoom: 4, miles: 6 }),
+  ...sized(TOWNS, { rank: "town", fromZoom: 5.8, miles: 3.2 }),
+  ...sized(SUBURBS, { rank: "town", fromZoom: 7.8, miles: 1.8 }),
+  ...sized(NEIGHBORHOODS, { rank: "area", fromZoom: 10, miles: 0 }),
+];
