@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
+// eslint-disable-next-line import/named -- only the package's React Native build exports it
 import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
 import device from "../../services/DeviceService";

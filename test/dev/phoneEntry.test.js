@@ -1,9 +1,4 @@
-import {
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
+import { fireEventAsync, render, screen } from "@testing-library/react-native";
 import PhoneRoot from "../../dev/app/PhoneRoot";
 import App from "../../App";
 import { createDemoSession } from "../../dev/app/demoSession";
@@ -36,9 +31,11 @@ const account = DEMO_ACCOUNTS.find(({ featured }) => featured);
 
 async function chooseAccount() {
   render(<PhoneRoot />);
-  fireEvent.press(screen.getByLabelText("Open demo accounts and mail"));
+  await fireEventAsync.press(
+    screen.getByLabelText("Open demo accounts and mail"),
+  );
   await screen.findByText("204816");
-  fireEvent.press(screen.getByText(account.name));
+  await fireEventAsync.press(screen.getByText(account.name));
 }
 
 test("the app gets every adapter, aimed at the computer that served it", () => {
@@ -61,9 +58,7 @@ test("the app gets every adapter, aimed at the computer that served it", () => {
 test("a demo account signs in with one tap, and the panel closes", async () => {
   await chooseAccount();
   expect(signInAs).toHaveBeenCalledWith(account.email);
-  await waitFor(() =>
-    expect(screen.queryByText(account.name)).not.toBeOnTheScreen(),
-  );
+  expect(screen.queryByText(account.name)).not.toBeOnTheScreen();
 });
 
 test("a failed sign-in says why", async () => {

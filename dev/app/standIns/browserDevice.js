@@ -28,6 +28,7 @@ export function createBrowserDevice({ announce }) {
       await del(name, store);
       forgetUrl(name);
     },
+    dropTemporary: async (uri) => URL.revokeObjectURL(uri),
     async shareText({ title, text }) {
       if (!(await setStringAsync(text))) {
         throw new Error("The browser refused access to the clipboard.");

@@ -1,0 +1,19 @@
+export default {
+  workspaces: {
+    ".": {
+      entry: [
+        "scripts/*.js",
+        "test/**/*.{test,spec}.js",
+        "test/e2e/fixtures.js",
+        "test/support/jest/*.cjs",
+        "test/support/stack/{index,start,run,keep}.js",
+      ],
+      jest: { config: ["jest.config.js", "jest.server.config.js"] },
+    },
+    dev: {
+      entry: ["functions/index.js", "pictures/drawAssets.js"],
+      // Expo's web build imports it.
+      ignoreDependencies: ["react-native-web"],
+    },
+  },
+};
