@@ -19,9 +19,12 @@ const color = {
   info: "#1B5A8E",
   infoWash: "#E7EFF5",
   scrim: "rgba(29, 35, 39, 0.6)",
+  veil: "rgba(29, 35, 39, 0.7)",
   shade: "rgba(29, 35, 39, 0.85)",
   clear: "rgba(29, 35, 39, 0)",
 };
+
+const CONTENT_WIDTH = 640;
 
 const font = { regular: "Jost_500Medium", bold: "Jost_700Bold" };
 
@@ -53,16 +56,27 @@ const theme = {
     input: face(font.regular, 16, 21),
     label: face(font.bold, 14, 20),
     body: face(font.regular, 14, 20),
+    pill: face(font.bold, 13, 18),
     tag: face(font.bold, 12, 16),
+    section: {
+      ...face(font.bold, 12, 16),
+      letterSpacing: 0.8,
+      textTransform: "uppercase",
+    },
     caption: face(font.regular, 12, 16),
   },
+  largestFontScale: 1.6,
+  /** Centers content and stops it growing on a tablet. */
+  column: { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" },
   space: { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 },
   radius: { field: 8, tile: 12, card: 16, pill: 999 },
   size: {
     line: 1,
     meter: 8,
     iconSmall: 16,
+    badge: 18,
     icon: 22,
+    iconButton: 24,
     iconLarge: 32,
     target: 44,
     button: 48,
@@ -72,13 +86,13 @@ const theme = {
     figureColumn: 104,
     mosaic: 148,
     cover: 176,
-    map: 200,
+    map: 340,
     gallery: 232,
-    /** The widest the content grows on a tablet. */
-    content: 640,
+    content: CONTENT_WIDTH,
   },
   shadow: {
     card: "0 0 6px rgba(29, 35, 39, 0.12)",
+    focus: `0 0 0 1px ${color.action}`,
     floating: "0 4px 14px rgba(29, 35, 39, 0.28)",
   },
   opacity: { pressed: 0.7, disabled: 0.45 },
@@ -87,6 +101,7 @@ const theme = {
     regular: 250,
     slow: 300,
     pulse: 800,
+    toast: 3000,
     spring: { friction: 9, tension: 70 },
   },
 };

@@ -6,7 +6,7 @@ import {
   DEAL_FIELDS,
   LAND_FACTS,
 } from "./dealContent.js";
-import { readLeniently, typed, typedDollars } from "./fields.js";
+import { dayField, readLeniently, typed, typedDollars } from "./fields.js";
 import { asTyped, readDollars, readQuantity, readZip } from "./typing.js";
 
 const NUMBER_READERS = {
@@ -96,10 +96,22 @@ export const compFormSchema = compSchema.extend({
 });
 
 /** The two things that can change on a live deal. */
-export const revisionFormSchema = z.object({
-  askingPrice: TYPED_FIELDS.askingPrice,
-  occupancy: TYPED_FIELDS.occupancy,
-});
+export const revisionFormSchema = (deal) =>
+  z
+    .object({
+      askingPrice: TYPED_FIELDS.askingPrice,
+      occupancy: TYPED_FIELDS.occupancy,
+    })
+    .refine(
+      ({ askingPrice, occupancy }) =>
+        askingPrice !== deal.askingPrice || occupancy !== deal.occupancy,
+      {
+        path: ["askingPrice"],
+        message: "Change the price or the occupancy first.",
+      },
+    );
+
+export const closingFormSchema = z.object({ closingDate: dayField });
 
 /** A new price, with the one the seller has agreed to. It never leaves the wholesaler without a fee. */
 export const repricingFormSchema = (needsSeller) =>

@@ -2,6 +2,7 @@ export * from "./accounts.js";
 export * from "./addressKey.js";
 export * from "./advice/checklist.js";
 export * from "./advice/compose.js";
+export * from "./advice/fixes.js";
 export * from "./advice/flags.js";
 export * from "./advice/reasons.js";
 export * from "./advice/schema.js";

@@ -31,13 +31,8 @@ export const MOVES = {
 export const canMove = ({ action, role, status }) =>
   MOVES[action].actor === role && MOVES[action].from.includes(status);
 
-/** The latest submission in a timeline, the one before it, and the advice it got, if any. */
-export function latestRound(events) {
-  const [submission, previous] = events
-    .filter((event) => event.content)
-    .sort((a, b) => b.version - a.version);
-  const rejection = events.find(
-    (event) => event.advice && event.round === submission.round,
-  );
-  return { submission, previous, rejection };
-}
+/** One round of a timeline: what was submitted and, if it was rejected, the rejection. */
+export const roundOf = (events, round) => ({
+  submission: events.find((event) => event.round === round && event.content),
+  rejection: events.find((event) => event.round === round && event.advice),
+});

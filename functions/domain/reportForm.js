@@ -137,3 +137,15 @@ export function readReportForm(values) {
     problems,
   };
 }
+
+export const reportFormSchema = z.any().transform((values, check) => {
+  const { report, problems } = readReportForm(values);
+  for (const { system, field, message } of problems) {
+    check.addIssue({
+      code: "custom",
+      path: system ? ["systems", system, field] : [field],
+      message,
+    });
+  }
+  return report;
+});

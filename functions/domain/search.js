@@ -41,9 +41,24 @@ export const MONEY_CRITERIA = [
 ];
 
 export const FEED_SORTS = {
-  newest: { label: "Newest", field: "liveAt", direction: "desc" },
-  price: { label: "Lowest price", field: "askingPrice", direction: "asc" },
-  spread: { label: "Best spread", field: "spread", direction: "desc" },
+  newest: {
+    label: "Newest",
+    meaning: "Most recently listed first",
+    field: "liveAt",
+    direction: "desc",
+  },
+  price: {
+    label: "Price",
+    meaning: "Lowest asking price first",
+    field: "askingPrice",
+    direction: "asc",
+  },
+  spread: {
+    label: "Spread",
+    meaning: "Most left of the after-repair value, after price and repairs",
+    field: "spread",
+    direction: "desc",
+  },
 };
 
 const amount = dollarsField("an amount", 0, MOST_PRICE).nullable();
@@ -71,7 +86,9 @@ const criteriaWith = (money) =>
       },
     );
 
-export const criteriaFormSchema = criteriaWith(typedDollars(amount));
+export const filtersFormSchema = z.object({
+  criteria: criteriaWith(typedDollars(amount)),
+});
 
 export const searchNamingSchema = z.strictObject({
   label: lineField(60, "Name this search."),
@@ -81,6 +98,9 @@ export const searchNamingSchema = z.strictObject({
 export const savedSearchSchema = searchNamingSchema.extend({
   criteria: criteriaWith(amount),
 });
+
+export const savedSearchFormSchema =
+  searchNamingSchema.merge(filtersFormSchema);
 
 export const criteriaOf = (search) =>
   Object.fromEntries(

@@ -1,3 +1,5 @@
+import { z } from "zod/v3";
+import { allDistinct, dayField } from "./fields.js";
 import { DAY, HOUR, MINUTE } from "./time.js";
 
 export const SLOT_MINUTES = 30;
@@ -12,6 +14,52 @@ export const SHOWING_STATUSES = {
   completed: { label: "Completed" },
   no_show: { label: "No-show" },
 };
+
+const minuteOfDay = z
+  .number()
+  .int()
+  .min(0)
+  .max(24 * 60)
+  .multipleOf(SLOT_MINUTES);
+
+const ENDS_AFTER_START = [
+  ({ from, to }) => from < to,
+  { path: ["to"], message: "Choose an end after the start." },
+];
+
+/** The same times of day, in minutes by the property's clock, on each of several days. */
+export const timesSchema = z.strictObject({
+  days: z
+    .array(dayField)
+    .min(1, "Choose at least one day.")
+    .max(BOOKING_DAYS + 1)
+    .refine(allDistinct),
+  ranges: z
+    .array(
+      z
+        .strictObject({ from: minuteOfDay, to: minuteOfDay })
+        .refine(...ENDS_AFTER_START),
+    )
+    .min(1)
+    .max(30),
+});
+
+export function timesFormSchema(occupancy) {
+  const onDays = timesSchema.pick({ days: true }).strip();
+  return occupancy === "occupied"
+    ? onDays
+        .extend({
+          starts: z.array(minuteOfDay).min(1, "Choose at least one time."),
+        })
+        .transform(({ days, starts }) => ({
+          days,
+          ranges: starts.map((from) => ({ from, to: from + SLOT_MINUTES })),
+        }))
+    : onDays
+        .extend({ from: minuteOfDay, to: minuteOfDay })
+        .refine(...ENDS_AFTER_START)
+        .transform(({ days, ...range }) => ({ days, ranges: [range] }));
+}
 
 /** Ends are exclusive, so back-to-back ranges don't overlap. */
 export const overlaps = (first, second) =>

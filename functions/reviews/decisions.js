@@ -90,7 +90,10 @@ function assess(call, { deal, review }) {
       bigTicketCount: items.filter(({ bigTicket }) => bigTicket).length,
     },
     event: figures,
-    review: { carriedReport: reportToForm(report) },
+    review: {
+      carriedReport: reportToForm(report),
+      carriedFigures: { arv: assessedArv, repairs: totalRepairs },
+    },
     publish: () =>
       call.tx.set(call.db.doc(`damageReports/${deal.id}`), {
         ...report,

@@ -1,13 +1,12 @@
 import { z } from "zod/v3";
 import {
-  allDistinct,
   DAY,
-  dayField,
   idField,
   overlaps,
   refuseIf,
   SLOT,
   SLOT_MINUTES,
+  timesSchema,
 } from "@gablemark/domain";
 import { dealInput, readsDeal } from "../deals/moveDeal.js";
 import { instantIn } from "../lib/propertyTime.js";
@@ -15,13 +14,6 @@ import { readQuery } from "../lib/store.js";
 import { cancelShowing, readFutureShowings } from "./cancelShowing.js";
 
 const OPENS_AHEAD = 60 * DAY;
-
-const minuteOfDay = z
-  .number()
-  .int()
-  .min(0)
-  .max(24 * 60)
-  .multipleOf(SLOT_MINUTES);
 
 export const readOpenWindows = (call, dealId) =>
   readQuery(
@@ -50,17 +42,7 @@ function windowOn({ timeZone, occupancy }, day, { from, to }) {
 /** Opens the same times, in the property's zone, on each of several days. */
 export const addTimes = {
   who: ["reviewer"],
-  input: dealInput({
-    days: z.array(dayField).min(1).max(15).refine(allDistinct),
-    ranges: z
-      .array(
-        z
-          .strictObject({ from: minuteOfDay, to: minuteOfDay })
-          .refine(({ from, to }) => from < to),
-      )
-      .min(1)
-      .max(30),
-  }),
+  input: dealInput(timesSchema.shape),
   reads: readsDeal,
   async change(call, { deal }) {
     const { db, tx, now, input } = call;

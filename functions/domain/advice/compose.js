@@ -1,3 +1,4 @@
+import { z } from "zod/v3";
 import { typedDollars } from "../fields.js";
 import { formatDollars } from "../money.js";
 import { demandAt } from "../search.js";
@@ -118,29 +119,27 @@ export function suggestedOutlook(items, context) {
   );
 }
 
-/** The advice form as the server takes it. It can be sent once there are no `problems`. */
-export function readAdviceForm(values, context) {
-  const resolved = values.items.map((draft) => resolveItem(draft, context));
-  const items = resolved.map(({ item }) => item);
-  const advice = {
-    ...values,
-    items,
-    outlook: values.outlook ?? suggestedOutlook(items, context),
-  };
-  const parsed = adviceSchema.safeParse(advice);
-  const problems = [
-    ...resolved.flatMap(({ problem }, at) =>
-      problem
-        ? { path: `items.${at}.${problem.field}`, message: problem.message }
-        : [],
-    ),
-    ...(parsed.error?.issues ?? []).map(({ path, message }) => ({
-      path: path.join("."),
-      message,
-    })),
-  ];
-  return { advice: parsed.data ?? advice, problems };
-}
+export const BLANK_ADVICE_FORM = { items: [], text: "", praise: "", outlook: null };
+
+/** The advice form with these draft items too, except for reasons it already has. */
+export const withItems = (values, drafts) => ({
+  ...values,
+  items: [...values.items, ...drafts.filter(({ reason }) => !values.items.some((item) => item.reason === reason))],
+});
+
+/** Reads the advice form into advice as the server takes it. */
+export const adviceFormSchema = (context) =>
+  z
+    .any()
+    .transform((values, check) => {
+      const items = values.items.map((draft, at) => {
+        const { item, problem } = resolveItem(draft, context);
+        if (problem) check.addIssue({ code: "custom", path: ["items", at, problem.field], message: problem.message });
+        return item;
+      });
+      return { ...values, items, outlook: values.outlook ?? suggestedOutlook(items, context) };
+    })
+    .pipe(adviceSchema);
 
 /**
  * Advice as the timeline keeps it, with the figures, standard and demand of its

@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useSession } from "../../context/SessionContext";
+import useServerAction from "../../hooks/useServerAction";
+import { announce } from "../../utils/announce";
+import ListRow from "../common/ListRow";
+import RowGroup from "../common/RowGroup";
+import FieldFrame from "../fields/FieldFrame";
+import InputBox from "../fields/InputBox";
+import ConfirmSheet from "../modals/ConfirmSheet";
+
+const PROMPT = "Type DELETE to confirm";
+
+const CONSEQUENCES = {
+  wholesaler: [
+    "Your drafts, notes and documents are deleted.",
+    "Your submitted and live deals are withdrawn, and their showings canceled.",
+  ],
+  buyer: [
+    "Your upcoming showings are canceled.",
+    "Your proof of funds, pre-qualification and saved searches are erased.",
+  ],
+  reviewer: [
+    "Your unfinished reports and advice are deleted.",
+    "Your decisions and published reports stay, without your name.",
+  ],
+};
+
+function CloseAccountSheet({ onClose }) {
+  const { profile } = useSession();
+  const [typed, setTyped] = useState("");
+  const deletion = useServerAction("accounts.deleteAccount");
+
+  // The session signs out by itself as soon as the server marks the account deleted.
+  const handleDelete = async () =>
+    (await deletion.run()) && announce("Your account is deleted.");
+
+  return (
+    <ConfirmSheet
+      title="Delete your account?"
+      text="This can’t be undone."
+      confirmLabel="Delete my account"
+      keepLabel="Keep my account"
+      task={deletion}
+      disabled={typed.trim().toUpperCase() !== "DELETE"}
+      onConfirm={handleDelete}
+      onClose={onClose}
+    >
+      <RowGroup bare>
+        {[
+          ...CONSEQUENCES[profile.role],
+          "Your name, phone, email and inbox are erased.",
+        ].map((consequence) => (
+          <ListRow
+            key={consequence}
+            icon="close-circle"
+            iconColor="danger"
+            title={consequence}
+          />
+        ))}
+      </RowGroup>
+      <FieldFrame label={PROMPT}>
+        <InputBox
+          label={PROMPT}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </FieldFrame>
+    </ConfirmSheet>
+  );
+}
+
+export default CloseAccountSheet;

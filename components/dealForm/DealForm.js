@@ -1,0 +1,192 @@
+import { useEffect, useMemo, useState } from "react";
+import { FormProvider } from "react-hook-form";
+import { BackHandler, Platform } from "react-native";
+import { BLANK_DEAL_FORM, dealFormSchema, dealToForm } from "@gablemark/domain";
+import { useWork } from "../../context/WorkContext";
+import { useDraftForm } from "../../hooks/useDraft";
+import useSendDeal from "../../hooks/useSendDeal";
+import useToday from "../../hooks/useToday";
+import Intro from "../common/Intro";
+import PillButton from "../common/PillButton";
+import DraftStatus from "../layout/DraftStatus";
+import Footer from "../layout/Footer";
+import Screen from "../layout/Screen";
+import SendFooter from "../layout/SendFooter";
+import StepLine from "../layout/StepLine";
+import { DealFormContext } from "./DealFormContext";
+import DiscardDraftButton from "./DiscardDraftButton";
+import EvidenceStep from "./EvidenceStep";
+import NumbersStep from "./NumbersStep";
+import PhotosStep from "./PhotosStep";
+import PlaceStep from "./PlaceStep";
+import PropertyStep from "./PropertyStep";
+import SummaryStep from "./SummaryStep";
+import ZipFollower from "./ZipFollower";
+
+const STEPS = {
+  place: {
+    Step: PlaceStep,
+    title: "Where is it?",
+    fields: ["address", "city", "state", "zip", "lat", "lng"],
+  },
+  property: {
+    Step: PropertyStep,
+    title: "What is it?",
+    fields: [
+      "propertyType",
+      "beds",
+      "baths",
+      "sqft",
+      "yearBuilt",
+      "occupancy",
+      "notes",
+    ],
+  },
+  numbers: {
+    Step: NumbersStep,
+    title: "What are the numbers?",
+    fields: [
+      "askingPrice",
+      "arvEstimate",
+      "repairEstimate",
+      "contractPrice",
+      "closingDate",
+      "monthlyRent",
+    ],
+  },
+  photos: { Step: PhotosStep, title: "Show the property", fields: ["photos"] },
+  evidence: {
+    Step: EvidenceStep,
+    title: "Help the reviewer",
+    text: "All optional, and hidden from buyers. Each one can save you a round.",
+    fields: ["documents", "comps", "accessNote"],
+  },
+  summary: { Step: SummaryStep, title: "Check and send", fields: [] },
+};
+const ORDER = Object.keys(STEPS);
+
+const stepWith = (field) =>
+  ORDER.find((name) => STEPS[name].fields.includes(field));
+
+/** A new draft, or with `rejected` ({ submission, rejection }) a working copy. `openAt` is { field, reason }: where to start, and why. */
+function DealForm({ dealId, rejected, openAt = {}, onSent }) {
+  const { drafts } = useWork();
+  const today = useToday();
+  const round = rejected?.rejection.round ?? 0;
+  const draft = useMemo(() => ({ id: dealId, round }), [dealId, round]);
+  const form = useDraftForm(draft, "deal", {
+    schema: (values) => dealFormSchema(values, today),
+    initial: rejected
+      ? dealToForm(rejected.submission.content)
+      : BLANK_DEAL_FORM,
+  });
+  const send = useSendDeal(dealId, rejected?.rejection);
+  const [step, setStep] = useState(
+    () =>
+      stepWith(openAt.field) ??
+      (rejected ? "summary" : (drafts.partsOf(draft).step ?? "place")),
+  );
+  const [focus, setFocus] = useState(openAt);
+
+  const at = ORDER.indexOf(step);
+  const { Step, title, text } = STEPS[step];
+  // A working copy is edited from its summary, a part at a time.
+  const previous = rejected ? step !== "summary" && "summary" : ORDER[at - 1];
+
+  function goTo(name, field) {
+    setStep(name);
+    setFocus({ field });
+    if (drafts.partsOf(draft).deal) drafts.save(draft, { step: name });
+  }
+
+  const goToField = (field) => goTo(stepWith(field), field);
+
+  useEffect(() => {
+    if (focus.field) form.setFocus(focus.field);
+  }, [form, focus]);
+
+  useEffect(() => {
+    if (Platform.OS !== "android" || !previous) return undefined;
+    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
+      setStep(previous);
+      return true;
+    });
+    return () => backButton.remove();
+  }, [previous]);
+
+  /** Blanks may wait for later, but something typed that can't be read is pointed out now. */
+  async function handleContinue() {
+    const typed = STEPS[step].fields.filter((field) =>
+      form.getValues(field)?.trim?.(),
+    );
+    if (
+      typed.length === 0 ||
+      (await form.trigger(typed, { shouldFocus: true }))
+    )
+      goTo(rejected ? "summary" : ORDER[at + 1]);
+  }
+
+  const handleSend = form.handleSubmit(
+    async (submission) => (await send.run(submission)) && onSent(),
+    (errors) =>
+      goToField(
+        ORDER.flatMap((name) => STEPS[name].fields).find(
+          (field) => field in errors,
+        ),
+      ),
+  );
+
+  const back = !rejected && previous && (
+    <PillButton
+      label="Back"
+      spokenLabel="Back a step"
+      kind="onInk"
+      onPress={() => goTo(previous)}
+    />
+  );
+  const footer =
+    step === "summary" ? (
+      <SendFooter
+        task={send}
+        label={rejected ? "Resubmit" : "Submit"}
+        offlineCaption="You’re offline. Your draft is safe; submit once you have a signal."
+        onPress={handleSend}
+      >
+        {back}
+      </SendFooter>
+    ) : (
+      <Footer>
+        {back}
+        <PillButton
+          label={rejected ? "Done" : "Continue"}
+          grow
+          onPress={handleContinue}
+        />
+      </Footer>
+    );
+
+  return (
+    <FormProvider {...form}>
+      <DealFormContext value={{ draft, rejected, focus, goTo, goToField }}>
+        <ZipFollower />
+        <Screen
+          title={
+            rejected
+              ? `Edit ${rejected.submission.content.address}`
+              : "New deal"
+          }
+          subtitle={<DraftStatus id={dealId} />}
+          action={<DiscardDraftButton />}
+          banner={!rejected && <StepLine step={at + 1} of={ORDER.length} />}
+          scrollKey={step}
+          footer={footer}
+        >
+          <Intro title={title} text={text} />
+          <Step />
+        </Screen>
+      </DealFormContext>
+    </FormProvider>
+  );
+}
+
+export default DealForm;

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useWork } from "../../context/WorkContext";
+import IconButton from "../common/IconButton";
+import ConfirmSheet from "../modals/ConfirmSheet";
+import { useDealForm } from "./DealFormContext";
+
+const DRAFT = {
+  label: "Delete draft",
+  text: "What you typed and the photos you added are deleted from all your devices.",
+};
+const WORKING_COPY = {
+  label: "Discard changes",
+  text: "The deal goes back to how you submitted it. The advice stays.",
+};
+
+function DiscardDraftButton() {
+  const navigation = useNavigation();
+  const { drafts, uploads } = useWork();
+  const { draft, rejected } = useDealForm();
+  const [asking, setAsking] = useState(false);
+  const { label, text } = rejected ? WORKING_COPY : DRAFT;
+
+  function handleDiscard() {
+    setAsking(false);
+    uploads.removeAll(draft);
+    drafts.discard(draft.id);
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="trash-outline"
+        label={label}
+        color="card"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={`${label}?`}
+          text={text}
+          confirmLabel={label}
+          keepLabel="Keep editing"
+          onConfirm={handleDiscard}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default DiscardDraftButton;

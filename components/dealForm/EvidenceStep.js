@@ -1,0 +1,157 @@
+import { useState } from "react";
+import { useController, useFormContext } from "react-hook-form";
+import {
+  asTyped,
+  compFormSchema,
+  MOST_COMPS,
+  readDealForm,
+  REASONS,
+  reviewFixes,
+  withLiveSeparators,
+} from "@gablemark/domain";
+import useToday from "../../hooks/useToday";
+import Card from "../common/Card";
+import IconButton from "../common/IconButton";
+import PillButton from "../common/PillButton";
+import RowGroup from "../common/RowGroup";
+import { Row } from "../common/Stack";
+import CompRow from "../deals/CompRow";
+import DayField from "../fields/DayField";
+import FieldFrame from "../fields/FieldFrame";
+import MoneyField from "../fields/MoneyField";
+import NumberField from "../fields/NumberField";
+import TextField from "../fields/TextField";
+import DocumentsField from "../media/DocumentsField";
+import FormSheet from "../modals/FormSheet";
+import AdviceBeside from "./AdviceBeside";
+import { useDealForm } from "./DealFormContext";
+
+function CompSheet({ comp = {}, onSave, onClose }) {
+  const today = useToday();
+  const { address = "", soldOn = null, price, sqft, miles } = comp;
+  return (
+    <FormSheet
+      title="Comparable sale"
+      schema={compFormSchema}
+      values={{
+        address,
+        soldOn,
+        price: asTyped(price),
+        sqft: asTyped(sqft),
+        miles: asTyped(miles),
+      }}
+      submitLabel="Save comp"
+      onSubmit={onSave}
+      onClose={onClose}
+    >
+      <TextField name="address" label="Address" autoCapitalize="words" />
+      <MoneyField name="price" label="Sale price" />
+      <Row gap="md" align="flex-start">
+        <NumberField
+          name="sqft"
+          label="Square feet"
+          format={withLiveSeparators}
+          grow
+        />
+        <NumberField name="miles" label="Miles away" inputMode="decimal" grow />
+      </Row>
+      <DayField name="soldOn" label="Date sold" to={today} />
+    </FormSheet>
+  );
+}
+
+function CompsField({ sqft }) {
+  const {
+    field: { value: comps, onChange },
+    fieldState,
+  } = useController({ name: "comps" });
+  const [editing, setEditing] = useState(null);
+  const replace = (at, ...replacement) =>
+    onChange([...comps.slice(0, at), ...replacement, ...comps.slice(at + 1)]);
+
+  return (
+    <FieldFrame
+      label="Comparable sales (comps)"
+      hint="Three sales within a mile, six months and 20% of the size back up your ARV."
+      error={fieldState.error?.message}
+    >
+      <RowGroup bare>
+        {comps.map((comp, at) => (
+          <CompRow
+            key={at}
+            comp={comp}
+            sqft={sqft}
+            onPress={() => setEditing(at)}
+            control={
+              <IconButton
+                icon="trash-outline"
+                label={`Remove ${comp.address}`}
+                color="muted"
+                onPress={() => replace(at)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      {comps.length < MOST_COMPS && (
+        <PillButton
+          label="Add a comp"
+          icon="add"
+          kind="outline"
+          onPress={() => setEditing(comps.length)}
+        />
+      )}
+      {editing !== null && (
+        <CompSheet
+          comp={comps[editing]}
+          onSave={(comp) => replace(editing, comp)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+function EvidenceStep() {
+  const { draft, rejected, focus } = useDealForm();
+  const values = useFormContext().getValues();
+  const openReasons = rejected
+    ? reviewFixes(rejected, values)
+        .checked.filter(({ state }) => state === "open")
+        .map((item) => item.reason)
+    : [];
+  const [askedKind = "contract"] = [focus.reason, ...openReasons].flatMap(
+    (each) => REASONS[each]?.documentKinds ?? [],
+  );
+
+  return (
+    <>
+      <Card>
+        <DocumentsField
+          draft={draft}
+          mediaKind="paper"
+          firstKind={askedKind}
+          label="Documents"
+          hint="Up to five: PDF, JPEG or PNG, 15 MB each."
+        />
+        <AdviceBeside fields={["documents"]} />
+      </Card>
+      <Card>
+        <CompsField sqft={readDealForm(values).sqft} />
+        <AdviceBeside fields={["comps"]} />
+      </Card>
+      <Card>
+        <TextField
+          name="accessNote"
+          label="Access note"
+          multiline
+          tall
+          hint="How to get in. If it’s occupied: agreed showing times, and the lease’s end or move-out date."
+        />
+        <AdviceBeside fields={["accessNote"]} />
+      </Card>
+    </>
+  );
+}
+
+export default EvidenceStep;

@@ -1,0 +1,39 @@
+import {
+  compFaults,
+  formatDay,
+  formatDollars,
+  groupDigits,
+  listed,
+} from "@gablemark/domain";
+import useToday from "../../hooks/useToday";
+import { displayMiles, dotted } from "../../utils/deals";
+import AppText from "../common/AppText";
+import ListRow from "../common/ListRow";
+
+/** A comparable sale, and whether it can be used for a property of `sqft`. */
+function CompRow({ comp, sqft, ...row }) {
+  const faults = compFaults(comp, {
+    sqft: sqft ?? comp.sqft,
+    today: useToday(),
+  });
+  const usable = faults.length === 0;
+  return (
+    <ListRow
+      icon={usable ? "checkmark-circle" : "alert-circle"}
+      iconColor={usable ? "action" : "caution"}
+      title={dotted(comp.address, formatDollars(comp.price))}
+      subtitle={dotted(
+        `${groupDigits(comp.sqft)} sq ft`,
+        displayMiles(comp.miles),
+        formatDay(comp.soldOn),
+      )}
+      {...row}
+    >
+      <AppText variant="tag" color={usable ? "action" : "caution"}>
+        {usable ? "Usable" : `Not usable: it ${listed(faults)}`}
+      </AppText>
+    </ListRow>
+  );
+}
+
+export default CompRow;

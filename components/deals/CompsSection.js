@@ -1,0 +1,25 @@
+import { formatDollars, valueFromComps } from "@gablemark/domain";
+import useToday from "../../hooks/useToday";
+import AppText from "../common/AppText";
+import RowGroup from "../common/RowGroup";
+import Section from "../common/Section";
+import CompRow from "./CompRow";
+
+function CompsSection({ content: { comps, sqft } }) {
+  const value = valueFromComps({ comps, sqft, today: useToday() });
+  if (comps.length === 0) return null;
+  return (
+    <Section title="Comparable sales">
+      <RowGroup>
+        {comps.map((comp, at) => (
+          <CompRow key={at} comp={comp} sqft={sqft} />
+        ))}
+      </RowGroup>
+      {value !== null && (
+        <AppText variant="caption">{`By price per square foot, the usable comps point to ${formatDollars(value)}. That method tends to overvalue a run-down house.`}</AppText>
+      )}
+    </Section>
+  );
+}
+
+export default CompsSection;

@@ -1,0 +1,25 @@
+import Section from "../common/Section";
+import PhotoMosaic from "../media/PhotoMosaic";
+import CompsSection from "./CompsSection";
+import DealSpread from "./DealSpread";
+import PrivateSection from "./PrivateSection";
+import PropertySections from "./PropertySections";
+
+/** A deal as it was last submitted, for its wholesaler and for reviewers. */
+function SubmissionSections({ deal, content }) {
+  return (
+    <>
+      <Section title="Photos">
+        <PhotoMosaic photos={content.photos} />
+      </Section>
+      <Section title="The numbers">
+        <DealSpread deal={deal} />
+      </Section>
+      <PropertySections deal={deal} />
+      <PrivateSection content={content} />
+      <CompsSection content={content} />
+    </>
+  );
+}
+
+export default SubmissionSections;

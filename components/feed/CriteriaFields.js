@@ -1,0 +1,128 @@
+import { useFormContext, useWatch } from "react-hook-form";
+import { counted, PROPERTY_TYPES } from "@gablemark/domain";
+import { optionsOf } from "../../utils/deals";
+import Card from "../common/Card";
+import OptionPill from "../common/OptionPill";
+import Section from "../common/Section";
+import { Row } from "../common/Stack";
+import { SPREAD_MEANING } from "../deals/SpreadCard";
+import ChoiceField from "../fields/ChoiceField";
+import MoneyField from "../fields/MoneyField";
+import PickerField from "../fields/PickerField";
+import PlaceSearch from "../fields/PlaceSearch";
+import { placeName } from "../fields/PlaceSuggestions";
+import TextField from "../fields/TextField";
+import ToggleField from "../fields/ToggleField";
+
+const USUAL_RADII = [5, 10, 25, 50, 100, 250];
+
+const BEDS = [
+  { value: null, label: "Any" },
+  ...[1, 2, 3, 4, 5].map((beds) => ({ value: beds, label: `${beds}+` })),
+];
+
+export const SearchNamingFields = ({ hint }) => (
+  <>
+    <TextField name="label" label="Name" hint={hint} />
+    <ToggleField name="notify" label="Alert me to new matches" />
+  </>
+);
+
+function Whereabouts() {
+  const { setValue } = useFormContext();
+  const [name, radiusMiles] = useWatch({
+    name: ["criteria.placeName", "criteria.radiusMiles"],
+  });
+  // A map area can have any radius.
+  const radii = [...new Set([...USUAL_RADII, radiusMiles])].sort(
+    (a, b) => a - b,
+  );
+
+  function setPlace(place) {
+    setValue("criteria.placeName", place ? placeName(place) : "");
+    setValue("criteria.centerLat", place?.lat ?? null);
+    setValue("criteria.centerLng", place?.lng ?? null);
+  }
+
+  if (!name)
+    return (
+      <PlaceSearch
+        label="City or ZIP"
+        placeholder="Anywhere"
+        hint="Choose a place from the list, or use “Search this area” on the map."
+        onChoose={setPlace}
+      />
+    );
+  return (
+    <>
+      <Row>
+        <OptionPill
+          role="button"
+          selected
+          label={name}
+          spokenLabel={`Remove ${name}`}
+          trailingIcon="close"
+          onPress={() => setPlace(null)}
+        />
+      </Row>
+      <PickerField
+        name="criteria.radiusMiles"
+        label="Within"
+        options={radii.map((miles) => ({
+          value: miles,
+          label: counted(miles, "mile"),
+        }))}
+      />
+    </>
+  );
+}
+
+/** The fields of a form's `criteria`. */
+function CriteriaFields() {
+  return (
+    <>
+      <Section title="Where">
+        <Card>
+          <Whereabouts />
+        </Card>
+      </Section>
+      <Section title="Property">
+        <Card>
+          <ChoiceField
+            name="criteria.propertyTypes"
+            label="Type"
+            options={optionsOf(PROPERTY_TYPES)}
+          />
+          <ChoiceField name="criteria.minBeds" label="Beds" options={BEDS} />
+        </Card>
+      </Section>
+      <Section title="Money">
+        <Card>
+          <MoneyField
+            name="criteria.minPrice"
+            label="Lowest price"
+            placeholder="Any"
+          />
+          <MoneyField
+            name="criteria.maxPrice"
+            label="Highest price"
+            placeholder="Any"
+          />
+          <MoneyField
+            name="criteria.maxRepairs"
+            label="Most repairs"
+            placeholder="Any"
+          />
+          <MoneyField
+            name="criteria.minSpread"
+            label="Least spread"
+            placeholder="Any"
+            hint={SPREAD_MEANING}
+          />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export default CriteriaFields;

@@ -1,0 +1,103 @@
+import { useState } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import theme from "../../styles/theme";
+import AppText from "../common/AppText";
+
+export const fieldBox = {
+  minHeight: theme.size.button,
+  flexDirection: "row",
+  borderWidth: theme.size.line,
+  borderColor: theme.color.fieldBorder,
+  borderRadius: theme.radius.field,
+  backgroundColor: theme.color.card,
+  overflow: "hidden",
+};
+
+function InputBox({
+  label,
+  prefix,
+  invalid,
+  compact,
+  multiline,
+  tall,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const [focused, setFocused] = useState(false);
+  const track = (isFocused, handler) => () => {
+    setFocused(isFocused);
+    handler?.();
+  };
+  return (
+    <View
+      style={[fieldBox, focused && styles.focused, invalid && styles.invalid]}
+    >
+      {prefix && (
+        <View aria-hidden style={styles.prefix}>
+          {prefix}
+        </View>
+      )}
+      <View style={styles.body}>
+        {/* An unseen copy of the text gives a multi-line box its height on every platform. */}
+        {multiline && (
+          <AppText
+            aria-hidden
+            style={[styles.input, styles.sizer, tall && styles.tall]}
+          >
+            {`${props.value || props.placeholder || ""} `}
+          </AppText>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={invalid}
+          multiline={multiline}
+          scrollEnabled={multiline ? false : undefined}
+          maxFontSizeMultiplier={theme.largestFontScale}
+          placeholderTextColor={theme.color.muted}
+          onFocus={track(true, onFocus)}
+          onBlur={track(false, onBlur)}
+          style={[
+            styles.input,
+            multiline && styles.overSizer,
+            compact && styles.compact,
+          ]}
+          {...props}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  focused: { borderColor: theme.color.action, boxShadow: theme.shadow.focus },
+  invalid: { borderColor: theme.color.danger },
+  prefix: {
+    width: theme.size.target,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: theme.color.divider,
+  },
+  body: { flex: 1 },
+  input: {
+    ...theme.type.input,
+    flexGrow: 1,
+    padding: theme.space.md,
+    color: theme.color.ink,
+    fontVariant: ["tabular-nums"],
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  sizer: { opacity: 0 },
+  tall: { minHeight: theme.size.textArea },
+  overSizer: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    textAlignVertical: "top",
+    overflow: "hidden",
+  },
+  compact: { paddingHorizontal: theme.space.sm, textAlign: "right" },
+});
+
+export default InputBox;

@@ -1,0 +1,13 @@
+import { withLiveSeparators } from "@gablemark/domain";
+import AppText from "../common/AppText";
+import NumberField from "./NumberField";
+
+const DOLLAR_SIGN = <AppText variant="title">$</AppText>;
+
+function MoneyField(props) {
+  return (
+    <NumberField prefix={DOLLAR_SIGN} format={withLiveSeparators} {...props} />
+  );
+}
+
+export default MoneyField;

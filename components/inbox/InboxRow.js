@@ -1,0 +1,41 @@
+import { sentences } from "@gablemark/domain";
+import { displayAgo } from "../../utils/times";
+import AppText from "../common/AppText";
+import Chip from "../common/Chip";
+import ListRow from "../common/ListRow";
+import { Row } from "../common/Stack";
+
+const LOOKS = {
+  deal_accepted: { icon: "checkmark-circle" },
+  deal_rejected: { icon: "construct", iconColor: "danger" },
+  new_match: { icon: "home" },
+  showing_booked: { icon: "calendar" },
+  showing_cancelled: { icon: "close-circle", iconColor: "danger" },
+  showing_reminder: { icon: "alarm" },
+  qualification_decided: { icon: "shield-checkmark" },
+  review_due: { icon: "time", iconColor: "caution" },
+};
+
+function InboxRow({
+  notification: { kind, title, body, excerpt, sentAt, read },
+  now,
+  onPress,
+}) {
+  return (
+    <ListRow
+      {...LOOKS[kind]}
+      strong
+      title={title}
+      titleColor={read ? "body" : "ink"}
+      onPress={onPress}
+    >
+      <AppText numberOfLines={4}>{sentences(body, excerpt)}</AppText>
+      <Row>
+        {!read && <Chip label="New" tone="caution" />}
+        <AppText variant="caption">{displayAgo(sentAt, now)}</AppText>
+      </Row>
+    </ListRow>
+  );
+}
+
+export default InboxRow;

@@ -1,0 +1,16 @@
+import { useStore } from "zustand";
+import { useWork } from "../../context/WorkContext";
+
+function describe({ byId, deviceFull }, id) {
+  const draft = byId[id];
+  if (!draft || draft.discarded) return "Saves as you go";
+  if (draft.synced) return "Draft saved";
+  return deviceFull ? "Not saved: this device is full" : "Saved on this device";
+}
+
+/** Where a draft is saved, as text. A component of its own, so that saving redraws nothing else. */
+function DraftStatus({ id }) {
+  return useStore(useWork().drafts.store, (state) => describe(state, id));
+}
+
+export default DraftStatus;

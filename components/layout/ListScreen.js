@@ -1,0 +1,133 @@
+import { Children } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import theme from "../../styles/theme";
+import Loaded from "../common/Loaded";
+import { Divider } from "../common/RowGroup";
+import Section from "../common/Section";
+import Skeleton from "../common/Skeleton";
+import { Column } from "../common/Stack";
+import Page from "./Page";
+import { useBottomRoom } from "./Screen";
+import ScreenFrame from "./ScreenFrame";
+
+const flatten = (sections) =>
+  sections.flatMap(({ title, rows }) =>
+    rows.map((row, at) => ({
+      row,
+      title,
+      isFirst: at === 0,
+      isLast: at === rows.length - 1,
+    })),
+  );
+
+/**
+ * A screen for a list of any length: only the rows near the viewport are mounted.
+ * `sections` is [{ title, rows }], drawn from the listener `live`. Rows join into
+ * one card a section, unless they are `loose` cards of their own.
+ */
+function ListScreen({
+  live,
+  sections,
+  renderRow,
+  loose,
+  empty,
+  after,
+  lead = true,
+  children,
+  ...frame
+}) {
+  const paddingBottom = useBottomRoom(frame);
+  const entries = flatten(sections);
+
+  const renderEntry = ({ item: { row, title, isFirst, isLast }, index }) => (
+    <View style={[styles.column, loose && styles.loose]}>
+      {isFirst && Boolean(title) && (
+        <Section
+          title={title}
+          style={index > 0 ? styles.laterHeading : styles.firstHeading}
+        />
+      )}
+      <View
+        style={
+          !loose && [
+            styles.joined,
+            isFirst && styles.top,
+            isLast && styles.bottom,
+          ]
+        }
+      >
+        {!loose && !isFirst && <Divider />}
+        {renderRow(row)}
+      </View>
+    </View>
+  );
+
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        tabIndex={0}
+        data={entries}
+        keyExtractor={({ row }) => row.id}
+        renderItem={renderEntry}
+        windowSize={7}
+        onEndReached={() => live.hasMore && live.loadMore()}
+        onEndReachedThreshold={0.5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <Page
+            lead={lead}
+            style={
+              Children.toArray(children).length > 0
+                ? styles.intro
+                : styles.noIntro
+            }
+          >
+            {children}
+          </Page>
+        }
+        ListFooterComponent={
+          <Column
+            style={[styles.column, entries.length > 0 && styles.afterRows]}
+          >
+            {live.hasMore ? (
+              <Skeleton rows={1} />
+            ) : (
+              entries.length === 0 && <Loaded live={live}>{() => empty}</Loaded>
+            )}
+            {after}
+          </Column>
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...theme.column, paddingHorizontal: theme.space.lg },
+  intro: { paddingBottom: theme.space.md },
+  noIntro: { paddingBottom: 0 },
+  loose: { paddingBottom: theme.space.md },
+  afterRows: { paddingTop: theme.space.md },
+  firstHeading: { marginTop: theme.space.xs },
+  laterHeading: { marginTop: theme.space.lg },
+  joined: {
+    paddingHorizontal: theme.space.lg,
+    backgroundColor: theme.color.card,
+    borderColor: theme.color.divider,
+    borderLeftWidth: theme.size.line,
+    borderRightWidth: theme.size.line,
+  },
+  top: {
+    borderTopWidth: theme.size.line,
+    borderTopLeftRadius: theme.radius.card,
+    borderTopRightRadius: theme.radius.card,
+  },
+  bottom: {
+    borderBottomWidth: theme.size.line,
+    borderBottomLeftRadius: theme.radius.card,
+    borderBottomRightRadius: theme.radius.card,
+  },
+});
+
+export default ListScreen;

@@ -1,0 +1,46 @@
+import { RefreshControl, ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useTask } from "../../hooks/useServerAction";
+import theme from "../../styles/theme";
+import Page from "./Page";
+import ScreenFrame from "./ScreenFrame";
+
+/** The room to leave under a screen's content for the home bar or a floating button. */
+export function useBottomRoom({ home, footer, floating }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    (home || footer ? 0 : bottom) +
+    (floating ? theme.size.thumb : 0) +
+    theme.space.sm
+  );
+}
+
+/** A scrolling screen. A new `scrollKey` starts it at the top again; `onRefresh` is for content that isn't live. */
+function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
+  const paddingBottom = useBottomRoom(frame);
+  const refresh = useTask(onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView
+        key={scrollKey}
+        ref={scrollRef}
+        tabIndex={0}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={refresh.busy}
+              tintColor={theme.color.onInk}
+              onRefresh={refresh.run}
+            />
+          )
+        }
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+      >
+        <Page lead={lead}>{children}</Page>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+export default Screen;

@@ -1,0 +1,43 @@
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import theme from "../../styles/theme";
+import Header from "./Header";
+import OfflineBanner from "./OfflineBanner";
+
+/** A header, the offline banner, a body and a footer, kept above the keyboard. */
+function ScreenFrame({
+  banner,
+  notice,
+  footer,
+  floating,
+  children,
+  ...header
+}) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Header {...header} />
+      <OfflineBanner />
+      {banner}
+      <View style={styles.body}>
+        {children}
+        {floating && <View style={styles.floating}>{floating}</View>}
+      </View>
+      {notice}
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: theme.color.page },
+  body: { flex: 1 },
+  floating: {
+    position: "absolute",
+    bottom: theme.space.lg,
+    alignSelf: "center",
+    minWidth: theme.size.gallery,
+    borderRadius: theme.radius.pill,
+    boxShadow: theme.shadow.floating,
+  },
+});
+
+export default ScreenFrame;

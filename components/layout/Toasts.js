@@ -1,0 +1,46 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast from "react-native-toast-message";
+import theme from "../../styles/theme";
+import AppText from "../common/AppText";
+
+const CONFIG = {
+  success: ({ text1, isVisible }) =>
+    isVisible && (
+      <View role="status" style={styles.toast}>
+        <AppText variant="label" color="card" align="center">
+          {text1}
+        </AppText>
+      </View>
+    ),
+};
+
+function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Toast
+        config={CONFIG}
+        position="bottom"
+        bottomOffset={bottom + theme.size.mosaic}
+        visibilityTime={theme.motion.toast}
+        swipeable={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: "none", overflow: "hidden" },
+  toast: {
+    pointerEvents: "none",
+    marginHorizontal: theme.space.xl,
+    paddingHorizontal: theme.space.lg,
+    paddingVertical: theme.space.md,
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.color.inkRaised,
+    boxShadow: theme.shadow.floating,
+  },
+});
+
+export default Toasts;

@@ -1,0 +1,35 @@
+import { ActivityIndicator } from "react-native";
+import { counted } from "@gablemark/domain";
+import { useAdapters } from "../../context/AdaptersContext";
+import theme from "../../styles/theme";
+import AppText from "../common/AppText";
+import Notice from "../common/Notice";
+import { Row } from "../common/Stack";
+
+/** Wraps the buttons that add files: says what was refused, and stands in while they can't be used. */
+function AttachmentStatus({ attacher: { problems, preparing }, children }) {
+  const { mediaStore } = useAdapters();
+  if (!mediaStore) {
+    return (
+      <Notice
+        tone="caution"
+        text="This build of Gablemark has no file storage, so photos and documents can’t be added. Contact support."
+      />
+    );
+  }
+  return (
+    <>
+      <Notice tone="danger" text={problems.join("\n")} />
+      {preparing > 0 ? (
+        <Row role="status" style={{ minHeight: theme.size.button }}>
+          <ActivityIndicator aria-hidden color={theme.color.action} />
+          <AppText>{`Preparing ${counted(preparing, "file")}…`}</AppText>
+        </Row>
+      ) : (
+        children
+      )}
+    </>
+  );
+}
+
+export default AttachmentStatus;

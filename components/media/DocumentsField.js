@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { DOCUMENT_KINDS, MOST_DOCUMENTS } from "@gablemark/domain";
+import { useWork } from "../../context/WorkContext";
+import { useDocumentAttacher } from "../../hooks/useAttacher";
+import { optionsOf } from "../../utils/deals";
+import PillButton from "../common/PillButton";
+import PillGroup from "../common/PillGroup";
+import RowGroup from "../common/RowGroup";
+import { Column } from "../common/Stack";
+import FieldFrame from "../fields/FieldFrame";
+import AttachmentStatus from "./AttachmentStatus";
+import DocumentRow from "./DocumentRow";
+
+/** A form's `documents`. With a `firstKind`, each is filed under a kind chosen before it is picked. */
+function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
+  const { uploads } = useWork();
+  const { field, fieldState } = useController({ name: "documents" });
+  const [kind, setKind] = useState(firstKind);
+  const attacher = useDocumentAttacher(draft, {
+    name: "documents",
+    kind: mediaKind,
+    most: MOST_DOCUMENTS,
+  });
+
+  function handleRemove(key) {
+    field.onChange(field.value.filter((document) => document.key !== key));
+    uploads.remove(draft, key);
+  }
+
+  return (
+    <FieldFrame error={fieldState.error?.message} {...frame}>
+      <Column>
+        <RowGroup bare>
+          {field.value.map((document) => (
+            <DocumentRow
+              key={document.key}
+              document={document}
+              draftId={draft.id}
+              onRemove={() => handleRemove(document.key)}
+            />
+          ))}
+        </RowGroup>
+        <AttachmentStatus attacher={attacher}>
+          {field.value.length < MOST_DOCUMENTS && (
+            <>
+              {kind && (
+                <PillGroup
+                  label="Kind of document"
+                  scrolls
+                  options={optionsOf(DOCUMENT_KINDS)}
+                  value={kind}
+                  onChange={setKind}
+                />
+              )}
+              <PillButton
+                label={
+                  kind
+                    ? `Attach ${DOCUMENT_KINDS[kind].label.toLowerCase()}`
+                    : "Attach a document"
+                }
+                icon="attach"
+                kind="outline"
+                onPress={() => attacher.add(kind && { kind })}
+              />
+            </>
+          )}
+        </AttachmentStatus>
+      </Column>
+    </FieldFrame>
+  );
+}
+
+export default DocumentsField;

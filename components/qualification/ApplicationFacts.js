@@ -1,0 +1,29 @@
+import { formatDollars, FUNDS_TYPES } from "@gablemark/domain";
+import FactList from "../common/FactList";
+import RowGroup from "../common/RowGroup";
+import DocumentRow from "../media/DocumentRow";
+
+export const documentsOf = ({ documentKeys, documentNames }) =>
+  documentKeys.map((key, at) => ({ key, name: documentNames[at] }));
+
+function ApplicationFacts({ application }) {
+  const { fundsType, maxPurchase, markets } = application;
+  return (
+    <>
+      <FactList
+        facts={[
+          { label: "Proof of funds", value: FUNDS_TYPES[fundsType].label },
+          { label: "Can spend up to", value: formatDollars(maxPurchase) },
+          { label: "Markets", value: markets.join("\n") },
+        ]}
+      />
+      <RowGroup bare>
+        {documentsOf(application).map((document) => (
+          <DocumentRow key={document.key} document={document} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export default ApplicationFacts;

@@ -1,0 +1,95 @@
+import {
+  changesBetween,
+  counted,
+  GENERAL_REPLY,
+  itemTitle,
+  itemWeight,
+  roundOf,
+  stillOpen,
+} from "@gablemark/domain";
+import { ReplyNote, STATE_LOOKS, StateChip } from "../advice/AdviceItemCard";
+import AppText from "../common/AppText";
+import Card from "../common/Card";
+import Icon from "../common/Icon";
+import PillButton from "../common/PillButton";
+import PillGroup from "../common/PillGroup";
+import Section from "../common/Section";
+import { Column, Row } from "../common/Stack";
+import ChangeList from "../deals/ChangeList";
+
+const VERDICTS = [
+  { value: "confirmed", label: "Confirm" },
+  { value: "reopened", label: "Reopen" },
+];
+
+/** What a resubmission changed, and what became of each item of the last advice. */
+function SinceLastRound({
+  reviewCase: { events, round, submission, isOpen, saveWork },
+  verdicts,
+  onCarry,
+}) {
+  const previous = roundOf(events, round - 1);
+  const note = previous.rejection?.advice.text;
+  const open = stillOpen(submission.earlier, verdicts);
+
+  return (
+    <>
+      <Section title={`Changed since round ${round - 1}`}>
+        <ChangeList
+          changes={changesBetween(
+            previous.submission.content,
+            submission.content,
+          )}
+        />
+      </Section>
+      {previous.rejection && (
+        <Section title="Last round’s advice">
+          {submission.earlier.map((item) => (
+            <Card key={item.reason} testID={`earlier-${item.reason}`}>
+              <Row>
+                <Icon
+                  name={STATE_LOOKS[item.state].icon}
+                  color={STATE_LOOKS[item.state].color}
+                />
+                <Column gap="none" grow>
+                  <AppText variant="title">{itemTitle(item)}</AppText>
+                  <AppText variant="caption">{itemWeight(item)}</AppText>
+                </Column>
+                <StateChip state={item.state} />
+              </Row>
+              <ReplyNote reply={item.reply} who="They" />
+              {isOpen && (
+                <PillGroup
+                  label={itemTitle(item)}
+                  options={VERDICTS}
+                  value={verdicts[item.reason]}
+                  onChange={(verdict) =>
+                    saveWork({
+                      verdicts: { ...verdicts, [item.reason]: verdict },
+                    })
+                  }
+                />
+              )}
+            </Card>
+          ))}
+          {Boolean(note) && (
+            <Card>
+              <AppText>{note}</AppText>
+              <ReplyNote reply={submission.replies[GENERAL_REPLY]} who="They" />
+            </Card>
+          )}
+          {onCarry && open.length > 0 && (
+            <PillButton
+              label={`Carry ${counted(open.length, "open item")} forward`}
+              icon="arrow-redo-outline"
+              kind="outline"
+              onPress={() => onCarry(open)}
+            />
+          )}
+        </Section>
+      )}
+    </>
+  );
+}
+
+export default SinceLastRound;

@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { canChangeShowing, explanationSchema } from "@gablemark/domain";
+import usePerson from "../../hooks/usePerson";
+import useServerAction from "../../hooks/useServerAction";
+import { dotted } from "../../utils/deals";
+import {
+  displayDate,
+  displayPropertyClock,
+  displayRange,
+} from "../../utils/times";
+import ContactRow from "../account/ContactRow";
+import AppText from "../common/AppText";
+import Notice from "../common/Notice";
+import PillButton from "../common/PillButton";
+import { Column } from "../common/Stack";
+import TextField from "../fields/TextField";
+import FormSheet from "../modals/FormSheet";
+import SendButton from "../modals/SendButton";
+import Sheet from "../modals/Sheet";
+
+/** One booking as a reviewer handles it. */
+function BookingSheet({ showing, now, onOpenDeal, onClose }) {
+  const { id: showingId, start } = showing;
+  const buyer = usePerson(showing.buyerId);
+  const outcome = useServerAction("showings.recordOutcome");
+  const callOff = useServerAction("showings.callOff");
+  const [cancelling, setCancelling] = useState(false);
+  const record = async (status) =>
+    (await outcome.run({ showingId, status })) && onClose();
+
+  if (cancelling) {
+    return (
+      <FormSheet
+        title="Cancel this showing?"
+        schema={explanationSchema}
+        values={{ explanation: "" }}
+        submitLabel="Cancel and tell the buyer"
+        kind="danger"
+        task={callOff}
+        onSubmit={(why) => callOff.run({ showingId, ...why })}
+        onClose={onClose}
+      >
+        <TextField
+          name="explanation"
+          label="Reason"
+          hint="The buyer reads this."
+          multiline
+          tall
+          autoFocus
+        />
+      </FormSheet>
+    );
+  }
+  return (
+    <Sheet title={showing.address} onClose={onClose}>
+      <AppText color="ink">
+        {dotted(
+          `${displayDate(start)}, ${displayRange(showing)}`,
+          displayPropertyClock(start, showing.timeZone),
+        )}
+      </AppText>
+      <ContactRow person={buyer} />
+      <Notice tone="caution" text={showing.cancelReason} />
+      <Column gap="sm">
+        {showing.status === "booked" && start <= now && (
+          <>
+            <SendButton
+              task={outcome}
+              label="Mark completed"
+              onPress={() => record("completed")}
+            />
+            <PillButton
+              label="Mark no-show"
+              kind="dangerOutline"
+              disabled={outcome.busy}
+              onPress={() => record("no_show")}
+            />
+          </>
+        )}
+        {canChangeShowing(showing, now) && (
+          <PillButton
+            label="Cancel showing"
+            kind="dangerOutline"
+            onPress={() => setCancelling(true)}
+          />
+        )}
+        {onOpenDeal && (
+          <PillButton
+            label="Open this deal’s calendar"
+            kind="outline"
+            onPress={onOpenDeal}
+          />
+        )}
+      </Column>
+    </Sheet>
+  );
+}
+
+export default BookingSheet;

@@ -1,0 +1,102 @@
+import { Image } from "expo-image";
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { userSource } from "../services/AccountService";
+import { createUserStorage } from "../services/StorageService";
+import { dropWaitingFiles } from "../services/UploadService";
+import { useAdapters } from "./AdaptersContext";
+import createRequiredContext from "./createRequiredContext";
+
+const [SessionContext, useSession] = createRequiredContext("Session");
+
+/** Reports the account's state each time it changes: from the device's copy at once, then from the server. */
+function followAccount(backend, identity, storage, report) {
+  let heard = 0;
+  const stored = storage.read("profile");
+  stored.then(
+    (profile) => profile && heard === 0 && report({ status: "ready", profile }),
+  );
+  const reportUnreachable = async () =>
+    !(await stored) && heard === 0 && report({ status: "unreachable" });
+
+  async function hear({ data: profile, confirmed }) {
+    if (!confirmed && (heard === 0 || !profile)) return reportUnreachable();
+    const turn = ++heard;
+    if (!profile) return report({ status: "joining" });
+    if (profile.deletedAt) return report({ status: "deleted" });
+    if (profile.suspendedAt) {
+      await Promise.all([storage.remove("profile"), storage.dropCopies()]);
+      return report({ status: "suspended" });
+    }
+    // The rules want the role in the token, which trails the profile at sign-up.
+    if (!(await identity.readRole())) {
+      const { role, name, phone } = profile;
+      await backend.call("accounts.register", { role, name, phone });
+      await identity.readRole({ refresh: true });
+    }
+    if (turn !== heard) return;
+    report({ status: "ready", profile });
+    await storage.write("profile", profile);
+  }
+
+  const giveUp = async () =>
+    !(await storage.read("profile")) && report({ status: "unreachable" });
+  return backend.watch(
+    userSource(identity.uid),
+    (snapshot) => hear(snapshot).catch(giveUp),
+    giveUp,
+  );
+}
+
+/** `status` is starting, signedOut, joining, ready, unreachable, suspended or deleted. */
+function SessionProvider({ children }) {
+  const { backend, device } = useAdapters();
+  const [session, setSession] = useState({ status: "starting" });
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    let stopAccount;
+    let following;
+    const stopIdentity = backend.watchIdentity((identity) => {
+      stopAccount?.();
+      following = identity;
+      setSession({ status: identity ? "starting" : "signedOut" });
+      if (!identity) return;
+      const { uid, email } = identity;
+      const storage = createUserStorage(uid);
+      stopAccount = followAccount(backend, identity, storage, (state) => {
+        if (following === identity)
+          setSession({ uid, email, storage, ...state });
+      });
+    });
+    return () => {
+      following = null;
+      stopIdentity();
+      stopAccount?.();
+    };
+  }, [backend, attempt]);
+
+  const { status, storage } = session;
+
+  /** Leaves nothing of the user on the device. */
+  const leaveDevice = useCallback(async () => {
+    await dropWaitingFiles({ device, storage });
+    await Promise.all([storage.erase(), Image.clearDiskCache()]);
+    await backend.signOut();
+  }, [backend, device, storage]);
+
+  useEffect(() => {
+    if (status === "deleted") leaveDevice();
+  }, [status, leaveDevice]);
+
+  const value = useMemo(
+    () => ({
+      ...session,
+      leaveDevice,
+      retry: () => setAttempt((count) => count + 1),
+    }),
+    [session, leaveDevice],
+  );
+  return <SessionContext value={value}>{children}</SessionContext>;
+}
+
+export { SessionProvider, useSession };

@@ -1,0 +1,17 @@
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+export default function useReducedMotion() {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      (enabled) => enabled && setReduced(true),
+    );
+    const subscription = AccessibilityInfo.addEventListener(
+      "reduceMotionChanged",
+      setReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+  return reduced;
+}

@@ -1,0 +1,59 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { initializeApp } from "firebase/app";
+// eslint-disable-next-line import/named -- only the package's React Native build exports it
+import { getReactNativePersistence, initializeAuth } from "firebase/auth";
+import { getFirestore } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
+import App from "./App";
+import MapboxMap, { configureMapbox } from "./components/map/MapboxMap";
+import device from "./services/DeviceService";
+
+// Expo inlines a setting only where its name is written out in full.
+const settings = {
+  FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+  SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+  PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
+  TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
+};
+
+const missingSettings = Object.keys(settings)
+  .filter((name) => !settings[name])
+  .map((name) => `EXPO_PUBLIC_${name}`);
+
+function connect() {
+  const app = initializeApp({
+    apiKey: settings.FIREBASE_API_KEY,
+    projectId: settings.FIREBASE_PROJECT_ID,
+    appId: settings.FIREBASE_APP_ID,
+  });
+  configureMapbox(settings.MAPBOX_TOKEN);
+  return {
+    firebase: {
+      auth: initializeAuth(app, {
+        persistence: getReactNativePersistence(AsyncStorage),
+      }),
+      db: getFirestore(app),
+      functions: getFunctions(app),
+    },
+    MapView: MapboxMap,
+    device,
+    links: {
+      supportEmail: settings.SUPPORT_EMAIL,
+      privacyUrl: settings.PRIVACY_URL,
+      termsUrl: settings.TERMS_URL,
+    },
+    // The operator's own go here. See docs/media-and-push.md.
+    mediaStore: null,
+    pushSender: null,
+  };
+}
+
+const adapters = missingSettings.length === 0 ? connect() : null;
+
+registerRootComponent(function Gablemark() {
+  return <App adapters={adapters} missingSettings={missingSettings} />;
+});

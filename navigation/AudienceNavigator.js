@@ -1,0 +1,100 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useMemo } from "react";
+import CrashGuard from "../components/layout/CrashGuard";
+import { useAdapters } from "../context/AdaptersContext";
+import useReducedMotion from "../hooks/useReducedMotion";
+import { destinationOf } from "../utils/destinations";
+import ROUTES from "./routes";
+import TabBar from "./TabBar";
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const PAGE_TITLE = {
+  formatter: (options) =>
+    [options?.title, "Gablemark"].filter(Boolean).join(" · "),
+};
+
+const pathsOf = (routes) =>
+  Object.fromEntries(
+    Object.entries(routes).map(([name, { path }]) => [name, path]),
+  );
+
+function linksFor({ tabs, stack }) {
+  const screens = {
+    ...(tabs && { Home: { screens: pathsOf(tabs) } }),
+    ...pathsOf(stack),
+  };
+  // The first screen goes under any linked one, so Back always has somewhere to go.
+  return {
+    prefixes: ["gablemark://"],
+    config: { initialRouteName: Object.keys(screens)[0], screens },
+  };
+}
+
+const screensOf = ({ Screen }, routes) =>
+  Object.entries(routes).map(([name, { component, options }]) => (
+    <Screen key={name} name={name} component={component} options={options} />
+  ));
+
+// Keyed by its subject, so that a link to another deal never inherits this one's form.
+const guarded = ({ children, navigation, route: { params } }) => (
+  <CrashGuard
+    key={`${params?.dealId} ${params?.showingId}`}
+    onLeave={navigation.canGoBack() ? navigation.goBack : undefined}
+  >
+    {children}
+  </CrashGuard>
+);
+
+function AudienceNavigator({ audience }) {
+  const { tabs, stack } = ROUTES[audience];
+  const { pushSender } = useAdapters();
+  const container = useNavigationContainerRef();
+  const linking = useMemo(() => linksFor(ROUTES[audience]), [audience]);
+  const animation = useReducedMotion() ? "none" : "default";
+
+  useEffect(
+    () =>
+      tabs &&
+      pushSender?.onOpen((push) =>
+        container.navigate(...destinationOf(push, audience)),
+      ),
+    [tabs, pushSender, container, audience],
+  );
+
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      documentTitle={PAGE_TITLE}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={guarded}
+      >
+        {tabs && (
+          <Stack.Screen name="Home">
+            {() => (
+              <Tabs.Navigator
+                screenOptions={{ headerShown: false }}
+                screenLayout={guarded}
+                tabBar={(props) => <TabBar {...props} />}
+              >
+                {screensOf(Tabs, tabs)}
+              </Tabs.Navigator>
+            )}
+          </Stack.Screen>
+        )}
+        {screensOf(Stack, stack)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default AudienceNavigator;

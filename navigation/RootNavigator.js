@@ -1,0 +1,41 @@
+import { SWRConfig } from "swr";
+import { isApprovedBuyer } from "@gablemark/domain";
+import { InboxProvider } from "../context/InboxContext";
+import { useSession } from "../context/SessionContext";
+import { WorkProvider } from "../context/WorkContext";
+import LaunchScreen from "../screens/entry/LaunchScreen";
+import ShutOutScreen from "../screens/entry/ShutOutScreen";
+import AudienceNavigator from "./AudienceNavigator";
+
+// A cache of its own for each sign-in, so nothing one user looked up reaches the next.
+const LOOKUPS = {
+  provider: () => new Map(),
+  revalidateOnFocus: false,
+  shouldRetryOnError: false,
+};
+
+/** The gate: the session decides which screens exist at all. */
+function RootNavigator() {
+  const { status, uid, profile } = useSession();
+  if (status === "signedOut" || status === "joining")
+    return <AudienceNavigator key={status} audience={status} />;
+  if (status === "suspended" || status === "unreachable")
+    return <ShutOutScreen />;
+  if (status !== "ready") return <LaunchScreen />;
+
+  const audience =
+    profile.role === "buyer" && !isApprovedBuyer(profile)
+      ? "applicant"
+      : profile.role;
+  return (
+    <SWRConfig key={uid} value={LOOKUPS}>
+      <WorkProvider>
+        <InboxProvider>
+          <AudienceNavigator key={audience} audience={audience} />
+        </InboxProvider>
+      </WorkProvider>
+    </SWRConfig>
+  );
+}
+
+export default RootNavigator;

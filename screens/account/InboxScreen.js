@@ -1,0 +1,81 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import EmptyState from "../../components/common/EmptyState";
+import IconButton from "../../components/common/IconButton";
+import InboxRow from "../../components/inbox/InboxRow";
+import ListScreen from "../../components/layout/ListScreen";
+import { useAdapters } from "../../context/AdaptersContext";
+import { useInbox } from "../../context/InboxContext";
+import { useSession } from "../../context/SessionContext";
+import useNow from "../../hooks/useNow";
+import usePaged from "../../hooks/usePaged";
+import {
+  inboxSource,
+  markAllRead,
+  markRead,
+} from "../../services/InboxService";
+import { announceFailure } from "../../utils/announce";
+import { destinationOf } from "../../utils/destinations";
+import { sectionsBy } from "../../utils/sections";
+
+const WHAT_ARRIVES = {
+  wholesaler: "Decisions on your deals will arrive here.",
+  buyer: "New matches and news of your showings will arrive here.",
+  reviewer:
+    "Deals that have waited too long, and new bookings, will arrive here.",
+};
+
+function ageOf(sentAt, now) {
+  const days = differenceInCalendarDays(now, sentAt);
+  if (days < 2) return days < 1 ? "Today" : "Yesterday";
+  return days < 7 ? "Last 7 days" : "Earlier";
+}
+
+function InboxScreen({ navigation }) {
+  const { backend } = useAdapters();
+  const { uid, profile } = useSession();
+  const { unread } = useInbox();
+  const now = useNow();
+  const inbox = usePaged(inboxSource(uid));
+
+  function handleOpen(notification) {
+    if (!notification.read)
+      markRead(backend, notification.id).catch(announceFailure);
+    navigation.navigate(...destinationOf(notification, profile.role));
+  }
+
+  return (
+    <ListScreen
+      title="Inbox"
+      subtitle={unread ? `${unread} unread` : "All caught up"}
+      action={
+        Boolean(unread) && (
+          <IconButton
+            icon="checkmark-done"
+            label="Mark all as read"
+            color="card"
+            onPress={() => markAllRead(backend, uid).catch(announceFailure)}
+          />
+        )
+      }
+      lead={false}
+      live={inbox}
+      sections={sectionsBy(inbox.data, ({ sentAt }) => ageOf(sentAt, now))}
+      renderRow={(notification) => (
+        <InboxRow
+          notification={notification}
+          now={now}
+          onPress={() => handleOpen(notification)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title="Nothing yet"
+          text={WHAT_ARRIVES[profile.role]}
+        />
+      }
+    />
+  );
+}
+
+export default InboxScreen;

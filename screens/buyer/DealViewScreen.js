@@ -1,0 +1,139 @@
+import {
+  describeClosing,
+  formatDollars,
+  LEAD_PAINT_BANNED,
+  OCCUPANCIES,
+  photosOf,
+  sentences,
+} from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
+import Card from "../../components/common/Card";
+import Chip from "../../components/common/Chip";
+import Figures from "../../components/common/Figures";
+import Intro from "../../components/common/Intro";
+import Notice from "../../components/common/Notice";
+import PillButton from "../../components/common/PillButton";
+import Section from "../../components/common/Section";
+import { Row } from "../../components/common/Stack";
+import DealSpread from "../../components/deals/DealSpread";
+import PropertySections from "../../components/deals/PropertySections";
+import ListingScreen from "../../components/feed/ListingScreen";
+import ScheduleFooter from "../../components/feed/ScheduleFooter";
+import Screen from "../../components/layout/Screen";
+import PhotoMosaic from "../../components/media/PhotoMosaic";
+import { useListing, useReportView } from "../../hooks/useListing";
+import useToday from "../../hooks/useToday";
+import { displayPlace, displaySize } from "../../utils/deals";
+
+const noticesFor = ({ yearBuilt }) =>
+  sentences(
+    "What is offered is an interest in a purchase contract, not the property itself.",
+    "Values are estimates, not an appraisal, and the Damage Report is not a licensed inspection.",
+    yearBuilt !== null &&
+      yearBuilt < LEAD_PAINT_BANNED &&
+      `Homes built before ${LEAD_PAINT_BANNED}, like this one, may contain lead paint.`,
+  );
+
+function DealViewScreen({ navigation, route }) {
+  const { dealId } = route.params;
+  const today = useToday();
+  const versionRead = useReportView(dealId).data?.reportVersion;
+  const open = (screen) => () => navigation.navigate(screen, { dealId });
+
+  return (
+    <ListingScreen live={useListing(dealId)} title="Deal">
+      {(deal) => {
+        const hasRead = versionRead === deal.reportVersion;
+        return (
+          <Screen
+            lead
+            title={deal.address}
+            subtitle={displayPlace(deal)}
+            footer={<ScheduleFooter dealId={dealId} hasRead={hasRead} />}
+          >
+            <PhotoMosaic tall photos={photosOf(deal)} />
+            <Card>
+              <Intro
+                title={formatDollars(deal.askingPrice)}
+                color="ink"
+                text={displaySize(deal)}
+              />
+              <Row gap="xs" wrap>
+                <Chip
+                  label={`${formatDollars(deal.spread)} est. spread`}
+                  tone={deal.spread < 0 ? "danger" : "good"}
+                />
+                <Chip label={OCCUPANCIES[deal.occupancy].label} />
+                {deal.closingDate && (
+                  <Chip
+                    label={describeClosing(deal.closingDate, today)}
+                    tone="caution"
+                  />
+                )}
+              </Row>
+            </Card>
+            <Section title="Damage Report">
+              <Card>
+                <Figures
+                  figures={[
+                    {
+                      label: "Total repairs",
+                      value: formatDollars(deal.totalRepairs),
+                    },
+                    {
+                      label: "Big-ticket items",
+                      value: deal.bigTicketCount,
+                      color: deal.bigTicketCount > 0 ? "danger" : "ink",
+                    },
+                  ]}
+                />
+                {versionRead < deal.reportVersion && (
+                  <Notice
+                    tone="caution"
+                    text="The report has changed since you read it."
+                  />
+                )}
+                <PillButton
+                  label="Open the Damage Report"
+                  icon="document-text-outline"
+                  kind={hasRead ? "outline" : "solid"}
+                  onPress={open("DamageReport")}
+                />
+              </Card>
+            </Section>
+            <Section title="Valuation">
+              <Card>
+                <Figures
+                  figures={[
+                    {
+                      label: "As-is value",
+                      value: formatDollars(deal.asIsValue),
+                    },
+                    {
+                      label: "After-repair value",
+                      value: formatDollars(deal.assessedArv),
+                    },
+                  ]}
+                />
+              </Card>
+              <DealSpread deal={deal}>
+                <PillButton
+                  label="Run the numbers"
+                  icon="calculator-outline"
+                  kind="outline"
+                  onPress={open("RunNumbers")}
+                />
+              </DealSpread>
+            </Section>
+            <PropertySections deal={deal} />
+            <Section title="Before you buy">
+              <AppText variant="caption">{noticesFor(deal)}</AppText>
+            </Section>
+          </Screen>
+        );
+      }}
+    </ListingScreen>
+  );
+}
+
+export default DealViewScreen;

@@ -1,0 +1,100 @@
+import { useState } from "react";
+import { isHeld } from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
+import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
+import Intro from "../../components/common/Intro";
+import PillButton from "../../components/common/PillButton";
+import ListScreen from "../../components/layout/ListScreen";
+import ShowingRow from "../../components/showings/ShowingRow";
+import { useSession } from "../../context/SessionContext";
+import useLive from "../../hooks/useLive";
+import useNow from "../../hooks/useNow";
+import usePaged from "../../hooks/usePaged";
+import {
+  ownShowingsSource,
+  upcomingShowingsSource,
+} from "../../services/ShowingService";
+import { toTab } from "../../utils/destinations";
+import { displayMoment, displayRelativeDate } from "../../utils/times";
+
+function MyShowingsScreen({ navigation }) {
+  const { uid } = useSession();
+  const now = useNow();
+  const [openedAt] = useState(now);
+  const latest = usePaged(ownShowingsSource(uid), { copy: "showings/latest" });
+  const past = (latest.data ?? []).filter((showing) => !isHeld(showing, now));
+  const booked =
+    useLive(upcomingShowingsSource(uid, openedAt), {
+      copy: "showings/upcoming",
+    }).data ?? [];
+  const upcoming = booked.filter(
+    (showing) =>
+      isHeld(showing, now) && !past.some(({ id }) => id === showing.id),
+  );
+  const [next] = upcoming;
+  const handleOpen = ({ id }) =>
+    navigation.navigate("Showing", { showingId: id });
+  const findDeals = (
+    <PillButton
+      label="Find deals"
+      onPress={() => navigation.navigate(...toTab("Feed"))}
+    />
+  );
+
+  return (
+    <ListScreen
+      home
+      title="My Showings"
+      live={latest}
+      sections={[
+        { title: "Upcoming", rows: upcoming },
+        { title: "Past and canceled", rows: past },
+      ]}
+      renderRow={(showing) => (
+        <ShowingRow
+          showing={showing}
+          now={now}
+          date={displayRelativeDate(showing.start, now)}
+          onPress={() => handleOpen(showing)}
+        />
+      )}
+      empty={
+        latest.data?.length === 0 && (
+          <EmptyState
+            icon="calendar-outline"
+            title="No showings yet"
+            text="Read a deal’s Damage Report, then pick a time to see it."
+          >
+            {findDeals}
+          </EmptyState>
+        )
+      }
+    >
+      {next && (
+        <Card>
+          <AppText variant="section" color="muted">
+            Next showing
+          </AppText>
+          <Intro
+            title={displayMoment(next.start, now)}
+            text={`${next.address}, ${next.city}`}
+          />
+          <PillButton
+            label="Access and directions"
+            icon="key-outline"
+            onPress={() => handleOpen(next)}
+          />
+        </Card>
+      )}
+      {!next && past.length > 0 && (
+        <Card>
+          <Intro title="Nothing coming up" />
+          {findDeals}
+        </Card>
+      )}
+    </ListScreen>
+  );
+}
+
+export default MyShowingsScreen;

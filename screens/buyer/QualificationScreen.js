@@ -1,0 +1,75 @@
+import { useEffect, useState } from "react";
+import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
+import Loaded from "../../components/common/Loaded";
+import PillButton from "../../components/common/PillButton";
+import Section from "../../components/common/Section";
+import Screen from "../../components/layout/Screen";
+import ApplicationFacts from "../../components/qualification/ApplicationFacts";
+import ApplicationForm from "../../components/qualification/ApplicationForm";
+import { useSession } from "../../context/SessionContext";
+import { useDraftLoading } from "../../hooks/useDraft";
+import useLive, { optional, together } from "../../hooks/useLive";
+import { qualificationSource } from "../../services/AccountService";
+
+function Standing({ application }) {
+  const [reapplying, setReapplying] = useState(false);
+  if (!application || reapplying)
+    return <ApplicationForm earlier={application} />;
+  return (
+    <>
+      {application.status === "denied" ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="caution"
+          title="We couldn’t pre-qualify you yet"
+          text={application.explanation}
+        >
+          <PillButton label="Apply again" onPress={() => setReapplying(true)} />
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon="hourglass-outline"
+          tone="caution"
+          title="We’re checking your application"
+          text="Deals appear here the moment a reviewer approves it. We’ll also send you a notification."
+        />
+      )}
+      <Section title="What you sent">
+        <Card>
+          <ApplicationFacts application={application} />
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+function QualificationScreen() {
+  const { uid, storage } = useSession();
+  const live = together({
+    application: optional(
+      useLive(qualificationSource(uid), { copy: "qualification" }),
+    ),
+    draftKnown: useDraftLoading(uid),
+  });
+
+  // A buyer on this screen has no access to deals, so none may stay on the device.
+  useEffect(() => ["feed", "deal/"].forEach(storage.dropCopies), [storage]);
+
+  return (
+    <Screen
+      home
+      lead
+      title="Pre-qualification"
+      scrollKey={live.data?.application?.status}
+    >
+      <Loaded live={live}>
+        {({ application }) => (
+          <Standing key={application?.round} application={application} />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export default QualificationScreen;

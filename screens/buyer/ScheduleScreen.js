@@ -1,0 +1,229 @@
+import { useState } from "react";
+import {
+  isHeld,
+  MOST_SHOWINGS_PER_DEAL,
+  offeredSlots,
+  overlaps,
+  SLOT,
+} from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
+import EmptyState from "../../components/common/EmptyState";
+import Notice from "../../components/common/Notice";
+import { Column } from "../../components/common/Stack";
+import TextButton from "../../components/common/TextButton";
+import ListingScreen from "../../components/feed/ListingScreen";
+import PinnedNotice from "../../components/layout/PinnedNotice";
+import Screen from "../../components/layout/Screen";
+import SendFooter from "../../components/layout/SendFooter";
+import PlaceCard from "../../components/showings/PlaceCard";
+import SlotPicker from "../../components/showings/SlotPicker";
+import { useSession } from "../../context/SessionContext";
+import { useListing, useReportView } from "../../hooks/useListing";
+import useLive, { optional, together } from "../../hooks/useLive";
+import useNow from "../../hooks/useNow";
+import useServerAction from "../../hooks/useServerAction";
+import {
+  takenSlotsSource,
+  upcomingShowingsSource,
+  windowsSource,
+} from "../../services/ShowingService";
+import { toTab } from "../../utils/destinations";
+import { refusalText } from "../../utils/failures";
+import {
+  displayClock,
+  displayDate,
+  displayPropertyClock,
+  displayRange,
+  displayZone,
+} from "../../utils/times";
+
+const rangeFrom = (start) => ({ start, end: start + SLOT });
+
+function ChosenTime({ start, timeZone }) {
+  const atProperty = start && displayPropertyClock(start, timeZone);
+  return (
+    <Column gap="none" grow>
+      <AppText variant="title" color="card">
+        {start ? displayDate(start) : "Choose a time"}
+      </AppText>
+      {Boolean(start) && (
+        <AppText variant="caption" color="onInk">
+          {displayRange(rangeFrom(start))}
+        </AppText>
+      )}
+      {Boolean(atProperty) && (
+        <AppText variant="caption" color="onInk">
+          {atProperty}
+        </AppText>
+      )}
+    </Column>
+  );
+}
+
+function Schedule({
+  deal,
+  view,
+  windows,
+  taken,
+  booked,
+  showingId,
+  navigation,
+}) {
+  const now = useNow();
+  const booking = useServerAction(
+    showingId ? "showings.reschedule" : "showings.book",
+  );
+  const [start, setStart] = useState(null);
+  const isOccupied = deal.occupancy === "occupied";
+  const others = booked.filter(
+    (showing) => isHeld(showing, now) && showing.id !== showingId,
+  );
+  const atLimit =
+    !showingId &&
+    others.filter(({ dealId }) => dealId === deal.id).length >=
+      MOST_SHOWINGS_PER_DEAL;
+  const hasRead = view?.reportVersion === deal.reportVersion;
+
+  // While their own booking is on its way, the slot it takes isn't "taken".
+  const takenStarts = taken
+    .map((slot) => slot.start)
+    .filter((each) => !(booking.busy && each === start));
+  const slots = offeredSlots({
+    occupancy: deal.occupancy,
+    windows,
+    takenStarts,
+    now,
+  });
+  const tapped = slots.find((slot) => slot.start === start);
+  const chosen = tapped?.refusal ? null : tapped;
+  const clash =
+    tapped &&
+    !booking.busy &&
+    booked.find((showing) => overlaps(showing, rangeFrom(start)));
+
+  function warning() {
+    if (clash?.dealId === deal.id) return "You have this time booked.";
+    if (tapped?.refusal) return refusalText(tapped.refusal);
+    return (
+      clash &&
+      `You’re due at ${clash.address} at ${displayClock(clash.start)} too.`
+    );
+  }
+
+  function handleChoose(tappedStart) {
+    booking.clearError();
+    setStart(tappedStart);
+  }
+
+  async function handleConfirm() {
+    const result = await booking.run({
+      dealId: deal.id,
+      windowId: chosen.windowId,
+      start,
+      ...(showingId && { showingId }),
+    });
+    if (result) navigation.popTo("Showing", result);
+  }
+
+  return (
+    <Screen
+      lead
+      title={showingId ? "Reschedule showing" : "Schedule showing"}
+      subtitle={deal.address}
+      notice={
+        !booking.error && <PinnedNotice tone="caution" text={warning()} />
+      }
+      footer={
+        slots.length > 0 && (
+          <SendFooter
+            task={booking}
+            label="Confirm"
+            grow={false}
+            disabled={!chosen || atLimit || !hasRead}
+            onPress={handleConfirm}
+          >
+            <ChosenTime start={chosen?.start} timeZone={deal.timeZone} />
+          </SendFooter>
+        )
+      }
+    >
+      <PlaceCard
+        coverKey={deal.photoKeys[0]}
+        title={
+          isOccupied ? "Occupied: set times only" : "Vacant: pick any time"
+        }
+        detail={`30 minutes · times are ${displayZone(now)}`}
+      >
+        {isOccupied && (
+          <Notice
+            tone="caution"
+            icon="time-outline"
+            text="People live here, so showings are at times they’ve agreed to. Give at least 48 hours’ notice."
+          />
+        )}
+      </PlaceCard>
+      {!hasRead && (
+        <Notice tone="caution" text={refusalText("report_unread")}>
+          <TextButton
+            label="Open the latest report"
+            color="caution"
+            onPress={() => navigation.push("DamageReport", { dealId: deal.id })}
+          />
+        </Notice>
+      )}
+      {atLimit && !booking.busy && (
+        <Notice
+          tone="caution"
+          text={`${refusalText("showing_limit")} The limit keeps times free for other buyers.`}
+        >
+          <TextButton
+            label="See my showings"
+            color="caution"
+            onPress={() => navigation.navigate(...toTab("MyShowings"))}
+          />
+        </Notice>
+      )}
+      {slots.length > 0 ? (
+        <>
+          <SlotPicker
+            slots={slots}
+            chosenStart={start}
+            onChoose={handleChoose}
+          />
+          <Notice
+            icon="key-outline"
+            text="You’ll get the access details once you confirm. Cancel any time before the start."
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon="calendar-outline"
+          title="No showing times yet"
+          text="We’re arranging access. Times for the next 14 days appear here as soon as they open."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ScheduleScreen({ navigation, route }) {
+  const { dealId, showingId } = route.params;
+  const { uid } = useSession();
+  const [openedAt] = useState(Date.now);
+  const live = together({
+    deal: useListing(dealId),
+    view: optional(useReportView(dealId)),
+    windows: useLive(windowsSource(dealId, openedAt)),
+    taken: useLive(takenSlotsSource(dealId, openedAt)),
+    booked: useLive(upcomingShowingsSource(uid, openedAt)),
+  });
+  return (
+    <ListingScreen live={live} title="Schedule showing">
+      {(loaded) => (
+        <Schedule {...loaded} showingId={showingId} navigation={navigation} />
+      )}
+    </ListingScreen>
+  );
+}
+
+export default ScheduleScreen;

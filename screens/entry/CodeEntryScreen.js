@@ -1,0 +1,86 @@
+import { useState } from "react";
+import { CODE_LENGTH, CODE_RESEND_SECONDS } from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
+import Card from "../../components/common/Card";
+import Notice from "../../components/common/Notice";
+import { Column } from "../../components/common/Stack";
+import TextButton from "../../components/common/TextButton";
+import CodeBoxes from "../../components/fields/CodeBoxes";
+import Screen from "../../components/layout/Screen";
+import SendButton from "../../components/modals/SendButton";
+import { useAdapters } from "../../context/AdaptersContext";
+import useNow from "../../hooks/useNow";
+import { useTask } from "../../hooks/useServerAction";
+import { announce } from "../../utils/announce";
+
+const SECOND = 1000;
+
+function CodeEntryScreen({ route }) {
+  const { email } = route.params;
+  const { backend } = useAdapters();
+  const now = useNow(SECOND);
+  const [sentAt, setSentAt] = useState(now);
+  const [code, setCode] = useState("");
+  const wait = CODE_RESEND_SECONDS - Math.round((now - sentAt) / SECOND);
+
+  const verify = useTask(async (typed) => {
+    const { token } = await backend
+      .call("accounts.verifyCode", { email, code: typed })
+      .catch((error) => {
+        if (error.details?.reason) setCode("");
+        throw error;
+      });
+    await backend.signIn(token);
+  });
+
+  const resend = useTask(async () => {
+    await backend.call("accounts.requestCode", { email });
+    setSentAt(now);
+    verify.clearError();
+    announce("We sent a new code.");
+  });
+
+  function handleChange(typed) {
+    setCode(typed);
+    verify.clearError();
+    if (typed.length === CODE_LENGTH) verify.run(typed);
+  }
+
+  return (
+    <Screen lead title="Sign in or join">
+      <Card gap="lg">
+        <Column gap="xs">
+          <AppText variant="headline">Check your email</AppText>
+          <AppText>
+            Enter the code we sent to <AppText variant="label">{email}</AppText>
+            .
+          </AppText>
+        </Column>
+        <CodeBoxes
+          value={code}
+          invalid={Boolean(verify.error)}
+          onChange={handleChange}
+        />
+        <Notice tone="danger" text={resend.error?.message} />
+        <SendButton
+          task={verify}
+          label="Continue"
+          disabled={code.length < CODE_LENGTH}
+          onPress={() => verify.run(code)}
+        />
+        <TextButton
+          centered
+          label={wait > 0 ? `Send a new code in ${wait} s` : "Send a new code"}
+          disabled={wait > 0 || resend.busy}
+          onPress={resend.run}
+        />
+      </Card>
+      <Notice
+        icon="mail-outline"
+        text="Nothing after a minute? Look in your spam folder, or go back and check the address."
+      />
+    </Screen>
+  );
+}
+
+export default CodeEntryScreen;

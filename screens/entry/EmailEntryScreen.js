@@ -1,0 +1,65 @@
+import { Image } from "expo-image";
+import { FormProvider } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { emailSchema } from "@gablemark/domain";
+import welcome from "../../assets/welcome.jpg";
+import LegalLinks from "../../components/account/LegalLinks";
+import AppText from "../../components/common/AppText";
+import Card from "../../components/common/Card";
+import { Column } from "../../components/common/Stack";
+import TextField from "../../components/fields/TextField";
+import BrandScreen from "../../components/layout/BrandScreen";
+import SendButton from "../../components/modals/SendButton";
+import { useAdapters } from "../../context/AdaptersContext";
+import useSchemaForm from "../../hooks/useSchemaForm";
+import { useTask } from "../../hooks/useServerAction";
+import theme from "../../styles/theme";
+
+function EmailEntryScreen({ navigation }) {
+  const { backend } = useAdapters();
+  const form = useSchemaForm(emailSchema, { email: "" });
+  const request = useTask(async ({ email }) => {
+    await backend.call("accounts.requestCode", { email }).catch((error) => {
+      // The code sent a moment ago still works, so carry on to it.
+      if (error.details?.reason !== "code_too_soon") throw error;
+    });
+    navigation.navigate("CodeEntry", { email });
+  });
+  const handleSend = form.handleSubmit(request.run);
+
+  return (
+    <BrandScreen>
+      <Card flush>
+        <Image source={welcome} accessibilityLabel="" style={styles.picture} />
+        <Column gap="lg" style={styles.form}>
+          <Column gap="none">
+            <AppText variant="headline">Sign in or join</AppText>
+            <AppText>We’ll email you a six-digit code.</AppText>
+          </Column>
+          <FormProvider {...form}>
+            <TextField
+              name="email"
+              label="Email"
+              placeholder="you@example.com"
+              inputMode="email"
+              autoComplete="email"
+              autoCapitalize="none"
+              autoCorrect={false}
+              returnKeyType="send"
+              onSubmitEditing={() => handleSend()}
+            />
+          </FormProvider>
+          <SendButton task={request} label="Send code" onPress={handleSend} />
+        </Column>
+      </Card>
+      <LegalLinks />
+    </BrandScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: "100%", aspectRatio: 2.1 },
+  form: { padding: theme.space.xl },
+});
+
+export default EmailEntryScreen;

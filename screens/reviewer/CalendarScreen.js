@@ -1,0 +1,59 @@
+import { counted, OCCUPANCIES } from "@gablemark/domain";
+import Card from "../../components/common/Card";
+import Chip from "../../components/common/Chip";
+import Intro from "../../components/common/Intro";
+import RowGroup from "../../components/common/RowGroup";
+import TextButton from "../../components/common/TextButton";
+import DealRow from "../../components/deals/DealRow";
+import AgendaScreen from "../../components/showings/AgendaScreen";
+import useNow from "../../hooks/useNow";
+import usePaged from "../../hooks/usePaged";
+import { dealsWithoutTimesSource } from "../../services/ShowingService";
+import { displayCity } from "../../utils/deals";
+
+function headline({ data, hasMore }) {
+  if (!data) return { title: "Showings" };
+  if (data.length === 0)
+    return {
+      title: "Every live deal has times",
+      text: "Open a deal from the Deals tab to change its times or access instructions.",
+    };
+  return {
+    title: `${hasMore ? `${data.length}+ deals need` : counted(data.length, "deal needs", "deals need")} times`,
+    text: "Buyers can see these, but can’t book them.",
+  };
+}
+
+function CalendarScreen({ navigation }) {
+  const withoutTimes = usePaged(dealsWithoutTimesSource(useNow()), {
+    firstPage: 4,
+  });
+  return (
+    <AgendaScreen home title="Showing Calendar">
+      <Card gap="xs">
+        <Intro {...headline(withoutTimes)} />
+        <RowGroup bare>
+          {withoutTimes.data?.map((deal) => (
+            <DealRow
+              key={deal.id}
+              coverKey={deal.coverKey}
+              address={deal.address}
+              detail={displayCity(deal)}
+              onPress={() =>
+                navigation.navigate("DealCalendar", { dealId: deal.id })
+              }
+            >
+              <Chip label="No times yet" tone="caution" />
+              <Chip label={OCCUPANCIES[deal.occupancy].label} />
+            </DealRow>
+          ))}
+        </RowGroup>
+        {withoutTimes.hasMore && (
+          <TextButton label="Show more" onPress={withoutTimes.loadMore} />
+        )}
+      </Card>
+    </AgendaScreen>
+  );
+}
+
+export default CalendarScreen;

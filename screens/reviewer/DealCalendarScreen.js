@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { accessSchema } from "@gablemark/domain";
+import ListRow from "../../components/common/ListRow";
+import Notice from "../../components/common/Notice";
+import PillButton from "../../components/common/PillButton";
+import RowGroup from "../../components/common/RowGroup";
+import TextField from "../../components/fields/TextField";
+import LoadedScreen from "../../components/layout/LoadedScreen";
+import FormSheet from "../../components/modals/FormSheet";
+import AgendaScreen from "../../components/showings/AgendaScreen";
+import OpenTimes from "../../components/showings/OpenTimes";
+import PlaceCard from "../../components/showings/PlaceCard";
+import useLive, { together } from "../../hooks/useLive";
+import useServerAction from "../../hooks/useServerAction";
+import { dealSource } from "../../services/DealService";
+import { reviewSource } from "../../services/ReviewService";
+import { takenSlotsSource, windowsSource } from "../../services/ShowingService";
+
+const ARRANGEMENTS = {
+  vacant: {
+    title: "Vacant: open windows",
+    detail: "Buyers book any free half hour inside them.",
+  },
+  occupied: {
+    title: "Occupied: fixed slots",
+    detail: "Buyers book only these, 48 hours ahead or more.",
+  },
+};
+
+function AccessInstructions({
+  review: { id: dealId, accessInstructions: instructions },
+}) {
+  const save = useServerAction("showings.setAccess");
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="key-outline"
+          iconColor={instructions ? "action" : "caution"}
+          title="Access instructions"
+          subtitle={
+            instructions || "None yet. Booked buyers need them to get in."
+          }
+          onPress={() => setEditing(true)}
+        />
+      </RowGroup>
+      {editing && (
+        <FormSheet
+          title="Access instructions"
+          schema={accessSchema}
+          values={{ instructions }}
+          submitLabel="Save"
+          task={save}
+          onSubmit={(access) => save.run({ dealId, ...access })}
+          onClose={() => setEditing(false)}
+        >
+          <TextField
+            name="instructions"
+            label="How to get in"
+            hint="A buyer can read these only while they hold a booking. They never go out by email."
+            multiline
+            tall
+            autoFocus
+          />
+        </FormSheet>
+      )}
+    </>
+  );
+}
+
+function DealCalendarScreen({ navigation, route }) {
+  const { dealId } = route.params;
+  const [openedAt] = useState(Date.now);
+  const live = together({
+    deal: useLive(dealSource(dealId)),
+    review: useLive(reviewSource(dealId)),
+    windows: useLive(windowsSource(dealId, openedAt)),
+    taken: useLive(takenSlotsSource(dealId, openedAt)),
+  });
+
+  return (
+    <LoadedScreen live={live} title="Showing Calendar">
+      {({ deal, review, windows, taken }) => (
+        <AgendaScreen
+          dealId={dealId}
+          title="Showing Calendar"
+          subtitle={deal.address}
+        >
+          <PlaceCard
+            coverKey={deal.photoKeys[0]}
+            {...ARRANGEMENTS[deal.occupancy]}
+          >
+            {deal.status === "live" ? (
+              <PillButton
+                label="Add times"
+                icon="add"
+                onPress={() => navigation.navigate("AddTimes", { dealId })}
+              />
+            ) : (
+              <Notice
+                tone="caution"
+                text="This deal isn’t live, so nobody can book it."
+              />
+            )}
+          </PlaceCard>
+          <AccessInstructions review={review} />
+          {deal.status === "live" && (
+            <OpenTimes
+              windows={windows}
+              taken={taken}
+              timeZone={deal.timeZone}
+            />
+          )}
+        </AgendaScreen>
+      )}
+    </LoadedScreen>
+  );
+}
+
+export default DealCalendarScreen;

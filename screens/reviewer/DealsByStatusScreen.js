@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { DEAL_STATUSES, formatDollars } from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
+import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
+import Intro from "../../components/common/Intro";
+import PillGroup from "../../components/common/PillGroup";
+import TextButton from "../../components/common/TextButton";
+import DealRow from "../../components/deals/DealRow";
+import StatusChip from "../../components/deals/StatusChip";
+import ListScreen from "../../components/layout/ListScreen";
+import StatsFigures from "../../components/review/StatsFigures";
+import useNow from "../../hooks/useNow";
+import usePaged from "../../hooks/usePaged";
+import useReviewStats from "../../hooks/useReviewStats";
+import { dealsByStatusSource } from "../../services/DealService";
+import { displayCity, dotted } from "../../utils/deals";
+import { displayAgo } from "../../utils/times";
+
+const HOW_DEALS_GET_THERE = {
+  live: "Deals you accept from the queue appear here.",
+  under_contract: "Open a live deal to mark it once a buyer signs.",
+  sold: "Open a deal under contract to mark it once it closes.",
+  rejected: "Deals waiting on their wholesaler’s fixes appear here.",
+  withdrawn: "Deals that wholesalers take back appear here.",
+};
+
+const STATUSES = Object.keys(HOW_DEALS_GET_THERE).map((value) => ({
+  value,
+  label: DEAL_STATUSES[value].label,
+}));
+
+function DealsByStatusScreen({ navigation }) {
+  const now = useNow();
+  const [status, setStatus] = useState("live");
+  const deals = usePaged(dealsByStatusSource(status));
+  const stats = useReviewStats().data?.stats;
+
+  return (
+    <ListScreen
+      home
+      title="Deals"
+      live={deals}
+      sections={[{ title: "Latest first", rows: deals.data ?? [] }]}
+      renderRow={(deal) => (
+        <DealRow
+          coverKey={deal.photoKeys[0]}
+          address={deal.address}
+          detail={dotted(displayCity(deal), formatDollars(deal.askingPrice))}
+          onPress={() => navigation.navigate("DealRecord", { dealId: deal.id })}
+        >
+          <StatusChip status={deal.status} />
+          <AppText variant="caption">{displayAgo(deal.updatedAt, now)}</AppText>
+        </DealRow>
+      )}
+      empty={
+        <EmptyState
+          icon="home-outline"
+          title="None right now"
+          text={HOW_DEALS_GET_THERE[status]}
+        />
+      }
+    >
+      <Card>
+        <Intro title="Last 30 days" />
+        <StatsFigures stats={stats} />
+        <TextButton
+          label="Rounds and reasons"
+          icon="stats-chart"
+          onPress={() => navigation.navigate("ReviewStats")}
+        />
+      </Card>
+      <PillGroup
+        label="Status"
+        scrolls
+        options={STATUSES}
+        value={status}
+        onChange={setStatus}
+      />
+    </ListScreen>
+  );
+}
+
+export default DealsByStatusScreen;

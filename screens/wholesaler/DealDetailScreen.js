@@ -1,0 +1,110 @@
+import { useState } from "react";
+
+import { canMove, roundOf } from "@gablemark/domain";
+import AdviceChecklist from "../../components/advice/AdviceChecklist";
+import ResubmitSheet from "../../components/advice/ResubmitSheet";
+import PillButton from "../../components/common/PillButton";
+import DealStanding from "../../components/deals/DealStanding";
+import OwnerActions from "../../components/deals/OwnerActions";
+import SubmissionSections from "../../components/deals/SubmissionSections";
+import Timeline from "../../components/deals/Timeline";
+import Footer from "../../components/layout/Footer";
+import LoadedScreen from "../../components/layout/LoadedScreen";
+import Screen from "../../components/layout/Screen";
+import { useDealActivity } from "../../hooks/useDealActivity";
+import useDealHistory from "../../hooks/useDealHistory";
+import useWorkingCopy from "../../hooks/useWorkingCopy";
+import { displayPlace } from "../../utils/deals";
+
+function Detail({ deal, events, children, ...screen }) {
+  const { content } = events.find((event) => event.content);
+  return (
+    <Screen
+      lead
+      title={deal.address}
+      subtitle={displayPlace(deal)}
+      scrollKey={deal.status}
+      {...screen}
+    >
+      {children}
+      <Timeline events={events} />
+      <SubmissionSections deal={deal} content={content} />
+      <OwnerActions deal={deal} content={content} />
+    </Screen>
+  );
+}
+
+function RejectedDeal({ deal, events, rejected, onEdit }) {
+  const working = useWorkingCopy(deal.id, rejected);
+  const [confirming, setConfirming] = useState(false);
+  const footer = (
+    <Footer>
+      <PillButton
+        label={working.isChanged ? "Edit" : "Edit and resubmit"}
+        kind={working.isChanged ? "onInk" : "solid"}
+        grow={!working.isChanged}
+        onPress={onEdit}
+      />
+      {working.isChanged && (
+        <PillButton label="Resubmit" grow onPress={() => setConfirming(true)} />
+      )}
+    </Footer>
+  );
+  return (
+    <Detail deal={deal} events={events} footer={footer}>
+      <AdviceChecklist deal={deal} working={working} onEdit={onEdit} />
+      {confirming && (
+        <ResubmitSheet
+          working={working}
+          rejected={rejected}
+          onEdit={onEdit}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Detail>
+  );
+}
+
+function StandingDeal({ deal, events }) {
+  const activity = useDealActivity(deal);
+  return (
+    <Detail
+      deal={deal}
+      events={events}
+      onRefresh={deal.status === "live" ? activity.retry : undefined}
+    >
+      <DealStanding deal={deal} activity={activity.data} />
+    </Detail>
+  );
+}
+
+function DealDetailScreen({ navigation, route }) {
+  const { dealId } = route.params;
+  return (
+    <LoadedScreen live={useDealHistory(dealId)} title="Deal">
+      {({ deal, events }) => {
+        const round = roundOf(events, deal.round);
+        const isFixable =
+          canMove({
+            action: "resubmit",
+            role: "wholesaler",
+            status: deal.status,
+          }) && round.rejection;
+        return isFixable ? (
+          <RejectedDeal
+            deal={deal}
+            events={events}
+            rejected={round}
+            onEdit={(field, reason) =>
+              navigation.navigate("FixDeal", { dealId, field, reason })
+            }
+          />
+        ) : (
+          <StandingDeal deal={deal} events={events} />
+        );
+      }}
+    </LoadedScreen>
+  );
+}
+
+export default DealDetailScreen;

@@ -1,0 +1,28 @@
+import { roundOf } from "@gablemark/domain";
+import DealForm from "../../components/dealForm/DealForm";
+import LoadedScreen from "../../components/layout/LoadedScreen";
+import useDealHistory from "../../hooks/useDealHistory";
+
+function FixDealScreen({ navigation, route }) {
+  const { dealId, field, reason } = route.params;
+  const history = useDealHistory(dealId);
+  const lastRejection = history.data?.events.find(({ advice }) => advice);
+  return (
+    <LoadedScreen
+      live={{ ...history, data: lastRejection ?? null }}
+      title="Edit deal"
+    >
+      {({ round }) => (
+        <DealForm
+          key={round}
+          dealId={dealId}
+          rejected={roundOf(history.data.events, round)}
+          openAt={{ field, reason }}
+          onSent={() => navigation.popTo("DealDetail", { dealId })}
+        />
+      )}
+    </LoadedScreen>
+  );
+}
+
+export default FixDealScreen;

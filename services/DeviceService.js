@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+// Found by name each time, since the document folder's path changes when the app is updated.
+const shelf = () => new Directory(Paths.document, "waiting-uploads");
+const shelved = (name) => new File(shelf(), name);
+
+function deleteIfThere(file) {
+  if (file.exists) file.delete();
+}
+
+/** The phone's files and share sheet. */
+const device = {
+  /** Copies a picked file out of the cache, which the system may empty. */
+  async keepFile(uri, name) {
+    shelf().create({ idempotent: true });
+    await new File(uri).copy(shelved(name));
+  },
+  fileUri: async (name) => (shelved(name).exists ? shelved(name).uri : null),
+  dropFile: async (name) => deleteIfThere(shelved(name)),
+  dropTemporary: async (uri) => deleteIfThere(new File(uri)),
+
+  shareText: ({ title, text }) => Share.share({ title, message: text }),
+  async shareFile({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
+
+export default device;

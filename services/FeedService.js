@@ -1,0 +1,51 @@
+import { FEED_SORTS, searchBox } from "@gablemark/domain";
+
+export const FEED_PAGE = 30;
+
+const ANY = Number.MAX_SAFE_INTEGER;
+
+/** Every range is always there, wide open when unset, so that six indexes serve every filter. */
+export function feedSource(criteria, sort) {
+  const box = searchBox(criteria);
+  const { field, direction } = FEED_SORTS[sort];
+  return {
+    collection: "deals",
+    where: [
+      ["status", "==", "live"],
+      ...(criteria.propertyTypes.length > 0
+        ? [["propertyType", "in", criteria.propertyTypes]]
+        : []),
+      ["lat", ">=", box.south],
+      ["lat", "<=", box.north],
+      ["lng", ">=", box.west],
+      ["lng", "<=", box.east],
+      ["askingPrice", ">=", criteria.minPrice ?? 0],
+      ["askingPrice", "<=", criteria.maxPrice ?? ANY],
+      ["beds", ">=", criteria.minBeds ?? 0],
+      ["totalRepairs", "<=", criteria.maxRepairs ?? ANY],
+      ["spread", ">=", criteria.minSpread ?? -ANY],
+    ],
+    orderBy: [field, direction],
+  };
+}
+
+export const savedSearchesSource = (uid) => ({
+  collection: "savedCriteria",
+  where: [["buyerId", "==", uid]],
+});
+
+export const deleteSavedSearch = (backend, searchId) =>
+  backend.remove(`savedCriteria/${searchId}`);
+
+export const reportSource = (dealId) => ({ doc: `damageReports/${dealId}` });
+
+export const reportViewSource = (dealId, uid) => ({
+  doc: `reportViews/${dealId}_${uid}`,
+});
+
+export const recordReportView = (backend, { dealId, buyerId, reportVersion }) =>
+  backend.set(
+    reportViewSource(dealId, buyerId).doc,
+    { dealId, buyerId, reportVersion },
+    { stamp: "viewedAt" },
+  );
