@@ -10,6 +10,7 @@ const UNCOMPILED = [
   "@?react-native",
   "@?expo",
   "@react-navigation",
+  "@rnmapbox",
   "standard-navigation",
   "@?firebase/",
   "p-retry",
