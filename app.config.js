@@ -6,7 +6,6 @@ export default {
   scheme: "gablemark",
   version: "1.0.0",
   orientation: "portrait",
-  userInterfaceStyle: "light",
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: "com.gablemark.app",

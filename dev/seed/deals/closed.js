@@ -1,0 +1,86 @@
+import { COLUMBUS, INDIANAPOLIS, KANSAS_CITY } from "../metros.js";
+import { buildAcceptedHistory, defineDeal } from "./defineDeal.js";
+
+export const CLOSED_DEALS = [
+  defineDeal(COLUMBUS, {
+    address: "3321 Pennyroyal Pl",
+    location: ["43207", 39.8991, -82.9688],
+    building: [3, 1, 1120, 1954],
+    owner: "Dana",
+    askingPrice: 91_000,
+    arv: 164_000,
+    repairs: { roof: 8200, interior: 19_500, exterior: 3100 },
+    history: [
+      ...buildAcceptedHistory(300),
+      [300, "addTimes", { dayOffsets: [-9, -8] }],
+      [
+        280,
+        "bookShowing",
+        { buyer: "Jordan", dayOffset: -9, hour: 11, outcome: "completed" },
+      ],
+      [
+        270,
+        "bookShowing",
+        { buyer: "Ben", dayOffset: -8, hour: 13, outcome: "no_show" },
+      ],
+      [120, "markUnderContract"],
+    ],
+  }),
+  defineDeal(KANSAS_CITY, {
+    address: "5818 Drover Ln",
+    location: ["64132", 38.9912, -94.5512],
+    building: [3, 1.5, 1290, 1960],
+    owner: "Teresa",
+    reviewer: "Sam",
+    askingPrice: 78_000,
+    arv: 142_000,
+    repairs: { hvac: 8800, interior: 18_000 },
+    history: [...buildAcceptedHistory(340, 27), [90, "markUnderContract"]],
+  }),
+  defineDeal(COLUMBUS, {
+    address: "146 Millrace Ave",
+    location: ["43223", 39.9301, -83.0402],
+    building: [2, 1, 890, 1938],
+    owner: "Dana",
+    reviewer: "Sam",
+    askingPrice: 69_000,
+    arv: 132_000,
+    repairs: { plumbing: 6200, interior: 21_000 },
+    history: [
+      ...buildAcceptedHistory(620, 5),
+      [480, "markUnderContract"],
+      [200, "markSold"],
+    ],
+  }),
+  defineDeal(INDIANAPOLIS, {
+    address: "2604 Sycamore Bluff",
+    location: ["46222", 39.7893, -86.2141],
+    building: [4, 2, 1710, 1966],
+    owner: "Marcus",
+    askingPrice: 112_000,
+    arv: 204_000,
+    repairs: { roof: 10_500, windows: 6800, interior: 22_000 },
+    history: [
+      [560, "submitDeal"],
+      [551, "rejectDeal", { reasons: ["photos"] }],
+      [530, "resubmitDeal"],
+      [526, "acceptDeal"],
+      [400, "markUnderContract"],
+      [150, "markSold"],
+    ],
+    omittedShots: ["roof", "panel"],
+  }),
+  defineDeal(KANSAS_CITY, {
+    address: "921 Stockyard St",
+    location: ["64127", 39.0881, -94.5402],
+    building: [2, 1, 940, 1915],
+    owner: "Teresa",
+    askingPrice: 54_000,
+    arv: 118_000,
+    repairs: { electrical: 9500, interior: 23_000 },
+    history: [
+      [210, "submitDeal"],
+      [204, "withdrawDeal"],
+    ],
+  }),
+];
