@@ -24,7 +24,7 @@ service cloud.firestore {
     }
 
     function isApprovedBuyer() {
-      return isActive() && account().buyerStatus == 'approved';
+      return hasRole('buyer') && account().buyerStatus == 'approved';
     }
 
     function dealPath(dealId) {

@@ -4,7 +4,10 @@ import { nodeProject, phoneProjects } from "./test/support/jest/projects.js";
 export default {
   testTimeout: 60_000,
   projects: [
-    nodeProject("server", ["{rules,functions,dev/server}/**/*.test.js"]),
+    {
+      ...nodeProject("server", ["{rules,functions,dev/server}/**/*.test.js"]),
+      setupFiles: ["<rootDir>/test/support/stack/recordProjectIds.js"],
+    },
     ...phoneProjects(["dev/phone/**/*.test.js"], {
       testEnvironment: "<rootDir>/test/support/jest/onlinePhoneEnvironment.cjs",
     }),
