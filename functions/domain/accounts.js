@@ -14,6 +14,7 @@ import {
 } from "./fields.js";
 import { mediaKeyField } from "./media.js";
 import { readPhone } from "./typing.js";
+import { removeInvisibleCharacters } from "./words.js";
 
 export const ROLES = {
   wholesaler: { label: "Wholesaler" },
@@ -42,9 +43,8 @@ const NOT_AN_EMAIL = "Enter one email address, like you@example.com.";
 export const emailSchema = z.strictObject({
   email: z
     .string()
-    .trim()
-    .toLowerCase()
-    .max(254, NOT_AN_EMAIL)
+    .transform(removeInvisibleCharacters)
+    .pipe(z.string().trim().toLowerCase().max(254, NOT_AN_EMAIL))
     .pipe(z.string().email(NOT_AN_EMAIL)),
 });
 

@@ -44,6 +44,14 @@ const COMPARED = {
 export const filesNotIn = (files, others) =>
   files.filter(({ key }) => !others.some((other) => other.key === key));
 
+export const hasNewComp = ({ before, after }) =>
+  after.comps.some((comp) => !before.comps.some((old) => dequal(old, comp)));
+
+export const hasNewDocument = ({ before, after }, kinds) =>
+  filesNotIn(after.documents, before.documents).some(({ kind }) =>
+    kinds.includes(kind),
+  );
+
 /** What differs between two versions of a deal's content. */
 export function changesBetween(before, after) {
   const fields = Object.entries(COMPARED)

@@ -1,17 +1,26 @@
-import { daysBetween } from "./time.js";
 import { counted } from "./words.js";
 
 const MOST_MILES = 1;
-const MOST_DAYS = 183;
+const MAX_AGE_MONTHS = 6;
 const MOST_SIZE_PERCENT = 20;
 const LEAST_USABLE = 3;
+
+/** Counts calendar months, since six of them are anywhere from 181 to 184 days. */
+function isSaleTooOld(soldOn, today) {
+  const [saleYear, saleMonth, saleDate] = soldOn.split("-").map(Number);
+  const [year, month, date] = today.split("-").map(Number);
+  const monthCount = (year - saleYear) * 12 + month - saleMonth;
+  return monthCount === MAX_AGE_MONTHS
+    ? date > saleDate
+    : monthCount > MAX_AGE_MONTHS;
+}
 
 /** Why a comparable sale can't be used. Empty when it can. */
 export function compFaults(comp, { sqft, today }) {
   const sizePercent = (Math.abs(comp.sqft - sqft) * 100) / sqft;
   return [
     comp.miles > MOST_MILES && `is ${counted(comp.miles, "mile")} away`,
-    daysBetween(comp.soldOn, today) > MOST_DAYS && "sold over six months ago",
+    isSaleTooOld(comp.soldOn, today) && "sold over six months ago",
     sizePercent > MOST_SIZE_PERCENT &&
       `is ${Math.ceil(sizePercent)}% ${comp.sqft > sqft ? "larger" : "smaller"}`,
   ].filter(Boolean);

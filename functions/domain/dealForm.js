@@ -7,12 +7,18 @@ import {
   LAND_FACTS,
 } from "./dealContent.js";
 import { dayField, readLeniently, typed, typedDollars } from "./fields.js";
-import { asTyped, readDollars, readQuantity, readZip } from "./typing.js";
+import {
+  asTyped,
+  readDollars,
+  readQuantity,
+  readSquareFeet,
+  readZip,
+} from "./typing.js";
 
 const NUMBER_READERS = {
-  beds: readQuantity("3"),
-  baths: readQuantity("1.5"),
-  sqft: readQuantity("1,420"),
+  beds: readQuantity("3", "beds"),
+  baths: readQuantity("1.5", "baths"),
+  sqft: readSquareFeet,
   yearBuilt: readQuantity("1968"),
   askingPrice: readDollars,
   arvEstimate: readDollars,
@@ -92,7 +98,7 @@ export const dealToForm = (content) => ({
 export const compFormSchema = compSchema.extend({
   price: typedDollars(compSchema.shape.price),
   sqft: TYPED_FIELDS.sqft,
-  miles: typed(readQuantity("0.4"), compSchema.shape.miles),
+  miles: typed(readQuantity("0.4", "miles"), compSchema.shape.miles),
 });
 
 /** The two things that can change on a live deal. */

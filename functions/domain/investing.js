@@ -52,10 +52,10 @@ export function rentalReturn({
   };
 }
 
-function assumed(least, most) {
+function assumed(unit, least, most) {
   const message = `Enter ${least} to ${most}.`;
   return typed(
-    readQuantity("7.5"),
+    readQuantity("7.5", unit),
     z.number({ message }).min(least, message).max(most, message),
   );
 }
@@ -63,23 +63,23 @@ function assumed(least, most) {
 const assumedDollars = (name) => typedDollars(dollarsField(name, 0, 1_000_000));
 
 export const flipAssumptionsSchema = z.object({
-  buyingPercent: assumed(0, 100),
-  sellingPercent: assumed(0, 100),
-  months: assumed(0, 120),
+  buyingPercent: assumed("percent", 0, 100),
+  sellingPercent: assumed("percent", 0, 100),
+  months: assumed("months", 0, 120),
   monthlyHolding: assumedDollars("the monthly cost, or 0"),
-  borrowedPercent: assumed(0, 100),
-  ratePercent: assumed(0, 100),
+  borrowedPercent: assumed("percent", 0, 100),
+  ratePercent: assumed("percent", 0, 100),
 });
 
 export const rentalAssumptionsSchema = z.object({
   monthlyRent: assumedDollars("the rent you expect"),
-  vacancyPercent: assumed(0, 100),
-  managementPercent: assumed(0, 100),
+  vacancyPercent: assumed("percent", 0, 100),
+  managementPercent: assumed("percent", 0, 100),
   yearlyCosts: assumedDollars("the yearly cost, or 0"),
-  downPercent: assumed(0, 100),
-  ratePercent: assumed(0, 100),
-  years: assumed(1, 50),
-  buyingPercent: assumed(0, 100),
+  downPercent: assumed("percent", 0, 100),
+  ratePercent: assumed("percent", 0, 100),
+  years: assumed("years", 1, 50),
+  buyingPercent: assumed("percent", 0, 100),
 });
 
 export const USUAL_ASSUMPTIONS = {

@@ -16,6 +16,9 @@ export function listed(words, conjunction = "and") {
 /** Joins the sentences that apply, skipping the falsy ones. */
 export const sentences = (...parts) => parts.filter(Boolean).join(" ");
 
+/** Removes the zero-width and direction marks that pasted text often carries. */
+export const removeInvisibleCharacters = (text) => text.replace(/\p{Cf}/gu, "");
+
 export const tidyLine = (text) =>
   text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, " ").trim();
 

@@ -1,4 +1,4 @@
-import { filesNotIn } from "../changes.js";
+import { hasNewDocument } from "../changes.js";
 import { REASONS } from "./reasons.js";
 
 export const ITEM_STATES = {
@@ -9,7 +9,7 @@ export const ITEM_STATES = {
 };
 
 function stateOf(change) {
-  const { item, before, after, reply } = change;
+  const { item, after, reply } = change;
   const {
     field,
     meets,
@@ -22,10 +22,8 @@ function stateOf(change) {
     after[field] !== null &&
     meets(after[field], item.target);
   if (reached || corrected?.(change)) return "met";
-  const attached = filesNotIn(after.documents, before.documents).some(
-    ({ kind }) => documentKinds.includes(kind),
-  );
-  if (attached || supplied?.(change)) return "added";
+  if (hasNewDocument(change, documentKinds) || supplied?.(change))
+    return "added";
   return reply ? "answered" : "open";
 }
 

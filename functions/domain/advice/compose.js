@@ -1,12 +1,14 @@
 import { z } from "zod/v3";
 import { typedDollars } from "../fields.js";
 import { formatDollars } from "../money.js";
+import { leastDaysToClosing } from "../pricing.js";
 import { demandAt } from "../search.js";
-import { formatDay, MONTHS } from "../time.js";
-import { asTyped, parseDollars } from "../typing.js";
+import { daysBetween, formatDay } from "../time.js";
+import { asTyped } from "../typing.js";
 import { OUTLOOKS } from "../vocabulary.js";
 import { itemTitle, REASONS } from "./reasons.js";
 import { adviceSchema, targetField } from "./schema.js";
+import { findTextConflict } from "./textConflict.js";
 
 // In a draft item, `text` and `target` are null until the reviewer edits them.
 // Null follows the figures; what was typed is never rewritten.
@@ -22,46 +24,29 @@ export const draftItem = (reason, context) => ({
   ...REASONS[reason].pointers?.(context),
 });
 
+/** Null for a date that no longer leaves enough days, so that it is drafted again. */
+function getCarriedTarget({ target }, { deal, standard, today }) {
+  if (target === null) return null;
+  if (typeof target === "number") return asTyped(target);
+  const requiredDays = leastDaysToClosing(standard, deal.occupancy);
+  return daysBetween(today, target) >= requiredDays ? target : null;
+}
+
 /** An earlier round's item as a draft for this one, with the target it was given. */
-export const carriedItem = (item, { deal }) => ({
+export const carriedItem = (item, context) => ({
   reason: item.reason,
   mustFix: item.mustFix,
   text: item.wasEdited ? item.text : null,
-  target: typeof item.target === "number" ? asTyped(item.target) : item.target,
+  target: getCarriedTarget(item, context),
   field: item.field,
   shots: item.shots.filter(
-    (shot) => !deal.photos.some((photo) => photo.shot === shot),
+    (shot) => !context.deal.photos.some((photo) => photo.shot === shot),
   ),
   photoKeys: item.photoKeys,
 });
 
 export const formatTarget = (target) =>
   typeof target === "number" ? formatDollars(target) : formatDay(target);
-
-const AMOUNTS =
-  /\$ ?\d(?:[\d,.]*\d)?(?: ?(?:k|m|million)\b)?|\b\d{1,3}(?:,\d{3})+\b(?! ?sq)|\b\d{1,4}(?:\.\d+)?k\b|\b\d{6,8}\b/gi;
-const DATES = new RegExp(
-  `\\b(?:(${MONTHS.join("|")})[a-z]*\\.? |(\\d{1,2})/)(\\d{1,2})(?!\\d)`,
-  "gi",
-);
-
-/** True when the text names amounts (or dates) and the target is none of them. */
-function contradicts({ text, target }) {
-  if (target === null) return false;
-  const [, month, date] = String(target).split("-").map(Number);
-  const agreements =
-    typeof target === "number"
-      ? (text.match(AMOUNTS) ?? []).map(
-          (amount) => parseDollars(amount) === target,
-        )
-      : [...text.matchAll(DATES)].map(
-          ([, name, number, day]) =>
-            Number(day) === date &&
-            (Number(number) === month ||
-              name?.toLowerCase() === MONTHS[month - 1].toLowerCase()),
-        );
-  return agreements.length > 0 && !agreements.includes(true);
-}
 
 /** Why a well-formed item still can't be sent about this deal, as { field, message }, or null. */
 export function itemProblem(item, deal) {
@@ -76,13 +61,8 @@ export function itemProblem(item, deal) {
       message: `Their ${formatTarget(deal[field])} already meets this target. Change it, or your figures.`,
     };
   }
-  if (contradicts(item)) {
-    return {
-      field: "text",
-      message: `Your text doesn’t mention the target, ${formatTarget(item.target)}. Update one of them.`,
-    };
-  }
-  return null;
+  const conflict = findTextConflict(item, deal);
+  return conflict ? { field: "text", message: conflict } : null;
 }
 
 /** A draft item as it would be sent now, with its `problem`, if any. */
@@ -119,12 +99,22 @@ export function suggestedOutlook(items, context) {
   );
 }
 
-export const BLANK_ADVICE_FORM = { items: [], text: "", praise: "", outlook: null };
+export const BLANK_ADVICE_FORM = {
+  items: [],
+  text: "",
+  praise: "",
+  outlook: null,
+};
 
 /** The advice form with these draft items too, except for reasons it already has. */
 export const withItems = (values, drafts) => ({
   ...values,
-  items: [...values.items, ...drafts.filter(({ reason }) => !values.items.some((item) => item.reason === reason))],
+  items: [
+    ...values.items,
+    ...drafts.filter(
+      ({ reason }) => !values.items.some((item) => item.reason === reason),
+    ),
+  ],
 });
 
 /** Reads the advice form into advice as the server takes it. */
@@ -134,10 +124,19 @@ export const adviceFormSchema = (context) =>
     .transform((values, check) => {
       const items = values.items.map((draft, at) => {
         const { item, problem } = resolveItem(draft, context);
-        if (problem) check.addIssue({ code: "custom", path: ["items", at, problem.field], message: problem.message });
+        if (problem)
+          check.addIssue({
+            code: "custom",
+            path: ["items", at, problem.field],
+            message: problem.message,
+          });
         return item;
       });
-      return { ...values, items, outlook: values.outlook ?? suggestedOutlook(items, context) };
+      return {
+        ...values,
+        items,
+        outlook: values.outlook ?? suggestedOutlook(items, context),
+      };
     })
     .pipe(adviceSchema);
 

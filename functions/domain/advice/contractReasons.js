@@ -28,7 +28,7 @@ export const contract = {
     "No purchase contract is attached",
   title: () => "Attach the purchase contract",
   draft: () =>
-    "We need to see that this deal is yours to assign. Attach the signed purchase contract with every page, showing the price, the closing date and your right to assign. Buyers never see it.",
+    "We need to confirm that your contract can be assigned to a buyer. Attach every page of the signed purchase contract, showing the price, the closing date and your right to assign. Buyers never see it.",
 };
 
 export const duplicate = {
@@ -40,9 +40,22 @@ export const duplicate = {
     isDuplicate && "Another active deal has this address",
   title: () => "Show that the contract is yours",
   draft: () =>
-    "This address is already active on Gablemark, and we can list it only once. Attach your signed contract and the title company’s receipt for your earnest money, so we can confirm that yours is the one in force.",
+    "This address is already active on Gablemark, and we can list it only once. Attach your signed contract and the title company’s receipt for your earnest money, so we can confirm that yours is the one in force. If you sent it twice yourself, just archive this copy.",
   outlook: () => "needs_seller",
 };
+
+function describeTimeShortage({ deal, standard, today }) {
+  const requiredDays = leastDaysToClosing(standard, deal.occupancy);
+  const requirement = `buyers need at least ${counted(requiredDays, "day")} to see the property and fund it`;
+  if (deal.closingDate === null)
+    return `We don’t have your closing date, and ${requirement}.`;
+  const closingDay = formatDay(deal.closingDate);
+  if (deal.closingDate < today)
+    return `Your closing date, ${closingDay}, has passed, and ${requirement}.`;
+  return closesTooSoon({ deal, standard, today })
+    ? `Your contract closes on ${closingDay}, and ${requirement}.`
+    : `Your contract closes on ${closingDay}, and we expect buyers to need longer to see this property and fund it.`;
+}
 
 export const time = {
   label: "Too little time",
@@ -67,12 +80,10 @@ export const time = {
 
   title: ({ target }) => `Extend closing to ${formatDay(target)}`,
 
-  draft: ({ target }, { deal }) =>
+  draft: ({ target }, context) =>
     sentences(
-      deal.closingDate
-        ? `Your contract closes on ${formatDay(deal.closingDate)}, which is too soon for a buyer to see the property and fund it.`
-        : "Buyers need time to see the property and fund it, and we don’t have your closing date.",
-      `Get the seller’s written agreement to close on ${formatDay(target)} or later, then enter that date.`,
+      describeTimeShortage(context),
+      `Get the seller’s written agreement to close on ${formatDay(target)} or later, which also leaves time for our next review. Then enter the new date.`,
     ),
 
   outlook: () => "needs_seller",
@@ -107,9 +118,23 @@ export const title = {
   flag: () => false,
   title: () => "Show that the title can be cleared",
   draft: () =>
-    "We can’t tell that the seller can deliver clear title. Ask your title company for a title commitment, with a payoff letter for each lien, and attach it.",
+    "We can’t yet confirm that the seller can deliver clear title. Ask your title company for a title commitment, with a payoff letter for each lien, and attach it.",
   outlook: () => "needs_seller",
 };
+
+function draftMarketAdvice(item, { deal, appetite, pricing }) {
+  const nextStep = "Offer it elsewhere while your contract runs";
+  if (appetite?.length > 0 && !hasDemandAtAnyPrice(appetite, pricing)) {
+    return `Our buyers around ${deal.city} want lighter repairs or a wider spread than this property can offer at any price, so editing it won’t help. ${nextStep}, and send us one that needs less work.`;
+  }
+  return sentences(
+    `Our buyers aren’t looking for ${deal.propertyType === "land" ? "land" : "a property like this"} around ${deal.city} right now, so editing it won’t help.`,
+    `${nextStep}.`,
+    deal.propertyType === "single_family"
+      ? "They do buy houses to fix and resell or rent, so send us your next one in another area or of another size."
+      : "Houses to fix and resell or rent are the likeliest fit, so send us your next one.",
+  );
+}
 
 export const market = {
   label: "Outside our market",
@@ -119,9 +144,6 @@ export const market = {
     !hasDemandAtAnyPrice(appetite, pricing) &&
     "No buyer is looking for this at any price",
   title: () => "Our buyers aren’t looking for this",
-  draft: (item, { deal, appetite, pricing }) =>
-    appetite?.length > 0 && !hasDemandAtAnyPrice(appetite, pricing)
-      ? `Our buyers around ${deal.city} want lighter repairs or a wider spread than this property can offer at any price, so editing it won’t help. Offer it elsewhere while your contract runs, and send us one that needs less work.`
-      : `Our buyers aren’t looking for this kind of property around ${deal.city} right now, so editing it won’t help. Offer it elsewhere while your contract runs. They mostly want houses in and near larger cities that they can fix and resell or rent, so send us your next one of those.`,
+  draft: draftMarketAdvice,
   outlook: () => "unlikely",
 };

@@ -1,8 +1,7 @@
-import { dequal } from "dequal";
-import { filesNotIn } from "../changes.js";
+import { hasNewComp } from "../changes.js";
 import { compFaults } from "../comps.js";
-import { formatDollars } from "../money.js";
-import { FACTS, SHOTS, SYSTEMS } from "../vocabulary.js";
+import { formatDollars, sum } from "../money.js";
+import { FACTS, PROPERTY_TYPES, SYSTEMS } from "../vocabulary.js";
 import { counted, groupDigits, listed, sentences } from "../words.js";
 
 const LEAST_SHORTFALL = 5_000;
@@ -20,6 +19,7 @@ export const arv = {
   field: "arvEstimate",
   targetKind: "dollars",
   targetLabel: "Our after-repair value",
+  targetPhrases: ["we put the after-repair value at"],
   evidence: { label: "Add comps", field: "comps" },
 
   flag(context) {
@@ -48,29 +48,42 @@ export const arv = {
   draft({ target }, context) {
     const theirs = formatDollars(context.deal.arvEstimate);
     const comps =
-      "three sales from the last six months, within a mile and within 20% of its size.";
+      "three sales that closed in the last six months, within a mile and within 20% of this property’s size.";
     return sentences(
       target === null
         ? `We can’t yet confirm your after-repair value of ${theirs}.`
         : `We put the after-repair value at ${formatDollars(target)}; you have ${theirs}.`,
       ...unusableComps(context).map(
-        ({ address, faults }) => `${address} ${listed(faults)}.`,
+        ({ address, faults }) =>
+          `We can’t use the comp at ${address}: it ${listed(faults)}.`,
       ),
-      target === null ? `Add ${comps}` : `Use our figure, or add ${comps}`,
+      target === null
+        ? `Back it up with ${comps}`
+        : `Use our figure, or back up yours with ${comps}`,
     );
   },
 
   meets: (estimate, target) => estimate * 100 <= target * 110,
 
-  supplied: ({ before, after }) =>
-    after.comps.some((comp) => !before.comps.some((old) => dequal(old, comp))),
+  supplied: hasNewComp,
 };
+
+/** Null when `repairList` is empty, or adds up to more than `total` and so would contradict it. */
+function describeRepairList(repairList, total) {
+  const itemizedTotal = sum(repairList.map(({ cost }) => cost));
+  if (repairList.length === 0 || itemizedTotal > total) return null;
+  const costs = repairList.map(
+    ({ system, cost }) => `${SYSTEMS[system].noun} ${formatDollars(cost)}`,
+  );
+  return `Our figure ${itemizedTotal < total ? "includes" : "is made up of"} ${listed(costs)}.`;
+}
 
 export const repairs = {
   label: "Repairs understated",
   field: "repairEstimate",
   targetKind: "dollars",
   targetLabel: "Our repair estimate",
+  targetPhrases: ["we estimate repairs at"],
   evidence: { label: "Attach a bid", field: "documents" },
   documentKinds: ["bid"],
 
@@ -97,96 +110,16 @@ export const repairs = {
   draft({ target }, { deal, repairList }) {
     const theirs = formatDollars(deal.repairEstimate);
     if (target === null) {
-      return `We can’t yet confirm that ${theirs} covers the work. Walk the property with a contractor and attach their written bid.`;
+      return `We can’t yet confirm your repair estimate of ${theirs}. Walk the property with a contractor and attach their written bid.`;
     }
-    const costs = repairList.map(
-      ({ system, cost }) => `${SYSTEMS[system].noun} ${formatDollars(cost)}`,
-    );
     return sentences(
-      `We estimate ${formatDollars(target)} in repairs; you have ${theirs}.`,
-      costs.length > 0 && `We counted ${listed(costs)}.`,
+      `We estimate repairs at ${formatDollars(target)}; you have ${theirs}.`,
+      describeRepairList(repairList, target),
       "Use our figure and show it to the seller, or attach a contractor’s written bid that supports yours.",
     );
   },
 
   meets: (estimate, target) => estimate * 100 >= target * 80,
-};
-
-const INDOOR_SHOTS = ["front", "kitchen", "bathroom", "panel", "furnace"];
-const KEY_SHOTS = { land: ["front"], condo: INDOOR_SHOTS };
-
-/** The shots buyers always look for that no photo is labeled as. */
-export const missingShots = (deal) =>
-  (KEY_SHOTS[deal.propertyType] ?? [...INDOOR_SHOTS, "roof"]).filter(
-    (shot) => !deal.photos.some((photo) => photo.shot === shot),
-  );
-
-const shotNames = (shots, conjunction) =>
-  listed(
-    shots.map((shot) => SHOTS[shot].label.toLowerCase()),
-    conjunction,
-  );
-
-/** The shots an item asked for that no photo has been added or labeled as since. */
-export const shotsStillWanted = ({ item, before, after }) =>
-  item.shots.filter(
-    (shot) =>
-      !after.photos.some(
-        (photo) =>
-          photo.shot === shot &&
-          !before.photos.some((old) => dequal(old, photo)),
-      ),
-  );
-
-export const photos = {
-  label: "Photos missing or unclear",
-  field: "photos",
-  evidence: { label: "Add photos", field: "photos" },
-
-  flag({ deal }) {
-    const missing = missingShots(deal);
-    const lacks = deal.photos.every(({ shot }) => shot)
-      ? "No photo of the"
-      : "No photo is labeled";
-    return missing.length > 0 && `${lacks} ${shotNames(missing, "or")}`;
-  },
-
-  pointers: ({ deal }) => ({ shots: missingShots(deal) }),
-
-  title({ shots, photoKeys }) {
-    if (shots.length > 2) return `Add ${shots.length} missing photos`;
-    if (shots.length > 0)
-      return `${shots.length > 1 ? "Photos" : "A photo"} of the ${shotNames(shots)}`;
-    return photoKeys.length > 0
-      ? `Retake ${counted(photoKeys.length, "photo")}`
-      : "Add clearer photos";
-  },
-
-  draft({ shots, photoKeys }, { deal }) {
-    const numbers = deal.photos.flatMap(({ key }, at) =>
-      photoKeys.includes(key) ? [at + 1] : [],
-    );
-    return sentences(
-      "Buyers assume the worst about what they can’t see.",
-      shots.length > 0 &&
-        `Add ${shots.length > 1 ? "photos" : "a photo"} of ${listed(shots.map((shot) => SHOTS[shot].ask))}.`,
-      numbers.length > 0 &&
-        `We can’t judge the condition from ${numbers.length > 1 ? "photos" : "photo"} ${listed(numbers)}: replace ${numbers.length > 1 ? "them" : "it"}, in good light and with the whole subject in frame.`,
-      shots.length + numbers.length === 0 &&
-        "Add sharp, well-lit photos of every part of the property, including any damage.",
-    );
-  },
-
-  supplied({ item, before, after }) {
-    const added = filesNotIn(after.photos, before.photos);
-    // Labels are optional, so a new photo without one may be any wanted shot.
-    const unlabeled = added.filter(({ shot }) => !shot).length;
-    const leastAdded = item.photoKeys.length || (item.shots.length > 0 ? 0 : 1);
-    return (
-      shotsStillWanted({ item, before, after }).length <= unlabeled &&
-      added.length >= leastAdded
-    );
-  },
 };
 
 const MAJOR_RISKS = {
@@ -215,6 +148,9 @@ export const risk = {
     const unseen = risksUnseen(context);
     if (unseen.length === 0 && context.deal.propertyType === "land") {
       return "We couldn’t confirm that this lot can be built on, and buyers price an unknown at its worst. Attach a survey and a zoning letter from the city or county.";
+    }
+    if (unseen.length === 0 && context.deal.propertyType === "condo") {
+      return "We couldn’t judge the building’s structure, and buyers price an unknown at its worst. Ask the condo association for its latest inspection or reserve study and any planned assessments, and attach them.";
     }
     const risks = unseen.length > 0 ? unseen : [MAJOR_RISKS.foundation];
     return `We couldn’t judge the ${listed(
@@ -255,6 +191,16 @@ function doubtsAbout({ propertyType, sqft, beds, baths, yearBuilt }) {
   ].filter(Boolean);
 }
 
+/** "square footage (1,400)", or the noun alone when `deal[field]` is null. */
+function describeFact(deal, field) {
+  const { noun } = FACTS[field];
+  const value = deal[field];
+  if (value === null) return noun;
+  if (field === "propertyType")
+    return `${noun} (${PROPERTY_TYPES[value].label})`;
+  return `${noun} (${field === "sqft" ? groupDigits(value) : value})`;
+}
+
 export const facts = {
   label: "Facts don’t add up",
   field: "sqft",
@@ -274,7 +220,7 @@ export const facts = {
     return sentences(
       doubt
         ? `${doubt}. Check the ${noun}`
-        : `We couldn’t confirm the ${noun}. Check it`,
+        : `We couldn’t confirm the ${describeFact(deal, field)}. Check it`,
       "against the county’s property record and correct it, or reply to tell us why it’s right.",
     );
   },

@@ -1,29 +1,51 @@
+import { hasNewComp, hasNewDocument } from "../changes.js";
 import { formatDollars } from "../money.js";
 import { planForTarget } from "../pricing.js";
 import { sentences } from "../words.js";
 
-function basis({ figures, pricing }) {
-  const numbers = `the after-repair value at ${formatDollars(pricing.arv)} and repairs at ${formatDollars(pricing.repairs)}`;
-  return figures.arv === null && figures.repairs === null
-    ? `You put ${numbers}`
-    : `We put ${numbers}`;
+/** Attributes each figure to whoever supplied it. */
+function describeFigures({ figures, pricing }) {
+  const arv = `the after-repair value at ${formatDollars(pricing.arv)}`;
+  const repairs = `repairs at ${formatDollars(pricing.repairs)}`;
+  const hasReviewerRepairs = figures.repairs !== null;
+  if (figures.arv === null) {
+    return hasReviewerRepairs
+      ? `You put ${arv} and we put ${repairs}`
+      : `You put ${arv} and ${repairs}`;
+  }
+  return hasReviewerRepairs
+    ? `We put ${arv} and ${repairs}`
+    : `We put ${arv} and you put ${repairs}`;
 }
 
-function nextStep(target, { deal, standard }) {
+const describeCalculation = ({ pricing, standard }) =>
+  pricing.spreadLimit < pricing.ceiling
+    ? `Buyers need a spread of at least ${formatDollars(standard.leastSpread)}`
+    : `Buyers stop at ${standard.ceilingPercent}% of that value, less repairs`;
+
+function describeNextStep(target, { deal, standard }) {
+  const { contractPrice } = deal;
   const { fee, alone, needsSeller, sellerPrice } = planForTarget({
     target,
-    contractPrice: deal.contractPrice,
+    contractPrice,
     standard,
   });
+  const targetText = formatDollars(target);
   const usualFee = formatDollars(standard.feeToKeep);
-  if (alone)
-    return `Lower your asking price to that and you still keep ${formatDollars(fee)}.`;
+  if (alone) {
+    return sentences(
+      `You can fix this alone: lower your asking price to ${targetText} and keep ${formatDollars(fee)}.`,
+      fee < standard.feeToKeep &&
+        sellerPrice !== null &&
+        `To keep ${usualFee} instead, ask the seller to come to ${formatDollars(sellerPrice)}.`,
+    );
+  }
   if (sellerPrice === null) {
-    return "That leaves little room for a fee, so lower your price only if the seller comes under it.";
+    return `That leaves little room for a fee. Agree on a price under ${targetText} with the seller before you lower your asking price.`;
   }
   return needsSeller
-    ? `That leaves nothing over your contract price, so ask the seller to come to ${formatDollars(sellerPrice)}, which keeps you ${usualFee}. Then lower your asking price.`
-    : `Lower your asking price to that. To keep a ${usualFee} fee, your contract has to be at ${formatDollars(sellerPrice)} or less.`;
+    ? `That leaves no fee on your ${formatDollars(contractPrice)} contract, so ask the seller to come to ${formatDollars(sellerPrice)}, which keeps you ${usualFee}. Then lower your asking price to ${targetText}.`
+    : `Lower your asking price to ${targetText}. To keep a ${usualFee} fee, your contract has to be at ${formatDollars(sellerPrice)} or less, so talk to the seller first if it’s higher.`;
 }
 
 export const price = {
@@ -31,6 +53,7 @@ export const price = {
   field: "askingPrice",
   targetKind: "dollars",
   targetLabel: "Target asking price",
+  targetPhrases: ["pay up to", "asking price to"],
 
   flag({ pricing }) {
     if (pricing.target === null)
@@ -49,14 +72,16 @@ export const price = {
       : `Ask ${formatDollars(target)} or less`,
 
   draft({ target }, context) {
+    const figures = describeFigures(context);
     if (target === null) {
-      return `${basis(context)}, which leaves buyers no room at any price. If you have recent sales or a contractor’s bid that show otherwise, add them and resubmit. If not, your time is better spent on the next house.`;
+      return `${figures}. ${describeCalculation(context)}, so no asking price works. If recent sales or a contractor’s bid show better figures, add them and resubmit. If not, we’d be glad to see your next deal.`;
     }
     return sentences(
+      `${figures}.`,
       target === context.pricing.target
-        ? `${basis(context)}, so buyers can pay up to ${formatDollars(target)}.`
-        : `${basis(context)}, and we think buyers will pay up to ${formatDollars(target)}.`,
-      nextStep(target, context),
+        ? `${describeCalculation(context)}, so they can pay up to ${formatDollars(target)}.`
+        : `We think buyers will pay up to ${formatDollars(target)}.`,
+      describeNextStep(target, context),
     );
   },
 
@@ -74,4 +99,9 @@ export const price = {
   },
 
   meets: (askingPrice, target) => askingPrice <= target,
+
+  // With a null target, the drafted text asks for comps or a bid instead.
+  supplied: (change) =>
+    change.item.target === null &&
+    (hasNewComp(change) || hasNewDocument(change, ["bid"])),
 };

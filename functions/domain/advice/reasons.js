@@ -6,11 +6,12 @@ import {
   time,
   title,
 } from "./contractReasons.js";
-import { arv, facts, photos, repairs, risk } from "./evidenceReasons.js";
+import { arv, facts, repairs, risk } from "./evidenceReasons.js";
+import { photos } from "./photosReason.js";
 import { price } from "./priceReason.js";
 
 export { closesTooSoon, describeClosing } from "./contractReasons.js";
-export { missingShots, shotsStillWanted } from "./evidenceReasons.js";
+export { missingShots, shotsStillWanted } from "./photosReason.js";
 
 /**
  * Every reason a deal is rejected for. Adding one is adding an entry:
@@ -23,6 +24,7 @@ export { missingShots, shotsStillWanted } from "./evidenceReasons.js";
  * and where they apply:
  *
  * target(context), targetKind, targetLabel   a value for `field` to reach
+ * targetPhrases           the words that introduce a dollar target in the drafted text
  * meets(value, target), corrected(change)    "met": the app can tell it is fixed
  * supplied(change), documentKinds            "added": a reviewer has to look
  * evidence                the button that opens the form where proof goes

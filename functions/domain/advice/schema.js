@@ -9,14 +9,15 @@ import {
 } from "../fields.js";
 import { mediaKeyField } from "../media.js";
 import { FACTS, OUTLOOKS, SHOTS } from "../vocabulary.js";
-import { tidyLine } from "../words.js";
+import { removeInvisibleCharacters, tidyLine } from "../words.js";
 import { REASONS } from "./reasons.js";
 
 export const LEAST_ADVICE_LENGTH = 20;
 
 const TOO_SHORT = `Advice must be at least ${LEAST_ADVICE_LENGTH} characters.`;
 
-export const adviceLength = (text) => [...tidyLine(text)].length;
+export const adviceLength = (text) =>
+  [...tidyLine(removeInvisibleCharacters(text))].length;
 
 const longEnough = (text) => adviceLength(text) >= LEAST_ADVICE_LENGTH;
 

@@ -1,0 +1,256 @@
+import * as fc from "fast-check";
+import {
+  asTyped,
+  formatDollars,
+  parseDollars,
+  readDollars,
+  readQuantity,
+  readSquareFeet,
+  readZip,
+  withLiveSeparators,
+} from "../../functions/domain/index.js";
+import { PROPERTY_OPTIONS } from "./fixtures.js";
+
+const FUZZ_OPTIONS = { ...PROPERTY_OPTIONS, numRuns: 5_000 };
+
+const READABLE_DOLLARS = [
+  ["125000", 125_000],
+  ["$125,000", 125_000],
+  [" $ 125,000\n", 125_000],
+  ["125,000.00", 125_000],
+  ["125000.0", 125_000],
+  ["125k", 125_000],
+  ["125 K", 125_000],
+  ["125 thousand", 125_000],
+  ["125 000", 125_000],
+  ["125\u00a0000", 125_000],
+  ["１２５０００", 125_000],
+  ["\u202a$125,000\u202c", 125_000],
+  ["$125,000 USD", 125_000],
+  ["USD $125,000", 125_000],
+  ["1.2M", 1_200_000],
+  ["1.005m", 1_005_000],
+  ["109.75k", 109_750],
+  [".5m", 500_000],
+  ["$1,200/mo", 1_200],
+  ["$1,200/mo.", 1_200],
+  ["0", 0],
+];
+
+const UNREADABLE_DOLLARS = [
+  ["125.000", /period/],
+  ["1.250.000", /period/],
+  ["1.234,5", /period/],
+  ["12,50", /comma/],
+  ["1250,50", /comma/],
+  ["1,25,000", /comma/],
+  ["1,5k", /comma/],
+  ["12 50", /space/],
+  ["125,000.50", /cents/],
+  ["1.2345k", /cents/],
+  ["-5000", /negative/],
+  ["−$5,000", /negative/],
+  ["20-25k", /range/],
+  ["$20,000 to $25,000", /range/],
+  ["99999999999999999999", /too large/],
+  ["9".repeat(41), /too long/],
+  ["125000¹", /Enter a number/],
+  ["1.25e5", /Enter a number/],
+  ["0x10", /Enter a number/],
+  ["Infinity", /Enter a number/],
+  ["$", /Enter a number/],
+  ["", /Enter a number/],
+];
+
+const numberLikeText = fc.string({ unit: fc.constantFrom(..."0001125,,. $k") });
+
+/** The field's text after `text` is entered one character at a time. */
+const typeCharacters = (text) =>
+  [...text].reduce(
+    (current, character) => withLiveSeparators(current, current + character),
+    "",
+  );
+
+describe("dollars", () => {
+  test.each(READABLE_DOLLARS)("%j is %i", (text, expected) => {
+    expect(parseDollars(text)).toBe(expected);
+  });
+
+  test.each(UNREADABLE_DOLLARS)(
+    "%j has no value, and a message matching %p",
+    (text, cause) => {
+      expect(readDollars(text)).toEqual({
+        problem: expect.stringMatching(cause),
+      });
+    },
+  );
+
+  test.each([null, undefined, NaN, "125.000"])(
+    "parseDollars(%p) is null",
+    (input) => {
+      expect(parseDollars(input)).toBeNull();
+    },
+  );
+
+  test("any text gives null or a non-negative safe integer", () => {
+    fc.assert(
+      fc.property(
+        fc.oneof(fc.string({ unit: "binary" }), numberLikeText),
+        (text) => {
+          const amount = parseDollars(text);
+          return (
+            amount === null || (Number.isSafeInteger(amount) && amount >= 0)
+          );
+        },
+      ),
+      FUZZ_OPTIONS,
+    );
+  });
+
+  test.each([
+    ["digits", String],
+    ["asTyped", asTyped],
+    ["formatDollars", formatDollars],
+    ["thousands", (amount) => `${amount / 1000}k`],
+  ])("any amount round-trips through %s", (_, format) => {
+    fc.assert(
+      fc.property(fc.nat(100_000_000), (amount) => {
+        expect(parseDollars(format(amount))).toBe(amount);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+});
+
+describe("withLiveSeparators", () => {
+  test.each([
+    ["1250000", "1,250,000"],
+    ["1,250,000", "1,250,000"],
+    ["12,50", "12,50"],
+    ["125.000", "125.000"],
+    ["1.2M", "1.2M"],
+    ["007", "007"],
+  ])("typing %j shows %j", (text, expected) => {
+    expect(typeCharacters(text)).toBe(expected);
+  });
+
+  test.each([
+    ["a backspace", "125,000", "125,00", "12,500"],
+    ["an inserted digit", "12,500", "132,500", "132,500"],
+    ["a deleted first digit", "1,250", ",250", "250"],
+    ["a cleared field", "1", "", ""],
+    ["an ambiguous paste", "135,000", "12,50", "12,50"],
+  ])("handles %s", (_, previous, next, expected) => {
+    expect(withLiveSeparators(previous, next)).toBe(expected);
+  });
+
+  test.each(UNREADABLE_DOLLARS)(
+    "typing %j still gives a message matching %p",
+    (text, cause) => {
+      expect(readDollars(typeCharacters(text)).problem).toMatch(cause);
+    },
+  );
+
+  test("typing any readable text keeps its value", () => {
+    fc.assert(
+      fc.property(numberLikeText, (text) => {
+        fc.pre(parseDollars(text) !== null);
+        expect(parseDollars(typeCharacters(text))).toBe(parseDollars(text));
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test("typing a decimal comma never yields a number", () => {
+    fc.assert(
+      fc.property(fc.nat(9_999_999), fc.nat(99), (dollars, cents) => {
+        expect(parseDollars(typeCharacters(`${dollars},${cents}`))).toBeNull();
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test("pasting any text never changes how it is read", () => {
+    fc.assert(
+      fc.property(numberLikeText, (text) => {
+        expect(parseDollars(withLiveSeparators("", text))).toBe(
+          parseDollars(text),
+        );
+      }),
+      FUZZ_OPTIONS,
+    );
+  });
+});
+
+describe("square feet", () => {
+  test.each([
+    "1420",
+    "1,420 sq ft",
+    "1420sqft",
+    "1,420 Sq. Ft.",
+    "1420 SF",
+    "1,420 ft²",
+    "1 420 square feet",
+    "1420.0",
+  ])("%j is 1,420", (text) => {
+    expect(readSquareFeet(typeCharacters(text))).toEqual({ value: 1_420 });
+  });
+
+  test.each([
+    ["1.420", /period/],
+    ["14,20", /comma/],
+    ["0.25 acres", /not acres/],
+    ["2ac", /not acres/],
+    ["130 m²", /Enter a number/],
+    ["1420²", /Enter a number/],
+    ["1400-1500", /range/],
+  ])("%j gives a message matching %p", (text, cause) => {
+    expect(readSquareFeet(text)).toEqual({
+      problem: expect.stringMatching(cause),
+    });
+  });
+});
+
+describe("readQuantity", () => {
+  test.each([
+    ["baths", "2.5", 2.5],
+    ["baths", "2½", 2.5],
+    ["baths", "2 1/2 baths", 2.5],
+    ["baths", "2-1/2", 2.5],
+    ["baths", "２.５ BA", 2.5],
+    ["beds", "3 bd", 3],
+    ["miles", "1/2 mile", 0.5],
+    ["miles", "1.125", 1.125],
+    ["percent", "6.875%", 6.875],
+    ["years", "30 yrs", 30],
+    [undefined, "75%", 75],
+  ])("in %s, %j is %p", (unit, text, expected) => {
+    expect(readQuantity("1", unit)(text)).toEqual({ value: expected });
+  });
+
+  test.each([
+    ["baths", "2,5"],
+    ["baths", "2 1/25"],
+    ["baths", "2¼"],
+    ["baths", "3 beds"],
+    ["months", "1 year"],
+    ["years", "18 months"],
+  ])("in %s, %j has no value", (unit, text) => {
+    expect(readQuantity("1", unit)(text)).toEqual({
+      problem: expect.any(String),
+    });
+  });
+});
+
+describe("readZip", () => {
+  test.each(["02108", " 02108 ", "02108-1234", "021081234"])(
+    "%j is 02108",
+    (text) => {
+      expect(readZip(text)).toEqual({ value: "02108" });
+    },
+  );
+
+  test.each(["2108", "021081", "K1A 0B1"])("%j is refused", (text) => {
+    expect(readZip(text)).toEqual({ problem: "Enter a five-digit ZIP code." });
+  });
+});
