@@ -3,7 +3,6 @@ import {
   defineSecret,
   defineString,
 } from "firebase-functions/params";
-import { onInit } from "firebase-functions/v2/core";
 import { createFunctions } from "./createFunctions.js";
 import { createMailer } from "./lib/mailer.js";
 import { mediaStore, pushSender } from "./operatorAdapters.js";
@@ -15,16 +14,15 @@ const mailFrom = defineString("MAIL_FROM");
 const smtpPassword = defineSecret("SMTP_PASSWORD");
 const codeSecret = defineSecret("SIGN_IN_CODE_SECRET");
 
-// Settings have no values while a deploy is reading this file.
-let mailer;
-onInit(() => {
-  mailer = createMailer({
+// Read at send time: settings have no values while a deploy loads this file,
+// and a secret has one only in the functions that it is bound to.
+const sendMail = (mail) =>
+  createMailer({
     host: smtpHost.value(),
     port: smtpPort.value(),
     auth: { user: smtpUser.value(), pass: smtpPassword.value() },
     from: mailFrom.value(),
-  });
-});
+  }).send(mail);
 
 export const {
   accounts,
@@ -37,7 +35,7 @@ export const {
   followUpDealEvent,
   housekeeping,
 } = createFunctions({
-  mailer: { send: (mail) => mailer.send(mail) },
+  mailer: { send: sendMail },
   mediaStore,
   pushSender,
   codeSecret: () => codeSecret.value(),

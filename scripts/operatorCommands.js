@@ -18,7 +18,7 @@ import {
   suspendUser,
 } from "../functions/accounts/closing.js";
 import { enroll } from "../functions/accounts/registration.js";
-import { readPath } from "../functions/lib/store.js";
+import { readPath, readQuery } from "../functions/lib/store.js";
 
 const STANDARD_OPTIONS = {
   "ceiling-percent": ["ceilingPercent", readQuantity("75")],
@@ -34,18 +34,31 @@ function readOption(options, name, field) {
   return data;
 }
 
+/** Falls back to the profile, since a client can delete its own Auth user. */
+async function findUserId(server, email) {
+  const authUser = await findAuthUser(server, email);
+  if (authUser) return authUser.uid;
+  const [user] = await readQuery(
+    server,
+    server.db.collection("users").where("email", "==", email),
+  );
+  if (!user) throw new Error(`No account uses ${email}.`);
+  return user.id;
+}
+
 const onAccount = (act, done, role) => ({
   options: ["email"],
   async run(server, options) {
     const email = readOption(options, "email", emailSchema.shape.email);
-    const authUser = await findAuthUser(server, email);
-    if (!authUser) throw new Error(`No account uses ${email}.`);
-    const user = await readPath(server, `users/${authUser.uid}`);
-    if (!user && act !== deleteUser)
-      throw new Error(`${email} never finished signing up.`);
+    const uid = await findUserId(server, email);
+    const user = await readPath(server, `users/${uid}`);
+    if (act !== deleteUser) {
+      if (!user) throw new Error(`${email} never finished signing up.`);
+      if (user.deletedAt) throw new Error(`${email} is being deleted.`);
+    }
     if (role && user?.role !== role)
       throw new Error(`${email} is not a ${role}.`);
-    await act(server, authUser.uid);
+    await act(server, uid);
     return `${email} ${done}.`;
   },
 });

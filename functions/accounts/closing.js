@@ -4,7 +4,7 @@ import { moveDeal } from "../deals/moveDeal.js";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath, readQuery, transact } from "../lib/store.js";
 import { cancelShowing } from "../showings/cancelShowing.js";
-import { nullOn } from "./authUsers.js";
+import { deleteAuthUser, nullOn } from "./authUsers.js";
 import { erasePersonalData } from "./erasure.js";
 
 // Closing marks the user first, which shuts them out at once. Every later step
@@ -43,8 +43,7 @@ async function cancelShowings(server, uid) {
 }
 
 async function finishClosing(server, { id, deletedAt }) {
-  if (deletedAt)
-    await server.auth.deleteUser(id).catch(nullOn("user-not-found"));
+  if (deletedAt) await deleteAuthUser(server, id);
   await withdrawDeals(server, id);
   await cancelShowings(server, id);
   if (deletedAt) await erasePersonalData(server, id);
@@ -66,11 +65,22 @@ export const deleteUser = (server, id) =>
     email: "",
   });
 
-export const suspendUser = (server, id) =>
-  close(server, id, { suspendedAt: new Date(server.now) });
+const setClaims = ({ auth }, id, claims) =>
+  auth.setCustomUserClaims(id, claims).catch(nullOn("user-not-found"));
 
-export const reinstateUser = (server, id) =>
-  server.db.doc(`users/${id}`).update({ suspendedAt: null, closing: false });
+export async function suspendUser(server, id) {
+  // A MediaStore may check only the token, which a suspended user can still refresh.
+  await setClaims(server, id, null);
+  await close(server, id, { suspendedAt: new Date(server.now) });
+}
+
+export async function reinstateUser(server, id) {
+  const { role } = await readPath(server, `users/${id}`);
+  await setClaims(server, id, { role });
+  await server.db
+    .doc(`users/${id}`)
+    .update({ suspendedAt: null, closing: false });
+}
 
 export async function finishInterruptedClosings(server) {
   const users = await readQuery(

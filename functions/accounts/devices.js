@@ -8,18 +8,17 @@ const pushToken = z.string().regex(/^[!-~]{1,1024}$/);
 export const attachPushToken = {
   who: Object.keys(ROLES),
   input: z.strictObject({ pushToken }),
-  async run(call, { user }) {
-    const { db, input } = call;
+  async change(call, { user }) {
+    const { db, tx, input } = call;
     if (user.pushToken === input.pushToken) return;
     const holders = await readQuery(
       call,
       db.collection("users").where("pushToken", "==", input.pushToken),
     );
-    const batch = db.batch();
-    holders.forEach(({ id }) =>
-      batch.update(db.doc(`users/${id}`), { pushToken: null }),
-    );
-    await batch.update(db.doc(`users/${user.id}`), input).commit();
+    for (const { id } of holders) {
+      tx.update(db.doc(`users/${id}`), { pushToken: null });
+    }
+    tx.update(db.doc(`users/${user.id}`), input);
   },
 };
 

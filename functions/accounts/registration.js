@@ -1,4 +1,4 @@
-import { refuseIf, registrationSchema } from "@gablemark/domain";
+import { keyOf, refuseIf, registrationSchema, ROLES } from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
 import { nullOn } from "./authUsers.js";
 
@@ -26,8 +26,14 @@ export async function enroll(server, { uid, email }, { role, name, phone }) {
 
 export const register = {
   who: "signedIn",
-  input: registrationSchema,
-  async run(call) {
+  input: registrationSchema.extend({ role: keyOf(ROLES) }),
+  async run(call, { user }) {
+    // Only the operator creates a reviewer, but the app repeats this call for
+    // any existing profile whose token lacks the role claim.
+    refuseIf(
+      call.input.role === "reviewer" && user?.role !== "reviewer",
+      "not_allowed",
+    );
     const authUser = await call.auth
       .getUser(call.uid)
       .catch(nullOn("user-not-found"));

@@ -19,6 +19,8 @@ const CODES_PER_HOUR_FOR_EVERYONE = 2_000;
 const digest = ({ codeSecret }, text) =>
   createHmac("sha256", codeSecret()).update(text).digest();
 
+const hashCode = (server, email, code) => digest(server, `${email} ${code}`);
+
 // Keyed by a digest, so the collection holds no addresses.
 const pathFor = (server, email) =>
   `signInCodes/${digest(server, email).toString("hex")}`;
@@ -49,7 +51,7 @@ export async function issueCode(server, email) {
       "code_too_soon",
     );
     call.tx.set(db.doc(path), {
-      hash: digest(server, `${email} ${code}`),
+      hash: hashCode(server, email, code),
       sentAt: new Date(now),
       triesLeft: TRIES_PER_CODE,
       dayEndsAt: new Date(day.dayEndsAt),
@@ -67,10 +69,17 @@ export async function issueCode(server, email) {
 }
 
 /** For a code that could not be mailed: it shouldn't count against the address. */
-export const withdrawCode = (server, email) =>
-  server.db
-    .doc(pathFor(server, email))
-    .update({ hash: null, unanswered: FieldValue.increment(-1) });
+export const withdrawCode = (server, email, code) =>
+  transact(server, async (call) => {
+    const path = pathFor(server, email);
+    const stored = await readPath(call, path);
+    // The code may have been used or replaced while the mailer was pending.
+    if (!stored.hash?.equals(hashCode(server, email, code))) return;
+    call.tx.update(server.db.doc(path), {
+      hash: null,
+      unanswered: stored.unanswered - 1,
+    });
+  });
 
 export async function redeemCode(server, email, code) {
   const path = pathFor(server, email);
@@ -85,10 +94,7 @@ export async function redeemCode(server, email, code) {
       return "code_expired";
     }
     if (stored.wrongTries >= WRONG_TRIES_PER_DAY) return "code_limit";
-    const isRight = timingSafeEqual(
-      stored.hash,
-      digest(server, `${email} ${code}`),
-    );
+    const isRight = timingSafeEqual(stored.hash, hashCode(server, email, code));
     call.tx.update(
       server.db.doc(path),
       isRight

@@ -1,32 +1,50 @@
-const PATIENCE_MS = 10_000;
+/** Shorter than the app's 30-second timeout for a callable. */
+const SEND_TIMEOUT_MS = 15_000;
 const LOOPBACK = ["127.0.0.1", "::1", "localhost"];
 const IMPLICIT_TLS_PORT = 465;
 
-export function createMailer({ host, port, auth, from }) {
+export const getTlsOptions = ({ host, port }) => ({
+  secure: port === IMPLICIT_TLS_PORT,
+  requireTLS: !LOOPBACK.includes(host),
+  ignoreTLS: LOOPBACK.includes(host),
+});
+
+function rejectOnTimeout(promise, timeoutMs) {
+  let timer;
+  const timeout = new Promise((resolve, reject) => {
+    const error = new Error(`SMTP send exceeded timeoutMs (${timeoutMs})`);
+    error.code = "ETIMEDOUT";
+    timer = setTimeout(() => reject(error), timeoutMs);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
+
+export function createMailer({
+  host,
+  port,
+  auth,
+  from,
+  timeoutMs = SEND_TIMEOUT_MS,
+}) {
   const settings = {
     host,
     port,
     auth,
-    secure: port === IMPLICIT_TLS_PORT,
-    requireTLS: !LOOPBACK.includes(host),
-    ignoreTLS: LOOPBACK.includes(host),
-    // The library's own time-outs outlast a function.
-    dnsTimeout: PATIENCE_MS,
-    connectionTimeout: PATIENCE_MS,
-    greetingTimeout: PATIENCE_MS,
-    socketTimeout: PATIENCE_MS,
+    ...getTlsOptions({ host, port }),
+    // These close an idle connection, but each bounds one step and not the whole send.
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   };
   return {
     async send({ to, subject, text, html }) {
       // Loaded here so that functions that send no mail start faster.
       const { createTransport } = await import("nodemailer");
-      await createTransport(settings).sendMail({
-        from,
-        to,
-        subject,
-        text,
-        html,
-      });
+      await rejectOnTimeout(
+        createTransport(settings).sendMail({ from, to, subject, text, html }),
+        timeoutMs,
+      );
     },
   };
 }

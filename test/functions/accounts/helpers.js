@@ -1,0 +1,43 @@
+import { signInCodeIn } from "../../../dev/standInClient.js";
+import { createTestServer, getDocument } from "../../support/server/index.js";
+
+/** A test server with a frozen clock, closed when the calling file ends. */
+export function setUpServer(options) {
+  const server = createTestServer({ now: Date.now(), ...options });
+  afterAll(() => server.close());
+  return server;
+}
+
+export const expectRefusal = (request, reason) =>
+  expect(request).rejects.toMatchObject({ name: "Refusal", reason });
+
+/** Resolves to "ok", or to the reason of the refusal. */
+export const getOutcome = (request) =>
+  request.then(
+    () => "ok",
+    (error) => error.reason ?? Promise.reject(error),
+  );
+
+export const getProfile = (server, { uid }) =>
+  getDocument(server, `users/${uid}`);
+
+export const getRoleClaim = async (server, { uid }) =>
+  (await server.auth.getUser(uid)).customClaims?.role;
+
+/** Returns the code that the server mailed. */
+export async function requestCode(server, email) {
+  await server.callAction(null, "accounts.requestCode", { email });
+  return signInCodeIn(server.mailer.calls.at(-1));
+}
+
+/** Returns the payload of the custom token, which includes `uid`. */
+export async function verifyCode(server, email, code) {
+  const { token } = await server.callAction(null, "accounts.verifyCode", {
+    email,
+    code,
+  });
+  return JSON.parse(Buffer.from(token.split(".")[1], "base64url"));
+}
+
+export const signIn = async (server, email) =>
+  verifyCode(server, email, await requestCode(server, email));

@@ -1,0 +1,91 @@
+import { keepHouse } from "../../../functions/housekeeping.js";
+import { runCommand } from "../../../scripts/operatorCommands.js";
+import {
+  createPendingBuyer,
+  createUser,
+  getDeal,
+  getDocument,
+  listDocuments,
+  submitDeal,
+} from "../../support/server/index.js";
+import { expectRefusal, getProfile, setUpServer, signIn } from "./helpers.js";
+
+const server = setUpServer();
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Deletes the account while the next call of `adapter[methodName]` fails. */
+async function interruptDeletion(user, adapter, methodName) {
+  jest
+    .spyOn(adapter, methodName)
+    .mockRejectedValueOnce(new Error("Service unavailable"));
+  await expect(
+    server.callAction(user, "accounts.deleteAccount"),
+  ).rejects.toThrow("Service unavailable");
+}
+
+describe("a deletion interrupted before the Auth user is removed", () => {
+  let wholesaler;
+  let deal;
+
+  beforeEach(async () => {
+    wholesaler = await createUser(server, "wholesaler");
+    deal = await submitDeal(server, { wholesaler });
+    await interruptDeletion(wholesaler, server.auth, "deleteUser");
+  });
+
+  test("already refuses the user's calls", () =>
+    expectRefusal(submitDeal(server, { wholesaler }), "account_closed"));
+
+  test("is finished by housekeeping", async () => {
+    await keepHouse(server);
+    expect((await getDeal(server, deal)).status).toBe("withdrawn");
+    expect((await getProfile(server, wholesaler)).closing).toBe(false);
+    await expect(server.auth.getUser(wholesaler.uid)).rejects.toMatchObject({
+      code: "auth/user-not-found",
+    });
+  });
+
+  test("withdraws the deal once when two housekeeping runs overlap", async () => {
+    await Promise.all([keepHouse(server), keepHouse(server)]);
+    const withdrawals = await listDocuments(server, `deals/${deal.id}/events`, {
+      action: "withdraw",
+    });
+    expect(withdrawals).toHaveLength(1);
+  });
+
+  test("lets the address sign in to a new account", async () => {
+    const { uid } = await signIn(server, wholesaler.email);
+    expect(uid).not.toBe(wholesaler.uid);
+  });
+
+  test("lets the operator add the address as a reviewer", async () => {
+    const contact = ["--name", "Rita Okafor", "--phone", "6145550142"];
+    await runCommand(
+      ["add-reviewer", "--email", wholesaler.email, ...contact],
+      () => server,
+    );
+    const reviewer = await signIn(server, wholesaler.email);
+    expect((await getProfile(server, reviewer)).role).toBe("reviewer");
+  });
+
+  test.each(["suspend", "reinstate"])(
+    "is not cancelled by the %s command",
+    async (name) => {
+      await expect(
+        runCommand([name, "--email", wholesaler.email], () => server),
+      ).rejects.toThrow("is being deleted");
+      expect((await getProfile(server, wholesaler)).closing).toBe(true);
+    },
+  );
+});
+
+test("housekeeping erases a file that the media store failed to remove", async () => {
+  const buyer = await createPendingBuyer(server);
+  const path = `buyerQualifications/${buyer.uid}`;
+  const { documentKeys } = await getDocument(server, path);
+  await interruptDeletion(buyer, server.mediaStore, "remove");
+  await keepHouse(server);
+  expect(server.mediaStore.calls).toEqual(documentKeys);
+  expect(await getDocument(server, path)).toBeNull();
+});
