@@ -7,6 +7,7 @@ import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import App from "./App";
 import MapboxMap, { configureMapbox } from "./components/map/MapboxMap";
+import { watchConnectivity } from "./services/ConnectivityService";
 import device from "./services/DeviceService";
 
 // Expo inlines a setting only where its name is written out in full.
@@ -41,6 +42,7 @@ function connect() {
     },
     MapView: MapboxMap,
     device,
+    watchConnectivity,
     links: {
       supportEmail: settings.SUPPORT_EMAIL,
       privacyUrl: settings.PRIVACY_URL,

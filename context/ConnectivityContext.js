@@ -1,15 +1,14 @@
-import NetInfo, { useNetInfo } from "@react-native-community/netinfo";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
+import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
-
-// The library would otherwise probe a Google address.
-NetInfo.configure({ reachabilityShouldRun: () => false });
 
 const [ConnectivityContext, useConnectivity] =
   createRequiredContext("Connectivity");
 
 function ConnectivityProvider({ children }) {
-  const isOnline = useNetInfo().isConnected !== false;
+  const { watchConnectivity } = useAdapters();
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => watchConnectivity(setIsOnline), [watchConnectivity]);
   const value = useMemo(() => ({ isOnline }), [isOnline]);
   return <ConnectivityContext value={value}>{children}</ConnectivityContext>;
 }

@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 // eslint-disable-next-line import/named -- only the package's React Native build exports it
 import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
+import { watchConnectivity } from "../../services/ConnectivityService";
 import device from "../../services/DeviceService";
 import { DEV_STACK } from "../stacks";
 import { connect } from "./connect";
@@ -22,6 +23,7 @@ const adapters = {
   mediaStore: createPhoneMediaStore(fileServer),
   pushSender: createPhonePushSender({ origin }),
   device,
+  watchConnectivity,
 };
 
 function PhoneRoot() {

@@ -38,6 +38,7 @@ export async function startStandIns({ ports, host, folder, auth }) {
   app
     .use(cors({ origin: new RegExp(`:${ports.web}$`), maxAge: 600 }))
     .use(deviceFileRoutes({ files, auth }))
+    .get("/ping", (req, res) => res.sendStatus(204))
     .get("/mail", (req, res) => res.json(mailbox.list(req.query)))
     .get("/", (req, res) =>
       res

@@ -4,6 +4,7 @@ import {
   signInWithCustomToken,
 } from "firebase/auth";
 import { connect } from "../connect";
+import { createConnectivityWatcher } from "../standIns/browserConnectivity";
 import { createBrowserDevice } from "../standIns/browserDevice";
 import { createBrowserMediaStore } from "../standIns/browserMediaStore";
 import { createBrowserPushSender } from "../standIns/browserPushSender";
@@ -35,6 +36,7 @@ export async function startTab(stack) {
 
   const adapters = {
     ...sharedAdapters,
+    watchConnectivity: createConnectivityWatcher(origin),
     mediaStore: createBrowserMediaStore(fileServer),
     pushSender: createBrowserPushSender({
       origin,
