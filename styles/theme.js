@@ -72,6 +72,7 @@ const theme = {
   radius: { field: 8, tile: 12, card: 16, pill: 999 },
   size: {
     line: 1,
+    pip: 6,
     meter: 8,
     iconSmall: 16,
     badge: 18,

@@ -30,8 +30,13 @@ function OptionPill({
         style,
       ]}
     >
-      {role === "checkbox" && selected && (
-        <Icon name="checkmark" color={color} size="iconSmall" />
+      {/* An icon in both states keeps the width constant, so a tap never reflows the row. */}
+      {role === "checkbox" && (
+        <Icon
+          name={selected ? "checkmark" : "add"}
+          color={color}
+          size="iconSmall"
+        />
       )}
       <AppText variant="pill" color={color}>
         {label}

@@ -13,7 +13,7 @@ export const PhotoGrid = ({ children }) => (
 );
 
 /** A photo in a form, with the state of its upload. */
-function PhotoTile({ draftId, photoKey, name, caption, isCover, onPress }) {
+function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
   const upload = useUploadDisplay(draftId, photoKey);
   return (
     <View style={styles.cell}>
@@ -38,9 +38,9 @@ function PhotoTile({ draftId, photoKey, name, caption, isCover, onPress }) {
             )}
           </View>
         ) : (
-          isCover && (
+          badge && (
             <View style={styles.badge}>
-              <Chip label="Cover" tone="ink" />
+              <Chip label={badge} tone="ink" />
             </View>
           )
         )}

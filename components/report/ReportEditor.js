@@ -75,8 +75,8 @@ function ReportEditor({
     else scroller.current.scrollToEnd();
   }
 
-  const whenComplete = (proceed) => () =>
-    form.handleSubmit((report) => proceed(report), jumpToMissing)();
+  const submitReport = (onValid) =>
+    form.handleSubmit((report) => onValid(report), jumpToMissing)();
 
   return (
     <FormProvider {...form}>
@@ -90,12 +90,12 @@ function ReportEditor({
           <PublishFooter
             {...publish}
             insists={insists}
-            onPress={whenComplete(onPublish)}
+            onPress={() => submitReport(onPublish)}
           >
             <PillButton
               label="Preview"
               kind="onInk"
-              onPress={whenComplete(setPreview)}
+              onPress={() => submitReport(setPreview)}
             />
           </PublishFooter>
         }

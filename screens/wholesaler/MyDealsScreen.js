@@ -57,14 +57,15 @@ function FirstDeal() {
   );
 }
 
-function Overview({ counts, firstToFix, onOpen }) {
-  const toFix = Math.max(counts?.toFix ?? 0, firstToFix ? 1 : 0);
+function Overview({ counts, dealsToFix, onOpen }) {
+  const [firstToFix] = dealsToFix;
+  const toFixCount = Math.max(counts?.toFix ?? 0, dealsToFix.length);
   return (
     <Card>
       <Intro
         title={
           firstToFix
-            ? `${counted(toFix, "deal needs", "deals need")} changes`
+            ? `${counted(toFixCount, "deal needs", "deals need")} changes`
             : "Nothing needs you now"
         }
       />
@@ -166,7 +167,7 @@ function MyDealsScreen({ navigation }) {
       }
     >
       {deals.length > 0 && (
-        <Overview counts={counts} firstToFix={toFix[0]} onOpen={handleOpen} />
+        <Overview counts={counts} dealsToFix={toFix} onOpen={handleOpen} />
       )}
     </ListScreen>
   );
