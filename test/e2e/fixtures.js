@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
-import { customTokenFor } from "../support/stack/index.js";
+import { clearData, customTokenFor } from "../support/stack/index.js";
+import { createStackServer } from "./support/stackServer.js";
 
 const LOCAL_HOSTS = ["", "127.0.0.1", "localhost"];
 
@@ -47,6 +48,15 @@ export const test = base.extend({
   context: ({ context, faults }, provide) => {
     watch(context, faults);
     return provide(context);
+  },
+
+  /** Clears the stack's data and provides a test server (test/support/server) on it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  server: async ({}, provide) => {
+    await clearData();
+    const server = await createStackServer();
+    await provide(server);
+    await server.close();
   },
 
   /** Opens the app on a new device, signed in as `email` if one is given. */
