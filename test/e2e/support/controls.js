@@ -33,3 +33,13 @@ export async function pickFiles(button, files) {
   ]);
   await chooser.setFiles(files);
 }
+
+/** The number of clicks that the page receives while `performTaps` runs. */
+export async function countTaps(page, performTaps) {
+  await page.evaluate(() => {
+    globalThis.tapCount = 0;
+    globalThis.addEventListener("click", () => globalThis.tapCount++, true);
+  });
+  await performTaps();
+  return page.evaluate(() => globalThis.tapCount);
+}

@@ -13,6 +13,12 @@ import {
 } from "./controls.js";
 import { buildPhotoFiles } from "./testFiles.js";
 
+/** The reviewer's figures for the reference deal, by field label. */
+export const REVIEWER_FIGURE_FIELDS = {
+  "Your after-repair value": "205k",
+  "Your repairs": "$44,000",
+};
+
 export async function signInWithCode(page, email) {
   await getField(page, "Email").fill(email);
   await tapControl(page, "Send code");
