@@ -37,7 +37,7 @@ export function createFunctions({ secrets = [], ...adapters }) {
   return {
     accounts: callable(ACTIONS.accounts, { secrets }),
     deals: callable(ACTIONS.deals, { memory: "512MiB" }),
-    reviews: callable(ACTIONS.reviews),
+    reviews: callable(ACTIONS.reviews, { memory: "512MiB" }),
     searches: callable(ACTIONS.searches),
     showings: callable(ACTIONS.showings),
     places: callable(ACTIONS.places, { memory: "512MiB" }),
@@ -46,7 +46,14 @@ export function createFunctions({ secrets = [], ...adapters }) {
       ({ params }) => deliverNotification(server(), params.id),
     ),
     followUpDealEvent: onDocumentCreated(
-      { document: "deals/{dealId}/events/{version}", retry: true },
+      {
+        document: "deals/{dealId}/events/{version}",
+        retry: true,
+        memory: "512MiB",
+        // Alerts start at 500 writes a second and a retry restarts from the first
+        // buyer, so a fan-out longer than the timeout would never finish.
+        timeoutSeconds: 540,
+      },
       ({ params, data }) =>
         followUpDealEvent(server(), params.dealId, data.data()),
     ),

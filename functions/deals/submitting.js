@@ -76,7 +76,7 @@ async function openRound(
   call,
   { deal, settings },
   action,
-  { content, replies = {}, earlier = [], before },
+  { content, replies = {}, earlier = [] },
 ) {
   const { db, tx, uid, now } = call;
   refuseIf(
@@ -87,9 +87,11 @@ async function openRound(
   );
   const round = deal.round + 1;
   const timeZone = await timeZoneAt(content);
+  const wasLive = deal.reportVersion > 0;
+  const addressChanged = wasLive && deal.addressKey !== addressKey(content);
   // Open windows suit a vacant house and fixed slots an occupied one, so neither survives a change.
-  const clearsTimes =
-    deal.reportVersion > 0 && before.occupancy !== content.occupancy;
+  const occupancyChanged = wasLive && deal.occupancy !== content.occupancy;
+  const clearsTimes = addressChanged || occupancyChanged;
   const staleWindows = clearsTimes ? await readOpenWindows(call, deal.id) : [];
 
   const result = await moveDeal(call, deal, action, {
@@ -114,6 +116,7 @@ async function openRound(
       ...queueRow(call, content, { round, timeZone, settings }),
       ...(round === 1 && NEW_REVIEW),
       ...(clearsTimes && NO_TIMES),
+      ...(addressChanged && { accessInstructions: "" }),
     },
   });
   staleWindows.forEach(({ id }) =>
@@ -175,12 +178,7 @@ export const resubmit = {
       after: content,
       replies,
     });
-    return openRound(call, docs, "resubmit", {
-      content,
-      replies,
-      earlier,
-      before,
-    });
+    return openRound(call, docs, "resubmit", { content, replies, earlier });
   },
 };
 
@@ -210,6 +208,6 @@ export const revise = {
       occupancy,
       closingDate: deal.closingDate,
     };
-    return openRound(call, docs, "revise", { content, before });
+    return openRound(call, docs, "revise", { content });
   },
 };

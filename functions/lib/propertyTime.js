@@ -1,14 +1,22 @@
-import { TZDate } from "@date-fns/tz";
+import { tzOffset } from "@date-fns/tz";
+import { DAY, MINUTE, utcDay } from "@gablemark/domain";
+
+// Offsets are used directly, because near a daylight-saving change TZDate's
+// results depend on the host's own time zone.
+const getOffset = (timeZone, time) =>
+  tzOffset(timeZone, new Date(time)) * MINUTE;
 
 export const dayIn = (timeZone, time) =>
-  new TZDate(time, timeZone).toISOString().slice(0, 10);
+  utcDay(time + getOffset(timeZone, time));
 
-/** The instant a zone's clocks show this day and minute, or null if they skip it. */
+/** The first instant a zone's clocks show this day and minute, or null if they skip it. */
 export function instantIn(timeZone, day, minutes) {
-  const [year, month, date] = day.split("-").map(Number);
-  const hour = Math.floor(minutes / 60);
-  const local = new TZDate(year, month - 1, date, hour, minutes % 60, timeZone);
-  return local.getHours() === hour % 24 ? local.getTime() : null;
+  const wallTime = Date.parse(day) + minutes * MINUTE;
+  const candidates = [wallTime - DAY, wallTime + DAY].map(
+    (time) => wallTime - getOffset(timeZone, time),
+  );
+  const showsWallTime = (time) => time + getOffset(timeZone, time) === wallTime;
+  return candidates.find(showsWallTime) ?? null;
 }
 
 /** "Sat, Jan 9, 10:00 AM EST" */

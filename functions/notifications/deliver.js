@@ -1,10 +1,15 @@
 import { FieldValue } from "firebase-admin/firestore";
+import { warn } from "firebase-functions/logger";
 import { HOUR, isActive, wantsNotice } from "@gablemark/domain";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath } from "../lib/store.js";
 import { notificationMail } from "./mails.js";
 
 const RETRY_FOR = 6 * HOUR;
+
+/** An SMTP 5xx reply to the recipient is permanent, and retrying it harms the sender's reputation. */
+const isRecipientRejected = (error) =>
+  error.command === "RCPT TO" && error.responseCode >= 500;
 
 const CHANNELS = {
   async push({ pushSender }, user, { kind, dealId }) {
@@ -22,10 +27,29 @@ const CHANNELS = {
   },
 };
 
+async function sendByChannel(server, channel, user, notification) {
+  try {
+    await CHANNELS[channel](server, user, notification);
+  } catch (error) {
+    // Only codes are reported: a sender's own message can quote the address or token.
+    if (isRecipientRejected(error)) {
+      warn("The SMTP server rejected a notification's recipient", {
+        responseCode: error.responseCode,
+      });
+      return;
+    }
+    throw new Error(
+      `Delivery by ${channel} failed (${error.code ?? error.name})`,
+    );
+  }
+  await server.db
+    .doc(`notifications/${notification.id}`)
+    .update({ deliveredBy: FieldValue.arrayUnion(channel) });
+}
+
 /** Throws when a channel fails, so that the trigger runs again for that channel alone. */
 export async function deliverNotification(server, id) {
-  const path = `notifications/${id}`;
-  const notification = await readPath(server, path);
+  const notification = await readPath(server, `notifications/${id}`);
   if (!notification || server.now - notification.sentAt > RETRY_FOR) return;
   const user = await readPath(server, `users/${notification.userId}`);
   if (!isActive(user)) return;
@@ -36,16 +60,6 @@ export async function deliverNotification(server, id) {
       !notification.deliveredBy.includes(channel),
   );
   await settleAll(
-    due.map(async (channel) => {
-      await CHANNELS[channel](server, user, notification).catch((error) => {
-        // Only the code: a sender's own message can quote the address or token.
-        throw new Error(
-          `Delivery by ${channel} failed (${error.code ?? error.name})`,
-        );
-      });
-      await server.db
-        .doc(path)
-        .update({ deliveredBy: FieldValue.arrayUnion(channel) });
-    }),
+    due.map((channel) => sendByChannel(server, channel, user, notification)),
   );
 }

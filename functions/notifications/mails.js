@@ -14,14 +14,17 @@ const BODY = "#4D4D4D";
 const paragraph = (text, style = "") =>
   `<p style="margin:0 0 16px;font-size:16px;line-height:24px;color:${BODY};${style}">${escapeHtml(text).replace(/\n/g, "<br>")}</p>`;
 
+/** Mail clients decode "=?...?=" in a header (RFC 2047), so users' text must not contain "=?". */
+const toSubjectLine = (text) => tidyLine(text).replaceAll("=?", "= ?");
+
 function mail({ subject, heading, text, html, footer }) {
   return {
-    subject: tidyLine(subject),
+    subject: toSubjectLine(subject),
     text: `${heading}\n\n${text}\n\n${footer}\n`,
     html: `<!doctype html>
-<html lang="en"><head><meta name="viewport" content="width=device-width"></head>
+<html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><title>${escapeHtml(heading)}</title></head>
 <body style="margin:0;padding:16px;background:#F6F6F6;font-family:Jost,Futura,Helvetica,Arial,sans-serif">
-<table role="presentation" align="center" cellspacing="0" cellpadding="0" style="width:100%;max-width:560px">
+<table role="presentation" align="center" cellspacing="0" cellpadding="0" style="width:100%;max-width:560px;table-layout:fixed;word-wrap:break-word">
 <tr><td style="padding:20px 24px;background:${INK};border-radius:16px 16px 0 0;color:#FDFDFD;font-size:20px;font-weight:700"><span style="color:#F0913A">&#10003;</span> Gablemark</td></tr>
 <tr><td style="padding:24px 24px 8px;background:#FDFDFD;border-radius:0 0 16px 16px">
 <h1 style="margin:0 0 12px;font-size:24px;color:${ACTION}">${escapeHtml(heading)}</h1>
@@ -32,24 +35,32 @@ ${html}
   };
 }
 
-const itemCard = (
-  item,
-) => `<div style="margin:0 0 16px;padding:16px 16px 0;border:1px solid #E8E8E8;border-radius:12px">
-${paragraph(itemWeight(item), `margin:0;font-size:12px;font-weight:700;color:${item.mustFix ? "#A20E0E" : ACTION}`)}
-${paragraph(itemTitle(item), `margin:0 0 4px;font-weight:700;color:${INK}`)}
-${paragraph(item.text)}
-</div>`;
+const renderCard = (content, style) =>
+  `<div style="margin:0 0 16px;padding:16px 16px 1px;border-radius:12px;${style}">${content}</div>`;
 
-const adviceHtml = ({ outlook, praise, items, text }) =>
+const renderTitle = (text) =>
+  paragraph(text, `margin:0 0 4px;font-weight:700;color:${INK}`);
+
+const renderOutlook = ({ label, meaning }) =>
+  renderCard(renderTitle(label) + paragraph(meaning), "background:#E9EFEF");
+
+function renderItem(item) {
+  const weight = paragraph(
+    itemWeight(item),
+    `margin:0;font-size:12px;font-weight:700;color:${item.mustFix ? "#A20E0E" : ACTION}`,
+  );
+  return renderCard(
+    weight + renderTitle(itemTitle(item)) + paragraph(item.text),
+    "border:1px solid #E8E8E8",
+  );
+}
+
+const renderAdvice = ({ outlook, praise, items, text }) =>
   [
-    outlook &&
-      paragraph(
-        `${OUTLOOKS[outlook].label}. ${OUTLOOKS[outlook].meaning}`,
-        `font-weight:700;color:${INK}`,
-      ),
-    praise && paragraph(praise),
-    ...items.map(itemCard),
-    text && paragraph(text),
+    outlook && renderOutlook(OUTLOOKS[outlook]),
+    praise && renderTitle("What’s good") + paragraph(praise),
+    ...items.map(renderItem),
+    text && renderTitle("From your reviewer") + paragraph(text),
   ]
     .filter(Boolean)
     .join("\n");
@@ -80,7 +91,7 @@ export function notificationMail({ title, body, address }, advice) {
       .filter(Boolean)
       .join("\n\n"),
     html:
-      paragraph(body) + (advice ? adviceHtml(advice) : "") + paragraph(next),
+      paragraph(body) + (advice ? renderAdvice(advice) : "") + paragraph(next),
     footer: "Choose which emails you get in the app, under Profile.",
   });
 }

@@ -23,6 +23,7 @@ import {
   verdictsSchema,
   versionField,
 } from "@gablemark/domain";
+import { getLatestToday } from "../deals/datedRules.js";
 import {
   dealInput,
   moveDeal,
@@ -69,6 +70,9 @@ function requireUsablePhotos({ uid }, review, systems) {
 /** Works out a report's totals. Returns what it changes on the deal, and the write that publishes it. */
 function assess(call, { deal, review }) {
   const { report } = call.input;
+  refuseIf(report.assessedOn > getLatestToday(call.now), "invalid_input", {
+    field: "report.assessedOn",
+  });
   requireUsablePhotos(call, review, report.items);
   const { items, totalRepairs } = summarizeReport(report.items);
   const { assessedArv, asIsValue } = report;

@@ -1,3 +1,4 @@
+import { gunzipSync, gzipSync } from "node:zlib";
 import {
   boxAround,
   DAY,
@@ -94,17 +95,23 @@ async function measureAppetite(server, deal) {
   const appetite = [...buyers.values()].map((searches) =>
     searches.map(moneyLimits),
   );
-  // Kept so that a rejection quotes counts of the server's own without searching again.
-  await server.db.doc(`demand/${deal.id}`).set({
-    round: deal.round,
-    appetite: JSON.stringify(appetite),
-    expiresAt: new Date(server.now + 7 * DAY),
-  });
+  await storeAppetite(server, deal, appetite);
   return appetite;
 }
 
+/**
+ * Lets a rejection quote the server's own counts without searching again.
+ * Uncompressed, about 17,000 searches would exceed the 1 MiB document limit.
+ */
+export const storeAppetite = ({ db, now }, deal, appetite) =>
+  db.doc(`demand/${deal.id}`).set({
+    round: deal.round,
+    appetite: gzipSync(JSON.stringify(appetite)),
+    expiresAt: new Date(now + 7 * DAY),
+  });
+
 export const storedAppetite = (demand, deal) =>
-  demand?.round === deal.round ? JSON.parse(demand.appetite) : null;
+  demand?.round === deal.round ? JSON.parse(gunzipSync(demand.appetite)) : null;
 
 /** What the rest of the marketplace says about a deal. */
 export const evidence = {

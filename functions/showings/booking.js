@@ -125,6 +125,8 @@ export const reschedule = {
   change(call, docs) {
     requireChangeable(call, docs);
     refuseIf(docs.showing.dealId !== call.input.dealId, "not_found");
+    if (docs.showing.start === call.input.start)
+      return { showingId: docs.showing.id };
     requireBookable(call, docs);
     const result = takeSlot(
       call,
