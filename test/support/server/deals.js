@@ -14,9 +14,11 @@ export const getOwner = (deal) => ({ uid: deal.wholesalerId });
 /** The reviewer who decided the deal, as a `user` argument for callAction. */
 export const getReviewer = (deal) => ({ uid: deal.reviewerId });
 
-export async function submitDeal(server, { wholesaler, content } = {}) {
+export async function submitDeal(
+  server,
+  { wholesaler, content, id = createId("deal") } = {},
+) {
   const owner = wholesaler ?? (await createUser(server, "wholesaler"));
-  const id = createId("deal");
   await server.callAction(owner, "deals.submit", {
     dealId: id,
     content: buildDealContent(owner, content),

@@ -1,5 +1,7 @@
 import { fromSnapshot } from "@gablemark/domain";
 
+const BATCH_SIZE = 500;
+
 /** Returns null for a missing document. Timestamps become epoch milliseconds. */
 export const getDocument = async (server, path) =>
   fromSnapshot(await server.db.doc(path).get());
@@ -25,4 +27,15 @@ export function buildQuery(server, { collection, where = [], orderBy, limit }) {
 export async function runQuery(server, source) {
   const { docs } = await buildQuery(server, source).get();
   return docs.map(fromSnapshot);
+}
+
+/** Writes `[path, data]` entries directly, bypassing the actions. */
+export async function writeDocuments(server, entries) {
+  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+    const batch = server.db.batch();
+    for (const [path, data] of entries.slice(start, start + BATCH_SIZE)) {
+      batch.set(server.db.doc(path), data);
+    }
+    await batch.commit();
+  }
 }
