@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { userSource } from "../services/AccountService";
-import { createUserStorage } from "../services/StorageService";
+import { clearCachedData, createUserStorage } from "../services/StorageService";
 import { dropWaitingFiles } from "../services/UploadService";
 import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
@@ -77,16 +77,23 @@ function SessionProvider({ children }) {
 
   const { status, storage } = session;
 
-  /** Leaves nothing of the user on the device. */
+  /** Erases the user's data from the device and signs out, even if a cleanup step fails. */
   const leaveDevice = useCallback(async () => {
-    await dropWaitingFiles({ device, storage });
-    await Promise.all([storage.erase(), Image.clearDiskCache()]);
+    // Runs first, because the list of waiting files is in `storage`.
+    await dropWaitingFiles({ device, storage }).catch(() => {});
+    await storage.erase().catch(() => {});
     await backend.signOut();
   }, [backend, device, storage]);
 
   useEffect(() => {
     if (status === "deleted") leaveDevice();
   }, [status, leaveDevice]);
+
+  // Firebase Auth also signs out by itself, when the account was deleted while the app was closed.
+  useEffect(() => {
+    if (status === "signedOut")
+      Promise.allSettled([clearCachedData(), Image.clearDiskCache()]);
+  }, [status]);
 
   const value = useMemo(
     () => ({

@@ -4,7 +4,7 @@ import { FEED_PAGE, feedSource } from "../services/FeedService";
 import usePaged from "./usePaged";
 import useRemembered from "./useRemembered";
 
-const ENOUGH_TO_SCROLL = 6;
+const MIN_SCROLLABLE_DEALS = 6;
 
 export const useFeedCriteria = () =>
   useRemembered("feed-criteria", NO_CRITERIA);
@@ -24,10 +24,16 @@ export default function useFeed(criteria, sort) {
       .sort((a, b) => sign * (a[field] - b[field]));
   }, [live.data, criteria, sort]);
 
+  // A list fires onEndReached again only after it grows, so a page that lies
+  // wholly outside the circle has to request the next one itself.
   const { hasMore, loadMore } = live;
+  const needsNextPage =
+    hasMore &&
+    (deals.length < MIN_SCROLLABLE_DEALS ||
+      !live.data.slice(live.limit / 2).some((deal) => matches(criteria, deal)));
   useEffect(() => {
-    if (hasMore && deals.length < ENOUGH_TO_SCROLL) loadMore();
-  }, [hasMore, loadMore, deals]);
+    if (needsNextPage) loadMore();
+  }, [needsNextPage, loadMore]);
 
   // Only the server can say that nothing matches.
   const isUndecided =

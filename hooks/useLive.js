@@ -36,7 +36,7 @@ export default function useLive(source, { copy } = {}) {
         if (!confirmed && !settled && !isCachedDocument) return;
         settled = true;
         show({ status: "ready", data, confirmed });
-        if (copy)
+        if (copy && confirmed)
           storage.keepCopy(
             copy,
             source.doc ? data : data.slice(0, MOST_ROWS_COPIED),

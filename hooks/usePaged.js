@@ -8,14 +8,17 @@ export default function usePaged(
   source,
   { firstPage = FIRST_PAGE, copy } = {},
 ) {
-  const identity = JSON.stringify(source);
-  const [grown, setGrown] = useState(null);
-  const limit = grown?.identity === identity ? grown.limit : firstPage;
-  const live = useLive(source && { ...source, limit }, { copy });
+  const queryKey = JSON.stringify(source);
+  const [paging, setPaging] = useState({ queryKey, limit: firstPage });
+  if (paging.queryKey !== queryKey) setPaging({ queryKey, limit: firstPage });
+  const live = useLive(source && { ...source, limit: paging.limit }, { copy });
   const hasMore = live.confirmed && live.data.length >= live.limit;
-  return {
-    ...live,
-    hasMore,
-    loadMore: () => hasMore && setGrown({ identity, limit: live.limit * 2 }),
-  };
+
+  function loadMore() {
+    const isPageLoading = paging.limit !== live.limit;
+    if (hasMore && !isPageLoading)
+      setPaging({ queryKey, limit: paging.limit * 2 });
+  }
+
+  return { ...live, hasMore, loadMore };
 }

@@ -1,7 +1,24 @@
-import useSWRImmutable from "swr/immutable";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import { findPosition } from "../services/LocationService";
 
-/** Where the device is: undefined until known, null when denied. Permission is requested only with `ask`. */
+/**
+ * The device's position, or null while it is unknown or denied. It is read again
+ * whenever the app returns to the foreground. Permission is requested when `ask` becomes true.
+ */
 export default function usePosition({ ask }) {
-  return useSWRImmutable(["position", ask], () => findPosition({ ask })).data;
+  const [position, setPosition] = useState(null);
+
+  useEffect(() => {
+    findPosition({ ask }).then(setPosition);
+  }, [ask]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") findPosition({ ask: false }).then(setPosition);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return position;
 }

@@ -6,11 +6,12 @@ export default function useRemembered(name, fallback) {
   const { storage } = useSession();
   const { data, mutate } = useSWRImmutable(
     ["remembered", name],
-    async () => (await storage.read(name)) ?? fallback,
+    async () => (await storage.read(name).catch(() => null)) ?? fallback,
   );
   function remember(value) {
     mutate(value, { revalidate: false });
-    storage.write(name, value);
+    // If the write fails, the value still lasts for this session.
+    storage.write(name, value).catch(() => {});
   }
   return [data, remember];
 }

@@ -1,15 +1,25 @@
 import * as Location from "expo-location";
+import { MINUTE } from "@gablemark/domain";
 
-/** The device's position, or null when it is denied or unknown. Prompts only when told to `ask`. */
+const MAX_POSITION_AGE = 10 * MINUTE;
+
+/** The device's position, or null when it is denied or unknown. Shows a prompt only when `ask` is true. */
 export async function findPosition({ ask, precise = false }) {
   try {
     const { granted } = await (ask
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
     if (!granted) return null;
-    const { coords } = await Location.getCurrentPositionAsync({
-      accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Low,
-    });
+    // A new fix can take many seconds indoors.
+    const recentPosition = precise
+      ? null
+      : await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE });
+    const { coords } =
+      recentPosition ??
+      (await Location.getCurrentPositionAsync({
+        accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Low,
+        mayShowUserSettingsDialog: ask,
+      }));
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     return null;

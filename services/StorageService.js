@@ -1,64 +1,88 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { sum } from "@gablemark/domain";
 
-// Android gives AsyncStorage 6 MB. Copies stay well under it so that drafts always fit.
-const COPY_BUDGET_CHARACTERS = 1_000_000;
-const COPY_SIZES = "copy-sizes";
+// Android limits AsyncStorage to 6 MB. Copies stay well under it so that drafts always fit.
+export const COPY_BUDGET_CHARACTERS = 1_000_000;
+const COPY_INDEX = "copy-sizes";
+const CACHED_DATA_KEY = /^gablemark\/[^/]+\/(profile$|copy)/;
 
-/** What one user has on this device. */
+/** Removes every user's cached server data. Drafts and uploads, which may exist nowhere else, stay. */
+export async function clearCachedData() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(
+    keys.filter((key) => CACHED_DATA_KEY.test(key)),
+  );
+}
+
+/** One user's data on this device. A "copy" is a cached server result that can be evicted. */
 export function createUserStorage(uid) {
-  const keyOf = (name) => `gablemark/${uid}/${name}`;
-  let erased = false;
-  let copying = Promise.resolve();
+  const toKey = (name) => `gablemark/${uid}/${name}`;
+  let isErased = false;
+  let copyQueue = Promise.resolve();
 
-  const keysUnder = async (prefix) =>
+  const listKeys = async (prefix) =>
     (await AsyncStorage.getAllKeys()).filter((key) =>
-      key.startsWith(keyOf(prefix)),
+      key.startsWith(toKey(prefix)),
     );
   const read = async (name) =>
-    JSON.parse(await AsyncStorage.getItem(keyOf(name)));
-  const remove = (name) => AsyncStorage.removeItem(keyOf(name));
+    JSON.parse(await AsyncStorage.getItem(toKey(name)));
+  const remove = (name) => AsyncStorage.removeItem(toKey(name));
 
   async function write(name, value) {
-    if (!erased) await AsyncStorage.setItem(keyOf(name), JSON.stringify(value));
+    if (!isErased)
+      await AsyncStorage.setItem(toKey(name), JSON.stringify(value));
   }
 
-  /** Keeps the newest copies that fit the budget. */
-  async function storeCopy(name, value) {
-    const others = ((await read(COPY_SIZES)) ?? []).filter(
-      ([other]) => other !== name,
-    );
-    const newestFirst = [[name, JSON.stringify(value).length], ...others];
-    let used = 0;
-    const kept = newestFirst.filter(
-      ([, size]) => (used += size) <= COPY_BUDGET_CHARACTERS,
-    );
-    await Promise.all(
-      newestFirst.slice(kept.length).map(([old]) => remove(`copy/${old}`)),
-    );
-    await write(COPY_SIZES, kept);
-    if (kept.length > 0) await write(`copy/${name}`, value);
+  /** Returns [name, size] entries, newest first. */
+  const readCopyIndex = async () => (await read(COPY_INDEX)) ?? [];
+
+  /** Evicts the oldest copies beyond the budget. A `value` larger than the budget is not stored. */
+  async function writeCopy(name, value) {
+    const size = JSON.stringify(value).length;
+    if (size > COPY_BUDGET_CHARACTERS) return remove(`copy/${name}`);
+    const index = [
+      [name, size],
+      ...(await readCopyIndex()).filter(([otherName]) => otherName !== name),
+    ];
+    let totalSize = sum(index.map(([, entrySize]) => entrySize));
+    while (totalSize > COPY_BUDGET_CHARACTERS) {
+      const [oldestName, oldestSize] = index.pop();
+      await remove(`copy/${oldestName}`);
+      totalSize -= oldestSize;
+    }
+    await write(COPY_INDEX, index);
+    return write(`copy/${name}`, value);
   }
 
-  // In turn, so that the list of sizes stays true. A copy that fails to save is only a copy.
-  const inTurn = (work) => (copying = copying.then(work).catch(() => {}));
+  async function removeCopies(prefix) {
+    await AsyncStorage.multiRemove(await listKeys(`copy/${prefix}`));
+    const index = await readCopyIndex();
+    await write(
+      COPY_INDEX,
+      index.filter(([name]) => !name.startsWith(prefix)),
+    );
+  }
+
+  /** Serializes copy operations to keep the index consistent. A failed one resolves to null, like a cache miss. */
+  function enqueue(operation) {
+    copyQueue = copyQueue.then(operation).catch(() => null);
+    return copyQueue;
+  }
 
   return {
     read,
     write,
     remove,
     async readAll(prefix) {
-      const pairs = await AsyncStorage.multiGet(await keysUnder(prefix));
+      const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
       return pairs.map(([, text]) => JSON.parse(text));
     },
-    readCopy: (name) => read(`copy/${name}`),
-    keepCopy: (name, value) => inTurn(() => storeCopy(name, value)),
-    dropCopies: (prefix = "") =>
-      inTurn(async () =>
-        AsyncStorage.multiRemove(await keysUnder(`copy/${prefix}`)),
-      ),
+    readCopy: (name) => enqueue(() => read(`copy/${name}`)),
+    keepCopy: (name, value) => enqueue(() => writeCopy(name, value)),
+    dropCopies: (prefix = "") => enqueue(() => removeCopies(prefix)),
     async erase() {
-      erased = true;
-      await AsyncStorage.multiRemove(await keysUnder(""));
+      isErased = true;
+      await AsyncStorage.multiRemove(await listKeys(""));
     },
   };
 }

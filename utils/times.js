@@ -34,24 +34,28 @@ export function displayAgo(time, now) {
   return `${elapsed < 2 * DAY ? displayWait(elapsed) : counted(Math.floor(elapsed / DAY), "day")} ago`;
 }
 
-const inZone = (time, timeZone, parts) =>
+const formatInZone = (time, timeZone, options) =>
   new Date(time)
-    .toLocaleString("en-US", { timeZone, ...parts })
+    .toLocaleString("en-US", { timeZone, ...options })
     .replace(/\s/g, " ");
 
-const CLOCK = { hour: "numeric", minute: "2-digit" };
+const CLOCK = { hour: "numeric", minute: "2-digit", hour12: true };
 
-/** "9:00 AM CST at the property", or null when the device's clock reads the same. */
-export const displayPropertyClock = (time, timeZone) =>
-  inZone(time, timeZone, CLOCK) === displayClock(time)
-    ? null
-    : `${inZone(time, timeZone, { ...CLOCK, timeZoneName: "short" })} at the property`;
-
-/** "EST". Without a zone, the device's. */
+/** "EST". Without `timeZone`, the device's zone. */
 export const displayZone = (time, timeZone) =>
-  inZone(time, timeZone, { ...CLOCK, timeZoneName: "short" })
+  formatInZone(time, timeZone, { ...CLOCK, timeZoneName: "short" })
     .split(" ")
     .at(-1);
+
+/** "9:00 AM CST at the property", with the weekday if that differs too. Null when the device's clock reads the same. */
+export function displayPropertyClock(time, timeZone) {
+  const clock = formatInZone(time, timeZone, CLOCK);
+  const weekday = formatInZone(time, timeZone, { weekday: "short" });
+  const isSameDay = weekday === format(time, "EEE");
+  if (isSameDay && clock === displayClock(time)) return null;
+  const propertyTime = isSameDay ? clock : `${weekday} ${clock}`;
+  return `${propertyTime} ${displayZone(time, timeZone)} at the property`;
+}
 
 /** 570 is "9:30 AM". */
 export const displayMinuteOfDay = (minutes) =>

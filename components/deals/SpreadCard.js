@@ -11,7 +11,7 @@ export const SPREAD_MEANING =
   "Spread is the after-repair value (ARV) less the price and repairs, before a buyer’s other costs.";
 
 /** Price, repairs and spread adding up to the after-repair value. */
-function SpreadCard({ askingPrice, arv, repairs, source, children }) {
+function SpreadCard({ askingPrice, arv, repairs, source, header, children }) {
   const left = spread({ arv, askingPrice, repairs });
   const parts = [
     { label: "Asking price", amount: askingPrice, color: "ink" },
@@ -20,6 +20,7 @@ function SpreadCard({ askingPrice, arv, repairs, source, children }) {
   ];
   return (
     <Card>
+      {header}
       <SegmentBar
         label="Asking price, repairs and spread as shares of the after-repair value"
         segments={parts}

@@ -1,16 +1,18 @@
-import { useFormContext, useWatch } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 import { counted, PROPERTY_TYPES } from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
+import CapsuleSwitch from "../common/CapsuleSwitch";
 import Card from "../common/Card";
+import Icon from "../common/Icon";
 import OptionPill from "../common/OptionPill";
 import Section from "../common/Section";
 import { Row } from "../common/Stack";
 import { SPREAD_MEANING } from "../deals/SpreadCard";
 import ChoiceField from "../fields/ChoiceField";
+import FieldFrame from "../fields/FieldFrame";
 import MoneyField from "../fields/MoneyField";
 import PickerField from "../fields/PickerField";
-import PlaceSearch from "../fields/PlaceSearch";
-import { placeName } from "../fields/PlaceSuggestions";
+import PlaceSuggestions, { placeName } from "../fields/PlaceSuggestions";
 import TextField from "../fields/TextField";
 import ToggleField from "../fields/ToggleField";
 
@@ -18,7 +20,7 @@ const USUAL_RADII = [5, 10, 25, 50, 100, 250];
 
 const BEDS = [
   { value: null, label: "Any" },
-  ...[1, 2, 3, 4, 5].map((beds) => ({ value: beds, label: `${beds}+` })),
+  ...[2, 3, 4, 5].map((beds) => ({ value: beds, label: `${beds}+` })),
 ];
 
 export const SearchNamingFields = ({ hint }) => (
@@ -28,10 +30,24 @@ export const SearchNamingFields = ({ hint }) => (
   </>
 );
 
-function Whereabouts() {
-  const { setValue } = useFormContext();
-  const [name, radiusMiles] = useWatch({
-    name: ["criteria.placeName", "criteria.radiusMiles"],
+function BedsField() {
+  const { field } = useController({ name: "criteria.minBeds" });
+  return (
+    <FieldFrame label="Beds">
+      <CapsuleSwitch
+        label="Beds"
+        options={BEDS}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </FieldFrame>
+  );
+}
+
+function LocationFields() {
+  const { setValue, clearErrors } = useFormContext();
+  const [name, radiusMiles, placeQuery] = useWatch({
+    name: ["criteria.placeName", "criteria.radiusMiles", "placeQuery"],
   });
   // A map area can have any radius.
   const radii = [...new Set([...USUAL_RADII, radiusMiles])].sort(
@@ -39,6 +55,8 @@ function Whereabouts() {
   );
 
   function setPlace(place) {
+    setValue("placeQuery", "");
+    clearErrors("placeQuery");
     setValue("criteria.placeName", place ? placeName(place) : "");
     setValue("criteria.centerLat", place?.lat ?? null);
     setValue("criteria.centerLng", place?.lng ?? null);
@@ -46,12 +64,21 @@ function Whereabouts() {
 
   if (!name)
     return (
-      <PlaceSearch
-        label="City or ZIP"
-        placeholder="Anywhere"
-        hint="Choose a place from the list, or use “Search this area” on the map."
-        onChoose={setPlace}
-      />
+      <>
+        <TextField
+          name="placeQuery"
+          label="City or ZIP"
+          placeholder="Anywhere"
+          hint={!placeQuery && "Or use “Search this area” on the map."}
+          prefix={<Icon name="search" color="ink" size="iconSmall" />}
+          shownValue=""
+          autoCorrect={false}
+          autoCapitalize="words"
+        />
+        {Boolean(placeQuery) && (
+          <PlaceSuggestions text={placeQuery} onChoose={setPlace} />
+        )}
+      </>
     );
   return (
     <>
@@ -83,7 +110,7 @@ function CriteriaFields() {
     <>
       <Section title="Where">
         <Card>
-          <Whereabouts />
+          <LocationFields />
         </Card>
       </Section>
       <Section title="Property">
@@ -93,7 +120,7 @@ function CriteriaFields() {
             label="Type"
             options={optionsOf(PROPERTY_TYPES)}
           />
-          <ChoiceField name="criteria.minBeds" label="Beds" options={BEDS} />
+          <BedsField />
         </Card>
       </Section>
       <Section title="Money">

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { FEED_SORTS, searchNamingSchema } from "@gablemark/domain";
+import { useWindowDimensions } from "react-native";
+import { counted, FEED_SORTS, searchNamingSchema } from "@gablemark/domain";
 import useServerAction from "../../hooks/useServerAction";
 import { announce } from "../../utils/announce";
 import { activeFilters, displayFilters } from "../../utils/deals";
@@ -19,6 +20,9 @@ const VIEWS = [
   { value: "list", label: "List" },
   { value: "map", label: "Map" },
 ];
+
+/** Below this window width, the controls fit one row only with the short Save label. */
+const COMPACT_WIDTH = 360;
 
 function SaveSearchSheet({ criteria, onClose }) {
   const save = useServerAction("searches.save");
@@ -44,6 +48,7 @@ function FeedControls({ criteria, onCriteria, sort, onSort, view, onView }) {
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
   const filters = activeFilters(criteria);
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   const handleClose = () => setSheet(null);
 
   function handleSort(chosen) {
@@ -61,8 +66,8 @@ function FeedControls({ criteria, onCriteria, sort, onSort, view, onView }) {
           title={criteria.placeName || "Anywhere"}
           subtitle={
             filters.length > 0
-              ? `${filters.length} ${filters.length === 1 ? "filter" : "filters"} on`
-              : "Filter by place, price, repairs and spread"
+              ? `${counted(filters.length, "filter")} on`
+              : "Filter by place, price and more"
           }
           trailing={<Icon name="options-outline" />}
           onPress={() => navigation.navigate("Filters")}
@@ -94,9 +99,8 @@ function FeedControls({ criteria, onCriteria, sort, onSort, view, onView }) {
           />
           <OptionPill
             role="button"
-            label="Save"
+            label={isCompact ? "Save" : "Save search"}
             spokenLabel="Save search"
-            trailingIcon="bookmark-outline"
             onPress={() => setSheet("save")}
           />
         </Row>

@@ -18,6 +18,7 @@ import RowGroup from "../common/RowGroup";
 import TextButton from "../common/TextButton";
 import DealRow from "../deals/DealRow";
 import Sheet from "../modals/Sheet";
+import useFeedCamera from "./useFeedCamera";
 
 export const NO_MATCHES = "No deals match — widen your filters.";
 
@@ -59,9 +60,8 @@ function pinOf(
 function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
   const { MapView } = useAdapters();
   const circle = searchCircle(criteria);
-  const [region, setRegion] = useState(circle);
-  const [view, setView] = useState(null);
-  const [hasMoved, setHasMoved] = useState(false);
+  const { region, view, hasMoved, moveTo, handleRegionChange, markSearched } =
+    useFeedCamera({ circle, center });
   const [chosenIds, setChosenIds] = useState([]);
   const chosen = feed.deals.filter(({ id }) => chosenIds.includes(id));
 
@@ -92,28 +92,34 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
           .getLeaves(clusterId, Infinity)
           .map(({ properties }) => properties.deal.id),
       );
-    return setRegion({
+    return moveTo({
       lat,
       lng,
       radiusMiles: view.radiusMiles / 2 ** (zoom + 0.25 - view.zoom),
     });
   }
 
-  function handleRegion(next) {
-    setView(next);
-    if (next.byUser) setHasMoved(true);
-  }
-
   function handleSearchHere() {
-    const toCorner = Math.ceil(milesBetween(view, { lat: north, lng: east }));
-    setHasMoved(false);
+    const { lat, lng } = view;
+    const milesToCorner = Math.ceil(
+      milesBetween(view, { lat: south, lng: east }),
+    );
+    const radiusMiles = Math.min(MOST_RADIUS_MILES, milesToCorner);
+    markSearched({ lat, lng, radiusMiles });
     onCriteria({
       ...criteria,
       placeName: "Map area",
-      centerLat: view.lat,
-      centerLng: view.lng,
-      radiusMiles: Math.min(MOST_RADIUS_MILES, toCorner),
+      centerLat: lat,
+      centerLng: lng,
+      radiusMiles,
     });
+  }
+
+  function handleShowNearest() {
+    const [{ lat, lng }] = [...feed.deals].sort(
+      (a, b) => milesBetween(view, a) - milesBetween(view, b),
+    );
+    moveTo({ lat, lng, radiusMiles: view.radiusMiles });
   }
 
   function handleOpen(deal) {
@@ -141,12 +147,12 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
     <View style={styles.fill}>
       <MapView
         accessibilityLabel="Map of deals"
-        region={region ?? center}
+        region={region}
         circle={circle ?? undefined}
         pins={pins}
         onPinPress={handlePin}
         onPress={() => setChosenIds([])}
-        onRegionChange={handleRegion}
+        onRegionChange={handleRegionChange}
         style={styles.fill}
       />
       {hasMoved && (
@@ -165,6 +171,17 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
             <TextButton label="Show more" onPress={feed.loadMore} />
           </Notice>
         )}
+        {view &&
+          pins.length === 0 &&
+          feed.deals.length > 0 &&
+          !feed.hasMore && (
+            <Notice text="The matching deals are outside this view.">
+              <TextButton
+                label="Show the nearest"
+                onPress={handleShowNearest}
+              />
+            </Notice>
+          )}
         {feed.status === "ready" &&
           !feed.hasMore &&
           feed.deals.length === 0 && (

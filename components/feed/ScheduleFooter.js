@@ -7,22 +7,28 @@ import Footer from "../layout/Footer";
 function ScheduleFooter({ dealId, hasRead }) {
   const navigation = useNavigation();
   const { isOnline } = useConnectivity();
-  const obstacle = isOnline
+  const disabledReason = isOnline
     ? !hasRead && refusalText("report_unread")
     : "You’re offline. Scheduling needs a connection.";
+
+  function handleSchedule() {
+    // The report may have been opened from this deal's Schedule screen, possibly to reschedule.
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (
+      previousRoute?.name === "Schedule" &&
+      previousRoute.params.dealId === dealId
+    )
+      navigation.goBack();
+    else navigation.navigate("Schedule", { dealId });
+  }
+
   return (
-    <Footer caption={obstacle}>
+    <Footer caption={disabledReason}>
       <PillButton
         label="Schedule showing"
         grow
-        disabled={Boolean(obstacle)}
-        onPress={() =>
-          navigation.navigate(
-            "Schedule",
-            { dealId },
-            { pop: true, merge: true },
-          )
-        }
+        disabled={Boolean(disabledReason)}
+        onPress={handleSchedule}
       />
     </Footer>
   );

@@ -20,7 +20,7 @@ function explainFlip(deal, assumptions) {
   return {
     result: flip.profit,
     title: `${formatDollars(Math.abs(flip.profit))} ${flip.profit < 0 ? "loss" : "profit"}`,
-    text: `What is left of the ${formatDollars(deal.spread)} spread after your costs, before tax.`,
+    text: `The ${formatDollars(deal.spread)} spread less your costs, before tax.`,
     facts: [
       line("After-repair value", deal.assessedArv),
       line("Price", -deal.askingPrice),
@@ -39,7 +39,7 @@ function explainRental(deal, assumptions) {
   return {
     result: rental.cashFlow,
     title: `${formatDollars(Math.round(rental.cashFlow / 12))} a month`,
-    text: "Cash flow after running costs and the loan, before tax. The working is for a year.",
+    text: "Cash flow after costs and the loan, before tax.",
     facts: [
       line("Rent", rental.annualRent),
       line("Vacancy", -rental.vacancy),
@@ -69,6 +69,7 @@ const RATE = { name: "ratePercent", label: "Interest, % a year" };
 const STRATEGIES = {
   flip: {
     label: "Flip",
+    workingTitle: "How it adds up",
     schema: flipAssumptionsSchema,
     explain: explainFlip,
     rows: [
@@ -82,6 +83,7 @@ const STRATEGIES = {
   },
   rental: {
     label: "Rental",
+    workingTitle: "How a year adds up",
     schema: rentalAssumptionsSchema,
     explain: explainRental,
     rows: [

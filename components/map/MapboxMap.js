@@ -42,6 +42,7 @@ export async function configureMapbox(accessToken) {
  *
  * - `region` `{ lat, lng, radiusMiles }` is the circle to fit in view. The
  *   camera moves when its values change, and is the user's in between.
+ *   A new `region.moveId` moves the camera even if the other values are equal.
  * - `pins` are `{ id, lat, lng, accessibilityLabel, label?, selected?, cluster? }`.
  * - `circle`, shaped like a region, is outlined.
  * - `interactive={false}` makes a still picture that lets the page scroll.

@@ -12,7 +12,12 @@ export default function useMapFrame({ region, onRegionChange, moveCamera }) {
   const [size, setSize] = useState(null);
   const [opening, setOpening] = useState(null);
   const [target, setTarget] = useState(null);
-  const regionKey = [region.lat, region.lng, region.radiusMiles].join();
+  const regionKey = [
+    region.lat,
+    region.lng,
+    region.radiusMiles,
+    region.moveId,
+  ].join();
 
   if (target && target.regionKey !== regionKey) {
     setTarget({ regionKey, camera: cameraFor(region, size) });

@@ -1,7 +1,6 @@
 import { FormProvider, useController } from "react-hook-form";
 import { applicationFormSchema, asTyped, FUNDS_TYPES } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
-
 import { useDraftForm } from "../../hooks/useDraft";
 import useDraftAction from "../../hooks/useDraftAction";
 import { optionsOf } from "../../utils/deals";
@@ -84,6 +83,13 @@ function ApplicationForm({ earlier }) {
           title="Get pre-qualified"
           text="Our deals are for buyers who can close. Show us that once, and every live deal opens to you."
         />
+        {earlier && (
+          <Notice
+            tone="caution"
+            title="What the reviewer said"
+            text={earlier.explanation}
+          />
+        )}
         <ChoiceField
           name="fundsType"
           label="Proof of funds"

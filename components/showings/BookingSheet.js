@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { canChangeShowing, explanationSchema } from "@gablemark/domain";
+import { useConnectivity } from "../../context/ConnectivityContext";
 import usePerson from "../../hooks/usePerson";
 import useServerAction from "../../hooks/useServerAction";
 import { dotted } from "../../utils/deals";
@@ -25,8 +26,15 @@ function BookingSheet({ showing, now, onOpenDeal, onClose }) {
   const outcome = useServerAction("showings.recordOutcome");
   const callOff = useServerAction("showings.callOff");
   const [cancelling, setCancelling] = useState(false);
-  const record = async (status) =>
-    (await outcome.run({ showingId, status })) && onClose();
+  const [pendingStatus, setPendingStatus] = useState(null);
+  const { isOnline } = useConnectivity();
+
+  async function recordOutcome(status) {
+    setPendingStatus(status);
+    const result = await outcome.run({ showingId, status });
+    setPendingStatus(null);
+    if (result) onClose();
+  }
 
   if (cancelling) {
     return (
@@ -67,13 +75,16 @@ function BookingSheet({ showing, now, onOpenDeal, onClose }) {
             <SendButton
               task={outcome}
               label="Mark completed"
-              onPress={() => record("completed")}
+              busy={pendingStatus === "completed"}
+              disabled={pendingStatus === "no_show"}
+              onPress={() => recordOutcome("completed")}
             />
             <PillButton
               label="Mark no-show"
               kind="dangerOutline"
-              disabled={outcome.busy}
-              onPress={() => record("no_show")}
+              busy={pendingStatus === "no_show"}
+              disabled={pendingStatus === "completed" || !isOnline}
+              onPress={() => recordOutcome("no_show")}
             />
           </>
         )}

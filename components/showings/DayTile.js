@@ -7,7 +7,15 @@ import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";
 
 /** A day to choose. Without a `note` it shows its month. */
-function DayTile({ day, note, role = "radio", selected, disabled, onPress }) {
+function DayTile({
+  day,
+  note,
+  role = "radio",
+  selected,
+  disabled,
+  style,
+  onPress,
+}) {
   const date = parseISO(day);
   const restingColor = disabled ? "body" : "action";
   const text = { color: selected ? "card" : restingColor, align: "center" };
@@ -22,6 +30,7 @@ function DayTile({ day, note, role = "radio", selected, disabled, onPress }) {
         styles.tile,
         selected && styles.selected,
         disabled && styles.disabled,
+        style,
       ]}
     >
       <AppText variant="caption" {...text}>

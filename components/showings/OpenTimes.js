@@ -9,6 +9,7 @@ import {
   displayRelativeDate,
 } from "../../utils/times";
 import Chip from "../common/Chip";
+import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -55,12 +56,12 @@ function OpenTimes({ windows, taken, timeZone }) {
     <Section title="Open times">
       <RowGroup>
         {(hidden > 0 ? open.slice(0, SHOWN_AT_FIRST) : open).map(
-          ({ id, name, start, fixedSlot, bookings }) => (
+          ({ id, name, start, end, bookings }) => (
             <ListRow
               key={id}
-              title={name}
+              title={displayRelativeDate(start, now)}
               subtitle={dotted(
-                fixedSlot && "Fixed slot",
+                displayRange({ start, end }),
                 displayPropertyClock(start, timeZone),
               )}
               trailing={
@@ -83,6 +84,7 @@ function OpenTimes({ windows, taken, timeZone }) {
           <ListRow
             title={`Show ${hidden} more`}
             titleColor="action"
+            trailing={<Icon name="chevron-down" size="iconSmall" />}
             onPress={() => setShowsAll(true)}
           />
         )}

@@ -16,7 +16,8 @@ export const ShowingChip = ({ showing, now }) =>
 function ShowingRow({ showing, now, date, who, remark, onPress }) {
   const { coverKey, address, start, timeZone } = showing;
   const when = [
-    [date, displayRange(showing)].filter(Boolean).join(", "),
+    date,
+    displayRange(showing),
     displayPropertyClock(start, timeZone),
   ];
   return (

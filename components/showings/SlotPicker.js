@@ -1,20 +1,14 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { daysBetween, plusDays } from "@gablemark/domain";
-import theme from "../../styles/theme";
 import { sectionsBy } from "../../utils/sections";
 import { displayClock, localDay, partOfDay } from "../../utils/times";
-import OptionPill from "../common/OptionPill";
 import { Strip } from "../common/PillGroup";
 import Section from "../common/Section";
 import DayTile from "./DayTile";
-
-const WHY_DIMMED = {
-  slot_taken: "taken",
-  slot_needs_notice: "under 48 hours away",
-};
+import Grid from "./Grid";
+import TimePill from "./TimePill";
 
 const isOpen = ({ refusal }) => !refusal;
 
@@ -27,71 +21,79 @@ function describeDay(slots) {
     : "Too soon";
 }
 
-/** Days, then that day's times. It starts on the first day with a time open. */
-function SlotPicker({ slots, chosenStart, onChoose }) {
+function getSlotLabels({ start, refusal }, ownStarts) {
+  const clock = displayClock(start);
+  const shortClock = format(start, "h:mm");
+  if (ownStarts.includes(start))
+    return { label: `${shortClock} · Yours`, spokenLabel: `${clock}, yours` };
+  if (refusal === "slot_taken")
+    return { label: `${shortClock} · Taken`, spokenLabel: `${clock}, taken` };
+  if (refusal === "slot_needs_notice")
+    return { label: clock, spokenLabel: `${clock}, under 48 hours away` };
+  return { label: clock };
+}
+
+/** Adds the empty days between `slotDays`, unless they would outnumber them and push them off screen. */
+function listDays(slotDays) {
+  const dayCount = daysBetween(slotDays[0], slotDays.at(-1)) + 1;
+  if (dayCount > 2 * slotDays.length) return slotDays;
+  return Array.from({ length: dayCount }, (_, index) =>
+    plusDays(slotDays[0], index),
+  );
+}
+
+/** Days, then that day's times, starting on the first day with an open slot. `ownStarts` are the buyer's bookings. */
+function SlotPicker({ slots, ownStarts, chosenStart, onChoose }) {
   const [pickedDay, setPickedDay] = useState(null);
-  const byDay = sectionsBy(slots, ({ start }) => localDay(start));
-  const slotsOn = (day) => byDay.find(({ title }) => title === day)?.rows ?? [];
-  const day =
-    slotsOn(pickedDay).length > 0
+  const daySections = sectionsBy(slots, ({ start }) => localDay(start));
+  const getSlotsOn = (day) =>
+    daySections.find(({ title }) => title === day)?.rows ?? [];
+  const selectedDay =
+    getSlotsOn(pickedDay).length > 0
       ? pickedDay
       : localDay((slots.find(isOpen) ?? slots[0]).start);
-  const first = localDay(slots[0].start);
-  const days = Array.from(
-    { length: daysBetween(first, localDay(slots.at(-1).start)) + 1 },
-    (_, count) => plusDays(first, count),
-  );
+
+  function handleChoose(start) {
+    // Keeps this day selected if its last open slot is then taken.
+    setPickedDay(selectedDay);
+    onChoose(start);
+  }
 
   return (
     <>
-      <Section title={format(parseISO(day), "MMMM")}>
+      <Section title={format(parseISO(selectedDay), "MMMM")}>
         <Strip role="radiogroup" aria-label="Day">
-          {days.map((each) => (
+          {listDays(daySections.map(({ title }) => title)).map((day) => (
             <DayTile
-              key={each}
-              day={each}
-              note={describeDay(slotsOn(each))}
-              selected={each === day}
-              disabled={slotsOn(each).length === 0}
-              onPress={() => setPickedDay(each)}
+              key={day}
+              day={day}
+              note={describeDay(getSlotsOn(day))}
+              selected={day === selectedDay}
+              disabled={getSlotsOn(day).length === 0}
+              onPress={() => setPickedDay(day)}
             />
           ))}
         </Strip>
       </Section>
-      {sectionsBy(slotsOn(day), ({ start }) => partOfDay(start)).map(
+      {sectionsBy(getSlotsOn(selectedDay), ({ start }) => partOfDay(start)).map(
         ({ title, rows }) => (
           <Section key={title} title={title}>
-            <View role="radiogroup" aria-label={title} style={styles.grid}>
-              {rows.map(({ start, refusal }) => (
-                <View key={start} style={styles.cell}>
-                  <OptionPill
-                    label={
-                      refusal === "slot_taken"
-                        ? `${format(start, "h:mm")} · Taken`
-                        : displayClock(start)
-                    }
-                    spokenLabel={[displayClock(start), WHY_DIMMED[refusal]]
-                      .filter(Boolean)
-                      .join(", ")}
-                    dimmed={Boolean(refusal)}
-                    selected={start === chosenStart && !refusal}
-                    style={styles.time}
-                    onPress={() => onChoose(start)}
-                  />
-                </View>
+            <Grid columnCount={3} role="radiogroup" aria-label={title}>
+              {rows.map((slot) => (
+                <TimePill
+                  key={slot.start}
+                  {...getSlotLabels(slot, ownStarts)}
+                  dimmed={!isOpen(slot)}
+                  selected={slot.start === chosenStart && isOpen(slot)}
+                  onPress={() => handleChoose(slot.start)}
+                />
               ))}
-            </View>
+            </Grid>
           </Section>
         ),
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -theme.space.xs },
-  cell: { width: "33.33%", padding: theme.space.xs },
-  time: { minHeight: theme.size.button, paddingHorizontal: theme.space.hair },
-});
 
 export default SlotPicker;

@@ -88,6 +88,12 @@ const criteriaWith = (money) =>
 
 export const filtersFormSchema = z.object({
   criteria: criteriaWith(typedDollars(amount)),
+  // Text left in the place search would otherwise be ignored silently.
+  placeQuery: z
+    .string()
+    .trim()
+    .max(0, "Choose a place from the list, or clear this.")
+    .optional(),
 });
 
 export const searchNamingSchema = z.strictObject({

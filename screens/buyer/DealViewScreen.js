@@ -1,4 +1,5 @@
 import {
+  daysBetween,
   describeClosing,
   formatDollars,
   LEAD_PAINT_BANNED,
@@ -25,6 +26,8 @@ import { useListing, useReportView } from "../../hooks/useListing";
 import useToday from "../../hooks/useToday";
 import { displayPlace, displaySize } from "../../utils/deals";
 
+const CLOSING_SOON_DAYS = 7;
+
 const noticesFor = ({ yearBuilt }) =>
   sentences(
     "What is offered is an interest in a purchase contract, not the property itself.",
@@ -33,6 +36,22 @@ const noticesFor = ({ yearBuilt }) =>
       yearBuilt < LEAD_PAINT_BANNED &&
       `Homes built before ${LEAD_PAINT_BANNED}, like this one, may contain lead paint.`,
   );
+
+function AsIsFigures({ deal: { asIsValue, askingPrice } }) {
+  const isOver = askingPrice > asIsValue;
+  return (
+    <Figures
+      figures={[
+        { label: "As-is value", value: formatDollars(asIsValue) },
+        {
+          label: isOver ? "Asking over as-is" : "Asking under as-is",
+          value: formatDollars(Math.abs(asIsValue - askingPrice)),
+          color: isOver ? "danger" : "action",
+        },
+      ]}
+    />
+  );
+}
 
 function DealViewScreen({ navigation, route }) {
   const { dealId } = route.params;
@@ -67,7 +86,11 @@ function DealViewScreen({ navigation, route }) {
                 {deal.closingDate && (
                   <Chip
                     label={describeClosing(deal.closingDate, today)}
-                    tone="caution"
+                    tone={
+                      daysBetween(today, deal.closingDate) <= CLOSING_SOON_DAYS
+                        ? "caution"
+                        : "neutral"
+                    }
                   />
                 )}
               </Row>
@@ -102,21 +125,7 @@ function DealViewScreen({ navigation, route }) {
               </Card>
             </Section>
             <Section title="Valuation">
-              <Card>
-                <Figures
-                  figures={[
-                    {
-                      label: "As-is value",
-                      value: formatDollars(deal.asIsValue),
-                    },
-                    {
-                      label: "After-repair value",
-                      value: formatDollars(deal.assessedArv),
-                    },
-                  ]}
-                />
-              </Card>
-              <DealSpread deal={deal}>
+              <DealSpread deal={deal} header={<AsIsFigures deal={deal} />}>
                 <PillButton
                   label="Run the numbers"
                   icon="calculator-outline"

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { NO_CRITERIA, searchCircle } from "@gablemark/domain";
+import { StyleSheet, View } from "react-native";
+import { counted, NO_CRITERIA, searchCircle } from "@gablemark/domain";
 import EmptyState from "../../components/common/EmptyState";
 import PillButton from "../../components/common/PillButton";
 import Skeleton from "../../components/common/Skeleton";
@@ -11,13 +12,25 @@ import Page from "../../components/layout/Page";
 import ScreenFrame from "../../components/layout/ScreenFrame";
 import { useSession } from "../../context/SessionContext";
 import useFeed, { useFeedCriteria } from "../../hooks/useFeed";
+import { useStoreListing } from "../../hooks/useListing";
 import useLive from "../../hooks/useLive";
 import usePosition from "../../hooks/usePosition";
 import useRemembered from "../../hooks/useRemembered";
 import { qualificationSource } from "../../services/AccountService";
-import { activeFilters, WHOLE_COUNTRY } from "../../utils/deals";
+import { activeFilters, dotted, WHOLE_COUNTRY } from "../../utils/deals";
 
 const STARTING_MILES = 12;
+
+/** "12 deals · distance from Columbus, OH". A stored copy has no count, since it may be partial. */
+function describeResults({ deals, confirmed, hasMore }, origin) {
+  const count = hasMore
+    ? `${deals.length}+ deals`
+    : counted(deals.length, "deal");
+  return dotted(
+    confirmed ? count : "Last seen",
+    origin && `distance from ${origin.name}`,
+  );
+}
 
 function Feed({ onOpen, ...choices }) {
   const { criteria, onCriteria, sort } = choices;
@@ -31,13 +44,17 @@ function Feed({ onOpen, ...choices }) {
   const firstMarket = useLive(qualificationSource(uid), {
     copy: "qualification",
   }).data?.marketPlaces[0];
-  const home = position ?? firstMarket;
+  const home = position ? { ...position, name: "you" } : firstMarket;
+  const circle = searchCircle(criteria);
+  const origin = circle ? { ...circle, name: criteria.placeName } : home;
   const controls = <FeedControls {...choices} view={view} onView={setView} />;
 
   if (view === "map") {
     return (
       <ScreenFrame home title="Deals">
-        <Page lead>{controls}</Page>
+        <View style={styles.mapControls}>
+          <Page lead>{controls}</Page>
+        </View>
         <FeedMap
           feed={feed}
           criteria={criteria}
@@ -58,13 +75,9 @@ function Feed({ onOpen, ...choices }) {
       loose
       title="Deals"
       live={feed}
-      sections={[{ rows: feed.deals }]}
+      sections={[{ title: describeResults(feed, origin), rows: feed.deals }]}
       renderRow={(deal) => (
-        <DealCard
-          deal={deal}
-          origin={searchCircle(criteria) ?? home}
-          onPress={() => onOpen(deal)}
-        />
+        <DealCard deal={deal} origin={origin} onPress={() => onOpen(deal)} />
       )}
       empty={
         <EmptyState
@@ -90,6 +103,13 @@ function Feed({ onOpen, ...choices }) {
 function FeedScreen({ navigation }) {
   const [criteria, setCriteria] = useFeedCriteria();
   const [sort, setSort] = useRemembered("feed-sort", "newest");
+  const storeListing = useStoreListing();
+
+  function handleOpen(deal) {
+    storeListing(deal);
+    navigation.navigate("DealView", { dealId: deal.id });
+  }
+
   if (!criteria || !sort) {
     return (
       <ScreenFrame home title="Deals">
@@ -105,9 +125,14 @@ function FeedScreen({ navigation }) {
       onCriteria={setCriteria}
       sort={sort}
       onSort={setSort}
-      onOpen={({ id }) => navigation.navigate("DealView", { dealId: id })}
+      onOpen={handleOpen}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Outside a scroll view, the page's ink backdrop would cover the header.
+  mapControls: { overflow: "hidden" },
+});
 
 export default FeedScreen;

@@ -16,7 +16,7 @@ import {
   upcomingShowingsSource,
 } from "../../services/ShowingService";
 import { toTab } from "../../utils/destinations";
-import { displayMoment, displayRelativeDate } from "../../utils/times";
+import { displayClock, displayRelativeDate } from "../../utils/times";
 
 function MyShowingsScreen({ navigation }) {
   const { uid } = useSession();
@@ -24,10 +24,11 @@ function MyShowingsScreen({ navigation }) {
   const [openedAt] = useState(now);
   const latest = usePaged(ownShowingsSource(uid), { copy: "showings/latest" });
   const past = (latest.data ?? []).filter((showing) => !isHeld(showing, now));
+  // Until its own listener answers, `latest` supplies the upcoming showings too.
   const booked =
     useLive(upcomingShowingsSource(uid, openedAt), {
       copy: "showings/upcoming",
-    }).data ?? [];
+    }).data ?? [...(latest.data ?? [])].reverse();
   const upcoming = booked.filter(
     (showing) =>
       isHeld(showing, now) && !past.some(({ id }) => id === showing.id),
@@ -77,8 +78,8 @@ function MyShowingsScreen({ navigation }) {
             Next showing
           </AppText>
           <Intro
-            title={displayMoment(next.start, now)}
-            text={`${next.address}, ${next.city}`}
+            title={displayRelativeDate(next.start, now)}
+            text={`${displayClock(next.start)} at ${next.address}, ${next.city}`}
           />
           <PillButton
             label="Access and directions"

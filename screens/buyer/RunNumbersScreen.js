@@ -1,125 +1,144 @@
 import { useState } from "react";
-import { FormProvider, useWatch } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { asTyped, USUAL_ASSUMPTIONS } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import CapsuleSwitch from "../../components/common/CapsuleSwitch";
 import Card from "../../components/common/Card";
 import FactList from "../../components/common/FactList";
-import Intro from "../../components/common/Intro";
 import Section from "../../components/common/Section";
-import { Row } from "../../components/common/Stack";
+import { Column, Row } from "../../components/common/Stack";
 import ListingScreen from "../../components/feed/ListingScreen";
 import STRATEGIES from "../../components/feed/strategies";
 import MoneyField from "../../components/fields/MoneyField";
 import NumberField from "../../components/fields/NumberField";
+import Footer from "../../components/layout/Footer";
 import Screen from "../../components/layout/Screen";
 import { useListing } from "../../hooks/useListing";
 import useRemembered from "../../hooks/useRemembered";
-import useSchemaForm from "../../hooks/useSchemaForm";
 import { optionsOf } from "../../utils/deals";
 
-function Worksheet({
-  deal,
-  strategy: { schema, explain, rows },
-  assumed,
-  onAssume,
-}) {
-  const form = useSchemaForm(schema, assumed);
-  const { data, error } = schema.safeParse(useWatch({ control: form.control }));
+const TITLE = "Run the numbers";
+
+/** The footer stays above the keyboard, so the result is visible while an assumption is edited. */
+function ResultFooter({ outcome, needsRent }) {
+  const prompt = needsRent
+    ? "Enter the rent you expect."
+    : "Fix the assumption marked above.";
+  return (
+    <Footer>
+      <Column gap="none" grow role="status" aria-live="polite">
+        <AppText
+          variant="headline"
+          color={outcome?.result < 0 ? "attention" : "card"}
+        >
+          {outcome?.title ?? "One more figure"}
+        </AppText>
+        <AppText variant="caption" color="onInk">
+          {outcome?.text ?? prompt}
+        </AppText>
+      </Column>
+    </Footer>
+  );
+}
+
+function Worksheet({ deal, assumptions, onAssumptionsChange }) {
+  const [strategyName, setStrategyName] = useState("flip");
+  const { schema, explain, rows, workingTitle } = STRATEGIES[strategyName];
+  const listedRent = asTyped(deal.monthlyRent);
+  const form = useForm({
+    defaultValues: {
+      ...assumptions,
+      rental: { ...assumptions.rental, monthlyRent: listedRent },
+    },
+  });
+  const values = useWatch({ control: form.control })[strategyName];
+  const { data, error } = schema.safeParse(values);
   const outcome = data && explain(deal, data);
+  const needsRent = values.monthlyRent === "";
+
+  /** The rent belongs to this deal, and invalid text would block the next one, so neither is stored. */
+  function storeAssumption(name, text) {
+    if (name === "monthlyRent" || !schema.shape[name].safeParse(text).success)
+      return;
+    onAssumptionsChange({
+      ...assumptions,
+      [strategyName]: { ...assumptions[strategyName], [name]: text },
+    });
+  }
 
   function renderField({ dollars, name, label }) {
+    const isRent = name === "monthlyRent";
+    const issue = error?.issues.find(({ path }) => path[0] === name);
     const field = {
-      name,
+      name: `${strategyName}.${name}`,
       label,
       grow: true,
-      error: error?.issues.find(({ path }) => path[0] === name)?.message,
-      onChanged: () => onAssume(form.getValues()),
+      hint:
+        isRent && listedRent && `The wholesaler’s figure is $${listedRent}.`,
+      error: isRent && needsRent ? undefined : issue?.message,
+      onChanged: () => storeAssumption(name, form.getValues(field.name)),
     };
     return dollars ? (
-      <MoneyField key={name} {...field} />
+      <MoneyField key={field.name} {...field} />
     ) : (
-      <NumberField key={name} inputMode="decimal" {...field} />
+      <NumberField key={field.name} inputMode="decimal" {...field} />
     );
   }
 
   return (
-    <>
+    <Screen
+      lead
+      title={TITLE}
+      subtitle={deal.address}
+      footer={<ResultFooter outcome={outcome} needsRent={needsRent} />}
+    >
       <Card>
-        {outcome ? (
-          <>
-            <Intro
-              title={outcome.title}
-              text={outcome.text}
-              color={outcome.result < 0 ? "danger" : "action"}
-            />
-            <FactList facts={outcome.facts} />
-          </>
-        ) : (
-          <Intro
-            title="One more figure"
-            text="Fill in the assumption marked below to see the result."
-          />
-        )}
-      </Card>
-      <Section title="Your assumptions">
-        <Card>
-          <FormProvider {...form}>
-            {rows.map((fields) => (
-              <Row key={fields[0].name} gap="md" align="flex-start">
-                {fields.map(renderField)}
-              </Row>
-            ))}
-          </FormProvider>
-        </Card>
+        <CapsuleSwitch
+          label="Strategy"
+          options={optionsOf(STRATEGIES)}
+          value={strategyName}
+          onChange={setStrategyName}
+        />
+        <FormProvider {...form}>
+          {rows.map((fields) => (
+            <Row key={fields[0].name} gap="md" align="flex-start">
+              {fields.map(renderField)}
+            </Row>
+          ))}
+        </FormProvider>
         <AppText variant="caption">
           We remember these for your next deal, except the rent.
         </AppText>
-      </Section>
-    </>
+      </Card>
+      {outcome && (
+        <Section title={workingTitle}>
+          <Card>
+            <FactList facts={outcome.facts} />
+          </Card>
+        </Section>
+      )}
+    </Screen>
   );
 }
 
 function RunNumbersScreen({ route }) {
-  const [kind, setKind] = useState("flip");
-  const [remembered, remember] = useRemembered(
+  const [assumptions, setAssumptions] = useRemembered(
     "assumptions",
     USUAL_ASSUMPTIONS,
   );
-  const [rent, setRent] = useState(null);
-
-  function handleAssume({ monthlyRent, ...assumptions }) {
-    setRent(monthlyRent);
-    remember({ ...remembered, [kind]: assumptions });
-  }
-
   return (
-    <ListingScreen
-      live={useListing(route.params.dealId)}
-      title="Run the numbers"
-    >
-      {(deal) => (
-        <Screen title="Run the numbers" subtitle={deal.address}>
-          <CapsuleSwitch
-            label="Strategy"
-            options={optionsOf(STRATEGIES)}
-            value={kind}
-            onChange={setKind}
+    <ListingScreen live={useListing(route.params.dealId)} title={TITLE}>
+      {(deal) =>
+        assumptions ? (
+          <Worksheet
+            deal={deal}
+            assumptions={assumptions}
+            onAssumptionsChange={setAssumptions}
           />
-          {remembered && (
-            <Worksheet
-              key={kind}
-              deal={deal}
-              strategy={STRATEGIES[kind]}
-              assumed={{
-                ...remembered[kind],
-                monthlyRent: rent ?? asTyped(deal.monthlyRent),
-              }}
-              onAssume={handleAssume}
-            />
-          )}
-        </Screen>
-      )}
+        ) : (
+          <Screen lead title={TITLE} subtitle={deal.address} />
+        )
+      }
     </ListingScreen>
   );
 }

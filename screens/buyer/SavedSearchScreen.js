@@ -6,6 +6,7 @@ import {
   savedSearchFormSchema,
 } from "@gablemark/domain";
 import Card from "../../components/common/Card";
+import EmptyState from "../../components/common/EmptyState";
 import IconButton from "../../components/common/IconButton";
 import CriteriaFields, {
   SearchNamingFields,
@@ -38,6 +39,10 @@ function SearchEditor({ search, onDone }) {
   );
   const [deleting, setDeleting] = useState(false);
 
+  async function handleSave({ placeQuery, ...changes }) {
+    if (await save.run({ searchId, ...changes })) onDone();
+  }
+
   return (
     <Screen
       title="Edit search"
@@ -53,10 +58,7 @@ function SearchEditor({ search, onDone }) {
         <SendFooter
           task={save}
           label="Save changes"
-          onPress={form.handleSubmit(
-            async (edited) =>
-              (await save.run({ searchId, ...edited })) && onDone(),
-          )}
+          onPress={form.handleSubmit(handleSave)}
         />
       }
     >
@@ -88,10 +90,24 @@ function SavedSearchScreen({ navigation, route }) {
   const search =
     searches.data?.find(({ id }) => id === route.params.searchId) ?? null;
   return (
-    <LoadedScreen live={{ ...searches, data: search }} title="Edit search">
+    <LoadedScreen
+      live={{ ...searches, data: search }}
+      title="Edit search"
+      gone={
+        <EmptyState
+          icon="trash-outline"
+          tone="neutral"
+          title="This search is deleted"
+        />
+      }
+    >
       {() => (
         <SearchEditor
-          key={JSON.stringify(criteriaOf(search))}
+          key={JSON.stringify([
+            search.label,
+            search.notify,
+            criteriaOf(search),
+          ])}
           search={search}
           onDone={() => navigation.goBack()}
         />

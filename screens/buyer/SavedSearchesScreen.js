@@ -1,6 +1,8 @@
+import { useState } from "react";
 import { criteriaOf, MOST_SAVED_SEARCHES } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
+import Chip from "../../components/common/Chip";
 import EmptyState from "../../components/common/EmptyState";
 import Intro from "../../components/common/Intro";
 import Notice from "../../components/common/Notice";
@@ -13,39 +15,52 @@ import { useFeedCriteria } from "../../hooks/useFeed";
 import useLive from "../../hooks/useLive";
 import useServerAction from "../../hooks/useServerAction";
 import { savedSearchesSource } from "../../services/FeedService";
-import { displayFilters, dotted } from "../../utils/deals";
+import { activeFilters } from "../../utils/deals";
 import { toTab } from "../../utils/destinations";
 
 function SearchCard({ search, onApply, onEdit }) {
   const { id: searchId, label, notify } = search;
   const save = useServerAction("searches.save");
+  // The switch shows `pendingNotify` until the listener delivers the saved value.
+  const [pendingNotify, setPendingNotify] = useState(null);
+  if (pendingNotify === notify) setPendingNotify(null);
+  const isAlerting = pendingNotify ?? notify;
+
+  async function handleToggle(nextNotify) {
+    if (save.busy) return;
+    setPendingNotify(nextNotify);
+    const result = await save.run({
+      searchId,
+      label,
+      notify: nextNotify,
+      criteria: criteriaOf(search),
+    });
+    if (!result) setPendingNotify(null);
+  }
+
   return (
     <Card>
-      <Row gap="md" align="flex-start">
-        <Column gap="hair" grow>
-          <AppText variant="title">{label}</AppText>
-          <AppText variant="caption">
-            {dotted(search.placeName, displayFilters(search))}
-          </AppText>
-        </Column>
+      <Column gap="none">
         <Row>
+          <AppText variant="title" grow>
+            {label}
+          </AppText>
           <AppText aria-hidden variant="caption">
-            {notify ? "Alerts on" : "Alerts off"}
+            {isAlerting ? "Alerts on" : "Alerts off"}
           </AppText>
           <Toggle
             label={`Alerts for ${label}`}
-            value={notify}
-            onChange={(wanted) =>
-              save.run({
-                searchId,
-                label,
-                notify: wanted,
-                criteria: criteriaOf(search),
-              })
-            }
+            value={isAlerting}
+            onChange={handleToggle}
           />
         </Row>
-      </Row>
+        <Row gap="xs" wrap>
+          <Chip label={search.placeName || "Anywhere"} tone="good" />
+          {activeFilters(search).map((filter) => (
+            <Chip key={filter.label} label={filter.label} />
+          ))}
+        </Row>
+      </Column>
       <Notice tone="danger" text={save.error?.message} />
       <Row>
         <PillButton

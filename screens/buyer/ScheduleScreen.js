@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import {
   isHeld,
   MOST_SHOWINGS_PER_DEAL,
@@ -39,6 +39,9 @@ import {
 
 const rangeFrom = (start) => ({ start, end: start + SLOT });
 
+const getTitle = (showingId) =>
+  showingId ? "Reschedule showing" : "Schedule showing";
+
 function ChosenTime({ start, timeZone }) {
   const atProperty = start && displayPropertyClock(start, timeZone);
   return (
@@ -75,13 +78,10 @@ function Schedule({
   );
   const [start, setStart] = useState(null);
   const isOccupied = deal.occupancy === "occupied";
-  const others = booked.filter(
-    (showing) => isHeld(showing, now) && showing.id !== showingId,
-  );
-  const atLimit =
-    !showingId &&
-    others.filter(({ dealId }) => dealId === deal.id).length >=
-      MOST_SHOWINGS_PER_DEAL;
+  const heldShowings = booked.filter((showing) => isHeld(showing, now));
+  const dealShowings = heldShowings.filter(({ dealId }) => dealId === deal.id);
+  const rescheduled = dealShowings.find(({ id }) => id === showingId);
+  const atLimit = !showingId && dealShowings.length >= MOST_SHOWINGS_PER_DEAL;
   const hasRead = view?.reportVersion === deal.reportVersion;
 
   // While their own booking is on its way, the slot it takes isn't "taken".
@@ -96,14 +96,27 @@ function Schedule({
   });
   const tapped = slots.find((slot) => slot.start === start);
   const chosen = tapped?.refusal ? null : tapped;
-  const clash =
-    tapped &&
-    !booking.busy &&
-    booked.find((showing) => overlaps(showing, rangeFrom(start)));
+  const ownStarts = dealShowings
+    .map((showing) => showing.start)
+    .filter((ownStart) => takenStarts.includes(ownStart));
+  const isOwnSlot = ownStarts.includes(start);
 
-  function warning() {
-    if (clash?.dealId === deal.id) return "You have this time booked.";
-    if (tapped?.refusal) return refusalText(tapped.refusal);
+  // The listener reports the booking even when the reply to Confirm is lost.
+  const [submission, setSubmission] = useState(null);
+  const confirmedId =
+    submission?.showingId ??
+    dealShowings.find((showing) => showing.start === submission?.start)?.id;
+  useEffect(() => {
+    if (confirmedId) navigation.popTo("Showing", { showingId: confirmedId });
+  }, [navigation, confirmedId]);
+
+  function getWarning() {
+    if (!tapped || booking.busy || booking.error) return null;
+    if (isOwnSlot) return "You have this time booked.";
+    if (tapped.refusal) return refusalText(tapped.refusal);
+    const clash = heldShowings.find((showing) =>
+      overlaps(showing, rangeFrom(start)),
+    );
     return (
       clash &&
       `You’re due at ${clash.address} at ${displayClock(clash.start)} too.`
@@ -116,22 +129,26 @@ function Schedule({
   }
 
   async function handleConfirm() {
+    setSubmission({ start });
     const result = await booking.run({
       dealId: deal.id,
       windowId: chosen.windowId,
       start,
       ...(showingId && { showingId }),
     });
-    if (result) navigation.popTo("Showing", result);
+    if (result) setSubmission({ start, ...result });
   }
 
   return (
     <Screen
       lead
-      title={showingId ? "Reschedule showing" : "Schedule showing"}
+      title={getTitle(showingId)}
       subtitle={deal.address}
       notice={
-        !booking.error && <PinnedNotice tone="caution" text={warning()} />
+        <PinnedNotice
+          tone={isOwnSlot ? "good" : "caution"}
+          text={getWarning()}
+        />
       }
       footer={
         slots.length > 0 && (
@@ -154,6 +171,12 @@ function Schedule({
         }
         detail={`30 minutes · times are ${displayZone(now)}`}
       >
+        {rescheduled && (
+          <Notice
+            icon="calendar-outline"
+            text={`You keep ${displayDate(rescheduled.start)} at ${displayClock(rescheduled.start)} until you confirm a new time.`}
+          />
+        )}
         {isOccupied && (
           <Notice
             tone="caution"
@@ -187,6 +210,7 @@ function Schedule({
         <>
           <SlotPicker
             slots={slots}
+            ownStarts={ownStarts}
             chosenStart={start}
             onChoose={handleChoose}
           />
@@ -218,7 +242,7 @@ function ScheduleScreen({ navigation, route }) {
     booked: useLive(upcomingShowingsSource(uid, openedAt)),
   });
   return (
-    <ListingScreen live={live} title="Schedule showing">
+    <ListingScreen live={live} title={getTitle(showingId)}>
       {(loaded) => (
         <Schedule {...loaded} showingId={showingId} navigation={navigation} />
       )}

@@ -24,7 +24,7 @@ import useNow from "../../hooks/useNow";
 import useServerAction from "../../hooks/useServerAction";
 import { showingSource } from "../../services/ShowingService";
 import { announce } from "../../utils/announce";
-import { calendarFile } from "../../utils/calendarFile";
+import { buildCalendarFile } from "../../utils/calendarFile";
 import { displayPlace, dotted } from "../../utils/deals";
 import { directionsLink, openLink } from "../../utils/links";
 import {
@@ -135,7 +135,7 @@ function Showing({ showing, navigation }) {
               title="Add to calendar"
               onPress={() =>
                 device
-                  .shareFile(calendarFile(showing, now))
+                  .shareFile(buildCalendarFile(showing, Date.now()))
                   .catch(() =>
                     announce("The calendar file couldn’t be shared."),
                   )

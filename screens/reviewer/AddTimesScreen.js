@@ -1,4 +1,5 @@
 import { FormProvider, useController } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import {
   BOOKING_DAYS,
   counted,
@@ -6,22 +7,24 @@ import {
   SLOT_MINUTES,
   timesFormSchema,
 } from "@gablemark/domain";
-import Card from "../../components/common/Card";
 import Notice from "../../components/common/Notice";
-import { Strip, toggled } from "../../components/common/PillGroup";
+import { toggled } from "../../components/common/PillGroup";
 import { Row } from "../../components/common/Stack";
-import ChoiceField from "../../components/fields/ChoiceField";
 import FieldFrame from "../../components/fields/FieldFrame";
 import PickerField from "../../components/fields/PickerField";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import DayTile from "../../components/showings/DayTile";
+import Grid from "../../components/showings/Grid";
+import PlaceCard from "../../components/showings/PlaceCard";
+import TimePill from "../../components/showings/TimePill";
 import useDealHistory from "../../hooks/useDealHistory";
 import useNow from "../../hooks/useNow";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useServerAction from "../../hooks/useServerAction";
 import useToday from "../../hooks/useToday";
+import theme from "../../styles/theme";
 import { announce } from "../../utils/announce";
 import { displayMinuteOfDay, displayZone } from "../../utils/times";
 
@@ -49,17 +52,42 @@ function DaysField() {
       }
       error={fieldState.error?.message}
     >
-      <Strip role="group" aria-label="Days">
+      <Grid columnCount={5} role="group" aria-label="Days">
         {days.map((day) => (
           <DayTile
             key={day}
             role="checkbox"
             day={day}
+            style={styles.day}
             selected={field.value.includes(day)}
             onPress={() => field.onChange(toggled(field.value, day))}
           />
         ))}
-      </Strip>
+      </Grid>
+    </FieldFrame>
+  );
+}
+
+function FixedSlotsField() {
+  const { field, fieldState } = useController({ name: "starts" });
+  const label = "Fixed 30-minute slots, on each day";
+  return (
+    <FieldFrame
+      label={label}
+      hint="Buyers can book a slot until 48 hours before it."
+      error={fieldState.error?.message}
+    >
+      <Grid columnCount={3} role="group" aria-label={label}>
+        {TIMES.slice(0, -1).map((time) => (
+          <TimePill
+            key={time.value}
+            role="checkbox"
+            label={time.label}
+            selected={field.value.includes(time.value)}
+            onPress={() => field.onChange(toggled(field.value, time.value))}
+          />
+        ))}
+      </Grid>
     </FieldFrame>
   );
 }
@@ -74,6 +102,9 @@ function AddTimes({ deal, events, onDone }) {
   const add = useServerAction("showings.addTimes");
   const zone = displayZone(useNow(), deal.timeZone);
   const { accessNote } = events.find((event) => event.content).content;
+  const isOccupied = deal.occupancy === "occupied";
+  // Repeated in the footer, because the invalid field may be scrolled out of view.
+  const [firstError] = Object.values(form.formState.errors);
 
   async function handleAdd(times) {
     if (!(await add.run({ dealId: deal.id, ...times }))) return;
@@ -83,54 +114,51 @@ function AddTimes({ deal, events, onDone }) {
 
   return (
     <Screen
+      lead
       title="Add times"
       subtitle={deal.address}
       footer={
         <SendFooter
           task={add}
+          caption={firstError?.message}
           label="Open these times"
           onPress={form.handleSubmit(handleAdd)}
         />
       }
     >
-      {Boolean(accessNote) && (
-        <Notice
-          icon="key-outline"
-          title="The wholesaler’s access note"
-          text={accessNote}
-        />
-      )}
+      <PlaceCard
+        coverKey={deal.photoKeys[0]}
+        title={isOccupied ? "Publish fixed slots" : "Open a window"}
+        detail={`Use the property’s time (${zone}).`}
+      >
+        {Boolean(accessNote) && (
+          <Notice
+            icon="key-outline"
+            title="The wholesaler’s access note"
+            text={accessNote}
+          />
+        )}
+      </PlaceCard>
       <FormProvider {...form}>
         <DaysField />
-        <Card>
-          {deal.occupancy === "occupied" ? (
-            <ChoiceField
-              name="starts"
-              label="Fixed 30-minute slots, on each day"
+        {isOccupied ? (
+          <FixedSlotsField />
+        ) : (
+          <Row gap="md" align="flex-start">
+            <PickerField
+              name="from"
+              label="From"
               options={TIMES.slice(0, -1)}
-              hint="Buyers can book a slot until 48 hours before it."
+              grow
             />
-          ) : (
-            <Row gap="md" align="flex-start">
-              <PickerField
-                name="from"
-                label="From"
-                options={TIMES.slice(0, -1)}
-                grow
-              />
-              <PickerField
-                name="to"
-                label="Until"
-                options={TIMES.slice(1)}
-                grow
-              />
-            </Row>
-          )}
-          <Notice
-            icon="time-outline"
-            text={`Enter times as the property’s clock shows them (${zone}).`}
-          />
-        </Card>
+            <PickerField
+              name="to"
+              label="Until"
+              options={TIMES.slice(1)}
+              grow
+            />
+          </Row>
+        )}
       </FormProvider>
     </Screen>
   );
@@ -149,5 +177,9 @@ function AddTimesScreen({ navigation, route }) {
     </LoadedScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  day: { minWidth: theme.size.target },
+});
 
 export default AddTimesScreen;
