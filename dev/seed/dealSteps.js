@@ -38,7 +38,7 @@ export async function saveDraft(
     comps: [],
   });
   await db.doc(`users/${userIds[deal.owner]}/dealDrafts/${dealId}`).set({
-    values: JSON.stringify({ deal: values, step: 2 }),
+    values: JSON.stringify({ deal: values, step: "numbers" }),
     round: 0,
     savedAt: getTime(hoursAgo),
   });

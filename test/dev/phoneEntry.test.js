@@ -48,6 +48,7 @@ test("the app gets every adapter, aimed at the computer that served it", () => {
     "links",
     "mediaStore",
     "pushSender",
+    "watchConnectivity",
   ]);
   expect(adapters.firebase.auth.emulatorConfig).toMatchObject({
     host: "localhost",

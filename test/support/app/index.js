@@ -1,0 +1,3 @@
+export * from "./controls";
+export * from "./nativeChecks";
+export * from "./renderApp";

@@ -1,0 +1,76 @@
+import { Refusal } from "@gablemark/domain";
+import { ACTIONS } from "../../../functions/actions.js";
+import { runAction } from "../../../functions/lib/runAction.js";
+import { getDocument, runQuery } from "../server/documents.js";
+
+/** As over the network, the app and the server never share an object. */
+const copyAsJson = (value) => JSON.parse(JSON.stringify(value));
+
+/**
+ * Implements the interface of services/BackendService.js on an in-memory `db`.
+ * `call` runs the server's real actions, and records { name, input } in `calls`.
+ */
+export function createMemoryBackend({ db, user }) {
+  const calls = [];
+  let identityListener;
+
+  async function readSource(source) {
+    if (source.doc) return copyAsJson(await getDocument({ db }, source.doc));
+    return copyAsJson(await runQuery({ db }, source));
+  }
+
+  function watchSource(source, onData) {
+    let isActive = true;
+    let lastJson;
+    async function emitIfChanged() {
+      const data = await readSource(source);
+      if (!isActive || JSON.stringify(data) === lastJson) return;
+      lastJson = JSON.stringify(data);
+      onData({ data, confirmed: true });
+    }
+    const unsubscribe = db.subscribeToWrites(emitIfChanged);
+    emitIfChanged();
+    return () => {
+      isActive = false;
+      unsubscribe();
+    };
+  }
+
+  async function callAction(name, input = {}, requestId) {
+    const [subject, action] = name.split(".");
+    const data = copyAsJson({ action, input, requestId });
+    calls.push({ name, input: data.input });
+    try {
+      const server = { db, now: Date.now() };
+      return copyAsJson(
+        await runAction(server, ACTIONS[subject], { uid: user?.uid, data }),
+      );
+    } catch (error) {
+      if (error instanceof Refusal)
+        error.details = { ...error.details, reason: error.reason };
+      else console.error(`Action ${name} threw`, error);
+      throw error;
+    }
+  }
+
+  return {
+    calls,
+    call: callAction,
+    watch: watchSource,
+    read: (path) => readSource({ doc: path }),
+    list: readSource,
+    count: async (source) => (await readSource(source)).length,
+    set: (path, fields, { stamp } = {}) =>
+      db.doc(path).set(stamp ? { ...fields, [stamp]: Date.now() } : fields),
+    update: (path, fields) => db.doc(path).update(fields),
+    remove: (path) => db.doc(path).delete(),
+    watchIdentity(listener) {
+      const readRole = async () =>
+        (await readSource({ doc: `users/${user.uid}` }))?.role;
+      identityListener = listener;
+      listener(user && { ...user, readRole });
+      return () => {};
+    },
+    signOut: async () => identityListener(null),
+  };
+}

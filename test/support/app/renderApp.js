@@ -1,0 +1,123 @@
+import "./mocks";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, render } from "@testing-library/react-native";
+import { Linking, View } from "react-native";
+import App from "../../../App";
+import { createSeedServer } from "../../../dev/seed/seedServer.js";
+import { buildPath, getEmail, seedScenario } from "../screens/scenario.js";
+import { createMemoryBackend } from "./memoryBackend";
+import { createMemoryFirestore } from "./memoryFirestore";
+
+const START_TIME = Date.parse("2027-03-02T15:00:00Z");
+
+/** Longer than every animation, debounce and draft sync, and shorter than a toast. */
+const SETTLE_MS = 1000;
+
+let seededDocuments;
+let scenario;
+
+beforeAll(async () => {
+  jest.useFakeTimers({ now: START_TIME });
+  const server = createSeedServer({ putFile() {} });
+  scenario = await seedScenario(server);
+  seededDocuments = server.db.documents;
+});
+
+beforeEach(async () => {
+  jest.setSystemTime(START_TIME);
+  await AsyncStorage.clear();
+  jest.spyOn(console, "error").mockClear();
+  jest.spyOn(console, "warn").mockClear();
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});
+
+/**
+ * Advances the fake clock in steps. React commits only at the end of each `act`,
+ * and a commit can start the next read.
+ */
+export async function waitUntilSettled() {
+  const stepCount = 20;
+  for (let step = 0; step < stepCount; step++) {
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS / stepCount));
+  }
+}
+
+const createAdapters = () => ({
+  MapView: ({ accessibilityLabel }) => <View aria-label={accessibilityLabel} />,
+  mediaStore: {
+    put: jest.fn(async () => {}),
+    getUrl: async (key) => `file:///media/${key}`,
+    remove: jest.fn(async () => {}),
+  },
+  pushSender: { register: async () => null, onOpen: jest.fn(() => () => {}) },
+  device: {
+    keepFile: async () => {},
+    fileUri: async (name) => `file:///uploads/${name}`,
+    dropFile: async () => {},
+    dropTemporary: async () => {},
+    shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+  },
+  links: {
+    supportEmail: "support@example.com",
+    privacyUrl: "https://example.com/privacy",
+    termsUrl: "https://example.com/terms",
+  },
+});
+
+/**
+ * Renders the real App on a fresh copy of the scenario's data, with fake timers.
+ * A console error or warning fails the test.
+ *
+ * user              first name of a scenario account; omit it to start signed out
+ * path              the link that opens the app, such as "queue/412-alder-row"
+ * adapters          overrides of the adapters handed to App
+ * backendOverrides  a function from the backend to overrides of its methods
+ */
+export async function renderApp({
+  user,
+  path = "",
+  adapters: adapterOverrides,
+  backendOverrides,
+} = {}) {
+  const db = createMemoryFirestore(seededDocuments);
+  const backend = createMemoryBackend({
+    db,
+    user: user ? { uid: scenario.userIds[user], email: getEmail(user) } : null,
+  });
+  let connectivityListener;
+  const adapters = {
+    ...createAdapters(),
+    firebase: { ...backend, ...backendOverrides?.(backend) },
+    watchConnectivity(listener) {
+      connectivityListener = listener;
+      return () => {};
+    },
+    ...adapterOverrides,
+  };
+  Linking.getInitialURL.mockResolvedValue(
+    `gablemark://${buildPath(path, scenario)}`,
+  );
+
+  render(<App adapters={adapters} />);
+  await waitUntilSettled();
+
+  return {
+    db,
+    backend,
+    adapters,
+    /** The inputs that the app sent to the action `name`, oldest first. */
+    getCallInputs: (name) =>
+      backend.calls
+        .filter((call) => call.name === name)
+        .map(({ input }) => input),
+    async setOnline(isOnline) {
+      act(() => connectivityListener(isOnline));
+      await waitUntilSettled();
+    },
+  };
+}

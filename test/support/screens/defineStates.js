@@ -1,0 +1,16 @@
+/** A step that taps the first control whose accessible name is `name`, a string or a RegExp. */
+export const tapOn = (name, role = "button") => ({ name, role });
+
+/**
+ * `audience` is a key of navigation/routes.js, and `user` the first name of a
+ * scenario account. Each row is [name, path, expectedText, ...steps].
+ */
+export const defineStates = ({ audience, user }, rows) =>
+  rows.map(([name, path, expectedText, ...steps]) => ({
+    name: `${audience}-${name}`,
+    audience,
+    user,
+    path,
+    expectedText,
+    steps,
+  }));
