@@ -50,7 +50,11 @@ export const BLANK_REPORT_FORM = {
   assessedOn: null,
 };
 
-const unfinishedText = z.string().max(20_000);
+// Firestore rejects a lone surrogate, and a draft's 23 texts must fit in its 1 MiB document.
+const unfinishedText = z
+  .string()
+  .max(10_000)
+  .transform((text) => text.replace(/\p{Cs}/gu, ""));
 
 /** An unfinished report, as it is handed on to the next round's reviewer. */
 export const reportDraftSchema = z.strictObject({
