@@ -20,7 +20,7 @@ import SellerNoteSheet from "./SellerNoteSheet";
 function ItemActions({ item, working, onEdit }) {
   const { advice, content, edit } = working;
   const { reason, target, field } = item;
-  const { evidence, targetKind } = REASONS[reason];
+  const { targetKind } = REASONS[reason];
   const [sheet, setSheet] = useState(null);
   const handleClose = () => setSheet(null);
 
@@ -34,6 +34,11 @@ function ItemActions({ item, working, onEdit }) {
       contractPrice: content.contractPrice,
       standard: advice.standard,
     }).needsSeller;
+
+  // When no price works, only evidence for a better ARV or lower repairs can help.
+  const evidenceReasons = (
+    isPrice && !hasTarget ? ["arv", "repairs"] : [reason]
+  ).filter((name) => REASONS[name].evidence);
 
   function handleApply() {
     edit({ [field]: targetKind === "dollars" ? asTyped(target) : target });
@@ -65,14 +70,15 @@ function ItemActions({ item, working, onEdit }) {
             onPress={() => setSheet("math")}
           />
         )}
-        {evidence && (
+        {evidenceReasons.map((name) => (
           <PillButton
-            label={evidence.label}
-            kind={hasTarget ? "outline" : "solid"}
+            key={name}
+            label={REASONS[name].evidence.label}
+            kind={hasTarget || isPrice ? "outline" : "solid"}
             grow
-            onPress={() => onEdit(evidence.field ?? field, reason)}
+            onPress={() => onEdit(REASONS[name].evidence.field ?? field, name)}
           />
-        )}
+        ))}
       </Row>
       <Row gap="lg" wrap>
         {isPrice && hasTarget && !needsSeller && (
@@ -114,7 +120,7 @@ function ItemActions({ item, working, onEdit }) {
       {sheet === "seller" && (
         <SellerNoteSheet
           advice={advice}
-          deal={working.before}
+          deal={{ ...working.before, contractPrice: content.contractPrice }}
           onClose={handleClose}
         />
       )}

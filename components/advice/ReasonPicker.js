@@ -3,6 +3,8 @@ import { flagsFor, REASONS } from "@gablemark/domain";
 import OptionPill from "../common/OptionPill";
 import { Row } from "../common/Stack";
 
+const MIN_VISIBLE_REASONS = 4;
+
 /** The reasons that this deal's flags suggest come first; the rest are a tap away. */
 function ReasonPicker({ context, chosen, onToggle }) {
   const [showsAll, setShowsAll] = useState(false);
@@ -10,14 +12,17 @@ function ReasonPicker({ context, chosen, onToggle }) {
   const others = Object.keys(REASONS).filter(
     (reason) => !suggested.includes(reason),
   );
-  const isFolded = !showsAll && suggested.length > 0;
+  const orderedReasons = [...suggested, ...others];
+  const visibleCount = showsAll
+    ? orderedReasons.length
+    : Math.max(suggested.length, MIN_VISIBLE_REASONS);
+  const visibleReasons = orderedReasons.filter(
+    (reason, index) => index < visibleCount || chosen.includes(reason),
+  );
 
   return (
     <Row wrap role="group" aria-label="Reasons">
-      {[
-        ...suggested,
-        ...others.filter((reason) => !isFolded || chosen.includes(reason)),
-      ].map((reason) => (
+      {visibleReasons.map((reason) => (
         <OptionPill
           key={reason}
           role="checkbox"
@@ -26,7 +31,7 @@ function ReasonPicker({ context, chosen, onToggle }) {
           onPress={() => onToggle(reason)}
         />
       ))}
-      {isFolded && (
+      {visibleReasons.length < orderedReasons.length && (
         <OptionPill
           role="button"
           label="More reasons"

@@ -2,7 +2,7 @@ import { useController } from "react-hook-form";
 import PillGroup from "../common/PillGroup";
 import FieldFrame from "./FieldFrame";
 
-function ChoiceField({ name, label, options, shownValue, error, ...frame }) {
+function ChoiceField({ name, label, options, error, ...frame }) {
   const { field, fieldState } = useController({ name });
   return (
     <FieldFrame
@@ -13,7 +13,7 @@ function ChoiceField({ name, label, options, shownValue, error, ...frame }) {
       <PillGroup
         label={label}
         options={options}
-        value={field.value ?? shownValue ?? null}
+        value={field.value ?? null}
         onChange={field.onChange}
       />
     </FieldFrame>

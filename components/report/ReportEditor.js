@@ -132,6 +132,7 @@ function ReportEditor({
             {...opened}
             deal={deal}
             draft={draft}
+            onOpenSystem={(system) => setOpened({ system })}
             onClose={() => setOpened(null)}
           />
         )}

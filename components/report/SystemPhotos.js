@@ -30,7 +30,7 @@ function SystemPhotos({ name, submitted, draft }) {
     <FieldFrame
       label="Photos"
       optional
-      hint={`${keys.length} of up to ${MOST_SYSTEM_PHOTOS}. Tick the wholesaler’s, or add your own.`}
+      hint={`${keys.length} of up to ${MOST_SYSTEM_PHOTOS}. Choose from the wholesaler’s, or add your own.`}
     >
       <Column>
         <PhotoChooser

@@ -2,7 +2,6 @@ import { useFormContext, useWatch } from "react-hook-form";
 import {
   asTyped,
   formatDollars,
-  RATINGS,
   repairPresets,
   SYSTEMS,
 } from "@gablemark/domain";
@@ -11,19 +10,17 @@ import PillButton from "../common/PillButton";
 import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
 import { Row } from "../common/Stack";
-import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
 import TextField from "../fields/TextField";
 import ToggleField from "../fields/ToggleField";
 import Sheet from "../modals/Sheet";
+import RatingField from "./RatingField";
 import SystemPhotos from "./SystemPhotos";
 
-const RATING_OPTIONS = Object.entries(RATINGS).map(([rating, { label }]) => ({
-  value: Number(rating),
-  label: `${rating} ${label}`,
-}));
+const SYSTEM_ORDER = Object.keys(SYSTEMS);
 
-function SystemSheet({ system, deal, draft, missing, onClose }) {
+function SystemSheet({ system, deal, draft, missing, onOpenSystem, onClose }) {
+  const nextSystem = SYSTEM_ORDER[SYSTEM_ORDER.indexOf(system) + 1];
   const { setValue } = useFormContext();
   const name = `systems.${system}`;
   const applies = !useWatch({ name: `${name}.notApplicable` });
@@ -31,17 +28,30 @@ function SystemSheet({ system, deal, draft, missing, onClose }) {
   return (
     <Sheet
       title={SYSTEMS[system].label}
-      footer={<PillButton label="Done" onPress={onClose} />}
+      scrollKey={system}
+      footer={
+        <Row>
+          <PillButton
+            label="Done"
+            kind={nextSystem ? "outline" : "solid"}
+            grow
+            onPress={onClose}
+          />
+          {nextSystem && (
+            <PillButton
+              label={`Next: ${SYSTEMS[nextSystem].label}`}
+              grow
+              onPress={() => onOpenSystem(nextSystem)}
+            />
+          )}
+        </Row>
+      }
       onClose={onClose}
     >
       <Notice tone="caution" text={missing} />
       {applies && (
         <>
-          <ChoiceField
-            name={`${name}.rating`}
-            label="Condition"
-            options={RATING_OPTIONS}
-          />
+          <RatingField name={`${name}.rating`} label="Condition" />
           <MoneyField name={`${name}.cost`} label="Repair cost" />
           <Row wrap>
             {[

@@ -1,5 +1,10 @@
 import { useState } from "react";
-import { FormProvider, useFieldArray, useWatch } from "react-hook-form";
+import {
+  FormProvider,
+  useController,
+  useFieldArray,
+  useWatch,
+} from "react-hook-form";
 import {
   adviceFormSchema,
   adviceLength,
@@ -14,10 +19,11 @@ import {
 import AdviceRecord from "../../components/advice/AdviceRecord";
 import ItemEditor from "../../components/advice/ItemEditor";
 import ReasonPicker from "../../components/advice/ReasonPicker";
+import CapsuleSwitch from "../../components/common/CapsuleSwitch";
 import Card from "../../components/common/Card";
 import PillButton from "../../components/common/PillButton";
 import Section from "../../components/common/Section";
-import ChoiceField from "../../components/fields/ChoiceField";
+import FieldFrame from "../../components/fields/FieldFrame";
 import TextField from "../../components/fields/TextField";
 import DraftStatus from "../../components/layout/DraftStatus";
 import LoadedScreen from "../../components/layout/LoadedScreen";
@@ -59,13 +65,16 @@ function Outlook({ context }) {
   const items = useWatch({ name: "items" }).map(
     (draft) => resolveItem(draft, context).item,
   );
+  const { field } = useController({ name: "outlook" });
   return (
-    <ChoiceField
-      name="outlook"
-      label="Outlook"
-      options={optionsOf(OUTLOOKS)}
-      shownValue={suggestedOutlook(items, context)}
-    />
+    <FieldFrame label="Outlook">
+      <CapsuleSwitch
+        label="Outlook"
+        options={optionsOf(OUTLOOKS)}
+        value={field.value ?? suggestedOutlook(items, context)}
+        onChange={field.onChange}
+      />
+    </FieldFrame>
   );
 }
 

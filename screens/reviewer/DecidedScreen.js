@@ -3,6 +3,7 @@ import PillButton from "../../components/common/PillButton";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
+import UpNextSection from "../../components/review/UpNextSection";
 import useReviewNext from "../../hooks/useReviewNext";
 import useLive from "../../hooks/useLive";
 import useNow from "../../hooks/useNow";
@@ -12,9 +13,9 @@ import { toTab } from "../../utils/destinations";
 function DecidedScreen({ navigation, route }) {
   const { dealId } = route.params;
   const now = useNow();
-  const next = useReviewNext((nextId) =>
-    navigation.replace("ReviewDeal", { dealId: nextId }),
-  );
+  const handleOpenDeal = (nextDealId) =>
+    navigation.replace("ReviewDeal", { dealId: nextDealId });
+  const next = useReviewNext(handleOpenDeal);
   const accepted = route.params.decision === "accept";
 
   return (
@@ -57,6 +58,7 @@ function DecidedScreen({ navigation, route }) {
               text="It’s in the wholesaler’s inbox. If they resubmit, your figures and report go to whoever reviews the next round."
             />
           )}
+          <UpNextSection now={now} onOpen={handleOpenDeal} />
         </Screen>
       )}
     </LoadedScreen>
