@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import mergeDraftValues from "./mergeDraftValues";
 
 const SYNC_AFTER_MS = 800;
 
@@ -19,9 +20,31 @@ function parsedValues(draft) {
   return parsed.get(draft);
 }
 
+const toBase = ({ values, savedAt }) => ({ values, savedAt });
+
+/** Combines an unsynced `local` draft with the `remote` copy that another device saved. */
+function mergeDrafts(local, remote) {
+  const [older, newer] =
+    local.savedAt < remote.savedAt ? [local, remote] : [remote, local];
+  const values = mergeDraftValues({
+    base: parsedValues(local.base),
+    older: parsedValues(older),
+    newer: parsedValues(newer),
+  });
+  return {
+    ...local,
+    round: newer.round,
+    values: JSON.stringify(values),
+    savedAt: newer.savedAt + 1,
+    base: toBase(remote),
+  };
+}
+
 /**
  * A user's drafts: saved to the device at once and to the server when it can be
  * reached. A draft is { id, round, values (JSON text), savedAt, synced, discarded }.
+ * An unsynced one also has `base`, the server copy that it was edited from, and
+ * `lastSentAt`, the savedAt of this device's latest write.
  */
 export function createDrafts({ backend, storage, uid, role }) {
   const { folder, becomes } = DRAFT_HOMES[role];
@@ -34,7 +57,9 @@ export function createDrafts({ backend, storage, uid, role }) {
   }));
   const timers = new Map();
   const sending = new Set();
-  let running = false;
+  // False until the listener is current. A write that Firestore queued offline
+  // would overwrite another device's edits before they could be merged.
+  let canSync = false;
 
   const current = (id) => store.getState().byId[id];
   const valuesOf = (id) => parsedValues(current(id));
@@ -61,55 +86,107 @@ export function createDrafts({ backend, storage, uid, role }) {
   const wasSent = async ({ id, round }) =>
     Boolean(becomes) && (await backend.read(`${becomes}/${id}`))?.round > round;
 
-  async function send(draft) {
+  async function sendDraft(draft) {
     const { id, values, round, savedAt, discarded } = draft;
     try {
-      await (discarded
-        ? backend.remove(`${path}/${id}`)
-        : backend.set(`${path}/${id}`, { values, round, savedAt }));
+      if (discarded) {
+        await backend.remove(`${path}/${id}`);
+      } else {
+        keep({ ...draft, lastSentAt: savedAt });
+        await backend.set(`${path}/${id}`, { values, round, savedAt });
+      }
     } catch {
       if ((await wasSent(draft)) && current(id)?.round === round) forget(id);
       return;
     }
-    if (current(id) !== draft) return;
-    if (discarded) forget(id);
-    else keep({ ...draft, synced: true });
+    if (!discarded) acknowledgeWrite(draft);
+    else if (current(id)?.savedAt === savedAt) forget(id);
   }
 
-  // One write at a time for a draft: offline, a write waits until the signal returns.
-  async function sync(id) {
+  /** Records that the server holds this copy, which this device wrote. */
+  function acknowledgeWrite({ id, values, round, savedAt }) {
+    const local = current(id);
+    if (!local || local.synced) return;
+    if (local.savedAt === savedAt)
+      keep({ id, values, round, savedAt, synced: true });
+    else if (savedAt > (local.base?.savedAt ?? 0))
+      keep({ ...local, base: { values, savedAt } });
+  }
+
+  /** Keeps at most one write in flight for each draft. */
+  async function syncDraft(id) {
     const draft = current(id);
-    if (!running || !draft || draft.synced || sending.has(id)) return;
+    if (!canSync || !draft || draft.synced || sending.has(id)) return;
     sending.add(id);
     // A draft that couldn't be sent stays on the device, shown as unsynced.
-    await send(draft).catch(() => {});
+    await sendDraft(draft).catch(() => {});
     sending.delete(id);
-    if (current(id) !== draft) sync(id);
+    if (current(id)?.savedAt !== draft.savedAt) scheduleSync(id);
   }
 
-  function change(id, fields, delay) {
-    // Later than the copy it replaces, even if another device's clock runs ahead.
-    const savedAt = Math.max(Date.now(), (current(id)?.savedAt ?? 0) + 1);
-    keep({ id, ...fields, savedAt, synced: false });
+  function scheduleSync(id) {
+    const delay = current(id)?.discarded ? 0 : SYNC_AFTER_MS;
     clearTimeout(timers.get(id));
     timers.set(
       id,
-      setTimeout(() => sync(id), delay),
+      setTimeout(() => syncDraft(id), delay),
     );
   }
 
-  function reconcile({ data: remote, confirmed }) {
+  function updateDraft(id, fields) {
+    const previous = current(id);
+    keep({
+      id,
+      ...fields,
+      // Later than the copy it replaces, even if another device's clock runs ahead.
+      savedAt: Math.max(Date.now(), (previous?.savedAt ?? 0) + 1),
+      synced: false,
+      base: previous?.synced ? toBase(previous) : previous?.base,
+      lastSentAt: previous?.lastSentAt,
+    });
+    scheduleSync(id);
+  }
+
+  function applyRemoteDraft(remote) {
+    const local = current(remote.id);
+    const replaceLocal = () => keep({ ...remote, synced: true });
+
+    if (!local) {
+      replaceLocal();
+    } else if (becomes && remote.round !== local.round) {
+      if (remote.round > local.round) replaceLocal();
+    } else if (local.synced || local.discarded) {
+      if (remote.savedAt > local.savedAt) replaceLocal();
+    } else if (remote.savedAt === local.lastSentAt) {
+      acknowledgeWrite(remote);
+    } else if (remote.savedAt > (local.base?.savedAt ?? 0)) {
+      keep(mergeDrafts(local, remote));
+      scheduleSync(remote.id);
+    }
+  }
+
+  /** A listener echoes this device's write before the server has accepted it. */
+  const isPendingWrite = ({ id, savedAt }) =>
+    sending.has(id) && savedAt === current(id)?.lastSentAt;
+
+  function setCanSync(value) {
+    const isResuming = value && !canSync;
+    canSync = value;
+    if (isResuming) Object.keys(store.getState().byId).forEach(syncDraft);
+    if (!store.getState().heardServer) store.setState({ heardServer: true });
+  }
+
+  function handleSnapshot({ data: remoteDrafts, confirmed }) {
     if (confirmed) {
-      const isNewer = (draft) =>
-        draft.savedAt > (current(draft.id)?.savedAt ?? 0);
-      remote
-        .filter(isNewer)
-        .forEach((draft) => keep({ ...draft, synced: true }));
+      remoteDrafts
+        .filter((remote) => !isPendingWrite(remote))
+        .forEach(applyRemoteDraft);
       for (const { id, synced } of Object.values(store.getState().byId)) {
-        if (synced && !remote.some((draft) => draft.id === id)) forget(id);
+        if (synced && !remoteDrafts.some((remote) => remote.id === id))
+          forget(id);
       }
     }
-    if (!store.getState().heardServer) store.setState({ heardServer: true });
+    setCanSync(confirmed);
   }
 
   return {
@@ -119,33 +196,30 @@ export function createDrafts({ backend, storage, uid, role }) {
     wasSent,
     /** Merges named parts into a draft's values. */
     save: ({ id, round }, parts) =>
-      change(
-        id,
-        {
-          round,
-          values: JSON.stringify({ ...partsOf({ id, round }), ...parts }),
-        },
-        SYNC_AFTER_MS,
-      ),
+      updateDraft(id, {
+        round,
+        values: JSON.stringify({ ...partsOf({ id, round }), ...parts }),
+      }),
     discard: (id) =>
       current(id) &&
-      change(id, { round: current(id).round, discarded: true }, 0),
+      updateDraft(id, { round: current(id).round, discarded: true }),
     start() {
-      running = true;
       const watching = storage.readAll("draft/").then((saved) => {
         store.setState({
           byId: Object.fromEntries(saved.map((draft) => [draft.id, draft])),
           loaded: true,
         });
-        saved.forEach(({ id }) => sync(id));
-        return backend.watch({ collection: path }, reconcile, () =>
-          store.setState({ heardServer: true }),
+        // If the listener fails, the rules still refuse an older copy.
+        return backend.watch({ collection: path }, handleSnapshot, () =>
+          setCanSync(true),
         );
       });
       return () => {
-        running = false;
         timers.forEach((timer) => clearTimeout(timer));
-        watching.then((stop) => stop());
+        watching.then((unsubscribe) => {
+          unsubscribe();
+          canSync = false;
+        });
       };
     },
   };
