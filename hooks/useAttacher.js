@@ -1,93 +1,128 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useFormContext } from "react-hook-form";
+import { useStore } from "zustand";
 import { useAdapters } from "../context/AdaptersContext";
+import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
 import { documentProblem, pickDocuments } from "../services/DocumentService";
 import {
-  photoProblem,
+  downscalePhoto,
+  findPhotoProblem,
   pickPhotos,
   recoverPickedPhotos,
-  withDownscaled,
 } from "../services/PhotoService";
-import { announce } from "../utils/announce";
+import { DeviceWriteError } from "../services/UploadService";
+
+/** Storage key of { draftId, fieldName, details }: the field that last opened the photo picker. */
+const PICKER_TARGET = "picker-target";
+
+const PICKER_ERRORS = {
+  library:
+    "That couldn’t be opened. Choose only JPEG, PNG or HEIC photos that are saved on this device.",
+  camera: "The camera didn’t open. Try again, or choose from your library.",
+  documents: "That couldn’t be opened. Choose only PDF, JPEG or PNG documents.",
+};
 
 /**
  * Adds picked files, one at a time, to the list that the form holds under `name`.
  * Each that can't be added is named in `problems`, and the rest carry on.
  */
-function useAttacher({ name, most, noun, problemOf, toEntry }) {
+function useAttacher(
+  draft,
+  { name, maxCount, noun, findProblem, createEntry },
+) {
   const form = useFormContext();
-  const [problems, setProblems] = useState([]);
-  const [preparing, setPreparing] = useState(0);
+  const { uploads } = useWork();
+  const batch = useStore(uploads.store, ({ batches }) => batches[draft.id]);
+  const setProgress = (pendingCount, problems) =>
+    uploads.setBatch(draft.id, { fieldName: name, pendingCount, problems });
 
-  // Files that are still being prepared exist nowhere else yet.
-  usePreventRemove(preparing > 0, () =>
-    announce(`One moment: your ${noun} are being saved.`),
-  );
-
-  async function addOne(file, details) {
-    const problem = problemOf(file);
+  /** Resolves to why `file` was refused, or to null. */
+  async function addFile(file, details) {
+    const problem = findProblem(file);
     if (problem) return problem;
-    if (form.getValues(name).length >= most)
-      return `wasn’t added: the limit is ${most} ${noun}`;
-    const entry = await toEntry(file, details).catch(() => null);
-    if (!entry) return "couldn’t be read or saved";
-    form.setValue(name, [...form.getValues(name), entry], {
-      shouldValidate: form.getFieldState(name).invalid,
-    });
-    return null;
-  }
-
-  /** Resolves to whether something was picked and all of it went in. */
-  async function addAll(files, details) {
-    const refused = [];
-    for (const [at, file] of files.entries()) {
-      setPreparing(files.length - at);
-      const problem = await addOne(file, details);
-      if (problem) refused.push(`${file.name} ${problem}.`);
-      setProblems([...refused]);
+    if (form.getValues(name).length >= maxCount)
+      return `wasn’t added: the limit is ${maxCount} ${noun}`;
+    try {
+      const entry = await createEntry(file, details);
+      form.setValue(name, [...form.getValues(name), entry], {
+        shouldValidate: form.getFieldState(name).invalid,
+      });
+      return null;
+    } catch (error) {
+      return error instanceof DeviceWriteError
+        ? "couldn’t be saved. Free some space on this device and add it again"
+        : "can’t be read";
     }
-    if (files.length > 0) setPreparing(0);
-    return files.length > 0 && refused.length === 0;
   }
 
-  function pickerFailed(formats) {
-    setProblems([`That couldn’t be opened. Choose only ${formats} ${noun}.`]);
-    return [];
+  /** Resolves to true if `files` is not empty and every file was added. */
+  async function addFiles(files, details) {
+    if (files.length === 0) return false;
+    let problems = [];
+    for (const [index, file] of files.entries()) {
+      setProgress(files.length - index, problems);
+      const problem = await addFile(file, details);
+      if (problem) problems = [...problems, `${file.name} ${problem}.`];
+    }
+    setProgress(0, problems);
+    return problems.length === 0;
   }
 
-  return { addAll, pickerFailed, problems, preparing };
+  return {
+    addFiles,
+    reportPickerError: (source) => setProgress(0, [PICKER_ERRORS[source]]),
+    problems: batch?.fieldName === name ? batch.problems : [],
+    preparing: batch?.pendingCount ?? 0,
+  };
 }
 
 /** `entryFor(key, details)` is what the form keeps for each photo. */
 export function usePhotoAttacher(draft, { name, most, entryFor }) {
   const { device } = useAdapters();
-  const { uploads } = useWork();
+  const { storage } = useSession();
+  const { drafts, uploads } = useWork();
   const [denied, setDenied] = useState(null);
-  const { addAll, pickerFailed, ...progress } = useAttacher({
+  const { addFiles, reportPickerError, ...progress } = useAttacher(draft, {
     name,
-    most,
+    maxCount: most,
     noun: "photos",
-    problemOf: photoProblem,
-    toEntry: async (file, details) =>
+    findProblem: findPhotoProblem,
+    createEntry: async (file, details) =>
       entryFor(
-        await withDownscaled(file, device, (uris) =>
+        await downscalePhoto(file, device, (uris) =>
           uploads.add(draft, { kind: "photo", extension: "jpg", uris }),
         ),
         details,
       ),
   });
 
-  const recover = useEffectEvent(() => recoverPickedPhotos().then(addAll));
-  useEffect(() => void recover(), []);
+  // The pending result can be read only once, so it is left for the field that asked for it.
+  const recoverPhotos = useEffectEvent(async () => {
+    const target = await storage.read(PICKER_TARGET);
+    if (!target) return;
+    const isTarget = target.draftId === draft.id && target.fieldName === name;
+    const targetExists = target.draftId in drafts.store.getState().byId;
+    if (targetExists && !isTarget) return;
+    await recoverPickedPhotos().then(
+      (files) => addFiles(files, target.details),
+      () => reportPickerError("library"),
+    );
+  });
+  useEffect(() => void recoverPhotos(), []);
 
   async function addFrom(source, details) {
-    const files = await pickPhotos(source).catch(() =>
-      pickerFailed("JPEG, PNG or HEIC"),
-    );
-    setDenied(files ? null : source);
-    return addAll(files ?? [], details);
+    const target = { draftId: draft.id, fieldName: name, details };
+    // A full device is reported when the photo is saved.
+    await storage.write(PICKER_TARGET, target).catch(() => {});
+    try {
+      const files = await pickPhotos(source);
+      setDenied(files ? null : source);
+      return await addFiles(files ?? [], details);
+    } catch {
+      reportPickerError(source);
+      return false;
+    }
   }
 
   return { ...progress, denied, addFrom };
@@ -95,12 +130,12 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
 
 export function useDocumentAttacher(draft, { name, kind, most }) {
   const { uploads } = useWork();
-  const { addAll, pickerFailed, ...progress } = useAttacher({
+  const { addFiles, reportPickerError, ...progress } = useAttacher(draft, {
     name,
-    most,
+    maxCount: most,
     noun: "documents",
-    problemOf: documentProblem,
-    toEntry: async (file, details) => ({
+    findProblem: documentProblem,
+    createEntry: async (file, details) => ({
       key: await uploads.add(draft, {
         kind,
         extension: file.extension,
@@ -110,10 +145,10 @@ export function useDocumentAttacher(draft, { name, kind, most }) {
       ...details,
     }),
   });
-  const add = async (details) =>
-    addAll(
-      await pickDocuments().catch(() => pickerFailed("PDF, JPEG or PNG")),
-      details,
+  const add = (details) =>
+    pickDocuments().then(
+      (files) => addFiles(files, details),
+      () => reportPickerError("documents"),
     );
   return { ...progress, add };
 }

@@ -1,9 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useWork } from "../context/WorkContext";
+import { announce } from "../utils/announce";
 import useSchemaForm from "./useSchemaForm";
+import { useIsPreparingFiles } from "./useUploads";
 
 const ignoreChanges = () => () => {};
 
@@ -46,11 +48,17 @@ export function useNewDealDrafts() {
 
 /** A form that saves itself as one part of a draft at each change, and follows changes made to that part elsewhere. */
 export function useDraftForm({ id, round }, part, { schema, initial }) {
-  const { drafts } = useWork();
+  const { drafts, uploads } = useWork();
   const form = useSchemaForm(
     schema,
     drafts.partsOf({ id, round })[part] ?? initial,
   );
+
+  // Picked files reach the draft through this form, so it has to stay mounted.
+  usePreventRemove(useIsPreparingFiles(id), () =>
+    announce("One moment: your files are being saved."),
+  );
+  useEffect(() => () => uploads.setBatch(id, null), [uploads, id]);
 
   useEffect(() => {
     let agreed = JSON.stringify(form.getValues());

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import useSWRImmutable from "swr/immutable";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { counted, thumbnailKey } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useWork } from "../context/WorkContext";
@@ -24,30 +25,72 @@ export function usePhotoUrl(key, { thumbnail }) {
   return data;
 }
 
-function describeHoldup(statuses) {
-  if (statuses.length === 0) return null;
-  if (statuses.includes("failed")) return "An upload failed. Tap it to retry, or remove it.";
-  if (statuses.includes(undefined)) return "Some files are still on your other device. Open Gablemark there, or remove them.";
-  return `${counted(statuses.length, "file is", "files are")} still uploading. Try again when that’s done.`;
+const getPreparingCount = ({ batches }, draftId) =>
+  batches[draftId]?.pendingCount ?? 0;
+
+/** True while the draft has picked files that are not yet saved on the device. */
+export const useIsPreparingFiles = (draftId) =>
+  useStore(
+    useWork().uploads.store,
+    (state) => getPreparingCount(state, draftId) > 0,
+  );
+
+/** The draft's files that this device has not uploaded. `pendingCount` includes the failed ones. */
+export function useDraftUploads(draftId) {
+  const { store } = useWork().uploads;
+  const listUploads = ({ byKey }) =>
+    Object.values(byKey).filter(({ draft }) => draft.id === draftId);
+  const failedKeys = useStore(
+    store,
+    useShallow((state) =>
+      listUploads(state)
+        .filter(({ status }) => status === "failed")
+        .map(({ key }) => key),
+    ),
+  );
+  const pendingCount = useStore(
+    store,
+    (state) => listUploads(state).length + getPreparingCount(state, draftId),
+  );
+  return { failedKeys, pendingCount };
+}
+
+function describeHoldup(statuses, preparingCount) {
+  const pendingCount = statuses.length + preparingCount;
+  if (pendingCount === 0) return null;
+  if (statuses.includes("failed"))
+    return "An upload failed. Retry it, or remove the file.";
+  if (statuses.includes(undefined))
+    return "Some files are still on your other device. Open Gablemark there, or remove them.";
+  return `${counted(pendingCount, "file is", "files are")} still uploading. Try again when that’s done.`;
 }
 
 /** `check(keys)` says whether any of a draft's files has yet to arrive. `error` then says why, until they all have. */
 export function useUploadHoldup(draftId) {
   const { drafts, uploads } = useWork();
-  const [checked, setChecked] = useState([]);
+  const [checkedKeys, setCheckedKeys] = useState(null);
 
-  function holdupOf(keys) {
+  function getMessage(keys) {
     const { files = {} } = drafts.valuesOf(draftId);
-    const { byKey } = uploads.store.getState();
-    return describeHoldup(keys.filter((key) => files[key] === false).map((key) => byKey[key]?.status));
+    const state = uploads.store.getState();
+    return describeHoldup(
+      keys
+        .filter((key) => files[key] === false)
+        .map((key) => state.byKey[key]?.status),
+      getPreparingCount(state, draftId),
+    );
   }
 
-  const message = useStore(uploads.store, () => holdupOf(checked));
+  const selectMessage = () => checkedKeys && getMessage(checkedKeys);
+  // An upload from another device changes only the draft.
+  useStore(drafts.store, selectMessage);
+  const message = useStore(uploads.store, selectMessage);
   return {
     error: message && { message },
     check(keys) {
-      setChecked(keys);
-      return holdupOf(keys) !== null;
+      const isBlocked = getMessage(keys) !== null;
+      setCheckedKeys(isBlocked ? keys : null);
+      return isBlocked;
     },
   };
 }

@@ -5,12 +5,40 @@ import { mediaKey, mediaType, storedKeys } from "@gablemark/domain";
 
 const BACKOFF = { retries: 3, minTimeout: 500, factor: 2 };
 
+const STALL_TIMEOUT_MS = 90_000;
+
+export class DeviceWriteError extends Error {}
+
 const shelfName = (key) => key.replaceAll("/", "_");
+
+/** Rejects after STALL_TIMEOUT_MS without progress: on a weak signal a request may never settle. */
+function putWithTimeout(mediaStore, key, file, onProgress) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => reject(new Error(`No progress for ${STALL_TIMEOUT_MS} ms`)),
+        STALL_TIMEOUT_MS,
+      );
+    }
+    restartTimer();
+    mediaStore
+      .put(key, file, (fraction) => {
+        restartTimer();
+        onProgress(fraction);
+      })
+      .then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
 
 /**
  * Files on their way to the MediaStore, one at a time. Each waits on the device
  * until it has arrived. Its draft lists it under `files`, as true once sent, so
  * that another device knows not to submit it yet.
+ *
+ * `batches` maps a draft id to its latest pick, which outlives the form step that
+ * started it: { fieldName, pendingCount (files not yet queued), problems }.
  */
 export function createUploads({
   mediaStore,
@@ -20,7 +48,7 @@ export function createUploads({
   uid,
   role,
 }) {
-  const store = createStore(() => ({ byKey: {}, loaded: false }));
+  const store = createStore(() => ({ byKey: {}, batches: {}, loaded: false }));
   let online = false;
   let draining = false;
 
@@ -33,59 +61,62 @@ export function createUploads({
   const update = (key, fields) =>
     isWanted(key) && show({ ...store.getState().byKey[key], ...fields });
 
-  const noteInDraft = (draft, key, sent) =>
+  const getDraftFiles = (draft) => drafts.partsOf(draft).files ?? {};
+  const setUploaded = (draft, key, isUploaded) =>
     drafts.save(draft, {
-      files: { ...drafts.valuesOf(draft.id).files, [key]: sent },
+      files: { ...getDraftFiles(draft), [key]: isUploaded },
     });
 
-  async function forget(key) {
-    store.setState(({ byKey: { [key]: forgotten, ...byKey } }) => ({ byKey }));
-    await storage.remove(`upload/${key}`);
-    await Promise.all(
-      storedKeys(key).map((stored) => device.dropFile(shelfName(stored))),
+  /** Never rejects, so that a failed cleanup can't stop the queue. */
+  async function dequeueUpload(key) {
+    store.setState(({ byKey: { [key]: removed, ...byKey } }) => ({ byKey }));
+    await Promise.allSettled([storage.remove(`upload/${key}`)]);
+    await Promise.allSettled(
+      storedKeys(key).map((storedKey) => device.dropFile(shelfName(storedKey))),
     );
   }
 
-  async function put(key) {
-    for (const stored of storedKeys(key)) {
-      if (!isWanted(key)) return;
-      const file = {
-        uri: await device.fileUri(shelfName(stored)),
-        mimeType: mediaType(stored),
-      };
-      await mediaStore.put(
-        stored,
-        file,
-        (progress) => stored === key && update(key, { progress }),
-      );
+  async function putFiles(key) {
+    const keys = storedKeys(key);
+    try {
+      for (const [index, storedKey] of keys.entries()) {
+        if (!isWanted(key)) return;
+        const file = {
+          uri: await device.fileUri(shelfName(storedKey)),
+          mimeType: mediaType(storedKey),
+        };
+        await putWithTimeout(mediaStore, storedKey, file, (fraction) =>
+          update(key, { progress: (index + fraction) / keys.length }),
+        );
+      }
+    } catch (cause) {
+      // p-retry does not retry a TypeError, which is how fetch fails.
+      throw new Error(`Upload of ${key} failed`, { cause });
     }
   }
 
-  async function send({ key, draft }) {
+  async function sendUpload({ key, draft }) {
     update(key, { status: "uploading", progress: 0 });
     try {
-      // Wrapped because the retry library gives up at once on a TypeError, which is how fetch fails.
-      await pRetry(
-        () =>
-          put(key).catch((cause) =>
-            Promise.reject(new Error("Upload failed", { cause })),
-          ),
-        BACKOFF,
-      );
+      await pRetry(() => putFiles(key), BACKOFF);
     } catch {
       update(key, { status: online ? "failed" : "waiting" });
       return;
     }
-    if (drafts.valuesOf(draft.id).files?.[key] === false)
-      noteInDraft(draft, key, true);
-    await forget(key);
+    if (!isWanted(key)) {
+      // Removed in mid-transfer, so the file arrived after its deletion.
+      eraseQuietly(draft, [key]);
+      return;
+    }
+    if (getDraftFiles(draft)[key] === false) setUploaded(draft, key, true);
+    await dequeueUpload(key);
   }
 
   async function drain() {
     const next = entries().find(({ status }) => status === "waiting");
     if (draining || !online || !next) return;
     draining = true;
-    await send(next).finally(() => (draining = false));
+    await sendUpload(next).finally(() => (draining = false));
     drain();
   }
 
@@ -96,7 +127,7 @@ export function createUploads({
 
   /** Erases files added in this draft, unless it was sent meanwhile: submitted files are shared and stay. */
   async function erase(draft, keys) {
-    await Promise.all(keys.map(forget));
+    await Promise.all(keys.map(dequeueUpload));
     // A reviewer's photo may already be in a report that was handed on.
     if (
       keys.length === 0 ||
@@ -111,11 +142,15 @@ export function createUploads({
 
   // A file that can't be erased now is only unused, and no reason to stop the user.
   const eraseQuietly = (draft, keys) => erase(draft, keys).catch(() => {});
-  const addedTo = (draft) => Object.keys(drafts.valuesOf(draft.id).files ?? {});
+  const addedTo = (draft) => Object.keys(getDraftFiles(draft));
 
   return {
     store,
     retry,
+    setBatch: (draftId, batch) =>
+      store.setState(({ batches }) => ({
+        batches: { ...batches, [draftId]: batch },
+      })),
     /** `uris` holds one file for each of the key's stored files. Resolves to the new key. */
     async add(draft, { kind, extension, uris }) {
       const key = mediaKey({
@@ -124,13 +159,15 @@ export function createUploads({
         ownerId: uid,
         random: randomUUID(),
       });
-      await Promise.all(
-        storedKeys(key).map((stored, at) =>
-          device.keepFile(uris[at], shelfName(stored)),
-        ),
-      );
-      await storage.write(`upload/${key}`, { key, draft });
-      noteInDraft(draft, key, false);
+      try {
+        for (const [index, storedKey] of storedKeys(key).entries())
+          await device.keepFile(uris[index], shelfName(storedKey));
+        await storage.write(`upload/${key}`, { key, draft });
+      } catch (cause) {
+        await dequeueUpload(key);
+        throw new DeviceWriteError(`Could not store ${key}`, { cause });
+      }
+      setUploaded(draft, key, false);
       show({ key, draft });
       retry(key);
       return key;

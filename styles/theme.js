@@ -94,6 +94,7 @@ const theme = {
   shadow: {
     card: "0 0 6px rgba(29, 35, 39, 0.12)",
     focus: `0 0 0 1px ${color.action}`,
+    focusInvalid: `0 0 0 1px ${color.danger}`,
     floating: "0 4px 14px rgba(29, 35, 39, 0.28)",
   },
   opacity: { pressed: 0.7, disabled: 0.45 },

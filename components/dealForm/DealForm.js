@@ -1,9 +1,9 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { BackHandler, Platform } from "react-native";
 import { BLANK_DEAL_FORM, dealFormSchema, dealToForm } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { useDraftForm } from "../../hooks/useDraft";
+import useHardwareBack from "../../hooks/useHardwareBack";
 import useSendDeal from "../../hooks/useSendDeal";
 import useToday from "../../hooks/useToday";
 import Intro from "../common/Intro";
@@ -65,6 +65,9 @@ const STEPS = {
 };
 const ORDER = Object.keys(STEPS);
 
+/** Fields near the end of their step that have no text input whose focus would scroll to them. */
+const TRAILING_FIELDS = ["lat", "occupancy", "closingDate"];
+
 const stepWith = (field) =>
   ORDER.find((name) => STEPS[name].fields.includes(field));
 
@@ -87,32 +90,44 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
       (rejected ? "summary" : (drafts.partsOf(draft).step ?? "place")),
   );
   const [focus, setFocus] = useState(openAt);
+  const [hasSeenSummary, setHasSeenSummary] = useState(step === "summary");
+  const scrollRef = useRef(null);
 
-  const at = ORDER.indexOf(step);
+  const stepIndex = ORDER.indexOf(step);
   const { Step, title, text } = STEPS[step];
   // A working copy is edited from its summary, a part at a time.
-  const previous = rejected ? step !== "summary" && "summary" : ORDER[at - 1];
+  const previous = rejected
+    ? step !== "summary" && "summary"
+    : ORDER[stepIndex - 1];
 
   function goTo(name, field) {
     setStep(name);
     setFocus({ field });
+    if (name === "summary") setHasSeenSummary(true);
     if (drafts.partsOf(draft).deal) drafts.save(draft, { step: name });
   }
 
   const goToField = (field) => goTo(stepWith(field), field);
 
   useEffect(() => {
-    if (focus.field) form.setFocus(focus.field);
+    if (!TRAILING_FIELDS.includes(focus.field)) {
+      if (focus.field) form.setFocus(focus.field);
+      return undefined;
+    }
+    // The new step has no layout until the next frame.
+    const frame = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
   }, [form, focus]);
 
-  useEffect(() => {
-    if (Platform.OS !== "android" || !previous) return undefined;
-    const backButton = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep(previous);
-      return true;
-    });
-    return () => backButton.remove();
-  }, [previous]);
+  useHardwareBack(Boolean(previous), () => goTo(previous));
+
+  /** An edit made from the summary returns there once nothing else is missing. */
+  function getNextStep() {
+    const values = form.getValues();
+    const isComplete =
+      hasSeenSummary && dealFormSchema(values, today).safeParse(values).success;
+    return rejected || isComplete ? "summary" : ORDER[stepIndex + 1];
+  }
 
   /** Blanks may wait for later, but something typed that can't be read is pointed out now. */
   async function handleContinue() {
@@ -123,7 +138,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
       typed.length === 0 ||
       (await form.trigger(typed, { shouldFocus: true }))
     )
-      goTo(rejected ? "summary" : ORDER[at + 1]);
+      goTo(getNextStep());
   }
 
   const handleSend = form.handleSubmit(
@@ -177,8 +192,11 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
           }
           subtitle={<DraftStatus id={dealId} />}
           action={<DiscardDraftButton />}
-          banner={!rejected && <StepLine step={at + 1} of={ORDER.length} />}
+          banner={
+            !rejected && <StepLine step={stepIndex + 1} of={ORDER.length} />
+          }
           scrollKey={step}
+          scrollRef={scrollRef}
           footer={footer}
         >
           <Intro title={title} text={text} />

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWork } from "../../context/WorkContext";
+import { useIsPreparingFiles } from "../../hooks/useUploads";
 import IconButton from "../common/IconButton";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import { useDealForm } from "./DealFormContext";
@@ -19,6 +20,7 @@ function DiscardDraftButton() {
   const { drafts, uploads } = useWork();
   const { draft, rejected } = useDealForm();
   const [asking, setAsking] = useState(false);
+  const isPreparingFiles = useIsPreparingFiles(draft.id);
   const { label, text } = rejected ? WORKING_COPY : DRAFT;
 
   function handleDiscard() {
@@ -34,6 +36,7 @@ function DiscardDraftButton() {
         icon="trash-outline"
         label={label}
         color="card"
+        disabled={isPreparingFiles}
         onPress={() => setAsking(true)}
       />
       {asking && (

@@ -55,6 +55,7 @@ function NumbersStep() {
         <MoneyField name="repairEstimate" label="Estimated repairs" />
         <AdviceBeside fields={["repairEstimate"]} />
       </Card>
+      <OwnSpread />
       <Section title="Your contract">
         <Card>
           <MoneyField
@@ -74,7 +75,6 @@ function NumbersStep() {
           <RentField />
         </Card>
       </Section>
-      <OwnSpread />
     </>
   );
 }

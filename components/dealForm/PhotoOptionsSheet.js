@@ -2,16 +2,16 @@ import { StyleSheet } from "react-native";
 import { SHOTS } from "@gablemark/domain";
 import theme from "../../styles/theme";
 import { optionsOf } from "../../utils/deals";
-import ListRow from "../common/ListRow";
 import PillGroup from "../common/PillGroup";
-import RowGroup from "../common/RowGroup";
+import { Row } from "../common/Stack";
+import TextButton from "../common/TextButton";
 import FieldFrame from "../fields/FieldFrame";
 import Photo from "../media/Photo";
 import Sheet from "../modals/Sheet";
 
 function PhotoOptionsSheet({ photos, photoKey, onChange, onRemove, onClose }) {
-  const at = photos.findIndex(({ key }) => key === photoKey);
-  const photo = photos[at];
+  const index = photos.findIndex(({ key }) => key === photoKey);
+  const photo = photos[index];
 
   function moveTo(position) {
     const others = photos.filter((other) => other !== photo);
@@ -35,8 +35,41 @@ function PhotoOptionsSheet({ photos, photoKey, onChange, onRemove, onClose }) {
   }
 
   return (
-    <Sheet title={`Photo ${at + 1} of ${photos.length}`} onClose={onClose}>
+    <Sheet
+      title={`Photo ${index + 1} of ${photos.length}`}
+      footer={
+        <Row spread wrap gap="lg">
+          <TextButton
+            icon={index === 0 ? "star" : "star-outline"}
+            label={index === 0 ? "This is the cover" : "Make it the cover"}
+            disabled={index === 0}
+            onPress={handleCover}
+          />
+          <TextButton
+            icon="trash-outline"
+            label="Remove photo"
+            color="danger"
+            onPress={() => onRemove(photoKey)}
+          />
+        </Row>
+      }
+      onClose={onClose}
+    >
       <Photo photoKey={photoKey} style={styles.preview} />
+      <Row spread wrap gap="lg">
+        <TextButton
+          icon="arrow-back"
+          label="Move earlier"
+          disabled={index === 0}
+          onPress={() => moveTo(index - 1)}
+        />
+        <TextButton
+          icon="arrow-forward"
+          label="Move later"
+          disabled={index === photos.length - 1}
+          onPress={() => moveTo(index + 1)}
+        />
+      </Row>
       <FieldFrame label="What does it show?">
         <PillGroup
           label="What does it show?"
@@ -45,40 +78,6 @@ function PhotoOptionsSheet({ photos, photoKey, onChange, onRemove, onClose }) {
           onChange={handleLabel}
         />
       </FieldFrame>
-      <RowGroup bare>
-        {at > 0 && (
-          <ListRow
-            icon="star-outline"
-            title="Make it the cover"
-            trailing={null}
-            onPress={handleCover}
-          />
-        )}
-        {at > 0 && (
-          <ListRow
-            icon="arrow-back"
-            title="Move earlier"
-            trailing={null}
-            onPress={() => moveTo(at - 1)}
-          />
-        )}
-        {at < photos.length - 1 && (
-          <ListRow
-            icon="arrow-forward"
-            title="Move later"
-            trailing={null}
-            onPress={() => moveTo(at + 1)}
-          />
-        )}
-        <ListRow
-          icon="trash-outline"
-          iconColor="danger"
-          title="Remove photo"
-          titleColor="danger"
-          trailing={null}
-          onPress={() => onRemove(photoKey)}
-        />
-      </RowGroup>
     </Sheet>
   );
 }

@@ -18,6 +18,7 @@ import { Row } from "../common/Stack";
 import PhotoSources from "../media/PhotoSources";
 import PhotoTile, { PhotoGrid } from "../media/PhotoTile";
 import { photoName } from "../media/PhotoViewer";
+import UploadSummary from "../media/UploadSummary";
 import Sheet from "../modals/Sheet";
 import AdviceBeside from "./AdviceBeside";
 import { useDealForm } from "./DealFormContext";
@@ -65,6 +66,7 @@ function PhotosStep() {
         <Notice tone="danger" text={fieldState.error?.message} />
         <PhotoSources attacher={attacher} />
       </Card>
+      <UploadSummary draftId={draft.id} />
       {wanted.length > 0 && (
         <Section
           title={
@@ -99,7 +101,8 @@ function PhotosStep() {
                 draftId={draft.id}
                 photoKey={photo.key}
                 name={photoName(photo, at)}
-                caption={SHOTS[photo.shot]?.label ?? "No label"}
+                caption={SHOTS[photo.shot]?.label ?? "Add label"}
+                captionColor={photo.shot ? "ink" : "action"}
                 badge={
                   advised?.photoKeys.includes(photo.key)
                     ? "Retake"

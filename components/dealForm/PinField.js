@@ -20,6 +20,11 @@ import { useZipPlace } from "./ZipFollower";
 
 const FAR_FROM_ZIP_MILES = 25;
 
+const describeMissingPin = (zipPlace) =>
+  zipPlace === null
+    ? "We don’t know that ZIP code. Check it, or place the pin yourself."
+    : "The pin appears once we’ve looked up the ZIP code.";
+
 function PinSheet({ start, onPlace, onClose }) {
   const { MapView } = useAdapters();
   const [pin, setPin] = useState(start);
@@ -37,7 +42,18 @@ function PinSheet({ start, onPlace, onClose }) {
   });
 
   return (
-    <Sheet title="Tap the map where it is" onClose={onClose}>
+    <Sheet
+      title="Tap the map where it is"
+      holdsWork={pin !== start}
+      footer={
+        <PillButton
+          label="Put the pin here"
+          disabled={pin === start}
+          onPress={() => onPlace(pin)}
+        />
+      }
+      onClose={onClose}
+    >
       <Card flush>
         <MapView
           accessibilityLabel="Map for placing the pin"
@@ -63,11 +79,6 @@ function PinSheet({ start, onPlace, onClose }) {
           text="We couldn’t get your position. Tap the map instead, or allow location in Settings."
         />
       )}
-      <PillButton
-        label="Put the pin here"
-        disabled={pin === start}
-        onPress={() => onPlace(pin)}
-      />
     </Sheet>
   );
 }
@@ -99,9 +110,7 @@ function PinField() {
           <Notice tone="danger" text={fieldState.error.message} />
         ) : (
           <AppText>
-            {pin
-              ? pinAccuracy(pinPlaced)
-              : "The pin appears once we know the ZIP code."}
+            {pin ? pinAccuracy(pinPlaced) : describeMissingPin(zipPlace)}
           </AppText>
         )}
         {pinPlaced && milesFromZip > FAR_FROM_ZIP_MILES && (

@@ -15,13 +15,16 @@ function PlaceStep() {
   const [typing, setTyping] = useState(null);
 
   function handleChoose({ street, city, state, zip, lat, lng, wholeCity }) {
+    const hasCloserPin =
+      form.getValues("pinPlaced") ||
+      (wholeCity && readZip(form.getValues("zip")).value);
     const found = {
       city,
       state,
       ...(street && { address: street }),
       // A city's central ZIP is only a guess, so that one is left for them to type.
       ...(!wholeCity && { zip }),
-      ...(!form.getValues("pinPlaced") && { lat, lng }),
+      ...(!hasCloserPin && { lat, lng }),
     };
     Object.entries(found).forEach(([name, value]) =>
       form.setValue(name, value, { shouldValidate: true }),
@@ -49,7 +52,7 @@ function PlaceStep() {
         <TextField
           {...completes("address", (text) => HOLDS_A_PLACE.test(text))}
           label="Street address"
-          placeholder="Type it, or paste the whole address"
+          placeholder="Type it, or paste a full address"
           autoCapitalize="words"
           autoCorrect={false}
         />

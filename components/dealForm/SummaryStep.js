@@ -3,12 +3,11 @@ import {
   counted,
   dealFormSchema,
   flagsFor,
-  formatDollars,
   judgingContext,
+  LEAST_PHOTOS,
   readDealForm,
   REASONS,
   reviewFixes,
-  spread,
 } from "@gablemark/domain";
 import useStandard from "../../hooks/useStandard";
 import useToday from "../../hooks/useToday";
@@ -26,7 +25,10 @@ import {
   propertyFacts,
   termsFacts,
 } from "../deals/PropertySections";
+import SpreadCard from "../deals/SpreadCard";
+import PhotoMosaic from "../media/PhotoMosaic";
 import PhotoRow from "../media/PhotoRow";
+import UploadSummary from "../media/UploadSummary";
 import { useDealForm } from "./DealFormContext";
 
 /** The reviewer's own checks, on the wholesaler's figures and nobody else's deal. */
@@ -70,7 +72,55 @@ function LikelyQuestions({ content }) {
   );
 }
 
-function Part({ title, step, facts, children }) {
+function FactsCard({ facts }) {
+  return (
+    <Card>
+      {facts.some(Boolean) ? (
+        <FactList facts={facts} />
+      ) : (
+        <AppText color="muted">Nothing yet.</AppText>
+      )}
+    </Card>
+  );
+}
+
+function PhotosCard({ photos }) {
+  if (photos.length >= LEAST_PHOTOS) return <PhotoMosaic photos={photos} />;
+  return (
+    <Card>
+      <PhotoRow photos={photos} />
+      <AppText color="muted">{`${counted(LEAST_PHOTOS - photos.length, "photo")} to go.`}</AppText>
+    </Card>
+  );
+}
+
+function NumbersCards({ deal }) {
+  const { askingPrice, arvEstimate: arv, repairEstimate: repairs } = deal;
+  const estimates = [
+    moneyFact("Asking price", askingPrice),
+    moneyFact("After-repair value", arv),
+    moneyFact("Repairs", repairs),
+  ];
+  const terms = [
+    moneyFact("Contract price", deal.contractPrice),
+    ...termsFacts(deal),
+  ];
+  if (!estimates.every(Boolean))
+    return <FactsCard facts={[...estimates, ...terms]} />;
+  return (
+    <>
+      <SpreadCard
+        askingPrice={askingPrice}
+        arv={arv}
+        repairs={repairs}
+        source="On your estimates."
+      />
+      {terms.some(Boolean) && <FactsCard facts={terms} />}
+    </>
+  );
+}
+
+function Part({ title, step, children }) {
   const { goTo } = useDealForm();
   return (
     <Section
@@ -83,31 +133,17 @@ function Part({ title, step, facts, children }) {
         />
       }
     >
-      <Card>
-        {children ||
-          (facts?.some(Boolean) ? (
-            <FactList facts={facts} />
-          ) : (
-            <AppText color="muted">Nothing yet.</AppText>
-          ))}
-      </Card>
+      {children}
     </Section>
   );
 }
 
 function SummaryStep() {
-  const { rejected } = useDealForm();
+  const { draft, rejected } = useDealForm();
   const values = useWatch();
   const complete = dealFormSchema(values, useToday()).safeParse(values).data;
   const deal = readDealForm(values);
-  const {
-    askingPrice,
-    arvEstimate: arv,
-    repairEstimate: repairs,
-    documents,
-    comps,
-    accessNote,
-  } = deal;
+  const { documents, comps, accessNote } = deal;
   const place = [
     deal.address,
     deal.city,
@@ -118,49 +154,43 @@ function SummaryStep() {
 
   return (
     <>
+      <UploadSummary draftId={draft.id} showsPending />
       {rejected ? (
         <FixesSummary fixes={reviewFixes(rejected, values)} />
       ) : (
         complete && <LikelyQuestions content={complete.content} />
       )}
-      <Part title="Address" step="place">
-        {place && <AppText color="ink">{place}</AppText>}
-      </Part>
-      <Part title="Property" step="property" facts={propertyFacts(deal)} />
-      <Part
-        title="Numbers"
-        step="numbers"
-        facts={[
-          moneyFact("Asking price", askingPrice),
-          moneyFact("After-repair value", arv),
-          moneyFact("Repairs", repairs),
-          moneyFact("Contract price", deal.contractPrice),
-          ...termsFacts(deal),
-          ![askingPrice, arv, repairs].includes(null) && {
-            label: "Spread",
-            value: formatDollars(spread({ arv, askingPrice, repairs })),
-            total: true,
-          },
-        ]}
-      />
       <Part title="Photos" step="photos">
-        {deal.photos.length > 0 && <PhotoRow photos={deal.photos} />}
+        <PhotosCard photos={deal.photos} />
       </Part>
-      <Part
-        title="Evidence"
-        step="evidence"
-        facts={[
-          documents.length > 0 && {
-            label: "Documents",
-            value: counted(documents.length, "file"),
-          },
-          comps.length > 0 && {
-            label: "Comparable sales",
-            value: String(comps.length),
-          },
-          Boolean(accessNote) && { label: "Access note", value: "Written" },
-        ]}
-      />
+      <Part title="Address" step="place">
+        <Card>
+          <AppText color={place ? "ink" : "muted"}>
+            {place || "Nothing yet."}
+          </AppText>
+        </Card>
+      </Part>
+      <Part title="Property" step="property">
+        <FactsCard facts={propertyFacts(deal)} />
+      </Part>
+      <Part title="Numbers" step="numbers">
+        <NumbersCards deal={deal} />
+      </Part>
+      <Part title="Evidence" step="evidence">
+        <FactsCard
+          facts={[
+            documents.length > 0 && {
+              label: "Documents",
+              value: counted(documents.length, "file"),
+            },
+            comps.length > 0 && {
+              label: "Comparable sales",
+              value: String(comps.length),
+            },
+            Boolean(accessNote) && { label: "Access note", value: "Written" },
+          ]}
+        />
+      </Part>
     </>
   );
 }

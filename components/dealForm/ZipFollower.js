@@ -1,19 +1,19 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { readZip } from "@gablemark/domain";
 import useLookup from "../../hooks/useLookup";
 
+const useZip = () =>
+  useWatch({ name: "zip", compute: (text) => readZip(text).value ?? null });
+
 /** The place that the form's ZIP code names: null when there is none, undefined until that is known. */
 export function useZipPlace() {
-  const zip = useWatch({
-    name: "zip",
-    compute: (text) => readZip(text).value ?? null,
-  });
+  const zip = useZip();
   const { status, data, isLoading } = useLookup(
     "places.search",
     zip && { text: zip },
     undefined,
-    { keepPreviousData: false },
+    { keepPreviousData: false, shouldRetryOnError: true },
   );
   return zip && status === "ready" && !isLoading
     ? (data.places.find((place) => place.zip === zip) ?? null)
@@ -21,26 +21,37 @@ export function useZipPlace() {
 }
 
 /**
- * Keeps a pin that nobody has placed at the center of the ZIP code, and fills in
- * a blank city and state. It runs on every step, since the signal may return on any.
+ * Keeps a pin that nobody has placed at the center of the ZIP code, and fills in a
+ * city and state that nobody has typed. It runs on every step, since the signal may
+ * return on any.
  */
 function ZipFollower() {
-  const form = useFormContext();
+  const { getValues, setValue, getFieldState } = useFormContext();
+  const zip = useZip();
   const place = useZipPlace();
   const pinPlaced = useWatch({ name: "pinPlaced" });
-  const { getValues, setValue, getFieldState } = form;
+  const lastResolved = useRef({ zip, lat: getValues("lat") });
 
   useEffect(() => {
-    if (place === undefined) return;
-    const set = (name, value) =>
+    const setField = (name, value) =>
       setValue(name, value, { shouldValidate: getFieldState(name).invalid });
-    if (!pinPlaced)
-      ["lat", "lng"].forEach((name) => set(name, place?.[name] ?? null));
-    if (place)
-      ["city", "state"]
-        .filter((name) => !getValues(name).trim())
-        .forEach((name) => set(name, place[name]));
-  }, [place, pinPlaced, getValues, setValue, getFieldState]);
+    // Until a new ZIP resolves, no pin is better than the previous ZIP's.
+    const isPinStale =
+      zip !== null &&
+      zip !== lastResolved.current.zip &&
+      getValues("lat") === lastResolved.current.lat;
+    if (!pinPlaced && (place !== undefined || isPinStale)) {
+      setField("lat", place?.lat ?? null);
+      setField("lng", place?.lng ?? null);
+    }
+    if (!place) return;
+    for (const name of ["city", "state"]) {
+      const text = getValues(name).trim();
+      if (text === "" || text === lastResolved.current[name])
+        setField(name, place[name]);
+    }
+    lastResolved.current = place;
+  }, [zip, place, pinPlaced, getValues, setValue, getFieldState]);
 
   return null;
 }

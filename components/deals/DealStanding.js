@@ -20,7 +20,7 @@ const STANDINGS = {
         }
       : {
           title: "With our reviewers",
-          text: `We aim to answer within 24 hours: ${displayMoment(submittedAt + ANSWER_WITHIN, now)}.`,
+          text: `We aim to answer within 24 hours.\nDue: ${displayMoment(submittedAt + ANSWER_WITHIN, now)}`,
         },
   rejected: () => ({ title: "Changes needed" }),
   live: () => ({

@@ -1,4 +1,6 @@
+import { counted } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
+import { useDraftUploads } from "../../hooks/useUploads";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
 import DraftStatus from "../layout/DraftStatus";
@@ -6,18 +8,28 @@ import DealRow from "./DealRow";
 import StatusChip from "./StatusChip";
 
 function DraftRow({ draft, now, onPress }) {
-  const { deal, files } = useWork().drafts.valuesOf(draft.id);
-  const cover = deal.photos.find(({ key }) => files?.[key] !== false);
+  const { drafts, uploads } = useWork();
+  const { pendingCount } = useDraftUploads(draft.id);
+  const { deal, files } = drafts.valuesOf(draft.id);
+  // A covered My Deals screen keeps the row of a draft that has been sent or deleted.
+  if (!deal) return null;
+  const cover = deal.photos.find(
+    ({ key }) =>
+      files?.[key] !== false || key in uploads.store.getState().byKey,
+  );
   return (
     <DealRow
       coverKey={cover?.key}
       address={deal.address.trim() || "New deal"}
-      detail={`Edited ${displayAgo(draft.savedAt, now)}`}
+      detail={<DraftStatus id={draft.id} />}
+      remark={
+        pendingCount > 0 && `${counted(pendingCount, "file")} not uploaded yet`
+      }
       onPress={onPress}
     >
       <StatusChip status="draft" />
       <AppText variant="caption">
-        <DraftStatus id={draft.id} />
+        {`Edited ${displayAgo(draft.savedAt, now)}`}{" "}
       </AppText>
     </DealRow>
   );

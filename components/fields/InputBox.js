@@ -31,7 +31,12 @@ function InputBox({
   };
   return (
     <View
-      style={[fieldBox, focused && styles.focused, invalid && styles.invalid]}
+      style={[
+        fieldBox,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        focused && invalid && styles.focusedInvalid,
+      ]}
     >
       {prefix && (
         <View aria-hidden style={styles.prefix}>
@@ -72,6 +77,7 @@ function InputBox({
 const styles = StyleSheet.create({
   focused: { borderColor: theme.color.action, boxShadow: theme.shadow.focus },
   invalid: { borderColor: theme.color.danger },
+  focusedInvalid: { boxShadow: theme.shadow.focusInvalid },
   prefix: {
     width: theme.size.target,
     alignItems: "center",

@@ -40,7 +40,7 @@ function MonthGrid({ value, from, to, onChange }) {
           onPress={() => setMonth(addMonths(month, 1))}
         />
       </Row>
-      <Row gap="none" wrap>
+      <Row gap="none">
         {WEEKDAYS.map((weekday) => (
           <AppText
             key={weekday}
@@ -51,6 +51,8 @@ function MonthGrid({ value, from, to, onChange }) {
             {weekday}
           </AppText>
         ))}
+      </Row>
+      <Row gap="none" wrap style={styles.days}>
         {WEEKDAYS.slice(0, month.getDay()).map((weekday) => (
           <View key={`before ${weekday}`} style={styles.cell} />
         ))}
@@ -86,6 +88,8 @@ function MonthGrid({ value, from, to, onChange }) {
 const styles = StyleSheet.create({
   // Seven full-size targets need nearly all of the narrowest phone.
   grid: { marginHorizontal: -theme.space.md },
+  // Six weeks tall in every month, so that the arrows stay under the thumb.
+  days: { minHeight: 6 * theme.size.target, alignContent: "flex-start" },
   cell: { width: "14.28%", borderRadius: theme.radius.pill },
   chosen: { backgroundColor: theme.color.action },
   outside: { opacity: theme.opacity.disabled },

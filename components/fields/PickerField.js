@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
@@ -57,10 +57,23 @@ function PickerField({
           onChange={({ value }) => field.onChange(value)}
           renderItem={renderOption}
           autoScroll={false}
-          flatListProps={{ initialNumToRender: options.length }}
+          flatListProps={{
+            initialNumToRender: options.length,
+            ListHeaderComponent: (
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="title"
+                style={styles.heading}
+              >
+                {label}
+              </AppText>
+            ),
+          }}
           activeColor={theme.color.actionWash}
           backgroundColor={theme.color.scrim}
           style={styles.hiddenTrigger}
+          selectedTextProps={{ "aria-hidden": true }}
           containerStyle={styles.list}
         />
       </View>
@@ -69,7 +82,11 @@ function PickerField({
 }
 
 const styles = StyleSheet.create({
-  hiddenTrigger: { height: 0, overflow: "hidden", visibility: "hidden" },
+  hiddenTrigger: {
+    height: 0,
+    overflow: "hidden",
+    ...Platform.select({ web: { visibility: "hidden" } }),
+  },
   list: {
     minWidth: theme.size.gallery,
     borderWidth: 0,
@@ -77,6 +94,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.card,
     overflow: "hidden",
   },
+  heading: { padding: theme.space.lg, paddingBottom: theme.space.sm },
   option: { minHeight: theme.size.button, paddingHorizontal: theme.space.lg },
 });
 

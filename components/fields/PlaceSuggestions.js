@@ -1,3 +1,4 @@
+import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import useLookup from "../../hooks/useLookup";
@@ -35,18 +36,28 @@ function PlaceSuggestions({ text, otherwise = "", onChoose }) {
     );
   }
   return (
-    <RowGroup bare>
-      {data.places.slice(0, MOST_SHOWN).map((place) => (
-        <ListRow
-          key={placeName(place)}
-          icon="location-outline"
-          title={[place.street, placeName(place)].filter(Boolean).join(", ")}
-          trailing={null}
-          onPress={() => onChoose(place)}
-        />
-      ))}
-    </RowGroup>
+    <View style={styles.list}>
+      <RowGroup bare>
+        {data.places.slice(0, MOST_SHOWN).map((place) => (
+          <ListRow
+            key={placeName(place)}
+            icon="location-outline"
+            title={[place.street, placeName(place)].filter(Boolean).join(", ")}
+            trailing={null}
+            onPress={() => onChoose(place)}
+          />
+        ))}
+      </RowGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: theme.space.md,
+    borderRadius: theme.radius.field,
+    backgroundColor: theme.color.actionWash,
+  },
+});
 
 export default PlaceSuggestions;

@@ -47,7 +47,6 @@ function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
               {kind && (
                 <PillGroup
                   label="Kind of document"
-                  scrolls
                   options={optionsOf(DOCUMENT_KINDS)}
                   value={kind}
                   onChange={setKind}

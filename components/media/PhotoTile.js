@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import useUploadDisplay from "../../hooks/useUploadDisplay";
 import theme from "../../styles/theme";
 import { dotted } from "../../utils/deals";
 import AppText from "../common/AppText";
@@ -6,14 +7,21 @@ import Chip from "../common/Chip";
 import FillMeter from "../common/FillMeter";
 import Tappable from "../common/Tappable";
 import Photo from "./Photo";
-import useUploadDisplay from "../../hooks/useUploadDisplay";
 
 export const PhotoGrid = ({ children }) => (
   <View style={styles.grid}>{children}</View>
 );
 
 /** A photo in a form, with the state of its upload. */
-function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
+function PhotoTile({
+  draftId,
+  photoKey,
+  name,
+  caption,
+  captionColor,
+  badge,
+  onPress,
+}) {
   const upload = useUploadDisplay(draftId, photoKey);
   return (
     <View style={styles.cell}>
@@ -27,8 +35,13 @@ function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
           photoKey={upload?.elsewhere ? null : photoKey}
           style={StyleSheet.absoluteFill}
         />
-        {upload ? (
-          <View style={[styles.veil, upload.retry && styles.failed]}>
+        {badge && !upload?.text && (
+          <View style={styles.badge}>
+            <Chip label={badge} tone="ink" />
+          </View>
+        )}
+        {upload && (
+          <View style={[styles.status, upload.retry && styles.failed]}>
             {upload.text ? (
               <AppText variant="tag" color="card" align="center">
                 {upload.text}
@@ -37,12 +50,6 @@ function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
               <FillMeter label={`Uploading ${name}`} share={upload.progress} />
             )}
           </View>
-        ) : (
-          badge && (
-            <View style={styles.badge}>
-              <Chip label={badge} tone="ink" />
-            </View>
-          )
         )}
       </Tappable>
       {upload?.retry ? (
@@ -56,6 +63,7 @@ function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
           <AppText
             aria-hidden
             variant="caption"
+            color={captionColor}
             align="center"
             numberOfLines={1}
           >
@@ -70,11 +78,15 @@ function PhotoTile({ draftId, photoKey, name, caption, badge, onPress }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -theme.space.xs },
   cell: { width: "33.33%", gap: theme.space.hair, padding: theme.space.xs },
-  tile: { aspectRatio: 1, borderRadius: theme.radius.tile, overflow: "hidden" },
-  veil: {
-    flex: 1,
-    justifyContent: "center",
-    padding: theme.space.sm,
+  tile: {
+    aspectRatio: 1,
+    justifyContent: "flex-end",
+    borderRadius: theme.radius.tile,
+    overflow: "hidden",
+  },
+  status: {
+    paddingHorizontal: theme.space.sm,
+    paddingVertical: theme.space.xs,
     backgroundColor: theme.color.veil,
   },
   failed: { backgroundColor: theme.color.danger },

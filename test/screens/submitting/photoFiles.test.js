@@ -1,0 +1,111 @@
+import {
+  buildPickerResult,
+  listCacheFiles,
+  liveNativeObjects,
+  picker,
+  readImage,
+} from "./support/photoMocks";
+import { Platform } from "react-native";
+import { MOST_FILE_BYTES } from "@gablemark/domain";
+import device from "../../../services/DeviceService";
+import {
+  downscalePhoto,
+  findPhotoProblem,
+  pickPhotos,
+} from "../../../services/PhotoService";
+
+async function pickPhoto(asset = {}) {
+  picker.launchImageLibraryAsync.mockResolvedValue(buildPickerResult(asset));
+  const [photo] = await pickPhotos("library");
+  return photo;
+}
+
+const readImages = (uris) => uris.map(readImage);
+
+describe("downscalePhoto", () => {
+  test.each([
+    ["landscape", [4032, 3024], [2048, 1536], [640, 480]],
+    ["portrait", [3024, 4032], [1536, 2048], [480, 640]],
+    ["small", [600, 400], [600, 400], [600, 400]],
+  ])(
+    "encodes a %s photo of %j at %j and %j",
+    async (name, [width, height], fullSize, thumbnailSize) => {
+      const picked = await pickPhoto({ width, height, mimeType: "image/heic" });
+      const [thumbnail, full] = await downscalePhoto(
+        picked,
+        device,
+        readImages,
+      );
+
+      expect([full.width, full.height]).toEqual(fullSize);
+      expect([thumbnail.width, thumbnail.height]).toEqual(thumbnailSize);
+      expect([full.format, thumbnail.format]).toEqual(["jpeg", "jpeg"]);
+    },
+  );
+
+  test("releases every bitmap and cache file, the original included", async () => {
+    await downscalePhoto(await pickPhoto(), device, readImages);
+    expect(liveNativeObjects.size).toBe(0);
+    expect(listCacheFiles()).toEqual([]);
+  });
+
+  test("deletes its cache files when saving fails", async () => {
+    const result = downscalePhoto(await pickPhoto(), device, () =>
+      Promise.reject(new Error("ENOSPC")),
+    );
+    await expect(result).rejects.toThrow("ENOSPC");
+    expect(listCacheFiles()).toEqual([]);
+  });
+
+  test("succeeds when a cache file can't be deleted", async () => {
+    const dropTemporary = () => Promise.reject(new Error("EPERM"));
+    const images = await downscalePhoto(
+      await pickPhoto(),
+      { dropTemporary },
+      readImages,
+    );
+    expect(images).toHaveLength(2);
+  });
+});
+
+describe("findPhotoProblem", () => {
+  test.each([
+    { mimeType: "image/heic" },
+    { mimeType: "image/png" },
+    { fileSize: MOST_FILE_BYTES },
+    { fileSize: undefined, mimeType: undefined, fileName: "IMG_1.HEIC" },
+    { mimeType: undefined, fileName: null, uri: "file:///cache/shot.jpeg" },
+  ])("accepts %j", async (asset) => {
+    expect(findPhotoProblem(await pickPhoto(asset))).toBeNull();
+  });
+
+  test.each([
+    [{ fileSize: MOST_FILE_BYTES + 1 }, "is larger than 15 MB"],
+    [{ mimeType: "image/gif" }, "isn’t a JPEG, PNG or HEIC photo"],
+    [{ width: -1 }, "can’t be read as a photo"],
+    [{ width: -1, mimeType: "image/heic" }, "which this phone can’t open"],
+  ])("refuses %j", async (asset, expected) => {
+    expect(findPhotoProblem(await pickPhoto(asset))).toContain(expected);
+  });
+});
+
+describe("pickPhotos", () => {
+  test("opens the system picker without asking for library access", async () => {
+    expect(await pickPhoto()).toMatchObject({ name: "IMG_0001.jpg" });
+    expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test("resolves to no photos when the picker is canceled", async () => {
+    picker.launchImageLibraryAsync.mockResolvedValue({
+      canceled: true,
+      assets: null,
+    });
+    expect(await pickPhotos("library")).toEqual([]);
+  });
+
+  test("compresses a camera shot only on iOS, where the picker encodes it", async () => {
+    await pickPhotos("camera");
+    const [[{ quality }]] = picker.launchCameraAsync.mock.calls;
+    expect(quality < 1).toBe(Platform.OS === "ios");
+  });
+});
