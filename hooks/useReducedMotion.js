@@ -1,17 +1,22 @@
-import { useEffect, useState } from "react";
+import { useSyncExternalStore } from "react";
 import { AccessibilityInfo } from "react-native";
 
+// Reading the setting is asynchronous. Sharing the last value lets a sheet start at rest.
+let isMotionReduced = false;
+
+function subscribeToSetting(onChange) {
+  function storeSetting(isEnabled) {
+    isMotionReduced = Boolean(isEnabled);
+    onChange();
+  }
+  AccessibilityInfo.isReduceMotionEnabled().then(storeSetting);
+  const subscription = AccessibilityInfo.addEventListener(
+    "reduceMotionChanged",
+    storeSetting,
+  );
+  return () => subscription.remove();
+}
+
 export default function useReducedMotion() {
-  const [reduced, setReduced] = useState(false);
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(
-      (enabled) => enabled && setReduced(true),
-    );
-    const subscription = AccessibilityInfo.addEventListener(
-      "reduceMotionChanged",
-      setReduced,
-    );
-    return () => subscription.remove();
-  }, []);
-  return reduced;
+  return useSyncExternalStore(subscribeToSetting, () => isMotionReduced);
 }

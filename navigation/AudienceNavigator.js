@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import CrashGuard from "../components/layout/CrashGuard";
 import { useAdapters } from "../context/AdaptersContext";
 import useReducedMotion from "../hooks/useReducedMotion";
@@ -58,21 +58,22 @@ function AudienceNavigator({ audience }) {
   const container = useNavigationContainerRef();
   const linking = useMemo(() => linksFor(ROUTES[audience]), [audience]);
   const animation = useReducedMotion() ? "none" : "default";
+  const [isReady, setIsReady] = useState(false);
 
-  useEffect(
-    () =>
-      tabs &&
-      pushSender?.onOpen((push) =>
-        container.navigate(...destinationOf(push, audience)),
-      ),
-    [tabs, pushSender, container, audience],
-  );
+  useEffect(() => {
+    // The push that launched the app can arrive on subscription, so wait for the navigator.
+    if (!tabs || !isReady) return undefined;
+    return pushSender?.onOpen((push) =>
+      container.navigate(...destinationOf(push, audience)),
+    );
+  }, [tabs, isReady, pushSender, container, audience]);
 
   return (
     <NavigationContainer
       ref={container}
       linking={linking}
       documentTitle={PAGE_TITLE}
+      onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}

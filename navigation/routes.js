@@ -84,7 +84,11 @@ const ROUTES = {
         "Damage Report",
       ),
       Advice: route("queue/:dealId/:round/advice", AdviceScreen, "Advice"),
-      Decided: route("decided/:dealId/:decision", DecidedScreen, "Decision sent"),
+      Decided: route(
+        "decided/:dealId/:decision",
+        DecidedScreen,
+        "Decision sent",
+      ),
       DealRecord: route("records/:dealId", DealRecordScreen, "Deal"),
       CorrectReport: route(
         "records/:dealId/report",

@@ -5,6 +5,7 @@ function FillMeter({ label, share, style }) {
   const percent = Math.round(share * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

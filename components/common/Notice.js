@@ -1,4 +1,5 @@
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet } from "react-native";
 import theme from "../../styles/theme";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -13,12 +14,19 @@ const ICONS = {
 
 /** Shows nothing without a `text` or `title`, so it can be handed an error that may not be there. */
 function Notice({ tone = "good", icon = ICONS[tone], title, text, children }) {
+  const isAlert = tone === "danger";
+
+  useEffect(() => {
+    // Only a browser's screen reader announces role="alert" by itself.
+    if (isAlert && text) AccessibilityInfo.announceForAccessibility(text);
+  }, [isAlert, text]);
+
   if (!title && !text) return null;
   return (
     <Row
       gap="md"
       align="flex-start"
-      role={tone === "danger" ? "alert" : undefined}
+      role={isAlert ? "alert" : undefined}
       style={[styles.notice, { backgroundColor: theme.tone[tone].fill }]}
     >
       <Icon name={icon} style={{ color: theme.tone[tone].text }} />

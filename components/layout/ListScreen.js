@@ -70,6 +70,8 @@ function ListScreen({
         keyExtractor={({ row }) => row.id}
         renderItem={renderEntry}
         windowSize={7}
+        // Android dismisses a sheet when the header or row that renders it is detached.
+        removeClippedSubviews={false}
         onEndReached={() => live.hasMore && live.loadMore()}
         onEndReachedThreshold={0.5}
         keyboardShouldPersistTaps="handled"

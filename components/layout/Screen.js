@@ -1,4 +1,4 @@
-import { RefreshControl, ScrollView } from "react-native";
+import { Platform, RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTask } from "../../hooks/useServerAction";
 import theme from "../../styles/theme";
@@ -30,6 +30,7 @@ function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
             <RefreshControl
               refreshing={refresh.busy}
               tintColor={theme.color.onInk}
+              style={styles.refreshControl}
               onRefresh={refresh.run}
             />
           )
@@ -42,5 +43,10 @@ function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS draws the spinner under the content, where Page's ink backdrop would hide it.
+  refreshControl: Platform.select({ ios: { zIndex: 1 } }),
+});
 
 export default Screen;

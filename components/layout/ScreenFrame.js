@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import theme from "../../styles/theme";
 import Header from "./Header";
 import OfflineBanner from "./OfflineBanner";
@@ -12,8 +13,14 @@ function ScreenFrame({
   children,
   ...header
 }) {
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer's inset can go behind it.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       <Header {...header} />
       <OfflineBanner />
       {banner}

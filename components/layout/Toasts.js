@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
+import useReducedMotion from "../../hooks/useReducedMotion";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 
@@ -15,7 +16,10 @@ const CONFIG = {
     ),
 };
 
+const NO_ANIMATION = { type: "timing", duration: 0 };
+
 function Toasts() {
+  const isMotionReduced = useReducedMotion();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -25,6 +29,7 @@ function Toasts() {
         bottomOffset={bottom + theme.size.mosaic}
         visibilityTime={theme.motion.toast}
         swipeable={false}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       />
     </View>
   );

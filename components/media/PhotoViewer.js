@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHOTS } from "@gablemark/domain";
@@ -7,6 +7,7 @@ import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import { Row } from "../common/Stack";
+import AppModal from "../modals/AppModal";
 import ZoomablePhoto, { CLOSE_UP } from "./ZoomablePhoto";
 
 export const photoName = ({ shot }, at) =>
@@ -21,12 +22,7 @@ function PhotoViewer({ photos, startAt, onClose }) {
   const handleZoom = (to) => setView({ at, zoom: to });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <AppModal label="Photos" onClose={onClose}>
       <GestureHandlerRootView
         style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}
       >
@@ -76,7 +72,7 @@ function PhotoViewer({ photos, startAt, onClose }) {
           />
         </Row>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

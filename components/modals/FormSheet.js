@@ -1,8 +1,29 @@
+import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
+import { Row } from "../common/Stack";
 import SendButton from "./SendButton";
 import Sheet from "./Sheet";
+
+/** Replaces the footer. A second sheet would have to close with this one, which iOS cannot do. */
+function DiscardPrompt({ onDiscard, onKeep }) {
+  return (
+    <>
+      <Notice tone="danger" text="Discard what you entered?" />
+      <Row>
+        <PillButton
+          label="Discard"
+          kind="dangerOutline"
+          grow
+          onPress={onDiscard}
+        />
+        <PillButton label="Keep editing" grow onPress={onKeep} />
+      </Row>
+    </>
+  );
+}
 
 /** A short form in a sheet. It closes unless `onSubmit` resolves to null, as a failed task does. */
 function FormSheet({
@@ -17,6 +38,8 @@ function FormSheet({
   children,
 }) {
   const form = useSchemaForm(schema, values);
+  const { isDirty } = form.formState;
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const button = {
     label: submitLabel,
     kind,
@@ -24,20 +47,29 @@ function FormSheet({
       async (parsed) => (await onSubmit(parsed)) !== null && onClose(),
     ),
   };
+
+  function handleRequestClose() {
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  function renderFooter() {
+    if (isConfirmingDiscard)
+      return (
+        <DiscardPrompt
+          onDiscard={onClose}
+          onKeep={() => setIsConfirmingDiscard(false)}
+        />
+      );
+    return task ? (
+      <SendButton task={task} {...button} />
+    ) : (
+      <PillButton {...button} />
+    );
+  }
+
   return (
-    // A stray tap outside shouldn't throw away what was typed.
-    <Sheet
-      title={title}
-      holdsWork={form.formState.isDirty}
-      footer={
-        task ? (
-          <SendButton task={task} {...button} />
-        ) : (
-          <PillButton {...button} />
-        )
-      }
-      onClose={onClose}
-    >
+    <Sheet title={title} footer={renderFooter()} onClose={handleRequestClose}>
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
   );

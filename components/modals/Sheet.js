@@ -1,7 +1,6 @@
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,26 +11,22 @@ import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import { Column, Row } from "../common/Stack";
+import AppModal from "./AppModal";
 
 /** The one bottom sheet, for every choice and confirmation. It is open while it is rendered. */
-function Sheet({ title, holdsWork = false, footer, onClose, children }) {
+function Sheet({ title, scrollKey, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedTo(0, theme.size.tile);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + theme.space.xl }]}
       >
         <Pressable
           aria-hidden
-          disabled={holdsWork}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
           onPress={onClose}
@@ -49,6 +44,7 @@ function Sheet({ title, holdsWork = false, footer, onClose, children }) {
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           <ScrollView
+            key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
@@ -62,7 +58,7 @@ function Sheet({ title, holdsWork = false, footer, onClose, children }) {
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

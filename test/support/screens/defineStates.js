@@ -3,7 +3,8 @@ export const tapOn = (name, role = "button") => ({ name, role });
 
 /**
  * `audience` is a key of navigation/routes.js, and `user` the first name of a
- * scenario account. Each row is [name, path, expectedText, ...steps].
+ * scenario account. Each row is [name, path, expectedText, ...steps]. The path
+ * is empty for a screen outside the navigator.
  */
 export const defineStates = ({ audience, user }, rows) =>
   rows.map(([name, path, expectedText, ...steps]) => ({

@@ -100,7 +100,6 @@ export async function seedScenario(server) {
     dealId: DEAL_IDS.live,
   });
   const [search] = await listDocuments(server, "savedCriteria", {
-    buyerId,
     label: "Columbus flips",
   });
   return { userIds, showingId: showing.id, searchId: search.id };
