@@ -16,6 +16,8 @@ function Skeleton({ rows = 3 }) {
       Animated.timing(opacity, {
         toValue,
         duration: theme.motion.pulse,
+        // An endless interaction would stop a list from mounting more rows.
+        isInteraction: false,
         ...NATIVE_DRIVER,
       });
     const pulse = Animated.loop(
