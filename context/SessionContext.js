@@ -1,12 +1,19 @@
 import { Image } from "expo-image";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { userSource } from "../services/AccountService";
-import { clearCachedData, createUserStorage } from "../services/StorageService";
+import {
+  clearCachedData,
+  createUserStorage,
+  readStoredProfile,
+} from "../services/StorageService";
 import { dropWaitingFiles } from "../services/UploadService";
 import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
 
 const [SessionContext, useSession] = createRequiredContext("Session");
+
+/** Long enough for Firebase Auth to report from disk that nobody is signed in. */
+const AUTH_TIMEOUT_MS = 200;
 
 /** Reports the account's state each time it changes: from the device's copy at once, then from the server. */
 function followAccount(backend, identity, storage, report) {
@@ -47,33 +54,68 @@ function followAccount(backend, identity, storage, report) {
   );
 }
 
+/**
+ * Calls `onSession` with each new session, and returns the unsubscribe function.
+ * Firebase Auth reports a saved user only after a network request, which can take a
+ * minute to fail. Meanwhile the stored profile gives a session with `isProvisional` set.
+ */
+function watchSession(backend, onSession) {
+  let currentIdentity;
+  let provisionalSession = null;
+  let unsubscribeAccount;
+
+  async function startProvisionalSession() {
+    const profile = await readStoredProfile().catch(() => null);
+    if (!profile || currentIdentity !== undefined) return;
+    const { id: uid, email } = profile;
+    const storage = createUserStorage(uid);
+    provisionalSession = {
+      status: "ready",
+      isProvisional: true,
+      uid,
+      email,
+      profile,
+      storage,
+    };
+    onSession(provisionalSession);
+  }
+
+  function handleIdentity(identity) {
+    const resumedSession =
+      identity && identity.uid === provisionalSession?.uid
+        ? provisionalSession
+        : null;
+    provisionalSession = null;
+    currentIdentity = identity;
+    unsubscribeAccount?.();
+    if (!resumedSession)
+      onSession({ status: identity ? "starting" : "signedOut" });
+    if (!identity) return;
+    const { uid, email } = identity;
+    const storage = resumedSession?.storage ?? createUserStorage(uid);
+    unsubscribeAccount = followAccount(backend, identity, storage, (state) => {
+      if (currentIdentity === identity)
+        onSession({ uid, email, storage, ...state });
+    });
+  }
+
+  const timer = setTimeout(startProvisionalSession, AUTH_TIMEOUT_MS);
+  const unsubscribeIdentity = backend.watchIdentity(handleIdentity);
+  return () => {
+    currentIdentity = null;
+    clearTimeout(timer);
+    unsubscribeIdentity();
+    unsubscribeAccount?.();
+  };
+}
+
 /** `status` is starting, signedOut, joining, ready, unreachable, suspended or deleted. */
 function SessionProvider({ children }) {
   const { backend, device } = useAdapters();
   const [session, setSession] = useState({ status: "starting" });
   const [attempt, setAttempt] = useState(0);
 
-  useEffect(() => {
-    let stopAccount;
-    let following;
-    const stopIdentity = backend.watchIdentity((identity) => {
-      stopAccount?.();
-      following = identity;
-      setSession({ status: identity ? "starting" : "signedOut" });
-      if (!identity) return;
-      const { uid, email } = identity;
-      const storage = createUserStorage(uid);
-      stopAccount = followAccount(backend, identity, storage, (state) => {
-        if (following === identity)
-          setSession({ uid, email, storage, ...state });
-      });
-    });
-    return () => {
-      following = null;
-      stopIdentity();
-      stopAccount?.();
-    };
-  }, [backend, attempt]);
+  useEffect(() => watchSession(backend, setSession), [backend, attempt]);
 
   const { status, storage } = session;
 

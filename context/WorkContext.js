@@ -12,7 +12,7 @@ const [WorkContext, useWork] = createRequiredContext("Work");
 /** The signed-in user's drafts and uploads, which carry on whichever screen is open. */
 function WorkProvider({ children }) {
   const adapters = useAdapters();
-  const { uid, storage, profile } = useSession();
+  const { uid, storage, profile, isProvisional } = useSession();
   const { isOnline } = useConnectivity();
   const [work] = useState(() => {
     const user = { ...adapters, uid, storage, role: profile.role };
@@ -28,9 +28,9 @@ function WorkProvider({ children }) {
   }, [work]);
 
   useEffect(() => {
-    work.uploads.setOnline(isOnline && draftsLoaded);
+    work.uploads.setOnline(isOnline && draftsLoaded && !isProvisional);
     return () => work.uploads.setOnline(false);
-  }, [work, isOnline, draftsLoaded]);
+  }, [work, isOnline, draftsLoaded, isProvisional]);
 
   return <WorkContext value={work}>{children}</WorkContext>;
 }

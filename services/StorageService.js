@@ -5,6 +5,17 @@ import { sum } from "@gablemark/domain";
 export const COPY_BUDGET_CHARACTERS = 1_000_000;
 const COPY_INDEX = "copy-sizes";
 const CACHED_DATA_KEY = /^gablemark\/[^/]+\/(profile$|copy)/;
+const PROFILE_KEY = /^gablemark\/[^/]+\/profile$/;
+
+/** The stored profile of the user who is signed in, or null unless there is exactly one. */
+export async function readStoredProfile() {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    PROFILE_KEY.test(key),
+  );
+  return keys.length === 1
+    ? JSON.parse(await AsyncStorage.getItem(keys[0]))
+    : null;
+}
 
 /** Removes every user's cached server data. Drafts and uploads, which may exist nowhere else, stay. */
 export async function clearCachedData() {
