@@ -84,7 +84,7 @@ const theme = {
     thumb: 64,
     tile: 96,
     textArea: 104,
-    figureColumn: 104,
+    figureColumn: 112,
     mosaic: 148,
     cover: 176,
     map: 340,

@@ -37,7 +37,7 @@ export function buildCalendarFile(showing, now) {
     `DTEND:${formatTimestamp(showing.end)}`,
     `SUMMARY:${escapeText(`Showing: ${showing.address}`)}`,
     `LOCATION:${escapeText(`${showing.address}, ${displayPlace(showing)}`)}`,
-    "DESCRIPTION:The access details are in Gablemark under Showings.",
+    "DESCRIPTION:The access instructions are in Gablemark under Showings.",
     "END:VEVENT",
     "END:VCALENDAR",
   ];

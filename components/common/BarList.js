@@ -10,7 +10,9 @@ function BarList({ bars }) {
       {bars.map(({ label, value, share, color = "action" }) => (
         <Column key={label} gap="xs">
           <Row spread>
-            <AppText color="ink">{label}</AppText>
+            <AppText color="ink" grow>
+              {label}
+            </AppText>
             <AppText variant="caption" align="right">
               {value}
             </AppText>

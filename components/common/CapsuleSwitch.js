@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   },
   half: {
     flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: theme.space.md,
     borderRadius: theme.radius.pill,
     borderWidth: theme.space.hair,

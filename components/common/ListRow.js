@@ -13,6 +13,7 @@ function ListRow({
   title,
   strong,
   titleColor = "ink",
+  maxTitleLines,
   badge,
   subtitle,
   note,
@@ -34,7 +35,11 @@ function ListRow({
         {leading}
         <Column gap="hair" grow>
           <Row gap="xs" spread wrap={Boolean(badge)}>
-            <AppText variant={strong ? "title" : "body"} color={titleColor}>
+            <AppText
+              variant={strong ? "title" : "body"}
+              color={titleColor}
+              numberOfLines={maxTitleLines}
+            >
               {title}
             </AppText>
             {badge}

@@ -10,6 +10,7 @@ function DealRow({ coverKey, address, detail, remark, children, ...row }) {
       strong
       leading={<Photo photoKey={coverKey} />}
       title={address}
+      maxTitleLines={2}
       subtitle={detail}
       {...row}
     >

@@ -34,7 +34,9 @@ function DealCard({ deal, origin, onPress }) {
         </View>
         <Row gap="md" align="flex-start" style={styles.facts}>
           <Column gap="hair" grow>
-            <AppText variant="title">{deal.address}</AppText>
+            <AppText variant="title" numberOfLines={2}>
+              {deal.address}
+            </AppText>
             <AppText variant="caption">
               {dotted(
                 displayCity(deal),

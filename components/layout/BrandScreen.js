@@ -30,7 +30,7 @@ function BrandScreen({ children }) {
             Gablemark
           </AppText>
           <AppText color="onInk" align="center">
-            Wholesale deals, checked before you see them.
+            Wholesale deals, checked before&nbsp;you&nbsp;see&nbsp;them.
           </AppText>
         </Column>
         <View style={styles.content}>{children}</View>

@@ -41,7 +41,7 @@ function HomeBar({ title }) {
 function BackBar({ title, subtitle, action, onBack }) {
   const navigation = useNavigation();
   return (
-    <Row gap="xs" style={styles.bar}>
+    <Row gap="xs" style={[styles.bar, !action && styles.withoutAction]}>
       <IconButton
         icon="arrow-back"
         label="Back"
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.space.xs,
     paddingVertical: theme.space.md,
   },
+  withoutAction: { paddingRight: theme.space.lg },
   home: { paddingLeft: theme.space.lg, paddingRight: theme.space.sm },
 });
 

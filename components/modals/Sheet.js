@@ -38,7 +38,13 @@ function Sheet({ title, scrollKey, footer, onClose, children }) {
           ]}
         >
           <Row style={styles.heading}>
-            <AppText role="heading" aria-level={2} variant="figure" grow>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="figure"
+              numberOfLines={3}
+              grow
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />

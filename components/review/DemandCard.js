@@ -69,7 +69,7 @@ function DemandCard({ context: { appetite, deal, pricing } }) {
         `${counted(buyersAt(deal.askingPrice), "buyer is", "buyers are")} looking for this deal`,
         target !== null && gap > 0
           ? `${buyersAt(target)} would be at ${formatDollars(target)}`
-          : "From approved buyers’ saved searches",
+          : "From buyers’ saved searches",
       ]
     : [
         "Too little to go on",

@@ -41,14 +41,16 @@ export function describePricing({ target, gap }, askingPrice) {
 function Line({ label, theirs, variant = "body", children }) {
   const color = variant === "caption" ? "muted" : "ink";
   return (
-    <Row>
-      <AppText variant={variant} color={color} grow>
+    <Row gap="xs" wrap>
+      <AppText variant={variant} color={color}>
         {label}
       </AppText>
-      <AppText variant={variant === "label" ? "body" : variant} color={color}>
-        {theirs}
-      </AppText>
-      <View style={styles.yours}>{children}</View>
+      <Row style={styles.values}>
+        <AppText variant={variant === "label" ? "body" : variant} color={color}>
+          {theirs}
+        </AppText>
+        <View style={styles.yours}>{children}</View>
+      </Row>
     </Row>
   );
 }
@@ -157,6 +159,7 @@ function NumbersCard({ draft, work, context }) {
 }
 
 const styles = StyleSheet.create({
+  values: { marginLeft: "auto" },
   yours: { width: theme.size.figureColumn, marginLeft: theme.space.xs },
   inset: { paddingRight: theme.space.sm, paddingVertical: theme.space.hair },
 });

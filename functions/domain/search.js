@@ -55,7 +55,7 @@ export const FEED_SORTS = {
   },
   spread: {
     label: "Spread",
-    meaning: "Most left of the after-repair value, after price and repairs",
+    meaning: "Largest spread first",
     field: "spread",
     direction: "desc",
   },

@@ -24,7 +24,7 @@ export async function remindReviewers(server) {
       kind: "review_due",
       dealId: id,
       address,
-      body: `${address} still needs an answer. We promise one within 24 hours.`,
+      body: `${address} still needs an answer. We aim to give one within 24 hours.`,
     });
     await transact(server, async (call) => {
       const review = await readPath(call, `reviews/${id}`);

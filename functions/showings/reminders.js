@@ -24,7 +24,7 @@ export async function remindBuyers(server) {
         return;
       call.tx.update(db.doc(`showings/${id}`), { reminded: true });
       notify(call, {
-        ...aboutShowing(showing, "The access details are in the app."),
+        ...aboutShowing(showing, "The access instructions are in the app."),
         userId: showing.buyerId,
         kind: "showing_reminder",
       });

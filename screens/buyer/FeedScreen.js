@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { counted, NO_CRITERIA, searchCircle } from "@gablemark/domain";
+import AppText from "../../components/common/AppText";
 import EmptyState from "../../components/common/EmptyState";
 import PillButton from "../../components/common/PillButton";
 import Skeleton from "../../components/common/Skeleton";
@@ -96,6 +97,11 @@ function Feed({ onOpen, ...choices }) {
       }
     >
       {controls}
+      {feed.deals.length > 0 && (
+        <AppText variant="caption">
+          Spread is after-repair value less price and repairs.
+        </AppText>
+      )}
     </ListScreen>
   );
 }

@@ -216,7 +216,7 @@ function Schedule({
           />
           <Notice
             icon="key-outline"
-            text="You’ll get the access details once you confirm. Cancel any time before the start."
+            text="You’ll get the access instructions once you confirm. Cancel any time before the start."
           />
         </>
       ) : (

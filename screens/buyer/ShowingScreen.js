@@ -34,7 +34,7 @@ import {
 } from "../../utils/times";
 
 const NO_INSTRUCTIONS =
-  "We haven’t posted the access details yet. Check back here before you go.";
+  "We haven’t posted the access instructions yet. Check back here before you go.";
 
 function Showing({ showing, navigation }) {
   const { id: showingId, dealId, start } = showing;

@@ -128,7 +128,7 @@ function AddTimes({ deal, events, onDone }) {
     >
       <PlaceCard
         coverKey={deal.photoKeys[0]}
-        title={isOccupied ? "Publish fixed slots" : "Open a window"}
+        title={isOccupied ? "Publish fixed slots" : "Set showing hours"}
         detail={`Use the property’s time (${zone}).`}
       >
         {Boolean(accessNote) && (

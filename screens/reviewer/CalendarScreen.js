@@ -20,7 +20,7 @@ function headline({ data, hasMore }) {
     };
   return {
     title: `${hasMore ? `${data.length}+ deals need` : counted(data.length, "deal needs", "deals need")} times`,
-    text: "Buyers can see these, but can’t book them.",
+    text: "Buyers can’t book a showing until you add times.",
   };
 }
 

@@ -41,7 +41,8 @@ function Correction({ deal, report, standard, onDone }) {
       publish={{
         task: correct,
         label: "Publish correction",
-        caption: "Booked showings stand. New ones need this version read.",
+        caption:
+          "Booked showings stand. Buyers must read the corrected report before they book again.",
       }}
       onPublish={handlePublish}
     />

@@ -18,8 +18,8 @@ import { takenSlotsSource, windowsSource } from "../../services/ShowingService";
 
 const ARRANGEMENTS = {
   vacant: {
-    title: "Vacant: open windows",
-    detail: "Buyers book any free half hour inside them.",
+    title: "Vacant: flexible times",
+    detail: "Buyers book any free half hour in the times you open.",
   },
   occupied: {
     title: "Occupied: fixed slots",
