@@ -1,6 +1,7 @@
 import { DEV_STACK, TEST_STACK } from "../stacks";
 import BrowserApp from "./browser/BrowserApp";
 import { shareHistoryWithParent } from "./browser/frameHistory";
+import { normalizePickerFileTypes } from "./browser/pickerFileTypes";
 import { startTab, takeParam } from "./browser/startTab";
 import Workbench from "./browser/Workbench";
 
@@ -16,6 +17,7 @@ const hasPanel =
 const frame = window.frameElement;
 const wide = matchMedia("(min-width: 820px)");
 
+normalizePickerFileTypes();
 if (frame) shareHistoryWithParent();
 else if (hasPanel) wide.addEventListener("change", () => location.reload());
 

@@ -9,41 +9,24 @@ import {
   listDocuments,
 } from "../support/server/index.js";
 import { listFiles } from "../support/stack/index.js";
-import {
-  expect,
-  OFFLINE_ERRORS,
-  REFUSAL_ERRORS,
-  test as base,
-} from "./fixtures.js";
+import { expect, OFFLINE_ERRORS, REFUSAL_ERRORS } from "./fixtures.js";
 import {
   fillFields,
   getControl,
   getField,
   getSheet,
   getText,
+  pickFiles,
   tapControl,
 } from "./support/controls.js";
 import { addPhotos, fillDealForm, waitForUploads } from "./support/flows.js";
-
-const test = base.extend({
-  wholesaler: async ({ server }, provide) =>
-    provide(await createUser(server, "wholesaler")),
-  page: async ({ wholesaler, openApp }, provide) =>
-    provide(await openApp({ email: wholesaler.email })),
-});
-
-async function continueSteps(page, stepCount) {
-  for (let index = 0; index < stepCount; index++)
-    await tapControl(page, "Continue");
-}
-
-/** Taps Submit and returns the stored deal. */
-async function submitForm(page, server) {
-  await tapControl(page, "Submit");
-  await expect(getText(page, "With our reviewers")).toBeVisible();
-  const [deal] = await listDocuments(server, "deals");
-  return deal;
-}
+import { buildPhotoFiles } from "./support/testFiles.js";
+import {
+  continueSteps,
+  openPhotoStep,
+  submitForm,
+  test,
+} from "./support/wholesalers.js";
 
 test.describe("drafts", () => {
   test("a reload keeps the step and the typed text", async ({ page }) => {
@@ -122,8 +105,7 @@ test.describe("photos", () => {
       (route) => route.fulfill({ status: 403 }),
       { times: 4 },
     );
-    await tapControl(page, "New deal");
-    await continueSteps(page, 3);
+    await openPhotoStep(page);
     await addPhotos(page, 1);
 
     const failure = getText(page, "Upload failed — tap to retry.");
@@ -133,6 +115,20 @@ test.describe("photos", () => {
     await expect(failure).toBeHidden();
     await waitForUploads(page, 1);
     expect(await listFiles()).toHaveLength(2);
+  });
+
+  test("an undecodable HEIC is named, and the rest go in", async ({ page }) => {
+    await openPhotoStep(page);
+    const [photo] = await buildPhotoFiles(1);
+    const heic = {
+      name: "IMG_1.HEIC",
+      mimeType: "application/octet-stream",
+      buffer: Buffer.from("ftypheic"),
+    };
+    await pickFiles(getControl(page, "Choose from library"), [heic, photo]);
+
+    await waitForUploads(page, 1);
+    await expect(getText(page, "IMG_1.HEIC is a HEIC photo")).toBeVisible();
   });
 
   test("30 photos are submitted in the chosen order, and a 31st is named", async ({
