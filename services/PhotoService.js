@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 import { MOST_FILE_BYTES } from "@gablemark/domain";
 
 const FULL = { edge: 2048, compress: 0.8 };
-const THUMBNAIL = { edge: 640, compress: 0.6 };
+const THUMBNAIL = { edge: 640, compress: 0.45 };
 const PHOTO_FORMAT = /[/.](jpe?g|png|hei[cf])$/i;
 const PERMISSION_ERROR_CODE = /^ERR_.*PERMISSIONS?$/;
 
