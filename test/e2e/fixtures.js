@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { clearData, customTokenFor } from "../support/stack/index.js";
+import { disableNetworkProbe } from "./support/networkProbe.js";
 import { createStackServer } from "./support/stackServer.js";
 
 const LOCAL_HOSTS = ["", "127.0.0.1", "localhost"];
@@ -66,6 +67,7 @@ export const test = base.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       watch(context, faults);
+      await context.addInitScript(disableNetworkProbe);
       const url = new URL(path, baseURL);
       if (email)
         url.searchParams.set("customToken", await customTokenFor(email));

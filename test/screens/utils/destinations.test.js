@@ -1,0 +1,43 @@
+import { NOTIFICATION_KINDS } from "@gablemark/domain";
+import { destinationOf, toTab } from "../../../utils/destinations";
+
+const dealId = "deal-1";
+const showingId = "showing-1";
+
+const CASES = [
+  ["deal_accepted", "wholesaler", ["DealDetail", { dealId }]],
+  ["deal_rejected", "wholesaler", ["DealDetail", { dealId }]],
+  ["new_match", "buyer", ["DealView", { dealId }]],
+  ["showing_booked", "buyer", ["Showing", { showingId }]],
+  ["showing_booked", "reviewer", ["DealCalendar", { dealId }]],
+  ["showing_cancelled", "buyer", ["Showing", { showingId }]],
+  ["showing_cancelled", "reviewer", ["DealCalendar", { dealId }]],
+  ["showing_reminder", "buyer", ["Showing", { showingId }]],
+  ["qualification_decided", "buyer", toTab("Feed")],
+  ["review_due", "reviewer", ["ReviewDeal", { dealId }]],
+];
+
+test.each(CASES)("%s for a %s opens %j", (kind, role, expected) => {
+  expect(destinationOf({ kind, dealId, showingId }, role)).toEqual(expected);
+});
+
+test("the cases cover every kind for every role that receives it", () => {
+  const expected = Object.entries(NOTIFICATION_KINDS).flatMap(
+    ([kind, { roles }]) => roles.map((role) => `${kind} ${role}`),
+  );
+  expect(CASES.map(([kind, role]) => `${kind} ${role}`).sort()).toEqual(
+    expected.sort(),
+  );
+});
+
+test("a showing's push, which has no showingId, opens My Showings", () => {
+  expect(destinationOf({ kind: "showing_reminder", dealId }, "buyer")).toEqual(
+    toTab("MyShowings"),
+  );
+});
+
+test("a denial opens the applicant's Deals tab, which gives the reason", () => {
+  expect(
+    destinationOf({ kind: "qualification_decided", dealId: null }, "applicant"),
+  ).toEqual(toTab("Feed"));
+});
