@@ -137,12 +137,12 @@ function CriteriaFields() {
           />
           <MoneyField
             name="criteria.maxRepairs"
-            label="Most repairs"
+            label="Maximum repairs"
             placeholder="Any"
           />
           <MoneyField
             name="criteria.minSpread"
-            label="Least spread"
+            label="Minimum spread"
             placeholder="Any"
             hint={SPREAD_MEANING}
           />

@@ -95,7 +95,7 @@ function ListScreen({
             {live.hasMore ? (
               <Skeleton rows={1} />
             ) : (
-              entries.length === 0 && <Loaded live={live}>{() => empty}</Loaded>
+              <Loaded live={live}>{() => entries.length === 0 && empty}</Loaded>
             )}
             {after}
           </Column>

@@ -97,12 +97,12 @@ const FILTER_CASES = [
   },
   {
     label: "Repairs to $5,000",
-    setFilter: (page) => fillFields(page, { "Most repairs": "5000" }),
+    setFilter: (page) => fillFields(page, { "Maximum repairs": "5000" }),
     expected: [DISTANT_LOT],
   },
   {
     label: "Spread $71,000+",
-    setFilter: (page) => fillFields(page, { "Least spread": "71,000" }),
+    setFilter: (page) => fillFields(page, { "Minimum spread": "71,000" }),
     expected: [DISTANT_LOT, CONDO],
   },
 ];

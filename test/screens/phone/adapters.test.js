@@ -61,23 +61,21 @@ describe("opening a push", () => {
   });
 });
 
-describe("a list whose listener has no data", () => {
-  /** Passes the first subscription to the applications to `watchOnce`. */
-  function renderApplicants(watchOnce) {
+describe("My Deals, with a draft listed and no deals received,", () => {
+  /** Passes the first subscription to the wholesaler's deals to `watchOnce`. */
+  function renderMyDeals(watchOnce) {
     function overrideWatch({ watch }) {
-      const watchApplications = jest
-        .fn(watch)
-        .mockImplementationOnce(watchOnce);
+      const watchDeals = jest.fn(watch).mockImplementationOnce(watchOnce);
       return {
         watch: (source, ...callbacks) =>
-          source.collection === "buyerQualifications"
-            ? watchApplications(source, ...callbacks)
+          source.collection === "deals"
+            ? watchDeals(source, ...callbacks)
             : watch(source, ...callbacks),
       };
     }
     return renderApp({
-      user: "Renee",
-      path: "buyers",
+      user: "Dana",
+      path: "my-deals",
       backendOverrides: overrideWatch,
     });
   }
@@ -85,25 +83,25 @@ describe("a list whose listener has no data", () => {
   const watchWithoutResponse = () => () => {};
 
   test("shows a skeleton while it waits", async () => {
-    await renderApplicants(watchWithoutResponse);
+    await renderMyDeals(watchWithoutResponse);
 
     expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
   });
 
   test("asks for a connection while offline", async () => {
-    const { setOnline } = await renderApplicants(watchWithoutResponse);
+    const { setOnline } = await renderMyDeals(watchWithoutResponse);
     await setOnline(false);
 
     expect(screen.getByText("This needs a connection")).toBeOnTheScreen();
   });
 
   test("loads on Try again after an error", async () => {
-    await renderApplicants((source, onData, onError) => {
+    await renderMyDeals((source, onData, onError) => {
       onError({ code: "unavailable" });
       return () => {};
     });
     await tapControl("Try again");
 
-    expect(screen.getByText("Priya Raman")).toBeOnTheScreen();
+    expect(screen.getByText("1186 Marlowe St")).toBeOnTheScreen();
   });
 });

@@ -128,3 +128,20 @@ describe("accepting", () => {
     expect(getCallInputs("reviews.accept")).toEqual([]);
   });
 });
+
+test("a deal that was opened before reopens offline under the default standard", async () => {
+  const watch = jest.fn();
+  const { setOnline } = await renderApp({
+    user: "Renee",
+    path: `queue/${DEAL_IDS.submitted}`,
+    backendOverrides: (backend) => ({
+      watch: watch.mockImplementation(backend.watch),
+    }),
+  });
+  await setOnline(false);
+  // Offline, a new listener receives no confirmed snapshot.
+  watch.mockImplementation(() => () => {});
+  await tapControl("Accept");
+
+  expect(screen.getByText("$0 in repairs")).toBeOnTheScreen();
+});
