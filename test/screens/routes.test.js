@@ -1,4 +1,5 @@
 import {
+  fillFields,
   findBrowserOnlyOutput,
   getTopLayer,
   renderApp,
@@ -41,7 +42,10 @@ test.each(SCREEN_STATES)(
   "$name renders its content as valid native output",
   async ({ user, path, steps, expectedText }) => {
     await renderApp({ user, path });
-    for (const { name, role } of steps) await tapControl(name, role);
+    for (const { name, role, text } of steps) {
+      if (text) await fillFields({ [name]: text });
+      else await tapControl(name, role);
+    }
 
     const [content] = getTopLayer().getAllByText(expectedText, {
       exact: false,

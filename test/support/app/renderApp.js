@@ -18,6 +18,10 @@ let scenario;
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: START_TIME });
+  // The dropdown opens its list only after it has measured its trigger.
+  View.prototype.measureInWindow.mockImplementation((callback) =>
+    callback(0, 0, 320, 48),
+  );
   const server = createSeedServer({ putFile() {} });
   scenario = await seedScenario(server);
   seededDocuments = server.db.documents;

@@ -1,4 +1,4 @@
-import { defineStates, tapOn } from "./defineStates.js";
+import { defineStates, tapOn, typeInto } from "./defineStates.js";
 import { DEAL_IDS } from "./scenario.js";
 
 const REVIEW = `queue/${DEAL_IDS.submitted}`;
@@ -19,6 +19,7 @@ export const REVIEWER_STATES = defineStates(
       "Changed since round 1",
     ],
     ["review-extreme", EXTREME, "Asking is $50,000,000"],
+    ["review-take-over", EXTREME, "Take this deal over?", tapOn("Take over")],
     ["advice-blank", `${REVIEW}/1/advice`, "What needs to change"],
     [
       "advice-items",
@@ -32,6 +33,14 @@ export const REVIEWER_STATES = defineStates(
       "As the wholesaler will see it",
       tapOn("Price too high", "checkbox"),
       tapOn("Preview"),
+    ],
+    [
+      "advice-remove",
+      `queue/${DEAL_IDS.resubmitted}/2/advice`,
+      "The text you wrote for it goes too.",
+      tapOn("Repairs understated", "checkbox"),
+      typeInto("Advice on repairs understated", "The roof alone costs more."),
+      tapOn("Repairs understated", "checkbox"),
     ],
     ["report-blank", `${REVIEW}/1/report`, "$0 in repairs"],
     [

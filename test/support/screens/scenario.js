@@ -94,6 +94,12 @@ export async function seedScenario(server) {
   for (const [index, deal] of Object.values(DEALS).entries()) {
     await seedDeal({ ...server, userIds }, { ...deal, index });
   }
+  // Dated tomorrow, so that the claim cannot expire during a run.
+  await server.callAction(
+    { uid: userIds.Sam, hoursAgo: -24 },
+    "reviews.claim",
+    { dealId: DEAL_IDS.extremeSubmitted },
+  );
   const buyerId = userIds.Jordan;
   const [showing] = await listDocuments(server, "showings", {
     buyerId,

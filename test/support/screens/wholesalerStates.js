@@ -1,4 +1,4 @@
-import { defineStates, tapOn } from "./defineStates.js";
+import { defineStates, tapOn, typeInto } from "./defineStates.js";
 import { DEAL_IDS } from "./scenario.js";
 
 const LIVE = `my-deals/${DEAL_IDS.live}`;
@@ -19,7 +19,7 @@ export const WHOLESALER_STATES = [
     [
       "live-revise",
       LIVE,
-      "Send back to review",
+      "This cancels 3 upcoming showings",
       tapOn(/^Change price or occupancy/),
     ],
     ["live-closing", LIVE, "Save the date", tapOn(/^Move the closing date/)],
@@ -35,6 +35,14 @@ export const WHOLESALER_STATES = [
       "Advice from round 1",
       tapOn(/^Rejected with advice/),
     ],
+    [
+      "live-discard",
+      LIVE,
+      "Discard what you entered?",
+      tapOn(/^Change price or occupancy/),
+      typeInto("Asking price", "125,000"),
+      tapOn("Close"),
+    ],
     ["advice", REJECTED, "three-bed houses here sell fast"],
     ["advice-math", REJECTED, "Price ceiling", tapOn("See the math")],
     ["advice-reprice", REJECTED, "New asking price", tapOn("Enter new price")],
@@ -45,13 +53,6 @@ export const WHOLESALER_STATES = [
       tapOn("Share with the seller"),
     ],
     ["advice-reply", REJECTED, "Save reply", tapOn(/^Reply to/)],
-    [
-      "advice-resubmit",
-      OVERPRICED,
-      "Ready to resubmit?",
-      tapOn(/^Use \$/),
-      tapOn("Resubmit"),
-    ],
     ["form-new", "drafts/new-deal", "Where is it?"],
     ["form-draft", `drafts/${DEAL_IDS.draft}`, "What are the numbers?"],
     [
@@ -61,6 +62,7 @@ export const WHOLESALER_STATES = [
       tapOn("Move the pin"),
     ],
     ["form-property", `${EDIT_FIELD}beds`, "Year built"],
+    ["form-picker", `${EDIT_FIELD}beds`, "Townhouse", tapOn(/^Property type/)],
     ["form-numbers", `${EDIT_FIELD}askingPrice`, "Must fix: Ask $"],
     [
       "form-date",
@@ -99,6 +101,14 @@ export const WHOLESALER_STATES = [
       "profile",
       "Delete your account?",
       tapOn(/^Delete account/),
+    ],
+    // Last, because its toast would cover the next state.
+    [
+      "advice-resubmit",
+      OVERPRICED,
+      "Ready to resubmit?",
+      tapOn(/^Use \$/),
+      tapOn("Resubmit"),
     ],
   ]),
   ...defineStates({ audience: "wholesaler", user: "Owen" }, [
