@@ -4,7 +4,7 @@ import theme from "../../styles/theme.js";
 
 export const OUTPUT_DIRECTORY = fromRoot("screenshots");
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 820, height: 1180 },
