@@ -123,7 +123,7 @@ function SessionProvider({ children }) {
   const leaveDevice = useCallback(async () => {
     // Runs first, because the list of waiting files is in `storage`.
     await dropWaitingFiles({ device, storage }).catch(() => {});
-    await storage.erase().catch(() => {});
+    await Promise.allSettled([storage.erase(), device.deleteSharedFiles()]);
     await backend.signOut();
   }, [backend, device, storage]);
 

@@ -6,6 +6,8 @@ import { Share } from "react-native";
 const shelf = () => new Directory(Paths.document, "waiting-uploads");
 const shelved = (name) => new File(shelf(), name);
 
+const getSharedDirectory = () => new Directory(Paths.cache, "shared");
+
 function deleteIfThere(file) {
   if (file.exists) file.delete();
 }
@@ -23,10 +25,13 @@ const device = {
 
   shareText: ({ title, text }) => Share.share({ title, message: text }),
   async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
+    getSharedDirectory().create({ idempotent: true });
+    const file = new File(getSharedDirectory(), name);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
+  /** Separate from shareFile, because the receiving app may read the file after the share sheet closes. */
+  deleteSharedFiles: async () => deleteIfThere(getSharedDirectory()),
 };
 
 export default device;

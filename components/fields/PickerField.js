@@ -89,6 +89,8 @@ const styles = StyleSheet.create({
   },
   list: {
     minWidth: theme.size.gallery,
+    // Keeps a long list clear of the status bar and the home indicator.
+    maxHeight: theme.size.map + theme.size.tile,
     borderWidth: 0,
     borderRadius: theme.radius.card,
     backgroundColor: theme.color.card,

@@ -43,5 +43,7 @@ export function createBrowserDevice({ announce }) {
       }).click();
       URL.revokeObjectURL(href);
     },
+    // shareFile keeps no copy of a download.
+    async deleteSharedFiles() {},
   };
 }

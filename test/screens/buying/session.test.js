@@ -1,6 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import device from "../../../services/DeviceService";
 import { renderApp, tapControl, waitUntilSettled } from "../../support/app";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 /** Restarts the app after one visit to the feed, with Firebase Auth yet to answer. */
 async function restartWithPendingAuth() {
@@ -44,7 +49,7 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
   await renderApp({
     user: "Jordan",
     path: "profile",
-    adapters: { device: { dropFile } },
+    adapters: { device: { ...device, dropFile } },
   });
   await AsyncStorage.setItem(
     "gablemark/jordan/upload/1",
@@ -55,4 +60,15 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
 
   expect(screen.getByText("Send code")).toBeVisible();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test("sign-out deletes an exported calendar file", async () => {
+  await renderApp({ user: "Jordan", path: "profile", adapters: { device } });
+  await device.shareFile({ name: "showing.ics", text: "BEGIN:VCALENDAR" });
+  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  expect(sharedFile.exists).toBe(true);
+  await tapControl(/Sign out/);
+  await tapControl("Sign out");
+
+  expect(sharedFile.exists).toBe(false);
 });

@@ -65,6 +65,7 @@ const createAdapters = () => ({
     dropTemporary: async () => {},
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    deleteSharedFiles: async () => {},
   },
   links: {
     supportEmail: "support@example.com",
