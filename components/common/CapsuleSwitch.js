@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
   half: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: theme.space.md,
+    minWidth: theme.size.button,
+    paddingHorizontal: theme.space.xs,
     borderRadius: theme.radius.pill,
     borderWidth: theme.space.hair,
     borderColor: theme.color.card,

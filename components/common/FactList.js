@@ -30,6 +30,6 @@ function FactList({ facts }) {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: "62%" } });
+const styles = StyleSheet.create({ value: { maxWidth: "75%" } });
 
 export default FactList;

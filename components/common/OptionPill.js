@@ -38,7 +38,7 @@ function OptionPill({
           size="iconSmall"
         />
       )}
-      <AppText variant="pill" color={color}>
+      <AppText variant="pill" color={color} align="center">
         {label}
       </AppText>
       {trailingIcon && (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   asTyped,
   figuresFormSchema,
@@ -40,6 +40,9 @@ export function describePricing({ target, gap }, askingPrice) {
 
 function Line({ label, theirs, variant = "body", children }) {
   const color = variant === "caption" ? "muted" : "ink";
+  const { fontScale } = useWindowDimensions();
+  const width =
+    theme.size.figureColumn * Math.min(fontScale, theme.largestFontScale);
   return (
     <Row gap="xs" wrap>
       <AppText variant={variant} color={color}>
@@ -49,7 +52,7 @@ function Line({ label, theirs, variant = "body", children }) {
         <AppText variant={variant === "label" ? "body" : variant} color={color}>
           {theirs}
         </AppText>
-        <View style={styles.yours}>{children}</View>
+        <View style={[styles.yours, { width }]}>{children}</View>
       </Row>
     </Row>
   );
@@ -160,7 +163,7 @@ function NumbersCard({ draft, work, context }) {
 
 const styles = StyleSheet.create({
   values: { marginLeft: "auto" },
-  yours: { width: theme.size.figureColumn, marginLeft: theme.space.xs },
+  yours: { marginLeft: theme.space.xs },
   inset: { paddingRight: theme.space.sm, paddingVertical: theme.space.hair },
 });
 

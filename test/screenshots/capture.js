@@ -55,7 +55,7 @@ export async function captureAtEachWidth(page, name) {
 /** A browser has no system font scale, so CSS zoom on text and fields approximates the largest. */
 export async function captureWithLargeType(page, name) {
   const styleTag = await page.addStyleTag({
-    content: `:is([dir=auto], input):not([aria-hidden=true], [aria-hidden=true] *) { zoom: ${theme.largestFontScale} }`,
+    content: `:is([dir=auto], input):not([style*=ionicons]) { zoom: ${theme.largestFontScale} }`,
   });
   await captureViewport(page, PHONE, `large-type/${name}.png`);
   await styleTag.evaluate((element) => element.remove());
