@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import {
   asTyped,
@@ -36,7 +36,24 @@ const ICONS = {
   accessNote: "key",
 };
 
-function PhotoPointers({ item, photos, onChange }) {
+/** Memoized, so that typing the item's text doesn't re-render up to 30 thumbnails. */
+const RetakeChooser = memo(function RetakeChooser({ name, photos }) {
+  const { setValue, clearErrors } = useFormContext();
+  const photoKeys = useWatch({ name: `${name}.photoKeys` }) ?? [];
+
+  function handleChange(chosenKeys) {
+    setValue(`${name}.photoKeys`, chosenKeys);
+    clearErrors(name);
+  }
+
+  return (
+    <FieldFrame label="Photos to retake">
+      <PhotoChooser photos={photos} value={photoKeys} onChange={handleChange} />
+    </FieldFrame>
+  );
+});
+
+function PhotoPointers({ name, item, photos, onChange }) {
   const [showsAll, setShowsAll] = useState(false);
   return (
     <>
@@ -61,13 +78,7 @@ function PhotoPointers({ item, photos, onChange }) {
           )}
         </Row>
       </FieldFrame>
-      <FieldFrame label="Photos to retake">
-        <PhotoChooser
-          photos={photos}
-          value={item.photoKeys}
-          onChange={(photoKeys) => onChange("photoKeys", photoKeys)}
-        />
-      </FieldFrame>
+      <RetakeChooser name={name} photos={photos} />
     </>
   );
 }
@@ -153,6 +164,7 @@ function ItemEditor({ name, context }) {
       )}
       {item.field === "photos" && (
         <PhotoPointers
+          name={name}
           item={item}
           photos={context.deal.photos}
           onChange={handleChange}

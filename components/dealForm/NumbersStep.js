@@ -1,5 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { parseDollars } from "@gablemark/domain";
+import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import useToday from "../../hooks/useToday";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
@@ -10,10 +11,13 @@ import DayField from "../fields/DayField";
 import MoneyField from "../fields/MoneyField";
 import AdviceBeside from "./AdviceBeside";
 
+const useAmounts = (...names) =>
+  useDebouncedWatch((values) =>
+    names.map((name) => parseDollars(values[name])),
+  );
+
 function OwnSpread() {
-  const amounts = useWatch({
-    name: ["askingPrice", "arvEstimate", "repairEstimate"],
-  }).map(parseDollars);
+  const amounts = useAmounts("askingPrice", "arvEstimate", "repairEstimate");
   const [askingPrice, arv, repairs] = amounts;
   return (
     !amounts.includes(null) && (
@@ -29,7 +33,7 @@ function OwnSpread() {
 
 function OwnFee() {
   const fact = feeFact(
-    ...useWatch({ name: ["askingPrice", "contractPrice"] }).map(parseDollars),
+    ...useAmounts("askingPrice", "contractPrice"),
     "Your fee",
   );
   return fact && <FactList facts={[fact]} />;

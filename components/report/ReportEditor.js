@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { FormProvider, useWatch } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 import {
   listed,
   readReportForm,
@@ -7,6 +7,7 @@ import {
   reportFormSchema,
   SYSTEMS,
 } from "@gablemark/domain";
+import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import { useDraftForm } from "../../hooks/useDraft";
 import useToday from "../../hooks/useToday";
 import { optionsOf } from "../../utils/deals";
@@ -45,7 +46,7 @@ function describeMissing(values) {
 }
 
 function PublishFooter({ insists, ...footer }) {
-  const missing = useWatch({ compute: describeMissing });
+  const missing = useDebouncedWatch(describeMissing);
   return <SendFooter error={insists ? missing : null} {...footer} />;
 }
 

@@ -1,4 +1,3 @@
-import { useWatch } from "react-hook-form";
 import {
   bigTicketCauses,
   formatDollars,
@@ -6,6 +5,7 @@ import {
   readReportForm,
   SYSTEMS,
 } from "@gablemark/domain";
+import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import Card from "../common/Card";
 import Figures from "../common/Figures";
 import Intro from "../common/Intro";
@@ -27,9 +27,7 @@ function totalsOf(values) {
 
 /** The running total, and a warning once the report's figures sink the price. */
 function ReportProgress({ deal, standard, onReject }) {
-  const { arv, repairs, systemsDone, bigTickets } = useWatch({
-    compute: totalsOf,
-  });
+  const { arv, repairs, systemsDone, bigTickets } = useDebouncedWatch(totalsOf);
   const pricing = priceDeal({
     askingPrice: deal.askingPrice,
     arv: arv ?? deal.arvEstimate,

@@ -1,6 +1,7 @@
-import { useFormContext, useWatch } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { readSystemForm, SOUND_SYSTEM, SYSTEMS } from "@gablemark/domain";
+import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
@@ -12,7 +13,7 @@ import SystemSummary, { SYSTEM_ICONS } from "./SystemSummary";
 function SystemRow({ system, insists, onOpen }) {
   const { setValue } = useFormContext();
   const name = `systems.${system}`;
-  const values = useWatch({ name });
+  const values = useDebouncedWatch(({ systems }) => systems[system]);
   const { item, problems } = readSystemForm(system, values);
   const { label } = SYSTEMS[system];
   const row = { testID: `system-${system}`, onPress: onOpen };

@@ -62,6 +62,16 @@ test("an ambiguous price stays as typed and gets its message", async () => {
   expect(screen.getByText(/The comma in “12,50”/)).toBeVisible();
 });
 
+test("the spread follows the wholesaler's estimates", async () => {
+  await openStep("numbers");
+  await fillFields({
+    "Asking price": "135k",
+    "After-repair value (ARV)": "$230,000",
+    "Estimated repairs": "25000",
+  });
+  expect(screen.getByText("$70,000")).toBeVisible();
+});
+
 test("Submit opens the step that has the first problem", async () => {
   await openStep("summary");
   await tapControl("Submit");
