@@ -1,10 +1,10 @@
 import { useState } from "react";
 import {
   BLANK_ADVICE_FORM,
-  BLANK_REPORT_FORM,
-  asTyped,
   figuresFormSchema,
   judgingContext,
+  mergeCarriedFigures,
+  mergeCarriedReport,
   readLeniently,
   readReportForm,
   roundOf,
@@ -17,11 +17,24 @@ import useLookup from "./useLookup";
 import useStandard from "./useStandard";
 import useToday from "./useToday";
 
+/** Figures, report and verdicts are saved per round, so an unsent draft can't hide a colleague's later decision. */
+const getPartName = (name, round) =>
+  name === "advice" ? name : `${name}${round}`;
+
+/** The latest `name` part that was saved before `round`, or undefined. */
+function findUnsentPart(parts, name, round) {
+  for (let earlierRound = round - 1; earlierRound > 0; earlierRound--) {
+    const part = parts[getPartName(name, earlierRound)];
+    if (part) return part;
+  }
+  return undefined;
+}
+
 /**
- * Everything a reviewer needs to judge one round. Without a `wantedRound` it is
+ * Everything a reviewer needs to judge one round. Without a `requestedRound` it is
  * the round that was current on opening, and it stays that round whatever arrives.
  */
-export default function useReviewCase(dealId, wantedRound) {
+export default function useReviewCase(dealId, requestedRound) {
   const { drafts } = useWork();
   const today = useToday();
   const live = useDealHistory(dealId, {
@@ -29,7 +42,7 @@ export default function useReviewCase(dealId, wantedRound) {
     standard: useStandard(),
   });
   const [pinnedRound, setPinnedRound] = useState(
-    wantedRound && Number(wantedRound),
+    requestedRound && Number(requestedRound),
   );
   if (!pinnedRound && live.confirmed && live.data)
     setPinnedRound(live.data.deal.round);
@@ -40,7 +53,7 @@ export default function useReviewCase(dealId, wantedRound) {
     "reviews.evidence",
     pinnedRound && { dealId },
     round,
-    { revalidateIfStale: !wantedRound },
+    { revalidateIfStale: !requestedRound },
   );
   if (!live.data) return live;
 
@@ -50,19 +63,33 @@ export default function useReviewCase(dealId, wantedRound) {
     return { ...live, status: round <= deal.round ? "loading" : "denied" };
 
   const draft = { id: dealId, round };
-  const verdictsPart = `verdicts${round}`;
 
   /** The reviewer's own work, starting from what the last round handed on. */
   function readWork(parts = drafts.partsOf(draft)) {
     return {
-      figures: parts.figures ?? {
-        arv: asTyped(review.carriedFigures?.arv),
-        repairs: asTyped(review.carriedFigures?.repairs),
-      },
-      report: parts.report ?? review.carriedReport ?? BLANK_REPORT_FORM,
+      figures:
+        parts[getPartName("figures", round)] ??
+        mergeCarriedFigures({
+          carried: review.carriedFigures,
+          unsent: findUnsentPart(parts, "figures", round),
+        }),
+      report:
+        parts[getPartName("report", round)] ??
+        mergeCarriedReport({
+          carried: review.carriedReport,
+          unsent: findUnsentPart(parts, "report", round),
+        }),
       advice: parts.advice ?? BLANK_ADVICE_FORM,
-      verdicts: parts[verdictsPart] ?? {},
+      verdicts: parts[getPartName("verdicts", round)] ?? {},
     };
+  }
+
+  function saveWork(work) {
+    const parts = Object.entries(work).map(([name, values]) => [
+      getPartName(name, round),
+      values,
+    ]);
+    drafts.save(draft, Object.fromEntries(parts));
   }
 
   const data = {
@@ -78,11 +105,8 @@ export default function useReviewCase(dealId, wantedRound) {
     isOpen: deal.status === "submitted" && deal.round === round,
     readLatestRound: () => setPinnedRound(deal.round),
     readWork,
-    saveWork: ({ verdicts, ...parts }) =>
-      drafts.save(draft, {
-        ...parts,
-        ...(verdicts && { [verdictsPart]: verdicts }),
-      }),
+    saveWork,
+    getPartName: (name) => getPartName(name, round),
     contextFor: ({ figures, report }) =>
       judgingContext({
         deal: submission.content,

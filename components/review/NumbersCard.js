@@ -5,6 +5,7 @@ import {
   asTyped,
   figuresFormSchema,
   formatDollars,
+  isReportStarted,
   readReportForm,
   spread,
 } from "@gablemark/domain";
@@ -59,21 +60,33 @@ function Line({ label, theirs, variant = "body", children }) {
 }
 
 /** The wholesaler's figures beside the reviewer's own, and what those make of the price. */
-function NumbersCard({ draft, work, context }) {
+function NumbersCard({ reviewCase, work, context }) {
   const { deal, pricing, standard, repairList } = context;
-  const form = useDraftForm(draft, "figures", {
-    schema: figuresFormSchema,
-    initial: work.figures,
-  });
+  const form = useDraftForm(
+    reviewCase.draft,
+    reviewCase.getPartName("figures"),
+    {
+      schema: figuresFormSchema,
+      initial: work.figures,
+    },
+  );
   const [showsWorking, setShowsWorking] = useState(false);
   const [typing, setTyping] = useState(false);
   const problem =
     !typing &&
     figuresFormSchema.safeParse(work.figures).error?.issues[0].message;
-  const { totalRepairs } = readReportForm(work.report);
+  const { totalRepairs, report } = readReportForm(work.report);
   const affordable = Math.min(deal.askingPrice, pricing.target ?? 0);
 
-  const figure = (name, label, theirs) => (
+  /** Otherwise the report would publish the ARV that it was started with. */
+  function copyArvToReport() {
+    if (!isReportStarted(work.report)) return;
+    reviewCase.saveWork({
+      report: { ...work.report, assessedArv: form.getValues("arv") },
+    });
+  }
+
+  const renderFigure = (name, label, theirs, onChanged) => (
     <Line label={label} theirs={formatDollars(theirs)}>
       <MoneyField
         name={name}
@@ -82,6 +95,7 @@ function NumbersCard({ draft, work, context }) {
         compact
         prefix={null}
         placeholder="Same"
+        onChanged={onChanged}
         onFocus={() => setTyping(true)}
         onBlur={() => setTyping(false)}
       />
@@ -106,8 +120,13 @@ function NumbersCard({ draft, work, context }) {
               Yours
             </AppText>
           </Line>
-          {figure("arv", "After-repair value", deal.arvEstimate)}
-          {figure("repairs", "Repairs", deal.repairEstimate)}
+          {renderFigure(
+            "arv",
+            "After-repair value",
+            deal.arvEstimate,
+            copyArvToReport,
+          )}
+          {renderFigure("repairs", "Repairs", deal.repairEstimate)}
           <Line
             variant="label"
             label="Spread"
@@ -138,9 +157,17 @@ function NumbersCard({ draft, work, context }) {
           icon="calculator-outline"
           onPress={() => setShowsWorking(true)}
         />
+        {report.assessedArv !== null &&
+          report.assessedArv !== context.figures.arv && (
+            <TextButton
+              label={`Use the report’s ${formatDollars(report.assessedArv)} ARV`}
+              icon="document-text-outline"
+              onPress={() => form.setValue("arv", asTyped(report.assessedArv))}
+            />
+          )}
         {totalRepairs > 0 && totalRepairs !== context.figures.repairs && (
           <TextButton
-            label={`Use the report’s ${formatDollars(totalRepairs)}`}
+            label={`Use the report’s ${formatDollars(totalRepairs)} repairs`}
             icon="document-text-outline"
             onPress={() => form.setValue("repairs", asTyped(totalRepairs))}
           />

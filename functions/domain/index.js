@@ -25,6 +25,7 @@ export * from "./repairPresets.js";
 export * from "./report.js";
 export * from "./reportForm.js";
 export * from "./reviewStats.js";
+export * from "./reviewWork.js";
 export * from "./search.js";
 export * from "./slots.js";
 export * from "./stored.js";

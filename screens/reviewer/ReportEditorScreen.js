@@ -1,7 +1,8 @@
 import {
-  asTyped,
   draftItem,
   flagsFor,
+  getFiguresFromReport,
+  prefillReport,
   REASONS,
   withItems,
 } from "@gablemark/domain";
@@ -16,22 +17,20 @@ function Acceptance({ reviewCase, navigation }) {
   const { deal, round, submission, draft, today, isOpen } = reviewCase;
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
-  const { report, figures } = reviewCase.readWork();
 
-  function handleReject({ arv, repairs }) {
-    const work = {
-      ...reviewCase.readWork(),
-      figures: { arv: asTyped(arv), repairs: asTyped(repairs) },
-    };
-    const context = reviewCase.contextFor(work);
-    const aboutMoney = flagsFor(context).filter(
+  function handleReject() {
+    const work = reviewCase.readWork();
+    const currentRepairs = reviewCase.contextFor(work).pricing.repairs;
+    const figures = getFiguresFromReport(work, currentRepairs);
+    const context = reviewCase.contextFor({ ...work, figures });
+    const dollarFlags = flagsFor(context).filter(
       ({ reason }) => REASONS[reason]?.targetKind === "dollars",
     );
     reviewCase.saveWork({
-      figures: work.figures,
+      figures,
       advice: withItems(
         work.advice,
-        aboutMoney.map(({ reason }) => draftItem(reason, context)),
+        dollarFlags.map(({ reason }) => draftItem(reason, context)),
       ),
     });
     navigation.navigate("Advice", { dealId: deal.id, round });
@@ -42,12 +41,11 @@ function Acceptance({ reviewCase, navigation }) {
       deal={submission.content}
       standard={reviewCase.standard}
       draft={draft}
-      part="report"
-      initial={{
-        ...report,
-        assessedArv: report.assessedArv || figures.arv,
-        assessedOn: report.assessedOn ?? today,
-      }}
+      part={reviewCase.getPartName("report")}
+      initial={prefillReport(reviewCase.readWork(), {
+        propertyType: submission.content.propertyType,
+        today,
+      })}
       notice={<CaseBanner reviewCase={reviewCase} colleague={colleague} />}
       publish={{ task: accept, label: "Accept and publish", disabled: !isOpen }}
       onPublish={(finished) => accept.run({ report: finished })}

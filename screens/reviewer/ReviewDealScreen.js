@@ -160,7 +160,7 @@ function Review({ reviewCase, navigation }) {
           </Section>
         </>
       )}
-      <NumbersCard draft={draft} work={work} context={context} />
+      <NumbersCard reviewCase={reviewCase} work={work} context={context} />
       <Loaded live={evidence} rows={1}>
         {() => <DemandCard context={context} />}
       </Loaded>
