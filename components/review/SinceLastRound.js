@@ -11,16 +11,25 @@ import { ReplyNote, STATE_LOOKS, StateChip } from "../advice/AdviceItemCard";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Icon from "../common/Icon";
+import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import PillGroup from "../common/PillGroup";
 import Section from "../common/Section";
 import { Column, Row } from "../common/Stack";
 import ChangeList from "../deals/ChangeList";
 
-const VERDICTS = [
-  { value: "confirmed", label: "Confirm" },
-  { value: "reopened", label: "Reopen" },
+const buildVerdictOptions = (confirmLabel, reopenLabel) => [
+  { value: "confirmed", label: confirmLabel },
+  { value: "reopened", label: reopenLabel },
 ];
+
+/** By item state. On an unfixed item, "Confirm" would read as "still open" and do the opposite. */
+const VERDICT_OPTIONS = {
+  met: buildVerdictOptions("Confirm", "Reopen"),
+  added: buildVerdictOptions("Confirm", "Reopen"),
+  answered: buildVerdictOptions("Agree", "Keep open"),
+  open: buildVerdictOptions("Waive", "Keep open"),
+};
 
 /** What a resubmission changed, and what became of each item of the last advice. */
 function SinceLastRound({
@@ -34,6 +43,14 @@ function SinceLastRound({
 
   return (
     <>
+      {submission.action === "revise" && (
+        <Notice
+          tone="info"
+          icon="refresh"
+          title="This deal was live"
+          text="The wholesaler’s change took it off the feed until you accept it again. Its Damage Report is kept."
+        />
+      )}
       <Section title={`Changed since round ${round - 1}`}>
         <ChangeList
           changes={changesBetween(
@@ -61,7 +78,7 @@ function SinceLastRound({
               {isOpen && (
                 <PillGroup
                   label={itemTitle(item)}
-                  options={VERDICTS}
+                  options={VERDICT_OPTIONS[item.state]}
                   value={verdicts[item.reason]}
                   onChange={(verdict) =>
                     saveWork({

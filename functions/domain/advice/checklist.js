@@ -37,8 +37,10 @@ export const checkAdvice = ({ items, before, after, replies }) =>
 export const openMustFixes = (checked) =>
   checked.filter(({ mustFix, state }) => mustFix && state === "open");
 
-/** The earlier items that the reviewer reopened, or that nobody has dealt with. */
+/** The earlier items that the reviewer reopened, or that are unfixed. A reply alone fixes nothing. */
 export const stillOpen = (earlier, verdicts) =>
   earlier.filter(({ reason, state }) =>
-    verdicts[reason] ? verdicts[reason] === "reopened" : state === "open",
+    verdicts[reason]
+      ? verdicts[reason] === "reopened"
+      : ["open", "answered"].includes(state),
   );

@@ -174,6 +174,8 @@ test("openMustFixes excludes suggestions and answered items", () => {
 test.each([
   ["open", undefined, 1],
   ["open", "confirmed", 0],
+  ["answered", undefined, 1],
+  ["answered", "confirmed", 0],
   ["added", undefined, 0],
   ["met", "reopened", 1],
 ])(

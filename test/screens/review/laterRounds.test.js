@@ -1,0 +1,114 @@
+import {
+  fillFields,
+  renderApp,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { BLANK_REPORT_FORM } from "@gablemark/domain";
+import { ACTIONS } from "../../../functions/actions.js";
+import { runAction } from "../../../functions/lib/runAction.js";
+import { DEAL_IDS, getEmail } from "../../support/screens/scenario.js";
+import { getDocument, listDocuments } from "../../support/server/documents.js";
+
+/** Runs the server action `name` as `uid`, as another device would. */
+async function callAction({ db, uid }, name, input) {
+  const [subject, action] = name.split(".");
+  await act(() =>
+    runAction({ db, now: Date.now() }, ACTIONS[subject], {
+      uid,
+      data: { action, input },
+    }),
+  );
+  await waitUntilSettled();
+}
+
+describe("after a colleague decides the round that a reviewer had drafted", () => {
+  const dealId = DEAL_IDS.submitted;
+  const openRoundOne = () =>
+    renderApp({ user: "Renee", path: `queue/${dealId}` });
+
+  /** Sam rejects round 1 with `rejectionFields`, and the wholesaler resubmits. */
+  async function advanceToRoundTwo(db, rejectionFields) {
+    const [colleague] = await listDocuments({ db }, "users", {
+      email: getEmail("Sam"),
+    });
+    const { wholesalerId } = await getDocument({ db }, `deals/${dealId}`);
+    const { content } = await getDocument({ db }, `deals/${dealId}/events/1`);
+    await callAction({ db, uid: colleague.id }, "reviews.reject", {
+      dealId,
+      version: 1,
+      advice: { text: "The price has to come down." },
+      ...rejectionFields,
+    });
+    await callAction({ db, uid: wholesalerId }, "deals.resubmit", {
+      dealId,
+      version: 2,
+      content: { ...content, askingPrice: 109_750 },
+    });
+    await tapControl("Read round 2");
+  }
+
+  test("round 2 uses the figures that the wholesaler was advised on", async () => {
+    const { db } = await openRoundOne();
+    await fillFields({ "Your after-repair value": "150k" });
+    await advanceToRoundTwo(db, { figures: { arv: 205_000, repairs: 44_000 } });
+
+    expect(screen.getByText("Right at the limit")).toBeOnTheScreen();
+  });
+
+  test("round 2 uses the colleague's report", async () => {
+    const { db } = await openRoundOne();
+    await tapControl("Accept");
+    await tapControl("Roof is sound");
+    await tapControl("Back");
+    const { systems } = BLANK_REPORT_FORM;
+    const roof = { ...systems.roof, rating: 2, cost: "11,000" };
+    await advanceToRoundTwo(db, {
+      reportDraft: { ...BLANK_REPORT_FORM, systems: { ...systems, roof } },
+    });
+    await tapControl("Accept");
+
+    expect(screen.getByText("$11,000 in repairs")).toBeOnTheScreen();
+  });
+
+  test("round 2 keeps the reviewer's own figure where the colleague gave none", async () => {
+    const { db } = await openRoundOne();
+    await fillFields({ "Your repairs": "44k" });
+    await advanceToRoundTwo(db, { figures: { arv: 205_000, repairs: null } });
+
+    expect(screen.getByLabelText("Your repairs")).toHaveDisplayValue("44k");
+  });
+});
+
+describe("an item that the wholesaler only replied to", () => {
+  const openResubmittedDeal = () =>
+    renderApp({ user: "Renee", path: `queue/${DEAL_IDS.resubmitted}` });
+
+  test("is carried forward", async () => {
+    await openResubmittedDeal();
+    await tapControl("Carry 1 open item forward");
+
+    expect(screen.getByTestId("item-title")).toBeOnTheScreen();
+  });
+
+  test("is not carried forward once the reviewer agrees", async () => {
+    await openResubmittedDeal();
+    await tapControl("Agree", "radio");
+
+    expect(screen.queryByText(/^Carry/)).not.toBeOnTheScreen();
+  });
+});
+
+test("a revised deal says that it was live", async () => {
+  const { db } = await renderApp({ user: "Renee", path: "queue" });
+  const deal = await getDocument({ db }, `deals/${DEAL_IDS.withoutTimes}`);
+  await callAction({ db, uid: deal.wholesalerId }, "deals.revise", {
+    dealId: deal.id,
+    askingPrice: deal.askingPrice - 1000,
+    occupancy: deal.occupancy,
+  });
+  await tapControl(new RegExp(deal.address));
+
+  expect(screen.getByText("This deal was live")).toBeOnTheScreen();
+});
