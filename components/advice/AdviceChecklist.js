@@ -15,11 +15,19 @@ import { AdviceOpening, ReviewerNote } from "./AdviceRecord";
 import ItemActions from "./ItemActions";
 import ReplyButton from "./ReplyButton";
 
-function progressOf(checked) {
+function describeProgress(checked, outlook) {
   if (checked.every(({ state }) => state === "open")) return undefined;
-  const left = openMustFixes(checked).length;
-  if (left === 0) return "Ready to resubmit";
-  return left === 1 ? "One fix to go" : `${left} fixes to go`;
+  const openCount = openMustFixes(checked).length;
+  if (openCount > 0)
+    return {
+      title: openCount === 1 ? "One fix to go" : `${openCount} fixes to go`,
+    };
+  // An "unlikely" outlook still holds after every item is dealt with.
+  if (outlook === "unlikely") return { title: "You can resubmit" };
+  return {
+    title: "Ready to resubmit",
+    text: "The reviewers see your changes and replies once you resubmit.",
+  };
 }
 
 /** An item that is dealt with folds to one line, and opens again on a tap. */
@@ -51,7 +59,10 @@ function AdviceChecklist({ deal, working, onEdit }) {
     <>
       <Card>
         <StatusLine deal={deal} />
-        <AdviceOpening advice={advice} progress={progressOf(checked)} />
+        <AdviceOpening
+          advice={advice}
+          progress={describeProgress(checked, advice.outlook)}
+        />
         {checked.length > 0 && (
           <StepsDone
             label="Advice dealt with"

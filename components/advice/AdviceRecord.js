@@ -1,4 +1,4 @@
-import { OUTLOOKS, sentences } from "@gablemark/domain";
+import { OUTLOOKS } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Intro from "../common/Intro";
@@ -6,7 +6,7 @@ import Notice from "../common/Notice";
 import { Column } from "../common/Stack";
 import AdviceItemCard from "./AdviceItemCard";
 
-/** How a rejection opens: its outlook and what is good. `progress` replaces the headline once work has begun. */
+/** How a rejection opens: its outlook and what is good. `progress` ({ title, text }) replaces the outlook once work has begun. */
 export function AdviceOpening({ advice: { outlook, praise }, progress }) {
   const {
     label = "Changes needed",
@@ -15,8 +15,8 @@ export function AdviceOpening({ advice: { outlook, praise }, progress }) {
   return (
     <>
       <Intro
-        title={progress ?? label}
-        text={sentences(progress && outlook && `${label}.`, meaning)}
+        title={progress?.title ?? label}
+        text={progress?.text ?? meaning}
       />
       <Notice icon="thumbs-up-outline" text={praise} />
     </>

@@ -66,7 +66,7 @@ const STEPS = {
 const ORDER = Object.keys(STEPS);
 
 /** Fields near the end of their step that have no text input whose focus would scroll to them. */
-const TRAILING_FIELDS = ["lat", "occupancy", "closingDate"];
+const TRAILING_FIELDS = ["lat", "occupancy", "closingDate", "comps"];
 
 const stepWith = (field) =>
   ORDER.find((name) => STEPS[name].fields.includes(field));

@@ -65,7 +65,11 @@ function CompsField({ sqft }) {
     field: { value: comps, onChange },
     fieldState,
   } = useController({ name: "comps" });
-  const [editing, setEditing] = useState(null);
+  const { focus } = useDealForm();
+  const startsWithNewComp = focus.reason === "arv" && comps.length < MOST_COMPS;
+  const [editing, setEditing] = useState(
+    startsWithNewComp ? comps.length : null,
+  );
   const replace = (at, ...replacement) =>
     onChange([...comps.slice(0, at), ...replacement, ...comps.slice(at + 1)]);
 

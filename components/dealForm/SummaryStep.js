@@ -11,6 +11,7 @@ import {
 } from "@gablemark/domain";
 import useStandard from "../../hooks/useStandard";
 import useToday from "../../hooks/useToday";
+import { ReviewerNote } from "../advice/AdviceRecord";
 import FixesSummary from "../advice/FixesSummary";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -155,6 +156,7 @@ function SummaryStep() {
   return (
     <>
       <UploadSummary draftId={draft.id} showsPending />
+      <ReviewerNote text={rejected?.rejection.advice.text} />
       {rejected ? (
         <FixesSummary fixes={reviewFixes(rejected, values)} />
       ) : (

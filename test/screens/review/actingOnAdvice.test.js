@@ -1,0 +1,60 @@
+import { renderApp, tapControl } from "../../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { OUTLOOKS } from "@gablemark/domain";
+import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { getDocument } from "../../support/server/documents.js";
+
+const ARV_ITEM = {
+  reason: "arv",
+  field: "arvEstimate",
+  mustFix: true,
+  text: "Back up your after-repair value with comps.",
+  target: null,
+  shots: [],
+  photoKeys: [],
+};
+
+/** Opens a deal that was rejected for its price, with `adviceOverrides` applied. */
+async function openRejectedDeal(adviceOverrides) {
+  const { db } = await renderApp({ user: "Dana", path: "my-deals" });
+  const eventPath = `deals/${DEAL_IDS.overpriced}/events/2`;
+  const { advice } = await getDocument({ db }, eventPath);
+  await act(() =>
+    db.doc(eventPath).update({ advice: { ...advice, ...adviceOverrides } }),
+  );
+  await tapControl(/88 Quarry Bend/);
+}
+
+test("the outlook goes once every must-fix item is met", async () => {
+  await openRejectedDeal({ outlook: "needs_seller" });
+  await tapControl("Use $98,000");
+
+  expect(screen.getByText("Ready to resubmit")).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/conversation with the seller/),
+  ).not.toBeOnTheScreen();
+});
+
+test("an unlikely outlook stays once every must-fix item is met", async () => {
+  await openRejectedDeal({ outlook: "unlikely" });
+  await tapControl("Use $98,000");
+
+  expect(screen.getByText("You can resubmit")).toBeOnTheScreen();
+  expect(screen.getByText(OUTLOOKS.unlikely.meaning)).toBeOnTheScreen();
+});
+
+test("free-text advice shows in the form", async () => {
+  const text = "Please come back at about $98,000.";
+  await openRejectedDeal({ items: [], text });
+  await tapControl("Edit and resubmit");
+
+  expect(screen.getByText("Check and send")).toBeOnTheScreen();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("Add comps opens the form on a new comp", async () => {
+  await openRejectedDeal({ items: [ARV_ITEM] });
+  await tapControl("Add comps");
+
+  expect(screen.getByLabelText("Sale price")).toBeOnTheScreen();
+});
