@@ -17,7 +17,7 @@ export async function listDocuments(server, collection, filters = {}) {
 }
 
 /** Converts one of the app's query descriptors (see services/) to an Admin SDK query. */
-export function buildQuery(server, { collection, where = [], orderBy, limit }) {
+function buildQuery(server, { collection, where = [], orderBy, limit }) {
   let query = server.db.collection(collection);
   for (const clause of where) query = query.where(...clause);
   if (orderBy) query = query.orderBy(...orderBy);
