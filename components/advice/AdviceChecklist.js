@@ -17,7 +17,10 @@ import ReplyButton from "./ReplyButton";
 
 function describeProgress(checked, outlook) {
   if (checked.every(({ state }) => state === "open")) return undefined;
-  const openCount = openMustFixes(checked).length;
+  const openItems = openMustFixes(checked);
+  // No edit meets a "market" item, so it is never a fix to go.
+  if (openItems.some(({ reason }) => reason === "market")) return undefined;
+  const openCount = openItems.length;
   if (openCount > 0)
     return {
       title: openCount === 1 ? "One fix to go" : `${openCount} fixes to go`,
@@ -54,11 +57,11 @@ function ChecklistItem({ item, working, onEdit }) {
 }
 
 function AdviceChecklist({ deal, working, onEdit }) {
-  const { advice, checked, values } = working;
+  const { advice, checked, content, values } = working;
   return (
     <>
       <Card>
-        <StatusLine deal={deal} />
+        <StatusLine deal={{ ...deal, closingDate: content.closingDate }} />
         <AdviceOpening
           advice={advice}
           progress={describeProgress(checked, advice.outlook)}

@@ -1,18 +1,18 @@
 import { renderApp, tapControl } from "../../support/app";
 import { act, screen } from "@testing-library/react-native";
-import { OUTLOOKS } from "@gablemark/domain";
+import { OUTLOOKS, REASONS } from "@gablemark/domain";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { getDocument } from "../../support/server/documents.js";
 
-const ARV_ITEM = {
-  reason: "arv",
-  field: "arvEstimate",
+const buildItem = (reason, target = null) => ({
+  reason,
+  field: REASONS[reason].field,
   mustFix: true,
-  text: "Back up your after-repair value with comps.",
-  target: null,
+  text: "The reviewer’s advice on this item.",
+  target,
   shots: [],
   photoKeys: [],
-};
+});
 
 /** Opens a deal that was rejected for its price, with `adviceOverrides` applied. */
 async function openRejectedDeal(adviceOverrides) {
@@ -43,6 +43,23 @@ test("an unlikely outlook stays once every must-fix item is met", async () => {
   expect(screen.getByText(OUTLOOKS.unlikely.meaning)).toBeOnTheScreen();
 });
 
+test("an item that no edit can meet is not called a fix to go", async () => {
+  await openRejectedDeal({
+    outlook: "unlikely",
+    items: [buildItem("price", 98_000), buildItem("market")],
+  });
+  await tapControl("Use $98,000");
+
+  expect(screen.getByText(OUTLOOKS.unlikely.label)).toBeOnTheScreen();
+});
+
+test("the days to closing follow an applied date", async () => {
+  await openRejectedDeal({ items: [buildItem("time", "2027-04-11")] });
+  await tapControl("Use Apr 11, 2027");
+
+  expect(screen.getByText("Closes in 40 days")).toBeOnTheScreen();
+});
+
 test("free-text advice shows in the form", async () => {
   const text = "Please come back at about $98,000.";
   await openRejectedDeal({ items: [], text });
@@ -53,7 +70,7 @@ test("free-text advice shows in the form", async () => {
 });
 
 test("Add comps opens the form on a new comp", async () => {
-  await openRejectedDeal({ items: [ARV_ITEM] });
+  await openRejectedDeal({ items: [buildItem("arv")] });
   await tapControl("Add comps");
 
   expect(screen.getByLabelText("Sale price")).toBeOnTheScreen();
