@@ -3,6 +3,7 @@ import {
   formatDollars,
   priceDeal,
   readReportForm,
+  sentences,
   SYSTEMS,
 } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
@@ -13,6 +14,8 @@ import Notice from "../common/Notice";
 import StepsDone from "../common/StepsDone";
 import TextButton from "../common/TextButton";
 import { describePricing } from "../review/NumbersCard";
+
+const SYSTEM_COUNT = Object.keys(SYSTEMS).length;
 
 function totalsOf(values) {
   const { report, totalRepairs, systemsDone } = readReportForm(values);
@@ -42,7 +45,7 @@ function ReportProgress({ deal, standard, onReject }) {
       <StepsDone
         label="Systems assessed"
         done={systemsDone}
-        total={Object.keys(SYSTEMS).length}
+        total={SYSTEM_COUNT}
       />
       <Figures
         figures={[
@@ -59,13 +62,21 @@ function ReportProgress({ deal, standard, onReject }) {
         ]}
       />
       {pricing.gap > 0 && (
-        <Notice tone="caution" title={title} text={text}>
+        <Notice
+          tone="caution"
+          title={title}
+          text={sentences(
+            text,
+            systemsDone < SYSTEM_COUNT &&
+              "This counts only the systems done so far.",
+          )}
+        >
           {onReject && (
             <TextButton
               label="Reject with these figures"
               color="caution"
               icon="arrow-redo-outline"
-              onPress={() => onReject({ arv, repairs })}
+              onPress={onReject}
             />
           )}
         </Notice>

@@ -74,6 +74,7 @@ function SinceLastRound({
                 </Column>
                 <StateChip state={item.state} />
               </Row>
+              {item.state !== "met" && <AppText>{item.text}</AppText>}
               <ReplyNote reply={item.reply} who="They" />
               {isOpen && (
                 <PillGroup

@@ -85,6 +85,14 @@ describe("an item that the wholesaler only replied to", () => {
   const openResubmittedDeal = () =>
     renderApp({ user: "Renee", path: `queue/${DEAL_IDS.resubmitted}` });
 
+  test("shows the advice that the reply answers", async () => {
+    await openResubmittedDeal();
+
+    expect(screen.getByTestId("earlier-title")).toHaveTextContent(
+      /Ask your title company for a title commitment/,
+    );
+  });
+
   test("is carried forward", async () => {
     await openResubmittedDeal();
     await tapControl("Carry 1 open item forward");
