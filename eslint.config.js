@@ -112,6 +112,7 @@ export default defineConfig([
       "expo/no-env-var-destructuring": "off",
     },
   },
+  { files: ["**/*.cjs"], languageOptions: { globals: globals.node } },
   {
     files: ["functions/domain/**"],
     rules: {

@@ -25,7 +25,7 @@ const missingSettings = Object.keys(settings)
   .filter((name) => !settings[name])
   .map((name) => `EXPO_PUBLIC_${name}`);
 
-function connect() {
+function createAdapters() {
   const app = initializeApp({
     apiKey: settings.FIREBASE_API_KEY,
     projectId: settings.FIREBASE_PROJECT_ID,
@@ -54,7 +54,7 @@ function connect() {
   };
 }
 
-const adapters = missingSettings.length === 0 ? connect() : null;
+const adapters = missingSettings.length === 0 ? createAdapters() : null;
 
 registerRootComponent(function Gablemark() {
   return <App adapters={adapters} missingSettings={missingSettings} />;

@@ -1,21 +1,25 @@
 import { mediaKeysIn } from "@gablemark/domain";
 import { useWork } from "../context/WorkContext";
 import useServerAction from "./useServerAction";
-import { useUploadHoldup } from "./useUploads";
+import { usePendingUploads } from "./useUploads";
 
 /** A server action that sends a draft: only once its files have arrived, and the draft goes only if it succeeds. */
 export default function useDraftAction(name, draftId) {
   const { drafts } = useWork();
   const action = useServerAction(name);
-  const holdup = useUploadHoldup(draftId);
+  const pendingUploads = usePendingUploads(draftId);
 
   async function run(input) {
-    const result = holdup.check(mediaKeysIn(input))
+    const result = pendingUploads.check(mediaKeysIn(input))
       ? null
       : await action.run(input);
     if (result) drafts.discard(draftId);
     return result;
   }
 
-  return { run, busy: action.busy, error: holdup.error ?? action.error };
+  return {
+    run,
+    busy: action.busy,
+    error: pendingUploads.error ?? action.error,
+  };
 }

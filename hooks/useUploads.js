@@ -55,7 +55,7 @@ export function useDraftUploads(draftId) {
   return { failedKeys, pendingCount };
 }
 
-function describeHoldup(statuses, preparingCount) {
+function describePendingUploads(statuses, preparingCount) {
   const pendingCount = statuses.length + preparingCount;
   if (pendingCount === 0) return null;
   if (statuses.includes("failed"))
@@ -66,14 +66,14 @@ function describeHoldup(statuses, preparingCount) {
 }
 
 /** `check(keys)` says whether any of a draft's files has yet to arrive. `error` then says why, until they all have. */
-export function useUploadHoldup(draftId) {
+export function usePendingUploads(draftId) {
   const { drafts, uploads } = useWork();
   const [checkedKeys, setCheckedKeys] = useState(null);
 
   function getMessage(keys) {
     const { files = {} } = drafts.valuesOf(draftId);
     const state = uploads.store.getState();
-    return describeHoldup(
+    return describePendingUploads(
       keys
         .filter((key) => files[key] === false)
         .map((key) => state.byKey[key]?.status),

@@ -2,13 +2,14 @@ import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-// Found by name each time, since the document folder's path changes when the app is updated.
-const shelf = () => new Directory(Paths.document, "waiting-uploads");
-const shelved = (name) => new File(shelf(), name);
+// Found by name each time, since the document directory's path changes when the app is updated.
+const getUploadDirectory = () =>
+  new Directory(Paths.document, "waiting-uploads");
+const getUploadFile = (name) => new File(getUploadDirectory(), name);
 
 const getSharedDirectory = () => new Directory(Paths.cache, "shared");
 
-function deleteIfThere(file) {
+function deleteIfExists(file) {
   if (file.exists) file.delete();
 }
 
@@ -16,12 +17,13 @@ function deleteIfThere(file) {
 const device = {
   /** Copies a picked file out of the cache, which the system may empty. */
   async keepFile(uri, name) {
-    shelf().create({ idempotent: true });
-    await new File(uri).copy(shelved(name));
+    getUploadDirectory().create({ idempotent: true });
+    await new File(uri).copy(getUploadFile(name));
   },
-  fileUri: async (name) => (shelved(name).exists ? shelved(name).uri : null),
-  dropFile: async (name) => deleteIfThere(shelved(name)),
-  dropTemporary: async (uri) => deleteIfThere(new File(uri)),
+  fileUri: async (name) =>
+    getUploadFile(name).exists ? getUploadFile(name).uri : null,
+  dropFile: async (name) => deleteIfExists(getUploadFile(name)),
+  dropTemporary: async (uri) => deleteIfExists(new File(uri)),
 
   shareText: ({ title, text }) => Share.share({ title, message: text }),
   async shareFile({ name, mimeType, text }) {
@@ -31,7 +33,7 @@ const device = {
     await shareAsync(file.uri, { mimeType });
   },
   /** Separate from shareFile, because the receiving app may read the file after the share sheet closes. */
-  deleteSharedFiles: async () => deleteIfThere(getSharedDirectory()),
+  deleteSharedFiles: async () => deleteIfExists(getSharedDirectory()),
 };
 
 export default device;

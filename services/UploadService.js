@@ -9,7 +9,7 @@ const STALL_TIMEOUT_MS = 90_000;
 
 export class DeviceWriteError extends Error {}
 
-const shelfName = (key) => key.replaceAll("/", "_");
+const toLocalFileName = (key) => key.replaceAll("/", "_");
 
 /** Rejects after STALL_TIMEOUT_MS without progress: on a weak signal a request may never settle. */
 function putWithTimeout(mediaStore, key, file, onProgress) {
@@ -50,16 +50,16 @@ export function createUploads({
 }) {
   const store = createStore(() => ({ byKey: {}, batches: {}, loaded: false }));
   let online = false;
-  let draining = false;
+  let isProcessingQueue = false;
 
   const entries = () => Object.values(store.getState().byKey);
-  const isWanted = (key) => key in store.getState().byKey;
+  const isQueued = (key) => key in store.getState().byKey;
   const show = (upload) =>
     store.setState(({ byKey }) => ({
       byKey: { ...byKey, [upload.key]: upload },
     }));
   const update = (key, fields) =>
-    isWanted(key) && show({ ...store.getState().byKey[key], ...fields });
+    isQueued(key) && show({ ...store.getState().byKey[key], ...fields });
 
   const getDraftFiles = (draft) => drafts.partsOf(draft).files ?? {};
   const setUploaded = (draft, key, isUploaded) =>
@@ -72,7 +72,9 @@ export function createUploads({
     store.setState(({ byKey: { [key]: removed, ...byKey } }) => ({ byKey }));
     await Promise.allSettled([storage.remove(`upload/${key}`)]);
     await Promise.allSettled(
-      storedKeys(key).map((storedKey) => device.dropFile(shelfName(storedKey))),
+      storedKeys(key).map((storedKey) =>
+        device.dropFile(toLocalFileName(storedKey)),
+      ),
     );
   }
 
@@ -80,9 +82,9 @@ export function createUploads({
     const keys = storedKeys(key);
     try {
       for (const [index, storedKey] of keys.entries()) {
-        if (!isWanted(key)) return;
+        if (!isQueued(key)) return;
         const file = {
-          uri: await device.fileUri(shelfName(storedKey)),
+          uri: await device.fileUri(toLocalFileName(storedKey)),
           mimeType: mediaType(storedKey),
         };
         await putWithTimeout(mediaStore, storedKey, file, (fraction) =>
@@ -103,30 +105,30 @@ export function createUploads({
       update(key, { status: online ? "failed" : "waiting" });
       return;
     }
-    if (!isWanted(key)) {
+    if (!isQueued(key)) {
       // Removed in mid-transfer, so the file arrived after its deletion.
-      eraseQuietly(draft, [key]);
+      tryDeleteFiles(draft, [key]);
       return;
     }
     if (getDraftFiles(draft)[key] === false) setUploaded(draft, key, true);
     await dequeueUpload(key);
   }
 
-  async function drain() {
+  async function processQueue() {
     const next = entries().find(({ status }) => status === "waiting");
-    if (draining || !online || !next) return;
-    draining = true;
-    await sendUpload(next).finally(() => (draining = false));
-    drain();
+    if (isProcessingQueue || !online || !next) return;
+    isProcessingQueue = true;
+    await sendUpload(next).finally(() => (isProcessingQueue = false));
+    processQueue();
   }
 
   function retry(key) {
     update(key, { status: "waiting", progress: 0 });
-    drain();
+    processQueue();
   }
 
   /** Erases files added in this draft, unless it was sent meanwhile: submitted files are shared and stay. */
-  async function erase(draft, keys) {
+  async function deleteFiles(draft, keys) {
     await Promise.all(keys.map(dequeueUpload));
     // A reviewer's photo may already be in a report that was handed on.
     if (
@@ -141,8 +143,9 @@ export function createUploads({
   }
 
   // A file that can't be erased now is only unused, and no reason to stop the user.
-  const eraseQuietly = (draft, keys) => erase(draft, keys).catch(() => {});
-  const addedTo = (draft) => Object.keys(getDraftFiles(draft));
+  const tryDeleteFiles = (draft, keys) =>
+    deleteFiles(draft, keys).catch(() => {});
+  const listDraftFileKeys = (draft) => Object.keys(getDraftFiles(draft));
 
   return {
     store,
@@ -161,7 +164,7 @@ export function createUploads({
       });
       try {
         for (const [index, storedKey] of storedKeys(key).entries())
-          await device.keepFile(uris[index], shelfName(storedKey));
+          await device.keepFile(uris[index], toLocalFileName(storedKey));
         await storage.write(`upload/${key}`, { key, draft });
       } catch (cause) {
         await dequeueUpload(key);
@@ -173,19 +176,19 @@ export function createUploads({
       return key;
     },
     remove: (draft, key) =>
-      eraseQuietly(
+      tryDeleteFiles(
         draft,
-        addedTo(draft).filter((added) => added === key),
+        listDraftFileKeys(draft).filter((added) => added === key),
       ),
-    removeAll: (draft) => eraseQuietly(draft, addedTo(draft)),
-    waitingUri: (stored) => device.fileUri(shelfName(stored)),
+    removeAll: (draft) => tryDeleteFiles(draft, listDraftFileKeys(draft)),
+    waitingUri: (stored) => device.fileUri(toLocalFileName(stored)),
     async restore() {
       const saved = await storage.readAll("upload/");
       saved.forEach((upload) =>
         show({ ...upload, status: "waiting", progress: 0 }),
       );
       store.setState({ loaded: true });
-      drain();
+      processQueue();
     },
     setOnline(isOnline) {
       online = isOnline;
@@ -202,5 +205,5 @@ export async function dropWaitingFiles({ device, storage }) {
   const keys = (await storage.readAll("upload/")).flatMap(({ key }) =>
     storedKeys(key),
   );
-  await Promise.all(keys.map((key) => device.dropFile(shelfName(key))));
+  await Promise.all(keys.map((key) => device.dropFile(toLocalFileName(key))));
 }

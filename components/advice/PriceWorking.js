@@ -2,7 +2,7 @@ import {
   formatDollars,
   planForTarget,
   priceDeal,
-  repairLines,
+  buildRepairLines,
 } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
@@ -31,7 +31,7 @@ function PriceWorking({
   const plan =
     target !== null &&
     planForTarget({ target, contractPrice: deal.contractPrice, standard });
-  const costs = repairLines({ repairList, figures: { repairs } });
+  const costs = buildRepairLines({ repairList, figures: { repairs } });
   const over = deal.askingPrice - target;
 
   return (
@@ -75,7 +75,7 @@ function PriceWorking({
               plan.sellerPrice !== null &&
                 !(plan.fee >= standard.feeToKeep) &&
                 line(
-                  `Seller’s price that keeps a ${formatDollars(standard.feeToKeep)} fee`,
+                  `Contract price that keeps a ${formatDollars(standard.feeToKeep)} fee`,
                   plan.sellerPrice,
                   { total: true },
                 ),

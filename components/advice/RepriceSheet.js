@@ -80,7 +80,7 @@ function RepriceSheet({
     >
       <MoneyField
         name="contractPrice"
-        label="Seller’s price"
+        label="Contract price"
         optional={content.contractPrice === null}
         hint={
           needsSeller

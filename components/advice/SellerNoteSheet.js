@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { sellerNote } from "@gablemark/domain";
+import { buildSellerNote } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
 import { announce } from "../../utils/announce";
 import AppText from "../common/AppText";
@@ -11,7 +11,7 @@ import Sheet from "../modals/Sheet";
 
 function SellerNoteSheet({ advice, deal, onClose }) {
   const { device } = useAdapters();
-  const text = sellerNote({ advice, deal });
+  const text = buildSellerNote({ advice, deal });
 
   async function handleCopy() {
     await setStringAsync(text);

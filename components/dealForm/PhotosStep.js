@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import {
   LEAST_PHOTOS,
-  missingShots,
+  findMissingShots,
   MOST_PHOTOS,
   SHOTS,
-  shotsStillWanted,
+  findPendingShots,
 } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { usePhotoAttacher } from "../../hooks/useAttacher";
@@ -42,12 +42,12 @@ function PhotosStep() {
     ({ reason }) => reason === "photos",
   );
   const wanted = advised
-    ? shotsStillWanted({
+    ? findPendingShots({
         item: advised,
         before: rejected.submission.content,
         after: { photos },
       })
-    : missingShots({ propertyType, photos });
+    : findMissingShots({ propertyType, photos });
   const [shooting, setShooting] = useState(
     focus.reason === "photos" ? wanted[0] : null,
   );

@@ -1,5 +1,5 @@
 import {
-  compFaults,
+  findCompFaults,
   formatDay,
   formatDollars,
   groupDigits,
@@ -12,7 +12,7 @@ import ListRow from "../common/ListRow";
 
 /** A comparable sale, and whether it can be used for a property of `sqft`. */
 function CompRow({ comp, sqft, ...row }) {
-  const faults = compFaults(comp, {
+  const faults = findCompFaults(comp, {
     sqft: sqft ?? comp.sqft,
     today: useToday(),
   });

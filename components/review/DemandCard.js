@@ -61,20 +61,32 @@ function Chart({ bars }) {
   );
 }
 
-function DemandCard({ context: { appetite, deal, pricing } }) {
-  const buyersAt = (price) => demandAt(appetite, price, pricing);
+function describeDemand({ appetite, deal, pricing }) {
+  if (!appetite) {
+    return {
+      title: "Too little to go on",
+      detail: "Demand shows once buyers have saved ten searches.",
+    };
+  }
   const { target, gap } = pricing;
-  const [title, detail] = appetite
-    ? [
-        `${counted(buyersAt(deal.askingPrice), "buyer is", "buyers are")} looking for this deal`,
-        target !== null && gap > 0
-          ? `${buyersAt(target)} would be at ${formatDollars(target)}`
-          : "From buyers’ saved searches",
-      ]
-    : [
-        "Too little to go on",
-        "Demand shows once buyers have saved ten searches.",
-      ];
+  const countAtAsking = demandAt(appetite, deal.askingPrice, pricing);
+  const countAtTarget =
+    target !== null && gap > 0 ? demandAt(appetite, target, pricing) : 0;
+  return {
+    title:
+      countAtAsking === 0
+        ? "No buyer is looking at this price"
+        : `${counted(countAtAsking, "buyer is", "buyers are")} looking for this deal`,
+    detail:
+      countAtTarget === 0
+        ? "From buyers’ saved searches"
+        : `${countAtTarget} would be at ${formatDollars(target)}`,
+  };
+}
+
+function DemandCard({ context }) {
+  const { appetite, deal, pricing } = context;
+  const { title, detail } = describeDemand(context);
 
   return (
     <Card>
@@ -87,10 +99,12 @@ function DemandCard({ context: { appetite, deal, pricing } }) {
       </Row>
       {appetite && (
         <Chart
-          bars={pricesToChart(deal.askingPrice, target).map((price) => ({
-            price,
-            buyers: buyersAt(price),
-          }))}
+          bars={pricesToChart(deal.askingPrice, pricing.target).map(
+            (price) => ({
+              price,
+              buyers: demandAt(appetite, price, pricing),
+            }),
+          )}
         />
       )}
     </Card>

@@ -150,6 +150,9 @@ function NumbersCard({ reviewCase, work, context }) {
           </Line>
         </Column>
       </FormProvider>
+      <AppText variant="caption">
+        Spread is the after-repair value less price and repairs.
+      </AppText>
       <Notice tone="danger" text={problem} />
       <Row gap="lg" wrap>
         <TextButton

@@ -5,7 +5,7 @@ import {
   itemTitle,
   itemWeight,
   roundOf,
-  stillOpen,
+  findOpenItems,
 } from "@gablemark/domain";
 import { ReplyNote, STATE_LOOKS, StateChip } from "../advice/AdviceItemCard";
 import AppText from "../common/AppText";
@@ -39,7 +39,7 @@ function SinceLastRound({
 }) {
   const previous = roundOf(events, round - 1);
   const note = previous.rejection?.advice.text;
-  const open = stillOpen(submission.earlier, verdicts);
+  const open = findOpenItems(submission.earlier, verdicts);
 
   return (
     <>

@@ -15,7 +15,7 @@ async function markOldNotificationsRead(server) {
 }
 
 /** Creates the demo data by running the real server actions with a backdated clock. */
-export async function seed({ putFile }) {
+export async function seedDatabase({ putFile }) {
   const server = createSeedServer({ putFile });
   const userIds = await seedAccounts(server);
   for (const [index, deal] of DEMO_DEALS.entries()) {

@@ -98,16 +98,16 @@ export function buildReport(
   { photos },
   assessedOn,
 ) {
-  const appliesTo = (system) =>
+  const isApplicable = (system) =>
     system in repairs || (propertyType !== "land" && system !== "other");
   const systems = Object.keys(SYSTEMS);
   const items = systems
-    .filter(appliesTo)
+    .filter(isApplicable)
     .map((system) => buildReportItem(system, repairs[system] ?? 0, photos));
   const [costliest] = items.toSorted((a, b) => b.cost - a.cost);
   return {
     items,
-    notApplicable: systems.filter((system) => !appliesTo(system)),
+    notApplicable: systems.filter((system) => !isApplicable(system)),
     summary:
       propertyType === "land"
         ? "A level lot with water and sewer at the street. It only needs clearing."

@@ -1,5 +1,8 @@
 import { plusDays, SLOT_MINUTES } from "@gablemark/domain";
-import { dayIn, instantIn } from "../../functions/lib/propertyTime.js";
+import {
+  getZonedDay,
+  getZonedInstant,
+} from "../../functions/lib/propertyTime.js";
 import { readPath } from "../../functions/lib/store.js";
 import { readOpenWindows } from "../../functions/showings/availability.js";
 
@@ -23,7 +26,7 @@ const ACCESS_INSTRUCTIONS = {
 const readDeal = ({ getContext, dealId }) =>
   readPath(getContext(0), `deals/${dealId}`);
 const getDay = ({ getTime }, timeZone, dayOffset) =>
-  plusDays(dayIn(timeZone, getTime(0)), dayOffset);
+  plusDays(getZonedDay(timeZone, getTime(0)), dayOffset);
 
 /** `dayOffsets` count from today, in the property's time zone. */
 export async function addTimes(
@@ -60,7 +63,7 @@ export async function bookShowing(
     viewedAt: new Date(replay.getTime(hoursAgo)),
   });
 
-  const start = instantIn(
+  const start = getZonedInstant(
     timeZone,
     getDay(replay, timeZone, dayOffset),
     hour * 60,

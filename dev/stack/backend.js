@@ -35,7 +35,7 @@ export async function startBackend(
 
 /** Triggers stay off, or weeks of back-dated history would all be mailed now. */
 export async function seedDemoData(stack) {
-  const { seed } = await import("../seed/index.js");
+  const { seedDatabase } = await import("../seed/index.js");
   const { putFile } = createServerClient(originOf(stack, "standIns"));
-  return withoutTriggers(stack, () => seed({ putFile }));
+  return withoutTriggers(stack, () => seedDatabase({ putFile }));
 }

@@ -16,7 +16,7 @@ import {
   standardFrom,
   versionField,
 } from "@gablemark/domain";
-import { dayIn } from "../lib/propertyTime.js";
+import { getZonedDay } from "../lib/propertyTime.js";
 import { readPath } from "../lib/store.js";
 import { timeZoneAt } from "../places/timeZone.js";
 import { readOpenWindows } from "../showings/availability.js";
@@ -51,7 +51,7 @@ function queueRow(call, content, { round, timeZone, settings }) {
   const context = judgingContext({
     deal: content,
     standard: standardFrom(settings),
-    today: dayIn(timeZone, call.now),
+    today: getZonedDay(timeZone, call.now),
   });
   return {
     address,

@@ -16,7 +16,7 @@ function isSaleTooOld(soldOn, today) {
 }
 
 /** Why a comparable sale can't be used. Empty when it can. */
-export function compFaults(comp, { sqft, today }) {
+export function findCompFaults(comp, { sqft, today }) {
   const sizePercent = (Math.abs(comp.sqft - sqft) * 100) / sqft;
   return [
     comp.miles > MOST_MILES && `is ${counted(comp.miles, "mile")} away`,
@@ -29,7 +29,7 @@ export function compFaults(comp, { sqft, today }) {
 /** Median price per square foot of the usable comps, times the area. Null with fewer than three. */
 export function valueFromComps({ comps, sqft, today }) {
   const rates = comps
-    .filter((comp) => compFaults(comp, { sqft, today }).length === 0)
+    .filter((comp) => findCompFaults(comp, { sqft, today }).length === 0)
     .map((comp) => comp.price / comp.sqft)
     .sort((a, b) => a - b);
   if (rates.length < LEAST_USABLE) return null;

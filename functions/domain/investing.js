@@ -52,7 +52,7 @@ export function rentalReturn({
   };
 }
 
-function assumed(unit, least, most) {
+function buildAssumptionField(unit, least, most) {
   const message = `Enter ${least} to ${most}.`;
   return typed(
     readQuantity("7.5", unit),
@@ -63,23 +63,23 @@ function assumed(unit, least, most) {
 const assumedDollars = (name) => typedDollars(dollarsField(name, 0, 1_000_000));
 
 export const flipAssumptionsSchema = z.object({
-  buyingPercent: assumed("percent", 0, 100),
-  sellingPercent: assumed("percent", 0, 100),
-  months: assumed("months", 0, 120),
+  buyingPercent: buildAssumptionField("percent", 0, 100),
+  sellingPercent: buildAssumptionField("percent", 0, 100),
+  months: buildAssumptionField("months", 0, 120),
   monthlyHolding: assumedDollars("the monthly cost, or 0"),
-  borrowedPercent: assumed("percent", 0, 100),
-  ratePercent: assumed("percent", 0, 100),
+  borrowedPercent: buildAssumptionField("percent", 0, 100),
+  ratePercent: buildAssumptionField("percent", 0, 100),
 });
 
 export const rentalAssumptionsSchema = z.object({
   monthlyRent: assumedDollars("the rent you expect"),
-  vacancyPercent: assumed("percent", 0, 100),
-  managementPercent: assumed("percent", 0, 100),
+  vacancyPercent: buildAssumptionField("percent", 0, 100),
+  managementPercent: buildAssumptionField("percent", 0, 100),
   yearlyCosts: assumedDollars("the yearly cost, or 0"),
-  downPercent: assumed("percent", 0, 100),
-  ratePercent: assumed("percent", 0, 100),
-  years: assumed("years", 1, 50),
-  buyingPercent: assumed("percent", 0, 100),
+  downPercent: buildAssumptionField("percent", 0, 100),
+  ratePercent: buildAssumptionField("percent", 0, 100),
+  years: buildAssumptionField("years", 1, 50),
+  buyingPercent: buildAssumptionField("percent", 0, 100),
 });
 
 export const USUAL_ASSUMPTIONS = {

@@ -33,7 +33,7 @@ const UNITS = {
 };
 
 // Skips \p{No}, because NFKC would turn "10³" into "103".
-const plain = (text) =>
+const normalizeText = (text) =>
   removeInvisibleCharacters(text)
     .replace(/\P{No}+/gu, (segment) => segment.normalize("NFKC"))
     .replace(/\s+/g, " ")
@@ -47,7 +47,7 @@ function describeUnreadableNumber(text, example) {
 }
 
 function readFigure(text, { labels, hasThousands, example }) {
-  const typed = plain(text);
+  const typed = normalizeText(text);
   if (typed.length > LONGEST)
     return { problem: `That’s too long. Enter a number, like ${example}.` };
 
@@ -96,12 +96,12 @@ export const readQuantity =
     readFigure(text.replace(ONE_HALF, ".5"), { ...UNITS[unit], example });
 
 export const readSquareFeet = (text) =>
-  /\bacres?\b|\d ?ac/.test(plain(text))
+  /\bacres?\b|\d ?ac/.test(normalizeText(text))
     ? { problem: "Enter square feet, not acres. One acre is 43,560 sq ft." }
     : readQuantity("1,420", "sqft")(text);
 
 export function readPhone(text) {
-  const typed = plain(text).replace(/^tel:/, "");
+  const typed = normalizeText(text).replace(/^tel:/, "");
   if (/\d.?.?(x|ext\.?|extension|#) ?\d+$/.test(typed)) {
     return { problem: "Leave off the extension and give a direct number." };
   }
@@ -114,7 +114,7 @@ export function readPhone(text) {
 }
 
 export function readZip(text) {
-  const match = /^(\d{5})(?: ?-? ?\d{4})?$/.exec(plain(text));
+  const match = /^(\d{5})(?: ?-? ?\d{4})?$/.exec(normalizeText(text));
   return match
     ? { value: match[1] }
     : { problem: "Enter a five-digit ZIP code." };

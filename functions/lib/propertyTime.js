@@ -6,11 +6,11 @@ import { DAY, MINUTE, utcDay } from "@gablemark/domain";
 const getOffset = (timeZone, time) =>
   tzOffset(timeZone, new Date(time)) * MINUTE;
 
-export const dayIn = (timeZone, time) =>
+export const getZonedDay = (timeZone, time) =>
   utcDay(time + getOffset(timeZone, time));
 
 /** The first instant a zone's clocks show this day and minute, or null if they skip it. */
-export function instantIn(timeZone, day, minutes) {
+export function getZonedInstant(timeZone, day, minutes) {
   const wallTime = Date.parse(day) + minutes * MINUTE;
   const candidates = [wallTime - DAY, wallTime + DAY].map(
     (time) => wallTime - getOffset(timeZone, time),

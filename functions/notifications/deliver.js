@@ -3,7 +3,7 @@ import { warn } from "firebase-functions/logger";
 import { HOUR, isActive, wantsNotice } from "@gablemark/domain";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath } from "../lib/store.js";
-import { notificationMail } from "./mails.js";
+import { buildNotificationMail } from "./mails.js";
 
 const RETRY_FOR = 6 * HOUR;
 
@@ -22,7 +22,7 @@ const CHANNELS = {
       (await readPath(server, `deals/${dealId}/events/${adviceVersion}`));
     await server.mailer.send({
       to: user.email,
-      ...notificationMail(notification, rejection?.advice),
+      ...buildNotificationMail(notification, rejection?.advice),
     });
   },
 };

@@ -17,7 +17,7 @@ const paragraph = (text, style = "") =>
 /** Mail clients decode "=?...?=" in a header (RFC 2047), so users' text must not contain "=?". */
 const toSubjectLine = (text) => tidyLine(text).replaceAll("=?", "= ?");
 
-function mail({ subject, heading, text, html, footer }) {
+function buildMail({ subject, heading, text, html, footer }) {
   return {
     subject: toSubjectLine(subject),
     text: `${heading}\n\n${text}\n\n${footer}\n`,
@@ -67,7 +67,7 @@ const renderAdvice = ({ outlook, praise, items, text }) =>
 
 export function signInMail(code, minutes) {
   const note = `Enter it in the app within ${minutes} minutes. It works once.`;
-  return mail({
+  return buildMail({
     subject: `${code} is your Gablemark code`,
     heading: "Your sign-in code",
     text: `${code}\n\n${note}`,
@@ -80,11 +80,11 @@ export function signInMail(code, minutes) {
   });
 }
 
-export function notificationMail({ title, body, address }, advice) {
+export function buildNotificationMail({ title, body, address }, advice) {
   const next = advice
     ? "Open the deal in Gablemark to work through this. The app checks your fixes as you make them."
     : "Open Gablemark for the details.";
-  return mail({
+  return buildMail({
     subject: address ? `${title}: ${address}` : title,
     heading: title,
     text: [body, advice && adviceAsText(advice), next]

@@ -5,7 +5,7 @@ import {
   figuresSchema,
   formatDollars,
   freezeAdvice,
-  itemProblem,
+  findItemProblem,
   itemTitle,
   judgingContext,
   mediaOwner,
@@ -31,10 +31,10 @@ import {
   recordChange,
   requireVisible,
 } from "../deals/moveDeal.js";
-import { dayIn } from "../lib/propertyTime.js";
+import { getZonedDay } from "../lib/propertyTime.js";
 import { notify } from "../notifications/notify.js";
 import { readsReview } from "./claims.js";
-import { storedAppetite } from "./evidence.js";
+import { readStoredAppetite } from "./evidence.js";
 import { noteReasons, tallyDecision } from "./tally.js";
 
 const readsCase = (input) => ({ ...readsDeal(input), ...readsReview(input) });
@@ -68,7 +68,7 @@ function requireUsablePhotos({ uid }, review, systems) {
 }
 
 /** Works out a report's totals. Returns what it changes on the deal, and the write that publishes it. */
-function assess(call, { deal, review }) {
+function assessReport(call, { deal, review }) {
   const { report } = call.input;
   refuseIf(report.assessedOn > getLatestToday(call.now), "invalid_input", {
     field: "report.assessedOn",
@@ -132,7 +132,7 @@ export const accept = {
   async change(call, docs) {
     requireUndecided(call, docs);
     const { deal } = docs;
-    const { changes, event, review, publish } = assess(call, docs);
+    const { changes, event, review, publish } = assessReport(call, docs);
     const result = await moveDeal(call, deal, "accept", {
       changes: { ...changes, ...decidedBy(call), liveAt: new Date(call.now) },
       event: { ...event, verdicts: call.input.verdicts },
@@ -160,7 +160,7 @@ export const correctReport = {
       docs.deal.reportVersion !== call.input.reportVersion,
       "report_changed",
     );
-    const { publish, ...change } = assess(call, docs);
+    const { publish, ...change } = assessReport(call, docs);
     publish();
     return recordChange(call, docs.deal, "correctReport", change);
   },
@@ -176,7 +176,7 @@ function adviceAsGiven(
       (key) => !deal.photoKeys.includes(key),
     );
     refuseIf(
-      pointsElsewhere || itemProblem(item, submission.content),
+      pointsElsewhere || findItemProblem(item, submission.content),
       "invalid_input",
       { field: `advice.${item.reason}` },
     );
@@ -184,10 +184,10 @@ function adviceAsGiven(
   const context = judgingContext({
     deal: submission.content,
     standard: standardFrom(settings),
-    today: dayIn(deal.timeZone, now),
+    today: getZonedDay(deal.timeZone, now),
     figures,
     reportItems: reportDraft ? readReportForm(reportDraft).report.items : [],
-    appetite: storedAppetite(demand, deal),
+    appetite: readStoredAppetite(demand, deal),
   });
   return freezeAdvice(advice, context, {
     round: deal.round,

@@ -110,7 +110,7 @@ export const storeAppetite = ({ db, now }, deal, appetite) =>
     expiresAt: new Date(now + 7 * DAY),
   });
 
-export const storedAppetite = (demand, deal) =>
+export const readStoredAppetite = (demand, deal) =>
   demand?.round === deal.round ? JSON.parse(gunzipSync(demand.appetite)) : null;
 
 /** What the rest of the marketplace says about a deal. */

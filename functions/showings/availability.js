@@ -9,7 +9,7 @@ import {
   timesSchema,
 } from "@gablemark/domain";
 import { dealInput, readsDeal } from "../deals/moveDeal.js";
-import { instantIn } from "../lib/propertyTime.js";
+import { getZonedInstant } from "../lib/propertyTime.js";
 import { readQuery } from "../lib/store.js";
 import { cancelShowing, readFutureShowings } from "./cancelShowing.js";
 
@@ -33,8 +33,8 @@ const noteLastTime = ({ db, tx }, dealId, windows) =>
 function windowOn({ timeZone, occupancy }, day, { from, to }) {
   const fixedSlot = occupancy === "occupied";
   refuseIf(fixedSlot && to - from !== SLOT_MINUTES, "slot_off_grid");
-  const start = instantIn(timeZone, day, from);
-  const end = fixedSlot ? start + SLOT : instantIn(timeZone, day, to);
+  const start = getZonedInstant(timeZone, day, from);
+  const end = fixedSlot ? start + SLOT : getZonedInstant(timeZone, day, to);
   refuseIf(start === null || end === null, "time_skipped");
   return { start, end, fixedSlot };
 }

@@ -7,7 +7,7 @@ import {
 } from "react-hook-form";
 import {
   adviceFormSchema,
-  adviceLength,
+  getAdviceLength,
   draftItem,
   freezeAdvice,
   LEAST_ADVICE_LENGTH,
@@ -39,7 +39,7 @@ import useReviewCase from "../../hooks/useReviewCase";
 import { optionsOf } from "../../utils/deals";
 
 function OwnWords({ isOnlyAdvice }) {
-  const length = useWatch({ name: "text", compute: adviceLength });
+  const length = useWatch({ name: "text", compute: getAdviceLength });
   const count =
     length < LEAST_ADVICE_LENGTH
       ? `${length} of at least ${LEAST_ADVICE_LENGTH} characters`

@@ -11,7 +11,7 @@ import usePaged from "../../hooks/usePaged";
 import { dealsWithoutTimesSource } from "../../services/ShowingService";
 import { displayCity } from "../../utils/deals";
 
-function headline({ data, hasMore }) {
+function getHeadline({ data, hasMore }) {
   if (!data) return { title: "Showings" };
   if (data.length === 0)
     return {
@@ -31,7 +31,7 @@ function CalendarScreen({ navigation }) {
   return (
     <AgendaScreen home title="Showing Calendar">
       <Card gap="xs">
-        <Intro {...headline(withoutTimes)} />
+        <Intro {...getHeadline(withoutTimes)} />
         <RowGroup bare>
           {withoutTimes.data?.map((deal) => (
             <DealRow

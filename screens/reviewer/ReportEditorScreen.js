@@ -4,7 +4,7 @@ import {
   getFiguresFromReport,
   prefillReport,
   REASONS,
-  withItems,
+  appendItems,
 } from "@gablemark/domain";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import ReportEditor from "../../components/report/ReportEditor";
@@ -28,7 +28,7 @@ function Acceptance({ reviewCase, navigation }) {
     );
     reviewCase.saveWork({
       figures,
-      advice: withItems(
+      advice: appendItems(
         work.advice,
         dollarFlags.map(({ reason }) => draftItem(reason, context)),
       ),

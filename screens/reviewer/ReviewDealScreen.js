@@ -1,10 +1,10 @@
 import { useState } from "react";
 import {
   ANSWER_WITHIN,
-  carriedItem,
+  buildCarriedItem,
   draftItem,
   figuresFormSchema,
-  withItems,
+  appendItems,
 } from "@gablemark/domain";
 import Loaded from "../../components/common/Loaded";
 import PillButton from "../../components/common/PillButton";
@@ -87,7 +87,7 @@ function Review({ reviewCase, navigation }) {
   function proceed(screen, items = []) {
     if (figuresProblem) return setTriedWith(figuresProblem);
     if (items.length > 0)
-      reviewCase.saveWork({ advice: withItems(work.advice, items) });
+      reviewCase.saveWork({ advice: appendItems(work.advice, items) });
     return navigation.navigate(screen, { dealId: deal.id, round });
   }
 
@@ -151,7 +151,7 @@ function Review({ reviewCase, navigation }) {
               ((open) =>
                 proceed(
                   "Advice",
-                  open.map((item) => carriedItem(item, context)),
+                  open.map((item) => buildCarriedItem(item, context)),
                 ))
             }
           />

@@ -1,9 +1,12 @@
-import { compFaults, valueFromComps } from "../../functions/domain/index.js";
+import {
+  findCompFaults,
+  valueFromComps,
+} from "../../functions/domain/index.js";
 import { buildComp, TODAY } from "./fixtures.js";
 
-describe("compFaults", () => {
+describe("findCompFaults", () => {
   const getFaults = (overrides, today = TODAY) =>
-    compFaults(buildComp(overrides), { sqft: 1_400, today });
+    findCompFaults(buildComp(overrides), { sqft: 1_400, today });
 
   test.each([
     [{ miles: 1 }, []],

@@ -1,5 +1,8 @@
 import { DAY, HOUR, SLOT } from "@gablemark/domain";
-import { dayIn, instantIn } from "../../functions/lib/propertyTime.js";
+import {
+  getZonedDay,
+  getZonedInstant,
+} from "../../functions/lib/propertyTime.js";
 import {
   addWindow,
   createApprovedBuyer,
@@ -201,11 +204,11 @@ test("check 9: an occupied slot 24 hours away gives the 48-hour notice", async (
   });
   const buyer = await createApprovedBuyer(server);
   const slotStart = Math.ceil((Date.now() + DAY) / SLOT) * SLOT;
-  const day = dayIn(deal.timeZone, slotStart);
+  const day = getZonedDay(deal.timeZone, slotStart);
   // Counted back from noon, which no daylight-saving change skips.
   const from =
     12 * 60 +
-    ((slotStart - instantIn(deal.timeZone, day, 12 * 60)) / HOUR) * 60;
+    ((slotStart - getZonedInstant(deal.timeZone, day, 12 * 60)) / HOUR) * 60;
   await addWindow(server, deal, { day, from: Math.max(from, 3 * 60) });
   await viewReport(server, buyer, deal.id);
   const page = await openApp({

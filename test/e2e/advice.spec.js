@@ -76,7 +76,7 @@ test("the reference deal is rejected, fixed, resubmitted and accepted", async ({
     /Ask \$109,750 or less.*\$104,750/,
   );
   await tapControl(page, "Enter new price");
-  await getField(page, "Seller’s price").fill("104,750");
+  await getField(page, "Contract price").fill("104,750");
   await expect(getControl(page, "Your fee: $5,000", "group")).toBeVisible();
   await tapControl(page, "Use this price");
   await tapControl(page, "Resubmit");

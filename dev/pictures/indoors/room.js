@@ -18,7 +18,7 @@ import { texture } from "../textures.js";
 import { blobPath, brokenPlaster, crack, stain } from "../wear.js";
 
 /** Where the back wall meets the floor. */
-export const FLOOR = 810;
+const FLOOR = 810;
 const CEILING = 110;
 const [LEFT, RIGHT] = [150, 1450];
 
@@ -98,7 +98,7 @@ export function checkerFloor(color) {
 }
 
 /** The ceiling and the two side walls, which give the flat back wall its depth. */
-export const enclosure = (paint, ceiling) => [
+const drawEnclosure = (paint, ceiling) => [
   rect(0, 0, WIDTH, CEILING, ceiling),
   polygon([0, 20, LEFT, CEILING, LEFT, FLOOR, 0, 899], darker(paint, 0.08)),
   polygon(
@@ -136,7 +136,7 @@ export function room(scene, floor, furniture) {
     rect(0, 0, WIDTH, HEIGHT, paint),
     paper && rect(LEFT, CEILING, RIGHT - LEFT, FLOOR - CEILING, texture(paper)),
     floor,
-    enclosure(paint, lighter(paint, 0.6)),
+    drawEnclosure(paint, lighter(paint, 0.6)),
     stroke(`M-10 14L${LEFT} ${CEILING}H${RIGHT}L1610 14`, WHITE, 16, "butt"),
     stroke(
       `M-10 890L${LEFT} ${FLOOR - 12}H${RIGHT}L1610 890`,

@@ -8,7 +8,7 @@ export const ITEM_STATES = {
   open: { label: "Open" },
 };
 
-function stateOf(change) {
+function getItemState(change) {
   const { item, after, reply } = change;
   const {
     field,
@@ -31,14 +31,18 @@ function stateOf(change) {
 export const checkAdvice = ({ items, before, after, replies }) =>
   items.map((item) => {
     const reply = replies[item.reason] ?? null;
-    return { ...item, reply, state: stateOf({ item, before, after, reply }) };
+    return {
+      ...item,
+      reply,
+      state: getItemState({ item, before, after, reply }),
+    };
   });
 
 export const openMustFixes = (checked) =>
   checked.filter(({ mustFix, state }) => mustFix && state === "open");
 
 /** The earlier items that the reviewer reopened, or that are unfixed. A reply alone fixes nothing. */
-export const stillOpen = (earlier, verdicts) =>
+export const findOpenItems = (earlier, verdicts) =>
   earlier.filter(({ reason, state }) =>
     verdicts[reason]
       ? verdicts[reason] === "reopened"

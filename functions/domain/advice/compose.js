@@ -33,7 +33,7 @@ function getCarriedTarget({ target }, { deal, standard, today }) {
 }
 
 /** An earlier round's item as a draft for this one, with the target it was given. */
-export const carriedItem = (item, context) => ({
+export const buildCarriedItem = (item, context) => ({
   reason: item.reason,
   mustFix: item.mustFix,
   text: item.wasEdited ? item.text : null,
@@ -49,7 +49,7 @@ export const formatTarget = (target) =>
   typeof target === "number" ? formatDollars(target) : formatDay(target);
 
 /** Why a well-formed item still can't be sent about this deal, as { field, message }, or null. */
-export function itemProblem(item, deal) {
+export function findItemProblem(item, deal) {
   const { field, meets } = REASONS[item.reason];
   if (
     item.target !== null &&
@@ -82,7 +82,7 @@ export function resolveItem(draft, context) {
   const item = { ...aimed, text: draft.text ?? reason.draft(aimed, context) };
   const problem = edited.error
     ? { field: "target", message: edited.error.issues[0].message }
-    : itemProblem(item, context.deal);
+    : findItemProblem(item, context.deal);
   return { item, problem };
 }
 
@@ -107,7 +107,7 @@ export const BLANK_ADVICE_FORM = {
 };
 
 /** The advice form with these draft items too, except for reasons it already has. */
-export const withItems = (values, drafts) => ({
+export const appendItems = (values, drafts) => ({
   ...values,
   items: [
     ...values.items,

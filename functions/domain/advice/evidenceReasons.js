@@ -1,5 +1,5 @@
 import { hasNewComp } from "../changes.js";
-import { compFaults } from "../comps.js";
+import { findCompFaults } from "../comps.js";
 import { formatDollars, sum } from "../money.js";
 import { FACTS, PROPERTY_TYPES, SYSTEMS } from "../vocabulary.js";
 import { counted, groupDigits, listed, sentences } from "../words.js";
@@ -10,7 +10,7 @@ const unusableComps = ({ deal, today }) =>
   deal.comps
     .map((comp) => ({
       ...comp,
-      faults: compFaults(comp, { sqft: deal.sqft, today }),
+      faults: findCompFaults(comp, { sqft: deal.sqft, today }),
     }))
     .filter(({ faults }) => faults.length > 0);
 

@@ -7,19 +7,19 @@ const INDOOR_SHOTS = ["front", "kitchen", "bathroom", "panel", "furnace"];
 const KEY_SHOTS = { land: ["front"], condo: INDOOR_SHOTS };
 
 /** The shots buyers always look for that no photo is labeled as. */
-export const missingShots = (deal) =>
+export const findMissingShots = (deal) =>
   (KEY_SHOTS[deal.propertyType] ?? [...INDOOR_SHOTS, "roof"]).filter(
     (shot) => !deal.photos.some((photo) => photo.shot === shot),
   );
 
-const shotNames = (shots, conjunction) =>
+const listShotNames = (shots, conjunction) =>
   listed(
     shots.map((shot) => SHOTS[shot].label.toLowerCase()),
     conjunction,
   );
 
 /** The shots an item asked for that no photo has been added or labeled as since. */
-export const shotsStillWanted = ({ item, before, after }) =>
+export const findPendingShots = ({ item, before, after }) =>
   item.shots.filter(
     (shot) =>
       !after.photos.some(
@@ -42,27 +42,27 @@ export const photos = {
   evidence: { label: "Add photos", field: "photos" },
 
   flag({ deal }) {
-    const missing = missingShots(deal);
+    const missing = findMissingShots(deal);
     const lacks = deal.photos.every(({ shot }) => shot)
       ? "No photo of the"
       : "No photo is labeled";
-    return missing.length > 0 && `${lacks} ${shotNames(missing, "or")}`;
+    return missing.length > 0 && `${lacks} ${listShotNames(missing, "or")}`;
   },
 
-  pointers: ({ deal }) => ({ shots: missingShots(deal) }),
+  pointers: ({ deal }) => ({ shots: findMissingShots(deal) }),
 
   title({ shots, photoKeys }) {
     if (shots.length > 2) return `Add ${shots.length} missing photos`;
     if (shots.length > 0)
-      return `${shots.length > 1 ? "Photos" : "A photo"} of the ${shotNames(shots)}`;
+      return `${shots.length > 1 ? "Photos" : "A photo"} of the ${listShotNames(shots)}`;
     return photoKeys.length > 0
       ? `Retake ${counted(photoKeys.length, "photo")}`
       : "Add clearer photos";
   },
 
   draft({ shots, photoKeys }, { deal }) {
-    const numbers = deal.photos.flatMap(({ key }, at) =>
-      photoKeys.includes(key) ? [at + 1] : [],
+    const numbers = deal.photos.flatMap(({ key }, index) =>
+      photoKeys.includes(key) ? [index + 1] : [],
     );
     return sentences(
       "Buyers assume the worst about what they can’t see.",
@@ -79,9 +79,9 @@ export const photos = {
 
   supplied({ item, before, after }) {
     const added = filesNotIn(after.photos, before.photos);
-    // Labels are optional, so a new photo without one may be any wanted shot.
+    // Labels are optional, so a new photo without one may be any requested shot.
     const unlabeled = added.filter(({ shot }) => !shot).length;
-    const pendingShots = shotsStillWanted({ item, before, after });
+    const pendingShots = findPendingShots({ item, before, after });
     if (pendingShots.length > unlabeled) return false;
     if (item.photoKeys.length === 0)
       return item.shots.length > 0 || added.length > 0;

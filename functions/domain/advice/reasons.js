@@ -11,7 +11,7 @@ import { photos } from "./photosReason.js";
 import { price } from "./priceReason.js";
 
 export { closesTooSoon, describeClosing } from "./contractReasons.js";
-export { missingShots, shotsStillWanted } from "./photosReason.js";
+export { findMissingShots, findPendingShots } from "./photosReason.js";
 
 /**
  * Every reason a deal is rejected for. Adding one is adding an entry:

@@ -16,10 +16,10 @@ export const LEAST_ADVICE_LENGTH = 20;
 
 const TOO_SHORT = `Advice must be at least ${LEAST_ADVICE_LENGTH} characters.`;
 
-export const adviceLength = (text) =>
+export const getAdviceLength = (text) =>
   [...tidyLine(removeInvisibleCharacters(text))].length;
 
-const longEnough = (text) => adviceLength(text) >= LEAST_ADVICE_LENGTH;
+const longEnough = (text) => getAdviceLength(text) >= LEAST_ADVICE_LENGTH;
 
 /** A target obeys the rules of the field it is for, so applying one always gives a valid deal. */
 export function targetField(reason) {

@@ -3,7 +3,7 @@ import { planForTarget } from "../pricing.js";
 import { SYSTEMS } from "../vocabulary.js";
 
 /** The reviewer's repair figure as labeled lines that add up to it. Empty when `repairList` exceeds it. */
-export function repairLines({ repairList, figures }) {
+export function buildRepairLines({ repairList, figures }) {
   const lines = repairList.map(({ system, cost }) => ({
     label: SYSTEMS[system].label,
     cost,
@@ -30,7 +30,7 @@ function getSellerOffer({ advice, deal: { contractPrice } }) {
 }
 
 /** A message for the seller. It holds no fee, asking price, resale value or buyer count. */
-export function sellerNote({ advice, deal }) {
+export function buildSellerNote({ advice, deal }) {
   const repairs = getTarget(advice, "repairs") ?? advice.figures.repairs;
   const offer = getSellerOffer({ advice, deal });
   const hasRepairs = repairs > 0;
@@ -38,7 +38,7 @@ export function sellerNote({ advice, deal }) {
     hasRepairs
       ? `A review of ${deal.address} put the repairs it needs at ${formatDollars(repairs)}.`
       : `I’ve had ${deal.address} reviewed.`,
-    repairLines({ repairList: advice.repairList, figures: { repairs } })
+    buildRepairLines({ repairList: advice.repairList, figures: { repairs } })
       .map(({ label, cost }) => `• ${label}: ${formatDollars(cost)}`)
       .join("\n"),
     offer !== null &&

@@ -4,7 +4,7 @@ import {
   openMustFixes,
   REASONS,
   reviewFixes,
-  stillOpen,
+  findOpenItems,
 } from "../../../functions/domain/index.js";
 import {
   buildComp,
@@ -179,10 +179,10 @@ test.each([
   ["added", undefined, 0],
   ["met", "reopened", 1],
 ])(
-  "stillOpen for state %s and verdict %s has length %i",
+  "findOpenItems for state %s and verdict %s has length %i",
   (state, verdict, expected) => {
     expect(
-      stillOpen([{ reason: "price", state }], { price: verdict }),
+      findOpenItems([{ reason: "price", state }], { price: verdict }),
     ).toHaveLength(expected);
   },
 );

@@ -3,11 +3,11 @@ import {
   adviceFormSchema,
   adviceSchema,
   BLANK_ADVICE_FORM,
-  carriedItem,
+  buildCarriedItem,
   checkAdvice,
   draftItem,
   resolveItem,
-  withItems,
+  appendItems,
 } from "../../../functions/domain/index.js";
 import {
   buildBuyer,
@@ -111,10 +111,10 @@ test.each([
   });
 });
 
-test("withItems never replaces an item that the reviewer already has", () => {
+test("appendItems never replaces an item that the reviewer already has", () => {
   const edited = { ...draftItem("price", context), text: "My own words." };
   const drafts = [draftItem("price", context), draftItem("title", context)];
-  expect(withItems({ items: [edited] }, drafts).items).toEqual([
+  expect(appendItems({ items: [edited] }, drafts).items).toEqual([
     edited,
     drafts[1],
   ]);
@@ -187,10 +187,10 @@ describe("freezeAdvice", () => {
   );
 });
 
-describe("carriedItem", () => {
+describe("buildCarriedItem", () => {
   function carryForward(draft, firstContext, nextContext) {
     const [item] = buildFrozenAdvice([draft], firstContext).items;
-    return resolveItem(carriedItem(item, nextContext), nextContext).item;
+    return resolveItem(buildCarriedItem(item, nextContext), nextContext).item;
   }
 
   test("keeps a price target under a changed standard", () => {

@@ -9,7 +9,7 @@ import {
   parseDollars,
   REASONS,
   reviewFixes,
-  sellerNote,
+  buildSellerNote,
   sum,
 } from "../../../functions/domain/index.js";
 import {
@@ -150,7 +150,7 @@ describe("the seller note", () => {
   test("has no amount other than repair costs and the offer", () => {
     assertForAnyContext((context) => {
       const { deal, pricing, standard, repairList } = context;
-      const note = sellerNote({ advice: buildPriceAdvice(context), deal });
+      const note = buildSellerNote({ advice: buildPriceAdvice(context), deal });
       const costs = repairList.map(({ cost }) => cost);
       const allowedAmounts = [
         ...costs,
@@ -167,11 +167,11 @@ describe("the seller note", () => {
       const { deal } = context;
       const advice = buildPriceAdvice(context);
       expect(
-        sellerNote({
+        buildSellerNote({
           advice: { ...advice, demand: { atAsking: 77, atTarget: 88 } },
           deal: { ...deal, askingPrice: deal.askingPrice + 1 },
         }),
-      ).toBe(sellerNote({ advice, deal }));
+      ).toBe(buildSellerNote({ advice, deal }));
     });
   });
 });

@@ -1,4 +1,4 @@
-import { sellerNote } from "../../../functions/domain/index.js";
+import { buildSellerNote } from "../../../functions/domain/index.js";
 import {
   buildBuyer,
   buildContext,
@@ -14,7 +14,7 @@ const reportItems = [
 
 function getNote(draft, overrides) {
   const context = buildContext(overrides);
-  return sellerNote({
+  return buildSellerNote({
     advice: buildFrozenAdvice([draft], context),
     deal: context.deal,
   });

@@ -149,7 +149,7 @@ describe.each([
       headers: { Authorization: `Bearer ${oldSession.idToken}` },
     });
 
-  const register = (session) =>
+  const registerUser = (session) =>
     call(session, "accounts", {
       action: "register",
       input: { role: "buyer", name: "Dana Marsh", phone: "6145550142" },
@@ -180,7 +180,7 @@ describe.each([
   });
 
   test("the old token cannot call a function", () =>
-    expect(register(oldSession)).rejects.toMatchObject({
+    expect(registerUser(oldSession)).rejects.toMatchObject({
       details: { reason: "account_closed" },
     }));
 
@@ -196,7 +196,7 @@ describe.each([
 
   test("the address can register a new account", async () => {
     const session = await signInByCode(user.email);
-    await register(session);
+    await registerUser(session);
     expect(session.uid).not.toBe(user.uid);
     expect(await getProfile(server, session)).toMatchObject({
       email: user.email,

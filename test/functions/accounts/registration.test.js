@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const register = (caller, overrides) =>
+const registerUser = (caller, overrides) =>
   server.callAction(caller, "accounts.register", {
     role: "buyer",
     name: "  Dana   Whitfield ",
@@ -29,7 +29,7 @@ const register = (caller, overrides) =>
 
 describe.each(["wholesaler", "buyer"])("registering as a %s", (role) => {
   test("stores the normalized profile", async () => {
-    await register(user, { role });
+    await registerUser(user, { role });
     expect(await getProfile(server, user)).toMatchObject({
       role,
       email,
@@ -41,14 +41,17 @@ describe.each(["wholesaler", "buyer"])("registering as a %s", (role) => {
   });
 
   test("sets the role claim", async () => {
-    await register(user, { role });
+    await registerUser(user, { role });
     expect(await getRoleClaim(server, user)).toBe(role);
   });
 });
 
 describe("the role", () => {
   test("cannot be reviewer for a new user", async () => {
-    await expectRefusal(register(user, { role: "reviewer" }), "not_allowed");
+    await expectRefusal(
+      registerUser(user, { role: "reviewer" }),
+      "not_allowed",
+    );
     expect(await getProfile(server, user)).toBeNull();
     expect(await getRoleClaim(server, user)).toBeUndefined();
   });
@@ -57,15 +60,15 @@ describe("the role", () => {
     ["wholesaler", "role_taken"],
     ["reviewer", "not_allowed"],
   ])("cannot change from buyer to %s", async (role, reason) => {
-    await register(user);
-    await expectRefusal(register(user, { role }), reason);
+    await registerUser(user);
+    await expectRefusal(registerUser(user, { role }), reason);
     expect(await getRoleClaim(server, user)).toBe("buyer");
   });
 
   test("is set once when two registrations race", async () => {
     const roles = ["buyer", "wholesaler"];
     const outcomes = await Promise.all(
-      roles.map((role) => getOutcome(register(user, { role }))),
+      roles.map((role) => getOutcome(registerUser(user, { role }))),
     );
     expect(outcomes.toSorted()).toEqual(["ok", "role_taken"]);
     expect(await getRoleClaim(server, user)).toBe(
@@ -83,15 +86,15 @@ describe("an interrupted sign-up", () => {
     jest
       .spyOn(server.auth, "setCustomUserClaims")
       .mockRejectedValueOnce(new Error("Auth unavailable"));
-    await expect(register(user)).rejects.toThrow("Auth unavailable");
-    await register(user);
+    await expect(registerUser(user)).rejects.toThrow("Auth unavailable");
+    await registerUser(user);
     expect(await getRoleClaim(server, user)).toBe("buyer");
   });
 
   test("keeps the first profile when repeated", async () => {
-    await register(user);
+    await registerUser(user);
     const expected = await getProfile(server, user);
-    await register(user, { name: "Someone Else" });
+    await registerUser(user, { name: "Someone Else" });
     expect(await getProfile(server, user)).toEqual(expected);
   });
 
@@ -99,12 +102,12 @@ describe("an interrupted sign-up", () => {
   test("can be repeated by a reviewer whose token lacks the claim", async () => {
     const reviewer = await createUser(server, "reviewer");
     await server.auth.setCustomUserClaims(reviewer.uid, null);
-    await register(reviewer, { role: "reviewer" });
+    await registerUser(reviewer, { role: "reviewer" });
     expect(await getRoleClaim(server, reviewer)).toBe("reviewer");
   });
 });
 
 test("an Auth user with an unverified address cannot register", async () => {
   const unverified = await server.auth.createUser({ email: `other-${email}` });
-  await expectRefusal(register(unverified), "signed_out");
+  await expectRefusal(registerUser(unverified), "signed_out");
 });

@@ -125,9 +125,9 @@ describe("the address", () => {
 
   test("gets the same answer whether or not it has an account", async () => {
     const user = await createUser(server, "buyer");
-    const request = (address) =>
+    const sendRequest = (address) =>
       server.callAction(null, "accounts.requestCode", { email: address });
-    expect(await request(user.email)).toEqual(await request(email));
+    expect(await sendRequest(user.email)).toEqual(await sendRequest(email));
   });
 
   test("is taken from an Auth user who never verified it", async () => {

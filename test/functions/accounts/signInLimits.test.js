@@ -87,10 +87,10 @@ describe("five attempts per code", () => {
 
   test("parallel guesses get no extra attempts", async () => {
     const wrongCodes = buildWrongCodes(await requestCode(server, email), 8);
-    const guess = (code) => getOutcome(verifyCode(server, email, code));
-    const outcomes = await Promise.all(wrongCodes.map(guess));
+    const guessCode = (code) => getOutcome(verifyCode(server, email, code));
+    const outcomes = await Promise.all(wrongCodes.map(guessCode));
     // A guess refused as "busy" was never compared, so use up what is left.
-    for (const code of wrongCodes) outcomes.push(await guess(code));
+    for (const code of wrongCodes) outcomes.push(await guessCode(code));
     expect(outcomes.filter((outcome) => outcome === "code_wrong")).toHaveLength(
       5,
     );

@@ -1,7 +1,7 @@
 import { demandAt } from "@gablemark/domain";
 import {
   storeAppetite,
-  storedAppetite,
+  readStoredAppetite,
 } from "../../../functions/reviews/evidence.js";
 import {
   buildCriteria,
@@ -152,7 +152,7 @@ describe("demand", () => {
     await storeAppetite(server, deal, appetite);
 
     expect(
-      storedAppetite(await getDocument(server, `demand/${deal.id}`), deal),
+      readStoredAppetite(await getDocument(server, `demand/${deal.id}`), deal),
     ).toEqual(appetite);
   });
 });

@@ -1,5 +1,8 @@
 import { plusDays, SLOT_MINUTES } from "@gablemark/domain";
-import { dayIn, instantIn } from "../../../functions/lib/propertyTime.js";
+import {
+  getZonedDay,
+  getZonedInstant,
+} from "../../../functions/lib/propertyTime.js";
 import { getReviewer } from "./deals.js";
 import { getDocument, listDocuments } from "./documents.js";
 
@@ -10,7 +13,7 @@ import { getDocument, listDocuments } from "./documents.js";
  */
 export async function addWindow(server, deal, options = {}) {
   const {
-    day = plusDays(dayIn(deal.timeZone, server.now), 3),
+    day = plusDays(getZonedDay(deal.timeZone, server.now), 3),
     from = 10 * 60,
     to = from + (deal.occupancy === "occupied" ? SLOT_MINUTES : 4 * 60),
   } = options;
@@ -22,7 +25,7 @@ export async function addWindow(server, deal, options = {}) {
   const windows = await listDocuments(server, "availabilityWindows", {
     dealId: deal.id,
   });
-  const start = instantIn(deal.timeZone, day, from);
+  const start = getZonedInstant(deal.timeZone, day, from);
   return windows.find((window) => window.start === start);
 }
 
