@@ -1,8 +1,13 @@
-import { nodeProject, phoneProjects } from "./test/support/jest/projects.js";
+import {
+  MAX_WORKERS,
+  nodeProject,
+  phoneProjects,
+} from "./test/support/jest/projects.js";
 
 /** The tests that need the test stack, which `npm run test:server` starts. */
 export default {
   testTimeout: 60_000,
+  maxWorkers: MAX_WORKERS,
   projects: [
     {
       ...nodeProject("server", ["{rules,functions,dev/server}/**/*.test.js"]),

@@ -21,12 +21,15 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: "en-US",
     timezoneId: "America/New_York",
+    // Playwright waits for every animation to end. acceptance.spec.js turns them back on.
+    contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     launchOptions: {
       executablePath: findChromium(),
-      // Nothing gets out, and the fixtures report what tried to.
       args: [
+        "--disable-gpu",
+        // Nothing gets out, and the fixtures report what tried to.
         "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
       ],
     },

@@ -33,6 +33,8 @@ import { buildDocumentFile } from "./support/testFiles.js";
 
 const MILES_PER_DEGREE_OF_LATITUDE = 69.09;
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("check 1: a new wholesaler sees the empty message and New deal", async ({
   server,
   openApp,

@@ -1,6 +1,10 @@
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import android from "jest-expo/android/jest-preset.js";
 import ios from "jest-expo/ios/jest-preset.js";
+
+/** Jest's default leaves one core idle, which halves the speed on two cores. */
+export const MAX_WORKERS = Math.min(availableParallelism(), 4);
 
 const PRESETS = { ios, android };
 const SCRIPTS = "\\.[jt]sx?$";

@@ -6,6 +6,9 @@ import { withTestStack } from "./start.js";
 const web = process.argv[2] === "--web";
 const commandLine = process.argv.slice(web ? 3 : 2);
 
+// In a run this short, the JVM's optimizing compiler uses more CPU than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
+
 await withTestStack(
   async (scope) => {
     const checkIndexes = startIndexCheck(scope);
