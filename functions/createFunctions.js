@@ -11,7 +11,7 @@ import { keepHouse } from "./housekeeping.js";
 import { runAction } from "./lib/runAction.js";
 import { deliverNotification } from "./notifications/deliver.js";
 
-/** The whole server, handed everything outside Firebase that it uses. */
+/** Returns every deployed function. `secrets` are bound to those that call one of the `adapters`. */
 export function createFunctions({ secrets = [], ...adapters }) {
   const app = initializeApp();
   const server = () => ({
@@ -57,6 +57,8 @@ export function createFunctions({ secrets = [], ...adapters }) {
       ({ params, data }) =>
         followUpDealEvent(server(), params.dealId, data.data()),
     ),
-    housekeeping: onSchedule("every 5 minutes", () => keepHouse(server())),
+    housekeeping: onSchedule({ schedule: "every 5 minutes", secrets }, () =>
+      keepHouse(server()),
+    ),
   };
 }
