@@ -1,11 +1,13 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import { HOUR, isActive, wantsNotice } from "@gablemark/domain";
+import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath } from "../lib/store.js";
 import { buildNotificationMail } from "./mails.js";
+import { notifyOnce } from "./notify.js";
 
-const RETRY_FOR = 6 * HOUR;
+const RETRY_DURATION_MS = 6 * HOUR;
 
 /** An SMTP 5xx reply to the recipient is permanent, and retrying it harms the sender's reputation. */
 const isRecipientRejected = (error) =>
@@ -47,12 +49,23 @@ async function sendByChannel(server, channel, user, notification) {
     .update({ deliveredBy: FieldValue.arrayUnion(channel) });
 }
 
+async function forwardToActiveReviewers(server, notification) {
+  const { id, ...fields } = notification;
+  await notifyOnce(server, id, await listActiveReviewerIds(server), fields);
+}
+
 /** Throws when a channel fails, so that the trigger runs again for that channel alone. */
 export async function deliverNotification(server, id) {
   const notification = await readPath(server, `notifications/${id}`);
-  if (!notification || server.now - notification.sentAt > RETRY_FOR) return;
+  if (!notification || server.now - notification.sentAt > RETRY_DURATION_MS)
+    return;
   const user = await readPath(server, `users/${notification.userId}`);
-  if (!isActive(user)) return;
+  if (!isActive(user)) {
+    // A deal stays live after the reviewer who accepted it is removed.
+    if (user?.role === "reviewer" && notification.showingId)
+      await forwardToActiveReviewers(server, notification);
+    return;
+  }
 
   const due = Object.keys(CHANNELS).filter(
     (channel) =>

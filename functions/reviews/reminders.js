@@ -1,4 +1,5 @@
-import { isActive, REMIND_REVIEWERS_AFTER } from "@gablemark/domain";
+import { REMIND_REVIEWERS_AFTER } from "@gablemark/domain";
+import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { readPath, readQuery, transact } from "../lib/store.js";
 import { notifyOnce } from "../notifications/notify.js";
 
@@ -13,11 +14,7 @@ export async function remindReviewers(server) {
       .where("submittedAt", "<=", new Date(now - REMIND_REVIEWERS_AFTER)),
   );
   if (due.length === 0) return;
-  const reviewers = await readQuery(
-    server,
-    db.collection("users").where("role", "==", "reviewer"),
-  );
-  const reviewerIds = reviewers.filter(isActive).map(({ id }) => id);
+  const reviewerIds = await listActiveReviewerIds(server);
 
   for (const { id, round, address } of due) {
     await notifyOnce(server, `${id}_${round}`, reviewerIds, {
