@@ -1,3 +1,4 @@
+import { useState } from "react";
 import LegalLinks from "../../components/account/LegalLinks";
 import EmptyState from "../../components/common/EmptyState";
 import PillButton from "../../components/common/PillButton";
@@ -17,15 +18,45 @@ const EXPLANATIONS = {
   },
 };
 
+/** A card and not a ConfirmSheet, because a sheet needs a navigator and this screen has none. */
+function SignOutConfirmation({ onConfirm, onCancel }) {
+  return (
+    <BrandScreen>
+      <EmptyState
+        icon="log-out-outline"
+        tone="caution"
+        title="Sign out?"
+        text="Everything of yours is removed from this device. Any drafts and photos that haven’t reached your account are lost."
+      >
+        <PillButton label="Sign out" kind="danger" onPress={onConfirm} />
+        <PillButton label="Not now" kind="outline" onPress={onCancel} />
+      </EmptyState>
+    </BrandScreen>
+  );
+}
+
 function ShutOutScreen() {
   const { status, retry, leaveDevice } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (isConfirming) {
+    return (
+      <SignOutConfirmation
+        onConfirm={leaveDevice}
+        onCancel={() => setIsConfirming(false)}
+      />
+    );
+  }
   return (
     <BrandScreen>
       <EmptyState tone="caution" {...EXPLANATIONS[status]}>
         {status === "unreachable" && (
           <PillButton label="Try again" onPress={retry} />
         )}
-        <PillButton label="Sign out" kind="outline" onPress={leaveDevice} />
+        <PillButton
+          label="Sign out"
+          kind="outline"
+          onPress={() => setIsConfirming(true)}
+        />
       </EmptyState>
       <LegalLinks />
     </BrandScreen>

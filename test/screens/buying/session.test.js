@@ -72,3 +72,14 @@ test("sign-out deletes an exported calendar file", async () => {
 
   expect(sharedFile.exists).toBe(false);
 });
+
+test("a suspended user's unsynced draft is erased only after they confirm sign-out", async () => {
+  const draftKey = "gablemark/sid/draft/1";
+  await AsyncStorage.setItem(draftKey, JSON.stringify({ synced: false }));
+  await renderApp({ user: "Sid" });
+  await tapControl("Sign out");
+  expect(await AsyncStorage.getAllKeys()).toContain(draftKey);
+
+  await tapControl("Sign out");
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

@@ -12,6 +12,7 @@ export const ENTRY_STATES = [
   ]),
   ...defineStates({ audience: "suspended", user: "Sid" }, [
     ["notice", "", "This account is suspended"],
+    ["sign-out", "", "Sign out?", tapOn("Sign out")],
   ]),
   ...defineStates({ audience: "applicant", user: "Priya" }, [
     ["pending", "deals", "We’re checking your application"],
