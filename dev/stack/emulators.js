@@ -30,7 +30,7 @@ const CLI_ENV = {
 /** The CLI's errors, and what the functions log above debug level. */
 const isWorthShowing = (line) =>
   /^(⬢|>|\w+Error\b)| - ERROR |Export failed/.test(line) &&
-  !/"severity":"DEBUG"|will drop support for Java/.test(line);
+  !/^>\s*$|"severity":"DEBUG"|will drop support for Java/.test(line);
 
 function firebaseConfig({ ports, host, folder, reload }) {
   return {
