@@ -18,9 +18,14 @@ function DamageReportScreen({ route }) {
   const liveReport = useLive(reportSource(dealId), {
     copy: `deal/${dealId}/report`,
   });
-  const versionRead = useReportView(dealId).data?.reportVersion;
+  const reportView = useReportView(dealId);
+  const versionRead = reportView.data?.reportVersion;
+  // Waits for reportView's first snapshot, since a late "document missing" could mask the write.
   const versionShown =
-    useIsFocused() && liveReport.confirmed && liveReport.data?.version;
+    useIsFocused() &&
+    reportView.confirmed &&
+    liveReport.confirmed &&
+    liveReport.data?.version;
 
   useEffect(() => {
     // Refused only if the report was replaced or the deal left the market, and the screen follows both.
