@@ -4,7 +4,7 @@ export default {
   name: "Gablemark",
   slug: "gablemark",
   scheme: "gablemark",
-  version: "1.0.0",
+  version: "2.0.0",
   orientation: "portrait",
   icon: "./assets/icon.png",
   ios: {
