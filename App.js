@@ -5,7 +5,7 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import CrashGuard from "./components/layout/CrashGuard";
+import ErrorBoundary from "./components/layout/ErrorBoundary";
 import Toasts from "./components/layout/Toasts";
 import { AdaptersProvider } from "./context/AdaptersContext";
 import { ConnectivityProvider } from "./context/ConnectivityContext";
@@ -25,7 +25,7 @@ function App({ adapters, missingSettings = [] }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <StatusBar style="light" />
-        <CrashGuard>
+        <ErrorBoundary>
           {missingSettings.length > 0 ? (
             <MissingSettingsScreen names={missingSettings} />
           ) : (
@@ -37,7 +37,7 @@ function App({ adapters, missingSettings = [] }) {
               </ConnectivityProvider>
             </AdaptersProvider>
           )}
-        </CrashGuard>
+        </ErrorBoundary>
         <Toasts />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -16,6 +16,22 @@ const LEAVES = ["styles", "utils"];
 const ENTRIES = ["index.js", "App.js"];
 const APP = [...ENTRIES, ...LAYERS, ...LEAVES];
 
+const VIEW_LAYERS = ["navigation", "screens", "components"];
+
+/** These take a query, a cache key or an action's name. */
+const DATA_ACCESS_HOOKS = [
+  "useCounts",
+  "useDraftAction",
+  "useLookup",
+  "usePaged",
+  "useRemembered",
+  "useServerAction",
+  "useSubscription",
+].map((name) => `hooks/${name}.js`);
+
+const USE_RESOURCE_HOOK =
+  "Use the resource's hook in hooks/, which owns its query, cache key and action names.";
+
 const filesIn = (paths) =>
   paths.map((path) => (path.endsWith(".js") ? path : `${path}/**`));
 
@@ -34,6 +50,11 @@ const zones = [
     target: "screens",
     from: "screens/**/*Screen.js",
     message: "Screens never import each other.",
+  },
+  {
+    target: VIEW_LAYERS,
+    from: ["services", ...DATA_ACCESS_HOOKS],
+    message: USE_RESOURCE_HOOK,
   },
   {
     target: APP,
@@ -110,6 +131,18 @@ export default defineConfig([
     rules: {
       "expo/no-dynamic-env-var": "off",
       "expo/no-env-var-destructuring": "off",
+    },
+  },
+  {
+    files: filesIn(VIEW_LAYERS),
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "Identifier[name='backend']",
+          message: USE_RESOURCE_HOOK,
+        },
+      ],
     },
   },
   { files: ["**/*.cjs"], languageOptions: { globals: globals.node } },

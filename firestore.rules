@@ -46,9 +46,15 @@ service cloud.firestore {
 
     match /users/{uid} {
       function mutesKinds(muted) {
-        return muted.size() <= 8 && muted.hasOnly([
-          'deal_accepted', 'deal_rejected', 'new_match', 'showing_booked',
-          'showing_cancelled', 'showing_reminder', 'qualification_decided', 'review_due'
+        return muted.size() == muted.toSet().size() && muted.hasOnly([
+          'deal_accepted',
+          'deal_rejected',
+          'new_match',
+          'qualification_decided',
+          'review_due',
+          'showing_booked',
+          'showing_cancelled',
+          'showing_reminder'
         ]);
       }
 
@@ -164,6 +170,11 @@ service cloud.firestore {
       allow update: if isSelf(resource.data.userId)
         && changesOnly(['read'])
         && incoming().read is bool;
+    }
+
+    // An outdated app must learn that it is, even before sign-in.
+    match /settings/app {
+      allow get: if true;
     }
 
     match /settings/review {

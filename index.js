@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
 import { initializeApp } from "firebase/app";
 // eslint-disable-next-line import/named -- only the package's React Native build exports it
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
@@ -7,8 +8,13 @@ import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import App from "./App";
 import MapboxMap, { configureMapbox } from "./components/map/MapboxMap";
+import { createBackend } from "./services/BackendService";
 import { watchConnectivity } from "./services/ConnectivityService";
 import device from "./services/DeviceService";
+import {
+  createServerErrorReporter,
+  reportUncaughtErrors,
+} from "./services/ErrorReportService";
 
 // Expo inlines a setting only where its name is written out in full.
 const settings = {
@@ -32,14 +38,21 @@ function createAdapters() {
     appId: settings.FIREBASE_APP_ID,
   });
   configureMapbox(settings.MAPBOX_TOKEN);
+  const firebase = {
+    auth: initializeAuth(app, {
+      persistence: getReactNativePersistence(AsyncStorage),
+    }),
+    db: getFirestore(app),
+    functions: getFunctions(app),
+  };
+  const appVersion = Constants.expoConfig.version;
   return {
-    firebase: {
-      auth: initializeAuth(app, {
-        persistence: getReactNativePersistence(AsyncStorage),
-      }),
-      db: getFirestore(app),
-      functions: getFunctions(app),
-    },
+    firebase,
+    appVersion,
+    errorReporter: createServerErrorReporter({
+      backend: createBackend(firebase),
+      appVersion,
+    }),
     MapView: MapboxMap,
     device,
     watchConnectivity,
@@ -55,6 +68,7 @@ function createAdapters() {
 }
 
 const adapters = missingSettings.length === 0 ? createAdapters() : null;
+if (adapters) reportUncaughtErrors(adapters.errorReporter);
 
 registerRootComponent(function Gablemark() {
   return <App adapters={adapters} missingSettings={missingSettings} />;

@@ -10,6 +10,7 @@ export default {
       ],
       jest: { config: ["jest.config.js", "jest.server.config.js"] },
     },
+    "functions/domain": { entry: ["typedefs.js"] },
     dev: {
       entry: ["functions/index.js", "pictures/drawAssets.js"],
       // Expo's web build imports it.

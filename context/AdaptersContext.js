@@ -2,6 +2,7 @@ import { useState } from "react";
 import { createBackend } from "../services/BackendService";
 import { MEDIA_STORE_METHODS } from "../services/MediaStore";
 import { PUSH_SENDER_METHODS } from "../services/PushSender";
+import { setErrorReporter } from "../utils/errors";
 import createRequiredContext from "./createRequiredContext";
 
 const [AdaptersContext, useAdapters] = createRequiredContext("Adapters");
@@ -12,8 +13,12 @@ function requireMethods(name, adapter, methods) {
   if (missing) throw new Error(`The ${name} handed to App has no ${missing}()`);
 }
 
-function AdaptersProvider({ adapters: { firebase, ...adapters }, children }) {
+function AdaptersProvider({
+  adapters: { firebase, errorReporter, ...adapters },
+  children,
+}) {
   const [value] = useState(() => {
+    setErrorReporter(errorReporter);
     requireMethods("mediaStore", adapters.mediaStore, MEDIA_STORE_METHODS);
     requireMethods("pushSender", adapters.pushSender, PUSH_SENDER_METHODS);
     return { ...adapters, backend: createBackend(firebase) };

@@ -1,14 +1,15 @@
 import { useEffect, useMemo, useState } from "react";
-import { MOST_UNREAD_COUNTED, unreadSource } from "../services/InboxService";
+import {
+  MOST_UNREAD_COUNTED,
+  buildUnreadQuery,
+} from "../services/InboxService";
+import { reportError } from "../utils/errors";
 import { useAdapters } from "./AdaptersContext";
 import { useConnectivity } from "./ConnectivityContext";
 import createRequiredContext from "./createRequiredContext";
 import { useSession } from "./SessionContext";
 
 const [InboxContext, useInbox] = createRequiredContext("Inbox");
-
-// Push is a convenience: if any step of it fails, everything still reaches the inbox.
-const carryOn = () => {};
 
 function InboxProvider({ children }) {
   const { backend, pushSender } = useAdapters();
@@ -20,20 +21,24 @@ function InboxProvider({ children }) {
   useEffect(
     () =>
       backend.watch(
-        { ...unreadSource(uid), limit: MOST_UNREAD_COUNTED + 1 },
+        { ...buildUnreadQuery(uid), limit: MOST_UNREAD_COUNTED + 1 },
         ({ data }) => setUnread(data.length),
-        carryOn,
+        (error) => reportError(error, "watchUnread"),
       ),
     [backend, uid],
   );
 
   useEffect(() => {
-    pushSender?.register().then(setPushToken, carryOn);
+    pushSender
+      ?.register()
+      .then(setPushToken, (error) => reportError(error, "registerPush"));
   }, [pushSender]);
 
   useEffect(() => {
     if (pushToken && isOnline)
-      backend.call("accounts.attachPushToken", { pushToken }).catch(carryOn);
+      backend
+        .call("accounts.attachPushToken", { pushToken })
+        .catch((error) => reportError(error, "attachPushToken"));
   }, [backend, pushToken, isOnline]);
 
   const value = useMemo(

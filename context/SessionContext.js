@@ -1,12 +1,13 @@
 import { Image } from "expo-image";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { userSource } from "../services/AccountService";
+import { buildUserQuery } from "../services/AccountService";
 import {
   clearCachedData,
   createUserStorage,
   readStoredProfile,
 } from "../services/StorageService";
 import { dropWaitingFiles } from "../services/UploadService";
+import { reportError, settleAndReport } from "../utils/errors";
 import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
 
@@ -31,7 +32,7 @@ function followAccount(backend, identity, storage, report) {
     if (!profile) return report({ status: "joining" });
     if (profile.deletedAt) return report({ status: "deleted" });
     if (profile.suspendedAt) {
-      await Promise.all([storage.remove("profile"), storage.dropCopies()]);
+      await Promise.all([storage.remove("profile"), storage.clearCache()]);
       return report({ status: "suspended" });
     }
     // The rules want the role in the token, which trails the profile at sign-up.
@@ -45,12 +46,15 @@ function followAccount(backend, identity, storage, report) {
     await storage.write("profile", profile);
   }
 
-  const giveUp = async () =>
-    !(await storage.read("profile")) && report({ status: "unreachable" });
+  async function handleError(error) {
+    reportError(error, "watchAccount");
+    if (!(await storage.read("profile"))) report({ status: "unreachable" });
+  }
+
   return backend.watch(
-    userSource(identity.uid),
-    (snapshot) => hear(snapshot).catch(giveUp),
-    giveUp,
+    buildUserQuery(identity.uid),
+    (snapshot) => hear(snapshot).catch(handleError),
+    handleError,
   );
 }
 
@@ -65,7 +69,9 @@ function watchSession(backend, onSession) {
   let unsubscribeAccount;
 
   async function startProvisionalSession() {
-    const profile = await readStoredProfile().catch(() => null);
+    const profile = await readStoredProfile().catch((error) =>
+      reportError(error, "readStoredProfile"),
+    );
     if (!profile || currentIdentity !== undefined) return;
     const { id: uid, email } = profile;
     const storage = createUserStorage(uid);
@@ -122,8 +128,14 @@ function SessionProvider({ children }) {
   /** Erases the user's data from the device and signs out, even if a cleanup step fails. */
   const leaveDevice = useCallback(async () => {
     // Runs first, because the list of waiting files is in `storage`.
-    await dropWaitingFiles({ device, storage }).catch(() => {});
-    await Promise.allSettled([storage.erase(), device.deleteSharedFiles()]);
+    await settleAndReport(
+      [dropWaitingFiles({ device, storage })],
+      "dropWaitingFiles",
+    );
+    await settleAndReport(
+      [storage.erase(), device.deleteSharedFiles()],
+      "eraseDeviceData",
+    );
     await backend.signOut();
   }, [backend, device, storage]);
 
@@ -134,7 +146,10 @@ function SessionProvider({ children }) {
   // Firebase Auth also signs out by itself, when the account was deleted while the app was closed.
   useEffect(() => {
     if (status === "signedOut")
-      Promise.allSettled([clearCachedData(), Image.clearDiskCache()]);
+      settleAndReport(
+        [clearCachedData(), Image.clearDiskCache()],
+        "clearCaches",
+      );
   }, [status]);
 
   const value = useMemo(

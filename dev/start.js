@@ -3,7 +3,11 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { DEMO_ACCOUNTS } from "./demoAccounts.js";
 import { requestJson } from "./request.js";
-import { seedDemoData, startBackend } from "./stack/backend.js";
+import {
+  migrateSavedData,
+  seedDemoData,
+  startBackend,
+} from "./stack/backend.js";
 import { startExpo } from "./stack/expo.js";
 import { fromRoot } from "./stack/paths.js";
 import { requireFreePorts, requireTools } from "./stack/prerequisites.js";
@@ -37,6 +41,8 @@ async function startSeededBackend(scope, { host, reset }) {
     await seedDemoData(stack);
     await backend.save();
     fs.writeFileSync(seededMark, "");
+  } else {
+    await migrateSavedData(stack);
   }
   await backend.warmFunctions();
 }

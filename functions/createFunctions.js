@@ -1,49 +1,55 @@
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
+import { error as logError } from "firebase-functions/logger";
 import { onDocumentCreated } from "firebase-functions/v2/firestore";
 import { HttpsError, onCall } from "firebase-functions/v2/https";
 import { onSchedule } from "firebase-functions/v2/scheduler";
-import { Refusal } from "@gablemark/domain";
+import { ActionError } from "@gablemark/domain";
 import { ACTIONS } from "./actions.js";
 import { followUpDealEvent } from "./deals/followUp.js";
-import { keepHouse } from "./housekeeping.js";
+import { runScheduledJobs } from "./housekeeping.js";
 import { runAction } from "./lib/runAction.js";
 import { deliverNotification } from "./notifications/deliver.js";
+
+const toHttpsError = ({ code, message, details, reason }) =>
+  new HttpsError(code, message, { ...details, reason });
 
 /** Returns every deployed function. `secrets` are bound to those that call one of the `adapters`. */
 export function createFunctions({ secrets = [], ...adapters }) {
   const app = initializeApp();
-  const server = () => ({
+  const createServer = () => ({
     ...adapters,
     db: getFirestore(app),
     auth: getAuth(app),
     now: Date.now(),
   });
 
-  const callable = (actions, options = {}) =>
+  const createCallable = (subject, options = {}) =>
     onCall(options, async ({ auth, data }) => {
+      const uid = auth?.uid;
       try {
-        return await runAction(server(), actions, { uid: auth?.uid, data });
+        return await runAction(createServer(), ACTIONS[subject], { uid, data });
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        throw new HttpsError(error.code, error.message, {
-          ...error.details,
-          reason: error.reason,
+        if (error instanceof ActionError) throw toHttpsError(error);
+        logError("Action failed", error, {
+          action: `${subject}.${data.action}`,
+          uid: uid ?? null,
         });
+        throw toHttpsError(new ActionError("server_error"));
       }
     });
 
   return {
-    accounts: callable(ACTIONS.accounts, { secrets }),
-    deals: callable(ACTIONS.deals, { memory: "512MiB" }),
-    reviews: callable(ACTIONS.reviews, { memory: "512MiB" }),
-    searches: callable(ACTIONS.searches),
-    showings: callable(ACTIONS.showings),
-    places: callable(ACTIONS.places, { memory: "512MiB" }),
+    accounts: createCallable("accounts", { secrets }),
+    deals: createCallable("deals", { memory: "512MiB" }),
+    reviews: createCallable("reviews", { memory: "512MiB" }),
+    searches: createCallable("searches"),
+    showings: createCallable("showings"),
+    places: createCallable("places", { memory: "512MiB" }),
     deliverNotification: onDocumentCreated(
       { document: "notifications/{id}", retry: true, secrets },
-      ({ params }) => deliverNotification(server(), params.id),
+      ({ params }) => deliverNotification(createServer(), params.id),
     ),
     followUpDealEvent: onDocumentCreated(
       {
@@ -55,10 +61,10 @@ export function createFunctions({ secrets = [], ...adapters }) {
         timeoutSeconds: 540,
       },
       ({ params, data }) =>
-        followUpDealEvent(server(), params.dealId, data.data()),
+        followUpDealEvent(createServer(), params.dealId, data.data()),
     ),
     housekeeping: onSchedule({ schedule: "every 5 minutes", secrets }, () =>
-      keepHouse(server()),
+      runScheduledJobs(createServer()),
     ),
   };
 }

@@ -3,7 +3,7 @@ import { settleAll } from "./lib/settleAll.js";
 import { remindReviewers } from "./reviews/reminders.js";
 import { remindBuyers } from "./showings/reminders.js";
 
-export const keepHouse = (server) =>
+export const runScheduledJobs = (server) =>
   settleAll([
     remindReviewers(server),
     remindBuyers(server),

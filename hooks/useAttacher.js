@@ -12,6 +12,7 @@ import {
   recoverPickedPhotos,
 } from "../services/PhotoService";
 import { DeviceWriteError } from "../services/UploadService";
+import { reportError } from "../utils/errors";
 
 /** Storage key of { draftId, fieldName, details }: the field that last opened the photo picker. */
 const PICKER_TARGET = "picker-target";
@@ -50,6 +51,7 @@ function useAttacher(
       });
       return null;
     } catch (error) {
+      reportError(error.cause ?? error, "addFile");
       return error instanceof DeviceWriteError
         ? "couldn’t be saved. Free some space on this device and add it again"
         : "can’t be read";
@@ -71,7 +73,10 @@ function useAttacher(
 
   return {
     addFiles,
-    reportPickerError: (source) => setProgress(0, [PICKER_ERRORS[source]]),
+    reportPickerError(error, source) {
+      reportError(error, "openPicker");
+      setProgress(0, [PICKER_ERRORS[source]]);
+    },
     problems: batch?.fieldName === name ? batch.problems : [],
     preparing: batch?.pendingCount ?? 0,
   };
@@ -106,7 +111,7 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
     if (targetExists && !isTarget) return;
     await recoverPickedPhotos().then(
       (files) => addFiles(files, target.details),
-      () => reportPickerError("library"),
+      (error) => reportPickerError(error, "library"),
     );
   });
   useEffect(() => void recoverPhotos(), []);
@@ -114,13 +119,15 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
   async function addFrom(source, details) {
     const target = { draftId: draft.id, fieldName: name, details };
     // A full device is reported when the photo is saved.
-    await storage.write(PICKER_TARGET, target).catch(() => {});
+    await storage
+      .write(PICKER_TARGET, target)
+      .catch((error) => reportError(error, "savePickerTarget"));
     try {
       const files = await pickPhotos(source);
       setDenied(files ? null : source);
       return await addFiles(files ?? [], details);
-    } catch {
-      reportPickerError(source);
+    } catch (error) {
+      reportPickerError(error, source);
       return false;
     }
   }
@@ -148,7 +155,7 @@ export function useDocumentAttacher(draft, { name, kind, most }) {
   const add = (details) =>
     pickDocuments().then(
       (files) => addFiles(files, details),
-      () => reportPickerError("documents"),
+      (error) => reportPickerError(error, "documents"),
     );
   return { ...progress, add };
 }

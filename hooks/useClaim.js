@@ -4,10 +4,11 @@ import { CLAIM_LASTS, claimHolder } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
+import { reportError } from "../utils/errors";
 import useNow from "./useNow";
+import useServerAction from "./useServerAction";
 
-// A claim that isn't renewed or released only lapses, so a failure needs no message.
-const letLapse = () => {};
+// A claim that isn't renewed or released expires, so a failure needs no message.
 
 /** Holds the deal while its screen is in view. Returns the colleague who holds it instead, if one does. */
 export function useClaim({ review, isOpen }) {
@@ -16,17 +17,19 @@ export function useClaim({ review, isOpen }) {
   const holder = claimHolder(review, useNow());
   const colleague = isOpen && holder !== uid ? holder : null;
   const { isOnline } = useConnectivity();
-  const wanted = useIsFocused() && isOnline && isOpen && !colleague;
+  const shouldClaim = useIsFocused() && isOnline && isOpen && !colleague;
   const dealId = review.id;
 
   useEffect(() => {
-    if (!wanted) return undefined;
-    const renew = () =>
-      backend.call("reviews.claim", { dealId }).catch(letLapse);
-    renew();
-    const timer = setInterval(renew, CLAIM_LASTS / 3);
+    if (!shouldClaim) return undefined;
+    const renewClaim = () =>
+      backend
+        .call("reviews.claim", { dealId })
+        .catch((error) => reportError(error, "renewClaim"));
+    renewClaim();
+    const timer = setInterval(renewClaim, CLAIM_LASTS / 3);
     return () => clearInterval(timer);
-  }, [backend, dealId, wanted]);
+  }, [backend, dealId, shouldClaim]);
 
   return colleague;
 }
@@ -36,8 +39,12 @@ export function useReleaseOnLeaving(navigation, dealId) {
   useEffect(
     () =>
       navigation.addListener("beforeRemove", () =>
-        backend.call("reviews.release", { dealId }).catch(letLapse),
+        backend
+          .call("reviews.release", { dealId })
+          .catch((error) => reportError(error, "releaseClaim")),
       ),
     [backend, navigation, dealId],
   );
 }
+
+export const useClaimDeal = () => useServerAction("reviews.claim");

@@ -1,15 +1,22 @@
-import { dealSource, timelineSource } from "../services/DealService";
+import { buildTimelineQuery } from "../services/DealService";
+import { combineQueryResults } from "../utils/queryResults";
+import { getDealCacheKey, useDeal } from "./useDeal";
 import { useDraftLoading } from "./useDraft";
-import useLive, { together } from "./useLive";
+import useSubscription from "./useSubscription";
 
 /** A deal with its timeline, newest event first, once the user's draft of it is known too. */
-export default function useDealHistory(dealId, more) {
-  const deal = useLive(dealSource(dealId), { copy: `deal/${dealId}/` });
-  const events = useLive(timelineSource(dealId), {
-    copy: `deal/${dealId}/timeline`,
+export default function useDealHistory(dealId, otherResults) {
+  const deal = useDeal(dealId);
+  const events = useSubscription(buildTimelineQuery(dealId), {
+    cacheKey: getDealCacheKey(dealId, "timeline"),
   });
   return {
-    ...together({ deal, events, draftKnown: useDraftLoading(dealId), ...more }),
+    ...combineQueryResults({
+      deal,
+      events,
+      draftKnown: useDraftLoading(dealId),
+      ...otherResults,
+    }),
     confirmed: deal.confirmed,
   };
 }

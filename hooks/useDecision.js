@@ -1,23 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import useDraftAction from "./useDraftAction";
+import useReviewDraft from "./useReviewDraft";
 
 /** Sends "accept" or "reject" for the round on screen. */
-export default function useDecision(
-  decision,
-  { deal: { id: dealId }, submission, readWork },
-) {
+export default function useDecision(decision, reviewCase) {
+  const dealId = reviewCase.deal.id;
   const navigation = useNavigation();
+  const reviewDraft = useReviewDraft(reviewCase);
   const action = useDraftAction(`reviews.${decision}`, dealId);
 
   async function run(fields) {
-    if (
-      await action.run({
-        dealId,
-        version: submission.version,
-        verdicts: readWork().verdicts,
-        ...fields,
-      })
-    ) {
+    const result = await action.run({
+      dealId,
+      version: reviewCase.submission.version,
+      verdicts: reviewDraft.readValues().verdicts,
+      ...fields,
+    });
+    if (result.status === "succeeded") {
       navigation.reset({
         routes: [
           navigation.getState().routes[0],
@@ -25,6 +24,7 @@ export default function useDecision(
         ],
       });
     }
+    return result;
   }
 
   return { ...action, run };

@@ -10,10 +10,9 @@ export default function useDraftAction(name, draftId) {
   const pendingUploads = usePendingUploads(draftId);
 
   async function run(input) {
-    const result = pendingUploads.check(mediaKeysIn(input))
-      ? null
-      : await action.run(input);
-    if (result) drafts.discard(draftId);
+    if (pendingUploads.check(mediaKeysIn(input))) return { status: "failed" };
+    const result = await action.run(input);
+    if (result.status === "succeeded") drafts.discard(draftId);
     return result;
   }
 

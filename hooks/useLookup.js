@@ -1,19 +1,25 @@
 import useSWR from "swr";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
+import { describeError, reportError } from "../utils/errors";
 
-/** A one-time read from the server, in the shape of a listener. It runs again when `key` changes or the signal returns. */
+/** A one-time read as a QueryResult. It runs again when `key` changes or the connection returns. */
 export function useFetched(key, fetcher, options) {
   const { isOnline } = useConnectivity();
   const { data, error, isLoading, mutate } = useSWR(
     isOnline ? key : null,
     fetcher,
-    { keepPreviousData: true, ...options },
+    {
+      keepPreviousData: true,
+      onError: (error) => reportError(error, "fetch"),
+      ...options,
+    },
   );
-  const unanswered = error && !isLoading ? "failed" : "loading";
+  const pendingStatus = error && !isLoading ? "failed" : "loading";
   return {
-    status: data === undefined || error ? unanswered : "ready",
+    status: data === undefined || error ? pendingStatus : "ready",
     data,
+    error: error && describeError(error),
     isLoading,
     retry: () => mutate(),
   };

@@ -1,24 +1,28 @@
 import { useState } from "react";
-import useLive from "./useLive";
+import useSubscription from "./useSubscription";
 
 const FIRST_PAGE = 20;
 
-/** A live list that pages by doubling its limit: one snapshot has no gaps or repeats, and reads stay linear. */
+/** A subscription that pages by doubling its limit: one snapshot has no gaps or repeats, and reads stay linear. */
 export default function usePaged(
-  source,
-  { firstPage = FIRST_PAGE, copy } = {},
+  query,
+  { firstPage = FIRST_PAGE, cacheKey } = {},
 ) {
-  const queryKey = JSON.stringify(source);
+  const queryKey = JSON.stringify(query);
   const [paging, setPaging] = useState({ queryKey, limit: firstPage });
   if (paging.queryKey !== queryKey) setPaging({ queryKey, limit: firstPage });
-  const live = useLive(source && { ...source, limit: paging.limit }, { copy });
-  const hasMore = live.confirmed && live.data.length >= live.limit;
+  const queryResult = useSubscription(
+    query && { ...query, limit: paging.limit },
+    { cacheKey },
+  );
+  const hasMore =
+    queryResult.confirmed && queryResult.data.length >= queryResult.limit;
 
   function loadMore() {
-    const isPageLoading = paging.limit !== live.limit;
+    const isPageLoading = paging.limit !== queryResult.limit;
     if (hasMore && !isPageLoading)
       setPaging({ queryKey, limit: paging.limit * 2 });
   }
 
-  return { ...live, hasMore, loadMore };
+  return { ...queryResult, hasMore, loadMore };
 }

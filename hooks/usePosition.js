@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { findPosition } from "../services/LocationService";
+import useTask from "./useTask";
 
 /**
  * The device's position, or null while it is unknown or denied. It is read again
@@ -22,3 +23,7 @@ export default function usePosition({ ask }) {
 
   return position;
 }
+
+/** A task that requests permission and resolves to a precise position, or to null. */
+export const useLocateDevice = () =>
+  useTask(() => findPosition({ ask: true, precise: true }), "locateDevice");

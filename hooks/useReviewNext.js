@@ -5,9 +5,10 @@ import useServerAction from "./useServerAction";
 export default function useReviewNext(onOpen) {
   const next = useServerAction("reviews.claimNext");
   async function run() {
-    const found = await next.run();
-    if (found?.dealId) onOpen(found.dealId);
-    else if (found) announce("No deal is free to review right now.");
+    const { status, data } = await next.run();
+    if (status !== "succeeded") return;
+    if (data.dealId) onOpen(data.dealId);
+    else announce("No deal is free to review right now.");
   }
   return { ...next, run };
 }

@@ -14,7 +14,8 @@ export default function useSendDeal(dealId, rejection) {
       content,
       ...(rejection && { version: rejection.version, replies }),
     });
-    if (result) announce("Sent. We’ll answer within 24 hours.");
+    if (result.status === "succeeded")
+      announce("Sent. We’ll answer within 24 hours.");
     return result;
   }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import useSWRImmutable from "swr/immutable";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { counted, thumbnailKey } from "@gablemark/domain";
+import { formatCount, thumbnailKey } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useWork } from "../context/WorkContext";
 
@@ -62,7 +62,7 @@ function describePendingUploads(statuses, preparingCount) {
     return "An upload failed. Retry it, or remove the file.";
   if (statuses.includes(undefined))
     return "Some files are still on your other device. Open Gablemark there, or remove them.";
-  return `${counted(pendingCount, "file is", "files are")} still uploading. Try again when that’s done.`;
+  return `${formatCount(pendingCount, "file is", "files are")} still uploading. Try again when that’s done.`;
 }
 
 /** `check(keys)` says whether any of a draft's files has yet to arrive. `error` then says why, until they all have. */

@@ -5,10 +5,10 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useMemo, useState } from "react";
-import CrashGuard from "../components/layout/CrashGuard";
+import ErrorBoundary from "../components/layout/ErrorBoundary";
 import { useAdapters } from "../context/AdaptersContext";
 import useReducedMotion from "../hooks/useReducedMotion";
-import { destinationOf } from "../utils/destinations";
+import { getDestination } from "../utils/destinations";
 import ROUTES from "./routes";
 import TabBar from "./TabBar";
 
@@ -44,12 +44,12 @@ const screensOf = ({ Screen }, routes) =>
 
 // Keyed by its subject, so that a link to another deal never inherits this one's form.
 const guarded = ({ children, navigation, route: { params } }) => (
-  <CrashGuard
+  <ErrorBoundary
     key={`${params?.dealId} ${params?.showingId}`}
     onLeave={navigation.canGoBack() ? navigation.goBack : undefined}
   >
     {children}
-  </CrashGuard>
+  </ErrorBoundary>
 );
 
 function AudienceNavigator({ audience }) {
@@ -64,7 +64,7 @@ function AudienceNavigator({ audience }) {
     // The push that launched the app can arrive on subscription, so wait for the navigator.
     if (!tabs || !isReady) return undefined;
     return pushSender?.onOpen((push) =>
-      container.navigate(...destinationOf(push, audience)),
+      container.navigate(...getDestination(push, audience)),
     );
   }, [tabs, isReady, pushSender, container, audience]);
 

@@ -3,8 +3,10 @@ import { isApprovedBuyer } from "@gablemark/domain";
 import { InboxProvider } from "../context/InboxContext";
 import { useSession } from "../context/SessionContext";
 import { WorkProvider } from "../context/WorkContext";
+import useRequiredUpdate from "../hooks/useRequiredUpdate";
 import LaunchScreen from "../screens/entry/LaunchScreen";
 import ShutOutScreen from "../screens/entry/ShutOutScreen";
+import UpdateRequiredScreen from "../screens/entry/UpdateRequiredScreen";
 import AudienceNavigator from "./AudienceNavigator";
 
 // A cache of its own for each sign-in, so nothing one user looked up reaches the next.
@@ -17,6 +19,9 @@ const LOOKUPS = {
 /** The gate: the session decides which screens exist at all. */
 function RootNavigator() {
   const { status, uid, profile } = useSession();
+  const requiredUpdate = useRequiredUpdate();
+  // Unmounts WorkProvider, so an outdated app neither syncs nor removes a draft.
+  if (requiredUpdate) return <UpdateRequiredScreen {...requiredUpdate} />;
   if (status === "signedOut" || status === "joining")
     return <AudienceNavigator key={status} audience={status} />;
   if (status === "suspended" || status === "unreachable")

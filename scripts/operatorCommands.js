@@ -19,6 +19,9 @@ import {
 } from "../functions/accounts/closing.js";
 import { enroll } from "../functions/accounts/registration.js";
 import { readPath, readQuery } from "../functions/lib/store.js";
+import { setMinVersion } from "./commands/setMinVersion.js";
+import { migrate } from "./migrations/runMigrations.js";
+import { readOption } from "./options.js";
 
 const STANDARD_OPTIONS = {
   "ceiling-percent": ["ceilingPercent", readQuantity("75")],
@@ -27,12 +30,6 @@ const STANDARD_OPTIONS = {
   "least-days-vacant": ["leastDaysVacant", readQuantity("7")],
   "least-days-occupied": ["leastDaysOccupied", readQuantity("10")],
 };
-
-function readOption(options, name, field) {
-  const { data, error } = field.safeParse(options[name] ?? "");
-  if (error) throw new Error(`--${name}: ${error.issues[0].message}`);
-  return data;
-}
 
 /** Falls back to the profile, since a client can delete its own Auth user. */
 async function findUserId(server, email) {
@@ -86,6 +83,8 @@ const COMMANDS = {
   suspend: onAccount(suspendUser, "is suspended"),
   reinstate: onAccount(reinstateUser, "can sign in again"),
   "delete-account": onAccount(deleteUser, "is deleted"),
+  migrate,
+  "set-min-version": setMinVersion,
   "set-standard": {
     options: Object.keys(STANDARD_OPTIONS),
     async run(server, options) {
@@ -114,8 +113,12 @@ const USAGE = [
   ),
 ].join("\n");
 
-/** `connect(options)` gives the server to act on. Resolves to the line to print. */
-export async function runCommand([name, ...args], connect) {
+/** `connect(options)` returns the server to act on. Resolves to the text to print; `onProgress` receives interim lines. */
+export async function runCommand(
+  [name, ...args],
+  connect,
+  { onProgress } = {},
+) {
   if (!Object.hasOwn(COMMANDS, name)) throw new Error(USAGE);
   const { options, run } = COMMANDS[name];
   const { values } = parseArgs({
@@ -124,12 +127,16 @@ export async function runCommand([name, ...args], connect) {
       ["project", ...options].map((option) => [option, { type: "string" }]),
     ),
   });
-  return run({ now: Date.now(), ...connect(values) }, values);
+  return run({ now: Date.now(), ...connect(values) }, values, { onProgress });
 }
 
 export async function runFromCommandLine(connect) {
   try {
-    console.log(await runCommand(process.argv.slice(2), connect));
+    console.log(
+      await runCommand(process.argv.slice(2), connect, {
+        onProgress: console.log,
+      }),
+    );
   } catch (error) {
     console.error(error.message);
     process.exitCode = 1;

@@ -1,14 +1,14 @@
-export const userSource = (uid) => ({ doc: `users/${uid}` });
+export const buildUserQuery = (uid) => ({ doc: `users/${uid}` });
 
-export const qualificationSource = (uid) => ({
+export const buildQualificationQuery = (uid) => ({
   doc: `buyerQualifications/${uid}`,
 });
 
-export const applicantsSource = () => ({
+export const buildApplicantsQuery = () => ({
   collection: "buyerQualifications",
   where: [["status", "==", "pending"]],
   orderBy: ["submittedAt", "asc"],
 });
 
 export const updateProfile = (backend, uid, fields) =>
-  backend.update(userSource(uid).doc, fields);
+  backend.update(buildUserQuery(uid).doc, fields);

@@ -1,6 +1,6 @@
-export const dealSource = (dealId) => ({ doc: `deals/${dealId}` });
+export const buildDealQuery = (dealId) => ({ doc: `deals/${dealId}` });
 
-export const timelineSource = (dealId) => ({
+export const buildTimelineQuery = (dealId) => ({
   collection: `deals/${dealId}/events`,
   orderBy: ["version", "desc"],
 });
@@ -11,9 +11,10 @@ const latestDeals = (...where) => ({
   orderBy: ["updatedAt", "desc"],
 });
 
-export const ownDealsSource = (uid) => latestDeals(["wholesalerId", "==", uid]);
+export const buildOwnDealsQuery = (uid) =>
+  latestDeals(["wholesalerId", "==", uid]);
 
-export const ownDealsInSource = (uid, status) => ({
+export const buildOwnDealsByStatusQuery = (uid, status) => ({
   collection: "deals",
   where: [
     ["wholesalerId", "==", uid],
@@ -21,12 +22,12 @@ export const ownDealsInSource = (uid, status) => ({
   ],
 });
 
-export const dealsToFixSource = (uid) =>
+export const buildDealsToFixQuery = (uid) =>
   latestDeals(
     ["wholesalerId", "==", uid],
     ["status", "==", "rejected"],
     ["archived", "==", false],
   );
 
-export const dealsByStatusSource = (status) =>
+export const buildDealsByStatusQuery = (status) =>
   latestDeals(["status", "==", status]);

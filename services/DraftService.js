@@ -1,4 +1,6 @@
+import { fillDraftDefaults } from "@gablemark/domain";
 import { createStore } from "zustand";
+import { reportError } from "../utils/errors";
 import mergeDraftValues from "./mergeDraftValues";
 
 const SYNC_AFTER_MS = 800;
@@ -16,7 +18,8 @@ const parsed = new WeakMap();
 /** Parsed once per saved copy, however many photo tiles and forms ask. */
 function parsedValues(draft) {
   if (!draft || draft.discarded) return NO_VALUES;
-  if (!parsed.has(draft)) parsed.set(draft, JSON.parse(draft.values));
+  if (!parsed.has(draft))
+    parsed.set(draft, fillDraftDefaults(JSON.parse(draft.values)));
   return parsed.get(draft);
 }
 
@@ -73,7 +76,10 @@ export function createDrafts({ backend, storage, uid, role }) {
     storage.write(`draft/${draft.id}`, draft).then(
       () =>
         store.getState().deviceFull && store.setState({ deviceFull: false }),
-      () => store.setState({ deviceFull: true }),
+      (error) => {
+        reportError(error, "saveDraft");
+        store.setState({ deviceFull: true });
+      },
     );
   }
 
@@ -95,7 +101,8 @@ export function createDrafts({ backend, storage, uid, role }) {
         keep({ ...draft, lastSentAt: savedAt });
         await backend.set(`${path}/${id}`, { values, round, savedAt });
       }
-    } catch {
+    } catch (error) {
+      reportError(error, "sendDraft");
       if ((await wasSent(draft)) && current(id)?.round === round) forget(id);
       return;
     }
@@ -119,7 +126,7 @@ export function createDrafts({ backend, storage, uid, role }) {
     if (!canSync || !draft || draft.synced || sending.has(id)) return;
     sending.add(id);
     // A draft that couldn't be sent stays on the device, shown as unsynced.
-    await sendDraft(draft).catch(() => {});
+    await sendDraft(draft).catch((error) => reportError(error, "syncDraft"));
     sending.delete(id);
     if (current(id)?.savedAt !== draft.savedAt) scheduleSync(id);
   }
@@ -210,9 +217,10 @@ export function createDrafts({ backend, storage, uid, role }) {
           loaded: true,
         });
         // If the listener fails, the rules still refuse an older copy.
-        return backend.watch({ collection: path }, handleSnapshot, () =>
-          setCanSync(true),
-        );
+        return backend.watch({ collection: path }, handleSnapshot, (error) => {
+          reportError(error, "watchDrafts");
+          setCanSync(true);
+        });
       });
       return () => {
         timers.forEach((timer) => clearTimeout(timer));

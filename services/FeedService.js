@@ -5,7 +5,7 @@ export const FEED_PAGE = 30;
 const ANY = Number.MAX_SAFE_INTEGER;
 
 /** Every range is always there, wide open when unset, so that six indexes serve every filter. */
-export function feedSource(criteria, sort) {
+export function buildFeedQuery(criteria, sort) {
   const box = searchBox(criteria);
   const { field, direction } = FEED_SORTS[sort];
   return {
@@ -29,7 +29,7 @@ export function feedSource(criteria, sort) {
   };
 }
 
-export const savedSearchesSource = (uid) => ({
+export const buildSavedSearchesQuery = (uid) => ({
   collection: "savedCriteria",
   where: [["buyerId", "==", uid]],
 });
@@ -37,15 +37,17 @@ export const savedSearchesSource = (uid) => ({
 export const deleteSavedSearch = (backend, searchId) =>
   backend.remove(`savedCriteria/${searchId}`);
 
-export const reportSource = (dealId) => ({ doc: `damageReports/${dealId}` });
+export const buildReportQuery = (dealId) => ({
+  doc: `damageReports/${dealId}`,
+});
 
-export const reportViewSource = (dealId, uid) => ({
+export const buildReportViewQuery = (dealId, uid) => ({
   doc: `reportViews/${dealId}_${uid}`,
 });
 
 export const recordReportView = (backend, { dealId, buyerId, reportVersion }) =>
   backend.set(
-    reportViewSource(dealId, buyerId).doc,
+    buildReportViewQuery(dealId, buyerId).doc,
     { dealId, buyerId, reportVersion },
     { stamp: "viewedAt" },
   );

@@ -1,13 +1,13 @@
 /** The bell counts this far and then says "9+". */
 export const MOST_UNREAD_COUNTED = 9;
 
-export const inboxSource = (uid) => ({
+export const buildInboxQuery = (uid) => ({
   collection: "notifications",
   where: [["userId", "==", uid]],
   orderBy: ["sentAt", "desc"],
 });
 
-export const unreadSource = (uid) => ({
+export const buildUnreadQuery = (uid) => ({
   collection: "notifications",
   where: [
     ["userId", "==", uid],
@@ -19,6 +19,6 @@ export const markRead = (backend, id) =>
   backend.update(`notifications/${id}`, { read: true });
 
 export async function markAllRead(backend, uid) {
-  const unread = await backend.list(unreadSource(uid));
+  const unread = await backend.list(buildUnreadQuery(uid));
   await Promise.all(unread.map(({ id }) => markRead(backend, id)));
 }

@@ -1,5 +1,6 @@
 import * as Location from "expo-location";
 import { MINUTE } from "@gablemark/domain";
+import { reportError } from "../utils/errors";
 
 const MAX_POSITION_AGE = 10 * MINUTE;
 
@@ -21,7 +22,8 @@ export async function findPosition({ ask, precise = false }) {
         mayShowUserSettingsDialog: ask,
       }));
     return { lat: coords.latitude, lng: coords.longitude };
-  } catch {
+  } catch (error) {
+    reportError(error, "findPosition");
     return null;
   }
 }

@@ -7,29 +7,29 @@ const QUEUE_FILTERS = {
   mine: ({ uid }) => [["claimedBy", "==", uid]],
 };
 
-export const queueSource = (filter, who) => ({
+export const buildQueueQuery = (filter, who) => ({
   collection: "reviews",
   where: [["status", "==", "submitted"], ...QUEUE_FILTERS[filter](who)],
   orderBy: ["submittedAt", "asc"],
 });
 
 /** Changes whenever any deal moves, even one beyond the page on screen. */
-export const latestMoveSource = () => ({
+export const buildLatestTransitionQuery = () => ({
   collection: "reviews",
   orderBy: ["movedAt", "desc"],
   limit: 1,
 });
 
-export const reviewSource = (dealId) => ({ doc: `reviews/${dealId}` });
+export const buildReviewQuery = (dealId) => ({ doc: `reviews/${dealId}` });
 
-export const notesSource = (dealId) => ({
+export const buildNotesQuery = (dealId) => ({
   collection: `reviews/${dealId}/notes`,
   orderBy: ["at", "asc"],
 });
 
-export const standardSource = () => ({ doc: "settings/review" });
+export const buildReviewPolicyQuery = () => ({ doc: "settings/review" });
 
-export const talliesSource = (now) => ({
+export const buildReviewCountersQuery = (now) => ({
   collection: "reviewTallies",
   where: [["day", ">", utcDay(now - STATS_DAYS * DAY)]],
 });

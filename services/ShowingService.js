@@ -1,6 +1,6 @@
 import { HOUR, SLOT } from "@gablemark/domain";
 
-export const windowsSource = (dealId, since) => ({
+export const buildWindowsQuery = (dealId, since) => ({
   collection: "availabilityWindows",
   where: [
     ["dealId", "==", dealId],
@@ -9,7 +9,7 @@ export const windowsSource = (dealId, since) => ({
   orderBy: ["end", "asc"],
 });
 
-export const takenSlotsSource = (dealId, since) => ({
+export const buildTakenSlotsQuery = (dealId, since) => ({
   collection: "bookedSlots",
   where: [
     ["dealId", "==", dealId],
@@ -17,7 +17,9 @@ export const takenSlotsSource = (dealId, since) => ({
   ],
 });
 
-export const showingSource = (showingId) => ({ doc: `showings/${showingId}` });
+export const buildShowingQuery = (showingId) => ({
+  doc: `showings/${showingId}`,
+});
 
 const showings = (direction, ...where) => ({
   collection: "showings",
@@ -25,11 +27,11 @@ const showings = (direction, ...where) => ({
   orderBy: ["start", direction],
 });
 
-export const ownShowingsSource = (uid) =>
+export const buildOwnShowingsQuery = (uid) =>
   showings("desc", ["buyerId", "==", uid]);
 
 /** Includes one that is under way. */
-export const upcomingShowingsSource = (uid, since) =>
+export const buildUpcomingShowingsQuery = (uid, since) =>
   showings(
     "asc",
     ["buyerId", "==", uid],
@@ -38,14 +40,14 @@ export const upcomingShowingsSource = (uid, since) =>
   );
 
 /** Without a `dealId`, these two cover every deal. */
-export const bookedShowingsSource = (dealId) =>
+export const buildBookedShowingsQuery = (dealId) =>
   showings("asc", dealId && ["dealId", "==", dealId], [
     "status",
     "==",
     "booked",
   ]);
 
-export const closedShowingsSource = (dealId) =>
+export const buildClosedShowingsQuery = (dealId) =>
   showings("desc", dealId && ["dealId", "==", dealId], [
     "status",
     "in",
@@ -53,7 +55,7 @@ export const closedShowingsSource = (dealId) =>
   ]);
 
 /** Rounded to the hour, so that the listener isn't restarted at each tick of the clock. */
-export const dealsWithoutTimesSource = (now) => ({
+export const buildDealsWithoutTimesQuery = (now) => ({
   collection: "reviews",
   where: [
     ["status", "==", "live"],

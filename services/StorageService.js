@@ -1,9 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { sum } from "@gablemark/domain";
+import { reportError } from "../utils/errors";
 
-// Android limits AsyncStorage to 6 MB. Copies stay well under it so that drafts always fit.
-export const COPY_BUDGET_CHARACTERS = 1_000_000;
-const COPY_INDEX = "copy-sizes";
+// Android limits AsyncStorage to 6 MB. The cache stays well under it so that drafts always fit.
+export const CACHE_BUDGET_CHARACTERS = 1_000_000;
+const CACHE_INDEX = "copy-sizes";
 const CACHED_DATA_KEY = /^gablemark\/[^/]+\/(profile$|copy)/;
 const PROFILE_KEY = /^gablemark\/[^/]+\/profile$/;
 
@@ -25,11 +26,11 @@ export async function clearCachedData() {
   );
 }
 
-/** One user's data on this device. A "copy" is a cached server result that can be evicted. */
+/** One user's data on this device. Cached server results are stored under "copy/" and can be evicted. */
 export function createUserStorage(uid) {
   const toKey = (name) => `gablemark/${uid}/${name}`;
   let isErased = false;
-  let copyQueue = Promise.resolve();
+  let cacheQueue = Promise.resolve();
 
   const listKeys = async (prefix) =>
     (await AsyncStorage.getAllKeys()).filter((key) =>
@@ -45,39 +46,42 @@ export function createUserStorage(uid) {
   }
 
   /** Returns [name, size] entries, newest first. */
-  const readCopyIndex = async () => (await read(COPY_INDEX)) ?? [];
+  const readCacheIndex = async () => (await read(CACHE_INDEX)) ?? [];
 
-  /** Evicts the oldest copies beyond the budget. A `value` larger than the budget is not stored. */
-  async function writeCopy(name, value) {
+  /** Evicts the oldest entries beyond the budget. A `value` larger than the budget is not stored. */
+  async function writeCacheEntry(name, value) {
     const size = JSON.stringify(value).length;
-    if (size > COPY_BUDGET_CHARACTERS) return remove(`copy/${name}`);
+    if (size > CACHE_BUDGET_CHARACTERS) return remove(`copy/${name}`);
     const index = [
       [name, size],
-      ...(await readCopyIndex()).filter(([otherName]) => otherName !== name),
+      ...(await readCacheIndex()).filter(([otherName]) => otherName !== name),
     ];
     let totalSize = sum(index.map(([, entrySize]) => entrySize));
-    while (totalSize > COPY_BUDGET_CHARACTERS) {
+    while (totalSize > CACHE_BUDGET_CHARACTERS) {
       const [oldestName, oldestSize] = index.pop();
       await remove(`copy/${oldestName}`);
       totalSize -= oldestSize;
     }
-    await write(COPY_INDEX, index);
+    await write(CACHE_INDEX, index);
     return write(`copy/${name}`, value);
   }
 
-  async function removeCopies(prefix) {
+  async function removeCacheEntries(prefix) {
     await AsyncStorage.multiRemove(await listKeys(`copy/${prefix}`));
-    const index = await readCopyIndex();
+    const index = await readCacheIndex();
     await write(
-      COPY_INDEX,
+      CACHE_INDEX,
       index.filter(([name]) => !name.startsWith(prefix)),
     );
   }
 
-  /** Serializes copy operations to keep the index consistent. A failed one resolves to null, like a cache miss. */
+  /** Serializes cache operations to keep the index consistent. A failed one resolves to null, like a cache miss. */
   function enqueue(operation) {
-    copyQueue = copyQueue.then(operation).catch(() => null);
-    return copyQueue;
+    cacheQueue = cacheQueue.then(operation).catch((error) => {
+      reportError(error, "accessCache");
+      return null;
+    });
+    return cacheQueue;
   }
 
   return {
@@ -88,9 +92,9 @@ export function createUserStorage(uid) {
       const pairs = await AsyncStorage.multiGet(await listKeys(prefix));
       return pairs.map(([, text]) => JSON.parse(text));
     },
-    readCopy: (name) => enqueue(() => read(`copy/${name}`)),
-    keepCopy: (name, value) => enqueue(() => writeCopy(name, value)),
-    dropCopies: (prefix = "") => enqueue(() => removeCopies(prefix)),
+    readCache: (name) => enqueue(() => read(`copy/${name}`)),
+    writeCache: (name, value) => enqueue(() => writeCacheEntry(name, value)),
+    clearCache: (prefix = "") => enqueue(() => removeCacheEntries(prefix)),
     async erase() {
       isErased = true;
       await AsyncStorage.multiRemove(await listKeys(""));

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import pRetry from "p-retry";
 import { createStore } from "zustand";
 import { mediaKey, mediaType, storedKeys } from "@gablemark/domain";
+import { reportError, settleAndReport } from "../utils/errors";
 
 const BACKOFF = { retries: 3, minTimeout: 500, factor: 2 };
 
@@ -70,11 +71,12 @@ export function createUploads({
   /** Never rejects, so that a failed cleanup can't stop the queue. */
   async function dequeueUpload(key) {
     store.setState(({ byKey: { [key]: removed, ...byKey } }) => ({ byKey }));
-    await Promise.allSettled([storage.remove(`upload/${key}`)]);
-    await Promise.allSettled(
+    await settleAndReport([storage.remove(`upload/${key}`)], "dequeueUpload");
+    await settleAndReport(
       storedKeys(key).map((storedKey) =>
         device.dropFile(toLocalFileName(storedKey)),
       ),
+      "dropFile",
     );
   }
 
@@ -101,7 +103,8 @@ export function createUploads({
     update(key, { status: "uploading", progress: 0 });
     try {
       await pRetry(() => putFiles(key), BACKOFF);
-    } catch {
+    } catch (error) {
+      if (online) reportError(error.cause, "uploadFile");
       update(key, { status: online ? "failed" : "waiting" });
       return;
     }
@@ -144,7 +147,9 @@ export function createUploads({
 
   // A file that can't be erased now is only unused, and no reason to stop the user.
   const tryDeleteFiles = (draft, keys) =>
-    deleteFiles(draft, keys).catch(() => {});
+    deleteFiles(draft, keys).catch((error) =>
+      reportError(error, "deleteFiles"),
+    );
   const listDraftFileKeys = (draft) => Object.keys(getDraftFiles(draft));
 
   return {

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
-import { explainFailure } from "./failures";
+import { describeError, reportError } from "./errors";
 
 /** A short confirmation that shows over any screen and is read aloud. */
 export function announce(text) {
@@ -9,5 +9,8 @@ export function announce(text) {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export const announceFailure = (error) =>
-  announce(explainFailure(error).message);
+/** Reports `error` if it is unexpected, and tells the user what failed. */
+export function announceFailure(error, operation) {
+  reportError(error, operation);
+  announce(describeError(error).message);
+}

@@ -1,15 +1,15 @@
 import {
-  counted,
+  formatCount,
   formatDollars,
   groupDigits,
-  listed,
+  formatList,
   PROPERTY_TYPES,
 } from "@gablemark/domain";
 
 export const WHOLE_COUNTRY = { lat: 39, lng: -96, radiusMiles: 1400 };
 
 /** Joins the parts that apply with a middle dot. */
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+export const joinWithDots = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const displayPlace = ({ city, state, zip }) =>
   [`${city}, ${state}`, zip].filter(Boolean).join(" ");
@@ -48,13 +48,13 @@ export function activeFilters(criteria) {
     };
   return [
     criteria.centerLat !== null && {
-      label: `Within ${counted(criteria.radiusMiles, "mile")}`,
+      label: `Within ${formatCount(criteria.radiusMiles, "mile")}`,
       clear: { placeName: "", centerLat: null, centerLng: null },
     },
     limit("minPrice", (amount) => `From ${formatDollars(amount)}`),
     limit("maxPrice", (amount) => `Up to ${formatDollars(amount)}`),
     criteria.propertyTypes.length > 0 && {
-      label: listed(
+      label: formatList(
         criteria.propertyTypes.map((type) => PROPERTY_TYPES[type].label),
         "or",
       ),
@@ -67,5 +67,5 @@ export function activeFilters(criteria) {
 }
 
 export const displayFilters = (criteria) =>
-  dotted(...activeFilters(criteria).map(({ label }) => label)) ||
+  joinWithDots(...activeFilters(criteria).map(({ label }) => label)) ||
   "Every live deal";

@@ -1,13 +1,27 @@
 /** The arguments to `navigate` for a tab, closing whatever is open above it. */
 export const toTab = (screen) => ["Home", { screen }, { pop: true }];
 
-/** Where a notification or push leads, as the arguments to `navigate`. A push carries no `showingId`. */
-export function destinationOf({ kind, dealId, showingId }, role) {
-  if (kind === "qualification_decided" || !dealId)
-    return toTab(role === "buyer" || role === "applicant" ? "Feed" : "Profile");
-  if (role === "wholesaler") return ["DealDetail", { dealId }];
-  if (role === "reviewer")
-    return [kind === "review_due" ? "ReviewDeal" : "DealCalendar", { dealId }];
-  if (kind === "new_match") return ["DealView", { dealId }];
+const toDealScreen =
+  (screen) =>
+  ({ dealId }) => [screen, { dealId }];
+
+function toShowing({ dealId, showingId }, role) {
+  if (role === "reviewer") return ["DealCalendar", { dealId }];
+  // A push carries no showingId.
   return showingId ? ["Showing", { showingId }] : toTab("MyShowings");
 }
+
+const DESTINATIONS = {
+  deal_accepted: toDealScreen("DealDetail"),
+  deal_rejected: toDealScreen("DealDetail"),
+  new_match: toDealScreen("DealView"),
+  qualification_decided: () => toTab("Feed"),
+  review_due: toDealScreen("ReviewDeal"),
+  showing_booked: toShowing,
+  showing_cancelled: toShowing,
+  showing_reminder: toShowing,
+};
+
+/** The arguments to `navigate` for a notification or push. A kind that a later release added opens the inbox. */
+export const getDestination = (notification, role) =>
+  DESTINATIONS[notification.kind]?.(notification, role) ?? ["Inbox"];

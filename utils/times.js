@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { counted, DAY, HOUR, MINUTE } from "@gablemark/domain";
+import { formatCount, DAY, HOUR, MINUTE } from "@gablemark/domain";
 
 export const localDay = (time) => format(time, "yyyy-MM-dd");
 
@@ -31,7 +31,7 @@ export const displayWait = (duration) =>
 export function displayAgo(time, now) {
   const elapsed = now - time;
   if (elapsed < MINUTE) return "just now";
-  return `${elapsed < 2 * DAY ? displayWait(elapsed) : counted(Math.floor(elapsed / DAY), "day")} ago`;
+  return `${elapsed < 2 * DAY ? displayWait(elapsed) : formatCount(Math.floor(elapsed / DAY), "day")} ago`;
 }
 
 const formatInZone = (time, timeZone, options) =>

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useSession } from "../../context/SessionContext";
-import useServerAction from "../../hooks/useServerAction";
+import { useDeleteAccount } from "../../hooks/useProfile";
 import { announce } from "../../utils/announce";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -28,11 +28,13 @@ const CONSEQUENCES = {
 function CloseAccountSheet({ onClose }) {
   const { profile } = useSession();
   const [typed, setTyped] = useState("");
-  const deletion = useServerAction("accounts.deleteAccount");
+  const deletion = useDeleteAccount();
 
   // The session signs out by itself as soon as the server marks the account deleted.
-  const handleDelete = async () =>
-    (await deletion.run()) && announce("Your account is deleted.");
+  async function handleDelete() {
+    const { status } = await deletion.run();
+    if (status === "succeeded") announce("Your account is deleted.");
+  }
 
   return (
     <ConfirmSheet

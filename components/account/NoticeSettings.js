@@ -3,9 +3,9 @@ import { NOTIFICATION_KINDS, wantsNotice } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import { useSession } from "../../context/SessionContext";
-import { updateProfile } from "../../services/AccountService";
+import { useSaveMutedKinds } from "../../hooks/useProfile";
 import theme from "../../styles/theme";
-import { announce, announceFailure } from "../../utils/announce";
+import { announce } from "../../utils/announce";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import { toggled } from "../common/PillGroup";
@@ -15,8 +15,9 @@ import { Row } from "../common/Stack";
 import Toggle from "../common/Toggle";
 
 function NoticeSettings() {
-  const { backend, pushSender } = useAdapters();
-  const { uid, profile } = useSession();
+  const { pushSender } = useAdapters();
+  const { profile } = useSession();
+  const saveMutedKinds = useSaveMutedKinds();
   const { isOnline } = useConnectivity();
   const channels = Object.entries({
     ...(pushSender && { push: "Push" }),
@@ -32,9 +33,7 @@ function NoticeSettings() {
         "You’re offline. Settings change once you’re back online.",
       );
     const muted = toggled(profile.notificationSettings.muted[channel], kind);
-    return updateProfile(backend, uid, {
-      [`notificationSettings.muted.${channel}`]: muted,
-    }).catch(announceFailure);
+    return saveMutedKinds(channel, muted);
   }
 
   return (

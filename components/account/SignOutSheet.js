@@ -1,19 +1,12 @@
 import { useStore } from "zustand";
-import { counted, listed } from "@gablemark/domain";
-import { useAdapters } from "../../context/AdaptersContext";
-import { useConnectivity } from "../../context/ConnectivityContext";
-import { useInbox } from "../../context/InboxContext";
-import { useSession } from "../../context/SessionContext";
+import { formatCount, formatList } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
-import { useTask } from "../../hooks/useServerAction";
+import useSignOut from "../../hooks/useSignOut";
 import Notice from "../common/Notice";
 import ConfirmSheet from "../modals/ConfirmSheet";
 
 function SignOutSheet({ onClose }) {
-  const { backend } = useAdapters();
-  const { isOnline } = useConnectivity();
-  const { leaveDevice } = useSession();
-  const { pushToken } = useInbox();
+  const signOut = useSignOut();
   const { drafts, uploads } = useWork();
   const unsynced = useStore(
     drafts.store,
@@ -26,16 +19,9 @@ function SignOutSheet({ onClose }) {
     ({ byKey }) => Object.keys(byKey).length,
   );
   const atRisk = [
-    unsynced > 0 && `changes to ${counted(unsynced, "draft")}`,
-    unsent > 0 && counted(unsent, "upload"),
+    unsynced > 0 && `changes to ${formatCount(unsynced, "draft")}`,
+    unsent > 0 && formatCount(unsent, "upload"),
   ].filter(Boolean);
-
-  const signOut = useTask(async () => {
-    // Signing out can't depend on the server. A token left attached moves to the device's next user.
-    if (isOnline)
-      await backend.call("accounts.signOut", { pushToken }).catch(() => {});
-    await leaveDevice();
-  });
 
   return (
     <ConfirmSheet
@@ -51,7 +37,7 @@ function SignOutSheet({ onClose }) {
         <Notice
           tone="caution"
           title="Not saved to your account yet"
-          text={`Signing out now loses ${listed(atRisk)}. Get back online first to keep your work.`}
+          text={`Signing out now loses ${formatList(atRisk)}. Get back online first to keep your work.`}
         />
       )}
     </ConfirmSheet>

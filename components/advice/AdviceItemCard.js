@@ -1,4 +1,9 @@
-import { counted, ITEM_STATES, itemTitle, itemWeight } from "@gablemark/domain";
+import {
+  formatCount,
+  ITEM_STATES,
+  itemTitle,
+  itemWeight,
+} from "@gablemark/domain";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
@@ -34,7 +39,7 @@ export const ReplyNote = ({ reply, who }) =>
   ) : null;
 
 const describeDemand = ({ atTarget, atAsking }) =>
-  `${counted(atTarget, "buyer is", "buyers are")} looking at that price; ${atAsking} ${atAsking === 1 ? "is" : "are"} at yours.`;
+  `${formatCount(atTarget, "buyer is", "buyers are")} looking at that price; ${atAsking} ${atAsking === 1 ? "is" : "are"} at yours.`;
 
 /** One item of advice as the wholesaler reads it. `children` are its actions. */
 function AdviceItemCard({ item, demand, children }) {

@@ -1,4 +1,4 @@
-import { counted, itemTitle, openMustFixes } from "@gablemark/domain";
+import { formatCount, itemTitle, openMustFixes } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import Notice from "../common/Notice";
 import Section from "../common/Section";
@@ -12,7 +12,7 @@ function FixesSummary({ fixes: { checked, changes, replyCount, isChanged } }) {
       {open.length > 0 ? (
         <Notice
           tone="caution"
-          title={`${counted(open.length, "must-fix item is", "must-fix items are")} still open`}
+          title={`${formatCount(open.length, "must-fix item is", "must-fix items are")} still open`}
           text={open.map((item) => `• ${itemTitle(item)}`).join("\n")}
         >
           {isChanged && (
@@ -32,7 +32,7 @@ function FixesSummary({ fixes: { checked, changes, replyCount, isChanged } }) {
       <Section title="What changed">
         <ChangeList changes={changes} />
         {replyCount > 0 && (
-          <AppText variant="caption">{`${counted(replyCount, "reply goes", "replies go")} with it.`}</AppText>
+          <AppText variant="caption">{`${formatCount(replyCount, "reply goes", "replies go")} with it.`}</AppText>
         )}
       </Section>
     </>

@@ -12,11 +12,13 @@ const NOT_THERE = (
   />
 );
 
-/** Calls `children` with a listener's data, and stands in for it while there is none. */
-function Loaded({ live, gone = NOT_THERE, rows, children }) {
+/** Calls `children` with the data of `queryResult`, and shows its status while there is none. */
+function Loaded({ queryResult, gone = NOT_THERE, rows, children }) {
   const { isOnline } = useConnectivity();
-  if (live.status === "ready" && live.data !== null) return children(live.data);
-  if (live.status === "ready" || live.status === "denied") return gone;
+  if (queryResult.status === "ready" && queryResult.data !== null)
+    return children(queryResult.data);
+  if (queryResult.status === "ready" || queryResult.status === "denied")
+    return gone;
   if (!isOnline) {
     return (
       <EmptyState
@@ -27,15 +29,19 @@ function Loaded({ live, gone = NOT_THERE, rows, children }) {
       />
     );
   }
-  if (live.status === "loading") return <Skeleton rows={rows} />;
+  if (queryResult.status === "loading") return <Skeleton rows={rows} />;
   return (
     <EmptyState
       icon="warning-outline"
       tone="caution"
       title="This didn’t load"
-      text="Check your connection and try again."
+      text={queryResult.error.message}
     >
-      <PillButton label="Try again" kind="outline" onPress={live.retry} />
+      <PillButton
+        label="Try again"
+        kind="outline"
+        onPress={queryResult.retry}
+      />
     </EmptyState>
   );
 }

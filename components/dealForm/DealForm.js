@@ -1,6 +1,12 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { BLANK_DEAL_FORM, dealFormSchema, dealToForm } from "@gablemark/domain";
+import {
+  BLANK_DEAL_FORM,
+  DEAL_FIELD_RULES,
+  dealFormSchema,
+  dealToForm,
+  listDealFields,
+} from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { useDraftForm } from "../../hooks/useDraft";
 import useHardwareBack from "../../hooks/useHardwareBack";
@@ -27,49 +33,32 @@ const STEPS = {
   place: {
     Step: PlaceStep,
     title: "Where is it?",
-    fields: ["address", "city", "state", "zip", "lat", "lng"],
   },
   property: {
     Step: PropertyStep,
     title: "What is it?",
-    fields: [
-      "propertyType",
-      "beds",
-      "baths",
-      "sqft",
-      "yearBuilt",
-      "occupancy",
-      "notes",
-    ],
   },
   numbers: {
     Step: NumbersStep,
     title: "What are the numbers?",
-    fields: [
-      "askingPrice",
-      "arvEstimate",
-      "repairEstimate",
-      "contractPrice",
-      "closingDate",
-      "monthlyRent",
-    ],
   },
-  photos: { Step: PhotosStep, title: "Show the property", fields: ["photos"] },
+  photos: { Step: PhotosStep, title: "Show the property" },
   evidence: {
     Step: EvidenceStep,
     title: "Help the reviewer",
     text: "All optional, and hidden from buyers. Each one can save you a round.",
-    fields: ["documents", "comps", "accessNote"],
   },
-  summary: { Step: SummaryStep, title: "Check and send", fields: [] },
+  summary: { Step: SummaryStep, title: "Check and send" },
 };
 const ORDER = Object.keys(STEPS);
 
 /** Fields near the end of their step that have no text input whose focus would scroll to them. */
 const TRAILING_FIELDS = ["lat", "occupancy", "closingDate", "comps"];
 
-const stepWith = (field) =>
-  ORDER.find((name) => STEPS[name].fields.includes(field));
+const getFieldStep = (field) => DEAL_FIELD_RULES[field]?.step;
+
+const listStepFields = (stepName) =>
+  listDealFields(({ step }) => step === stepName);
 
 /** A new draft, or with `rejected` ({ submission, rejection }) a working copy. `openAt` is { field, reason }: where to start, and why. */
 function DealForm({ dealId, rejected, openAt = {}, onSent }) {
@@ -86,7 +75,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
   const send = useSendDeal(dealId, rejected?.rejection);
   const [step, setStep] = useState(
     () =>
-      stepWith(openAt.field) ??
+      getFieldStep(openAt.field) ??
       (rejected ? "summary" : (drafts.partsOf(draft).step ?? "place")),
   );
   const [focus, setFocus] = useState(openAt);
@@ -107,7 +96,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
     if (drafts.partsOf(draft).deal) drafts.save(draft, { step: name });
   }
 
-  const goToField = (field) => goTo(stepWith(field), field);
+  const goToField = (field) => goTo(getFieldStep(field), field);
 
   useEffect(() => {
     if (!TRAILING_FIELDS.includes(focus.field)) {
@@ -131,7 +120,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
 
   /** Blanks may wait for later, but something typed that can't be read is pointed out now. */
   async function handleContinue() {
-    const typed = STEPS[step].fields.filter((field) =>
+    const typed = listStepFields(step).filter((field) =>
       form.getValues(field)?.trim?.(),
     );
     if (
@@ -142,13 +131,12 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
   }
 
   const handleSend = form.handleSubmit(
-    async (submission) => (await send.run(submission)) && onSent(),
+    async (submission) => {
+      const { status } = await send.run(submission);
+      if (status === "succeeded") onSent();
+    },
     (errors) =>
-      goToField(
-        ORDER.flatMap((name) => STEPS[name].fields).find(
-          (field) => field in errors,
-        ),
-      ),
+      goToField(ORDER.flatMap(listStepFields).find((field) => field in errors)),
   );
 
   const back = !rejected && previous && (

@@ -3,8 +3,7 @@ import { useController, useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { milesBetween } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
-import { useTask } from "../../hooks/useServerAction";
-import { findPosition } from "../../services/LocationService";
+import { useLocateDevice } from "../../hooks/usePosition";
 import theme from "../../styles/theme";
 import { displayMiles, WHOLE_COUNTRY } from "../../utils/deals";
 import AppText from "../common/AppText";
@@ -33,13 +32,16 @@ function PinSheet({ start, onPlace, onClose }) {
   );
   const [isLost, setIsLost] = useState(false);
 
-  const locate = useTask(async () => {
-    const here = await findPosition({ ask: true, precise: true });
-    setIsLost(!here);
-    if (!here) return;
-    setPin(here);
-    setRegion({ ...here, radiusMiles: 0.5 });
-  });
+  const locate = useLocateDevice();
+
+  async function handleLocate() {
+    const { status, data: position } = await locate.run();
+    if (status === "alreadyRunning") return;
+    setIsLost(!position);
+    if (!position) return;
+    setPin(position);
+    setRegion({ ...position, radiusMiles: 0.5 });
+  }
 
   return (
     <Sheet
@@ -71,7 +73,7 @@ function PinSheet({ start, onPlace, onClose }) {
         centered
         icon="locate"
         label={locate.busy ? "Finding you…" : "I’m at the property"}
-        onPress={locate.run}
+        onPress={handleLocate}
       />
       {isLost && (
         <Notice

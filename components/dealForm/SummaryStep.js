@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import {
-  counted,
+  formatCount,
   dealFormSchema,
   flagsFor,
   judgingContext,
@@ -9,7 +9,7 @@ import {
   REASONS,
   reviewFixes,
 } from "@gablemark/domain";
-import useStandard from "../../hooks/useStandard";
+import useReviewPolicy from "../../hooks/useReviewPolicy";
 import useToday from "../../hooks/useToday";
 import { ReviewerNote } from "../advice/AdviceRecord";
 import FixesSummary from "../advice/FixesSummary";
@@ -38,7 +38,7 @@ function LikelyQuestions({ content }) {
   const flags = flagsFor(
     judgingContext({
       deal: content,
-      standard: useStandard().data,
+      standard: useReviewPolicy().data,
       today: useToday(),
     }),
   ).filter(({ reason }) => reason);
@@ -90,7 +90,7 @@ function PhotosCard({ photos }) {
   return (
     <Card>
       <PhotoRow photos={photos} />
-      <AppText color="muted">{`${counted(LEAST_PHOTOS - photos.length, "photo")} to go.`}</AppText>
+      <AppText color="muted">{`${formatCount(LEAST_PHOTOS - photos.length, "photo")} to go.`}</AppText>
     </Card>
   );
 }
@@ -183,7 +183,7 @@ function SummaryStep() {
           facts={[
             documents.length > 0 && {
               label: "Documents",
-              value: counted(documents.length, "file"),
+              value: formatCount(documents.length, "file"),
             },
             comps.length > 0 && {
               label: "Comparable sales",

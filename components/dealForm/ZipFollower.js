@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { readZip } from "@gablemark/domain";
-import useLookup from "../../hooks/useLookup";
+import { useZipSearch } from "../../hooks/usePlaces";
 
 const useZip = () =>
   useWatch({ name: "zip", compute: (text) => readZip(text).value ?? null });
@@ -9,12 +9,7 @@ const useZip = () =>
 /** The place that the form's ZIP code names: null when there is none, undefined until that is known. */
 export function useZipPlace() {
   const zip = useZip();
-  const { status, data, isLoading } = useLookup(
-    "places.search",
-    zip && { text: zip },
-    undefined,
-    { keepPreviousData: false, shouldRetryOnError: true },
-  );
+  const { status, data, isLoading } = useZipSearch(zip);
   return zip && status === "ready" && !isLoading
     ? (data.places.find((place) => place.zip === zip) ?? null)
     : undefined;

@@ -1,4 +1,4 @@
-import { counted, listed } from "@gablemark/domain";
+import { formatCount, formatList } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -6,7 +6,7 @@ import PhotoRow from "../media/PhotoRow";
 
 const STRUCK = { textDecorationLine: "line-through" };
 
-const names = (documents) => listed(documents.map(({ name }) => name));
+const names = (documents) => formatList(documents.map(({ name }) => name));
 
 function ChangeList({ changes }) {
   const {
@@ -18,7 +18,7 @@ function ChangeList({ changes }) {
   } = changes;
   const photoRow = (photos, what) =>
     photos.length > 0 && (
-      <ListRow title={`${counted(photos.length, "photo")} ${what}`}>
+      <ListRow title={`${formatCount(photos.length, "photo")} ${what}`}>
         <PhotoRow photos={photos} />
       </ListRow>
     );

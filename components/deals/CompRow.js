@@ -3,10 +3,10 @@ import {
   formatDay,
   formatDollars,
   groupDigits,
-  listed,
+  formatList,
 } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
-import { displayMiles, dotted } from "../../utils/deals";
+import { displayMiles, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 
@@ -21,8 +21,8 @@ function CompRow({ comp, sqft, ...row }) {
     <ListRow
       icon={usable ? "checkmark-circle" : "alert-circle"}
       iconColor={usable ? "action" : "caution"}
-      title={dotted(comp.address, formatDollars(comp.price))}
-      subtitle={dotted(
+      title={joinWithDots(comp.address, formatDollars(comp.price))}
+      subtitle={joinWithDots(
         `${groupDigits(comp.sqft)} sq ft`,
         displayMiles(comp.miles),
         formatDay(comp.soldOn),
@@ -30,7 +30,7 @@ function CompRow({ comp, sqft, ...row }) {
       {...row}
     >
       <AppText variant="tag" color={usable ? "action" : "caution"}>
-        {usable ? "Usable" : `Not usable: it ${listed(faults)}`}
+        {usable ? "Usable" : `Not usable: it ${formatList(faults)}`}
       </AppText>
     </ListRow>
   );

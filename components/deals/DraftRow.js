@@ -1,4 +1,4 @@
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { useDraftUploads } from "../../hooks/useUploads";
 import { displayAgo } from "../../utils/times";
@@ -23,7 +23,8 @@ function DraftRow({ draft, now, onPress }) {
       address={deal.address.trim() || "New deal"}
       detail={<DraftStatus id={draft.id} />}
       remark={
-        pendingCount > 0 && `${counted(pendingCount, "file")} not uploaded yet`
+        pendingCount > 0 &&
+        `${formatCount(pendingCount, "file")} not uploaded yet`
       }
       onPress={onPress}
     >

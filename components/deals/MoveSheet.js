@@ -1,4 +1,4 @@
-import useServerAction from "../../hooks/useServerAction";
+import { useDealTransition } from "../../hooks/useDealActions";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import ShowingsAtStake from "./ShowingsAtStake";
 
@@ -25,14 +25,20 @@ export const PLAIN_MOVES = {
 
 /** Confirms a move that needs nothing but the deal. */
 function MoveSheet({ deal, action, onClose }) {
-  const move = useServerAction(`deals.${action}`);
+  const transition = useDealTransition(action);
   const { label, ...wording } = PLAIN_MOVES[action];
+
+  async function handleConfirm() {
+    const { status } = await transition.run({ dealId: deal.id });
+    if (status === "succeeded") onClose();
+  }
+
   return (
     <ConfirmSheet
       {...wording}
       confirmLabel={label}
-      task={move}
-      onConfirm={async () => (await move.run({ dealId: deal.id })) && onClose()}
+      task={transition}
+      onConfirm={handleConfirm}
       onClose={onClose}
     >
       <ShowingsAtStake deal={deal} />

@@ -1,5 +1,10 @@
-import { counted, formatDollars, isOverdue, OUTLOOKS } from "@gablemark/domain";
-import { displayCity, dotted } from "../../utils/deals";
+import {
+  formatCount,
+  formatDollars,
+  isOverdue,
+  OUTLOOKS,
+} from "@gablemark/domain";
+import { displayCity, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
 import DealRow from "./DealRow";
@@ -12,9 +17,9 @@ function whatIsNext({ status, adviceSummary, submittedAt }, now) {
   if (status !== "rejected") return null;
   const { outlook, mustFix } = adviceSummary;
   return (
-    dotted(
+    joinWithDots(
       OUTLOOKS[outlook]?.label,
-      mustFix > 0 && `${counted(mustFix, "thing")} to fix`,
+      mustFix > 0 && `${formatCount(mustFix, "thing")} to fix`,
     ) || "Read the advice"
   );
 }
@@ -26,7 +31,7 @@ function MyDealRow({ deal, now, onPress }) {
     <DealRow
       coverKey={deal.photoKeys[0]}
       address={deal.address}
-      detail={dotted(displayCity(deal), formatDollars(deal.askingPrice))}
+      detail={joinWithDots(displayCity(deal), formatDollars(deal.askingPrice))}
       remark={next}
       onPress={onPress}
     >

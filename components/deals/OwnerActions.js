@@ -10,7 +10,11 @@ import {
   revisionFormSchema,
 } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
-import useServerAction from "../../hooks/useServerAction";
+import {
+  useArchiveDeal,
+  useMoveClosingDate,
+  useReviseDeal,
+} from "../../hooks/useDealActions";
 import useToday from "../../hooks/useToday";
 import { optionsOf } from "../../utils/deals";
 import AppText from "../common/AppText";
@@ -26,7 +30,7 @@ import MoveSheet, { PLAIN_MOVES } from "./MoveSheet";
 import ShowingsAtStake from "./ShowingsAtStake";
 
 function ReviseSheet({ deal, onClose }) {
-  const revise = useServerAction("deals.revise");
+  const revise = useReviseDeal();
   return (
     <FormSheet
       title="Change price or occupancy"
@@ -56,7 +60,7 @@ function ReviseSheet({ deal, onClose }) {
 }
 
 function ClosingSheet({ deal, onClose }) {
-  const move = useServerAction("deals.moveClosingDate");
+  const move = useMoveClosingDate();
   const today = useToday();
   return (
     <FormSheet
@@ -82,7 +86,7 @@ function ClosingSheet({ deal, onClose }) {
 function OwnerActions({ deal, content }) {
   const navigation = useNavigation();
   const { drafts } = useWork();
-  const archive = useServerAction("deals.archive");
+  const archive = useArchiveDeal();
   const [sheet, setSheet] = useState(null);
   const may = (action) =>
     canMove({ action, role: "wholesaler", status: deal.status });

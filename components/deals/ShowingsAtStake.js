@@ -1,4 +1,4 @@
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import Notice from "../common/Notice";
 
@@ -7,7 +7,7 @@ function describe({ status, data }) {
   if (status !== "ready")
     return "Any upcoming showings are canceled, and their buyers are told.";
   if (data.upcoming === 0) return "No showings are booked.";
-  return `This cancels ${counted(data.upcoming, "upcoming showing")}. We’ll tell the ${data.upcoming === 1 ? "buyer" : "buyers"}.`;
+  return `This cancels ${formatCount(data.upcoming, "upcoming showing")}. We’ll tell the ${data.upcoming === 1 ? "buyer" : "buyers"}.`;
 }
 
 /** Warns, from a fresh count, of the showings that leaving the market cancels. */

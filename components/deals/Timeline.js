@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { formatDay, formatDollars, itemTitle } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
-import { dotted } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import { displayMoment } from "../../utils/times";
 import AdviceRecord from "../advice/AdviceRecord";
 import AppText from "../common/AppText";
@@ -28,7 +28,7 @@ const ENTRIES = {
     icon: "close-circle",
     iconColor: "danger",
     title: "Rejected with advice",
-    detail: dotted(...advice.items.map(itemTitle), advice.text),
+    detail: joinWithDots(...advice.items.map(itemTitle), advice.text),
   }),
   accept: (event) => ({
     icon: "checkmark-circle",
@@ -57,6 +57,13 @@ const ENTRIES = {
   markSold: () => ({ icon: "ribbon", iconColor: "ink", title: "Sold" }),
 };
 
+/** For an action that a later release added. */
+const describeUnknownEvent = () => ({
+  icon: "ellipse-outline",
+  iconColor: "muted",
+  title: "Deal updated",
+});
+
 function Timeline({ events }) {
   const now = useNow();
   const [opened, setOpened] = useState(null);
@@ -65,12 +72,13 @@ function Timeline({ events }) {
     <Section title="Timeline" testID="timeline">
       <RowGroup>
         {events.map((event) => {
-          const { detail, ...row } = ENTRIES[event.action](event);
+          const describeEvent = ENTRIES[event.action] ?? describeUnknownEvent;
+          const { detail, ...row } = describeEvent(event);
           return (
             <ListRow
               key={event.id}
               {...row}
-              subtitle={dotted(
+              subtitle={joinWithDots(
                 hasRounds && `Round ${event.round}`,
                 displayMoment(event.at, now),
               )}

@@ -1,5 +1,5 @@
 import { useController, useFormContext, useWatch } from "react-hook-form";
-import { counted, PROPERTY_TYPES } from "@gablemark/domain";
+import { formatCount, PROPERTY_TYPES } from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
 import CapsuleSwitch from "../common/CapsuleSwitch";
 import Card from "../common/Card";
@@ -97,7 +97,7 @@ function LocationFields() {
         label="Within"
         options={radii.map((miles) => ({
           value: miles,
-          label: counted(miles, "mile"),
+          label: formatCount(miles, "mile"),
         }))}
       />
     </>

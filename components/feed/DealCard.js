@@ -6,7 +6,7 @@ import {
   displayCity,
   displayMiles,
   displaySize,
-  dotted,
+  joinWithDots,
 } from "../../utils/deals";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -38,7 +38,7 @@ function DealCard({ deal, origin, onPress }) {
               {deal.address}
             </AppText>
             <AppText variant="caption">
-              {dotted(
+              {joinWithDots(
                 displayCity(deal),
                 origin && displayMiles(milesBetween(origin, deal)),
               )}

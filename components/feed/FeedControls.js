@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
-import { counted, FEED_SORTS, searchNamingSchema } from "@gablemark/domain";
-import useServerAction from "../../hooks/useServerAction";
+import { formatCount, FEED_SORTS, searchNamingSchema } from "@gablemark/domain";
+import { useSaveSearch } from "../../hooks/useSavedSearches";
 import { announce } from "../../utils/announce";
 import { activeFilters, displayFilters } from "../../utils/deals";
 import CapsuleSwitch from "../common/CapsuleSwitch";
@@ -25,7 +25,15 @@ const VIEWS = [
 const COMPACT_WIDTH = 360;
 
 function SaveSearchSheet({ criteria, onClose }) {
-  const save = useServerAction("searches.save");
+  const save = useSaveSearch();
+
+  async function handleSubmit(naming) {
+    const result = await save.run({ ...naming, criteria });
+    if (result.status === "succeeded")
+      announce("Saved. It’s under the Saved tab.");
+    return result;
+  }
+
   return (
     <FormSheet
       title="Save this search"
@@ -33,10 +41,7 @@ function SaveSearchSheet({ criteria, onClose }) {
       values={{ label: criteria.placeName || "Anywhere", notify: true }}
       submitLabel="Save"
       task={save}
-      onSubmit={async (naming) =>
-        (await save.run({ ...naming, criteria })) &&
-        announce("Saved. It’s under the Saved tab.")
-      }
+      onSubmit={handleSubmit}
       onClose={onClose}
     >
       <SearchNamingFields hint={displayFilters(criteria)} />
@@ -66,7 +71,7 @@ function FeedControls({ criteria, onCriteria, sort, onSort, view, onView }) {
           title={criteria.placeName || "Anywhere"}
           subtitle={
             filters.length > 0
-              ? `${counted(filters.length, "filter")} on`
+              ? `${formatCount(filters.length, "filter")} on`
               : "Filter by place, price and more"
           }
           trailing={<Icon name="options-outline" />}

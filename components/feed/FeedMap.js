@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Supercluster from "supercluster";
 import {
-  counted,
+  formatCount,
   formatDollars,
   milesBetween,
   MOST_RADIUS_MILES,
@@ -44,7 +44,7 @@ function pinOf(
         lng,
         cluster,
         label: String(count),
-        accessibilityLabel: counted(count, "deal"),
+        accessibilityLabel: formatCount(count, "deal"),
       }
     : {
         id: deal.id,
@@ -166,7 +166,7 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
       <View style={styles.notes}>
         {feed.hasMore && (
           <Notice
-            text={`The map shows the first ${counted(feed.deals.length, "deal")}. There may be more.`}
+            text={`The map shows the first ${formatCount(feed.deals.length, "deal")}. There may be more.`}
           >
             <TextButton label="Show more" onPress={feed.loadMore} />
           </Notice>

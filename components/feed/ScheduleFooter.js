@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useConnectivity } from "../../context/ConnectivityContext";
-import { refusalText } from "../../utils/failures";
+import { getActionErrorMessage } from "../../utils/errors";
 import PillButton from "../common/PillButton";
 import Footer from "../layout/Footer";
 
@@ -8,7 +8,7 @@ function ScheduleFooter({ dealId, hasRead }) {
   const navigation = useNavigation();
   const { isOnline } = useConnectivity();
   const disabledReason = isOnline
-    ? !hasRead && refusalText("report_unread")
+    ? !hasRead && getActionErrorMessage("report_unread")
     : "You’re offline. Scheduling needs a connection.";
 
   function handleSchedule() {

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 import { useConnectivity } from "../../context/ConnectivityContext";
-import useLookup from "../../hooks/useLookup";
+import { usePlaceSearch } from "../../hooks/usePlaces";
 import theme from "../../styles/theme";
 import { displayCity, displayPlace } from "../../utils/deals";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
 
-const MOST_SHOWN = 5;
-const LONGEST_SEARCH = 300;
+const MAX_SUGGESTIONS = 5;
+const MAX_SEARCH_LENGTH = 300;
 
 export const placeName = (place) =>
   place.wholeCity ? displayCity(place) : displayPlace(place);
@@ -17,20 +17,21 @@ export const placeName = (place) =>
 /** Places that match what is being typed. `otherwise` says what to do when there are none. */
 function PlaceSuggestions({ text, otherwise = "", onChoose }) {
   const { isOnline } = useConnectivity();
-  const wanted = text.trim().slice(-LONGEST_SEARCH);
-  const [asked] = useDebounce(wanted, theme.motion.quick);
-  const { status, data, isLoading } = useLookup(
-    "places.search",
-    asked.length > 1 ? { text: asked } : null,
+  const searchText = text.trim().slice(-MAX_SEARCH_LENGTH);
+  const [debouncedText] = useDebounce(searchText, theme.motion.quick);
+  const { status, data, isLoading } = usePlaceSearch(
+    debouncedText.length > 1 ? debouncedText : null,
   );
-  if (wanted.length < 2) return null;
+  if (searchText.length < 2) return null;
 
-  const say = (message) => <AppText aria-live="polite">{message}</AppText>;
+  const renderMessage = (message) => (
+    <AppText aria-live="polite">{message}</AppText>
+  );
   if (!isOnline || status === "failed")
-    return say(`Places can’t be looked up right now. ${otherwise}`);
+    return renderMessage(`Places can’t be looked up right now. ${otherwise}`);
   if (!data?.places.length) {
-    return say(
-      isLoading || asked !== wanted
+    return renderMessage(
+      isLoading || debouncedText !== searchText
         ? "Searching…"
         : `No city or ZIP matches that. ${otherwise}`,
     );
@@ -38,7 +39,7 @@ function PlaceSuggestions({ text, otherwise = "", onChoose }) {
   return (
     <View style={styles.list}>
       <RowGroup bare>
-        {data.places.slice(0, MOST_SHOWN).map((place) => (
+        {data.places.slice(0, MAX_SUGGESTIONS).map((place) => (
           <ListRow
             key={placeName(place)}
             icon="location-outline"

@@ -1,4 +1,4 @@
-import { sentences } from "@gablemark/domain";
+import { joinSentences } from "@gablemark/domain";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
@@ -23,13 +23,14 @@ function InboxRow({
 }) {
   return (
     <ListRow
+      icon="notifications"
       {...LOOKS[kind]}
       strong
       title={title}
       titleColor={read ? "body" : "ink"}
       onPress={onPress}
     >
-      <AppText numberOfLines={4}>{sentences(body, excerpt)}</AppText>
+      <AppText numberOfLines={4}>{joinSentences(body, excerpt)}</AppText>
       <Row>
         {!read && <Chip label="New" tone="caution" />}
         <AppText variant="caption">{displayAgo(sentAt, now)}</AppText>

@@ -22,11 +22,11 @@ const flatten = (sections) =>
 
 /**
  * A screen for a list of any length: only the rows near the viewport are mounted.
- * `sections` is [{ title, rows }], drawn from the listener `live`. Rows join into
+ * `sections` is [{ title, rows }], drawn from `queryResult`. Rows join into
  * one card a section, unless they are `loose` cards of their own.
  */
 function ListScreen({
-  live,
+  queryResult,
   sections,
   renderRow,
   loose,
@@ -72,7 +72,7 @@ function ListScreen({
         windowSize={7}
         // Android dismisses a sheet when the header or row that renders it is detached.
         removeClippedSubviews={false}
-        onEndReached={() => live.hasMore && live.loadMore()}
+        onEndReached={() => queryResult.hasMore && queryResult.loadMore()}
         onEndReachedThreshold={0.5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
@@ -92,10 +92,12 @@ function ListScreen({
           <Column
             style={[styles.column, entries.length > 0 && styles.afterRows]}
           >
-            {live.hasMore ? (
+            {queryResult.hasMore ? (
               <Skeleton rows={1} />
             ) : (
-              <Loaded live={live}>{() => entries.length === 0 && empty}</Loaded>
+              <Loaded queryResult={queryResult}>
+                {() => entries.length === 0 && empty}
+              </Loaded>
             )}
             {after}
           </Column>

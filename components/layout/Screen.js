@@ -1,6 +1,6 @@
 import { Platform, RefreshControl, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useTask } from "../../hooks/useServerAction";
+import useTask from "../../hooks/useTask";
 import theme from "../../styles/theme";
 import Page from "./Page";
 import ScreenFrame from "./ScreenFrame";

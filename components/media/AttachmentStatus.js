@@ -1,5 +1,5 @@
 import { ActivityIndicator } from "react-native";
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
@@ -23,7 +23,7 @@ function AttachmentStatus({ attacher: { problems, preparing }, children }) {
       {preparing > 0 ? (
         <Row role="status" style={{ minHeight: theme.size.button }}>
           <ActivityIndicator aria-hidden color={theme.color.action} />
-          <AppText>{`Preparing ${counted(preparing, "file")}…`}</AppText>
+          <AppText>{`Preparing ${formatCount(preparing, "file")}…`}</AppText>
         </Row>
       ) : (
         children

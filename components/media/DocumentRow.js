@@ -1,7 +1,7 @@
 import { Linking } from "react-native";
 import { DOCUMENT_KINDS } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
-import { useTask } from "../../hooks/useServerAction";
+import useTask from "../../hooks/useTask";
 import AppText from "../common/AppText";
 import FillMeter from "../common/FillMeter";
 import IconButton from "../common/IconButton";

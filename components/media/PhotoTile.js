@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import useUploadDisplay from "../../hooks/useUploadDisplay";
 import theme from "../../styles/theme";
-import { dotted } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import FillMeter from "../common/FillMeter";
@@ -26,7 +26,7 @@ function PhotoTile({
   return (
     <View style={styles.cell}>
       <Tappable
-        label={dotted(name, upload?.text)}
+        label={joinWithDots(name, upload?.text)}
         onPress={upload?.retry ?? onPress}
         onLongPress={onPress}
         style={styles.tile}

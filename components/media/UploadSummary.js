@@ -1,4 +1,4 @@
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import { useWork } from "../../context/WorkContext";
 import { useDraftUploads } from "../../hooks/useUploads";
@@ -15,7 +15,7 @@ function UploadSummary({ draftId, showsPending = false }) {
     return (
       <Notice
         tone="danger"
-        text={`${counted(failedKeys.length, "file")} didn’t upload. Nothing is lost.`}
+        text={`${formatCount(failedKeys.length, "file")} didn’t upload. Nothing is lost.`}
       >
         <TextButton
           label="Retry all"
@@ -27,7 +27,7 @@ function UploadSummary({ draftId, showsPending = false }) {
     );
   }
   if (!showsPending || pendingCount === 0) return null;
-  const files = counted(pendingCount, "file");
+  const files = formatCount(pendingCount, "file");
   return (
     <Notice
       tone="info"

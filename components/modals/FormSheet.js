@@ -25,7 +25,7 @@ function DiscardPrompt({ onDiscard, onKeep }) {
   );
 }
 
-/** A short form in a sheet. It closes unless `onSubmit` resolves to null, as a failed task does. */
+/** A short form in a sheet. With a `task`, `onSubmit` returns its TaskResult, and the sheet closes only on success. */
 function FormSheet({
   title,
   schema,
@@ -43,10 +43,13 @@ function FormSheet({
   const button = {
     label: submitLabel,
     kind,
-    onPress: form.handleSubmit(
-      async (parsed) => (await onSubmit(parsed)) !== null && onClose(),
-    ),
+    onPress: form.handleSubmit(submitForm),
   };
+
+  async function submitForm(parsedValues) {
+    const result = await onSubmit(parsedValues);
+    if (!task || result.status === "succeeded") onClose();
+  }
 
   function handleRequestClose() {
     if (isDirty) setIsConfirmingDiscard(true);

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { explanationSchema } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import usePerson from "../../hooks/usePerson";
-import useServerAction from "../../hooks/useServerAction";
+import { useDecideBuyer } from "../../hooks/useQualification";
 import { announce } from "../../utils/announce";
 import { displayAgo } from "../../utils/times";
 import ContactRow from "../account/ContactRow";
@@ -19,13 +19,14 @@ function ApplicantCard({ application, now }) {
   const { id: buyerId, round, submittedAt } = application;
   const { isOnline } = useConnectivity();
   const buyer = usePerson(buyerId);
-  const decision = useServerAction("accounts.decideBuyer");
+  const decision = useDecideBuyer();
   const [denying, setDenying] = useState(false);
   const name = buyer?.name ?? "This buyer";
 
   async function decide(verdict) {
     const result = await decision.run({ buyerId, round, ...verdict });
-    if (result) announce(`${name} is ${verdict.status}.`);
+    if (result.status === "succeeded")
+      announce(`${name} is ${verdict.status}.`);
     return result;
   }
 

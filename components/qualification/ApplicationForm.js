@@ -1,8 +1,13 @@
 import { FormProvider, useController } from "react-hook-form";
-import { applicationFormSchema, asTyped, FUNDS_TYPES } from "@gablemark/domain";
+import {
+  applicationFormSchema,
+  asTyped,
+  BLANK_APPLICATION_FORM,
+  FUNDS_TYPES,
+} from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
 import { useDraftForm } from "../../hooks/useDraft";
-import useDraftAction from "../../hooks/useDraftAction";
+import { useSendApplication } from "../../hooks/useQualification";
 import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import Intro from "../common/Intro";
@@ -16,8 +21,6 @@ import { placeName } from "../fields/PlaceSuggestions";
 import DocumentsField from "../media/DocumentsField";
 import SendButton from "../modals/SendButton";
 import { documentsOf } from "./ApplicationFacts";
-
-const BLANK = { fundsType: null, maxPurchase: "", markets: [], documents: [] };
 
 function MarketsField() {
   const {
@@ -71,10 +74,10 @@ function ApplicationForm({ earlier }) {
           markets: earlier.marketPlaces,
           documents: documentsOf(earlier),
         }
-      : BLANK,
+      : BLANK_APPLICATION_FORM,
   });
-  const apply = useDraftAction("accounts.apply", uid);
-  const hasProblems = Object.keys(form.formState.errors).length > 0;
+  const apply = useSendApplication();
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
 
   return (
     <FormProvider {...form}>
@@ -106,7 +109,7 @@ function ApplicationForm({ earlier }) {
           hint="Cover your account numbers first. One to five files: PDF, JPEG or PNG, 15 MB each. Only you and our reviewers can open them."
         />
       </Card>
-      {hasProblems && (
+      {hasErrors && (
         <Notice tone="danger" text="Check the fields marked above." />
       )}
       <SendButton

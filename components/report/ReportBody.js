@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 import {
   bigTicketCauses,
-  counted,
+  formatCount,
   formatDay,
   formatDollars,
-  listed,
+  formatList,
   sum,
   summarizeReport,
   SYSTEMS,
@@ -27,7 +27,7 @@ export const describeBasis = ({ basis, assessedOn }) =>
   `${basis === "visit" ? "Visited" : "From photos,"} ${formatDay(assessedOn)}`;
 
 const nouns = (systems) =>
-  listed(systems.map((system) => SYSTEMS[system].noun));
+  formatList(systems.map((system) => SYSTEMS[system].noun));
 
 function Systems({ title, items }) {
   if (items.length === 0) return null;
@@ -40,7 +40,7 @@ function Systems({ title, items }) {
             {Boolean(item.notes) && <AppText>{item.notes}</AppText>}
             <PhotoRow photos={unlabeled(item.photoKeys)} />
             {item.bigTicket && (
-              <AppText variant="caption">{`Flagged because it ${listed(bigTicketCauses(item))}.`}</AppText>
+              <AppText variant="caption">{`Flagged because it ${formatList(bigTicketCauses(item))}.`}</AppText>
             )}
           </Column>
         ))}
@@ -66,7 +66,7 @@ function ReportBody({ report }) {
           title={`${formatDollars(totalRepairs)} in repairs`}
           text={
             big.length > 0
-              ? `${counted(big.length, "big-ticket item makes", "big-ticket items make")} up ${formatDollars(sum(big.map(({ cost }) => cost)))} of it.`
+              ? `${formatCount(big.length, "big-ticket item makes", "big-ticket items make")} up ${formatDollars(sum(big.map(({ cost }) => cost)))} of it.`
               : "No big-ticket items."
           }
         />

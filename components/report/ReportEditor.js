@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import {
-  listed,
+  formatList,
   readReportForm,
   REPORT_BASES,
   reportFormSchema,
@@ -41,7 +41,7 @@ function describeMissing(values) {
     system ? SYSTEMS[system].noun : OVERVIEW_NAMES[field],
   );
   return names.length > 0
-    ? `The report still needs: ${listed([...new Set(names)])}.`
+    ? `The report still needs: ${formatList([...new Set(names)])}.`
     : null;
 }
 

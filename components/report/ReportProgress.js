@@ -3,7 +3,7 @@ import {
   formatDollars,
   priceDeal,
   readReportForm,
-  sentences,
+  joinSentences,
   SYSTEMS,
 } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
@@ -65,7 +65,7 @@ function ReportProgress({ deal, standard, onReject }) {
         <Notice
           tone="caution"
           title={title}
-          text={sentences(
+          text={joinSentences(
             text,
             systemsDone < SYSTEM_COUNT &&
               "This counts only the systems done so far.",

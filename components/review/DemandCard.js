@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import {
-  counted,
+  formatCount,
   demandAt,
   formatDollars,
   LEAST_PRICE,
@@ -36,7 +36,7 @@ function Chart({ bars }) {
       aria-label={bars
         .map(
           ({ price, buyers }) =>
-            `${counted(buyers, "buyer")} at ${formatDollars(price)}`,
+            `${formatCount(buyers, "buyer")} at ${formatDollars(price)}`,
         )
         .join(", ")}
     >
@@ -76,7 +76,7 @@ function describeDemand({ appetite, deal, pricing }) {
     title:
       countAtAsking === 0
         ? "No buyer is looking at this price"
-        : `${counted(countAtAsking, "buyer is", "buyers are")} looking for this deal`,
+        : `${formatCount(countAtAsking, "buyer is", "buyers are")} looking for this deal`,
     detail:
       countAtTarget === 0
         ? "From buyers’ saved searches"

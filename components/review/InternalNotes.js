@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { reviewNoteSchema } from "@gablemark/domain";
-import useLive from "../../hooks/useLive";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
-import useServerAction from "../../hooks/useServerAction";
-import { notesSource } from "../../services/ReviewService";
-import { dotted } from "../../utils/deals";
+import { useAddReviewNote, useReviewNotes } from "../../hooks/useReview";
+import { joinWithDots } from "../../utils/deals";
 import { displayMoment } from "../../utils/times";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -20,7 +18,7 @@ function Note({ note }) {
   return (
     <ListRow
       title={note.text}
-      subtitle={dotted(
+      subtitle={joinWithDots(
         author?.name,
         `Round ${note.round}`,
         displayMoment(note.at, useNow()),
@@ -30,8 +28,8 @@ function Note({ note }) {
 }
 
 function InternalNotes({ dealId }) {
-  const notes = useLive(notesSource(dealId)).data ?? [];
-  const add = useServerAction("reviews.addNote");
+  const notes = useReviewNotes(dealId).data ?? [];
+  const add = useAddReviewNote();
   const [writing, setWriting] = useState(false);
   return (
     <Section title="Internal notes">

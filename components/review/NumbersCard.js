@@ -10,6 +10,7 @@ import {
   spread,
 } from "@gablemark/domain";
 import { useDraftForm } from "../../hooks/useDraft";
+import useReviewDraft from "../../hooks/useReviewDraft";
 import theme from "../../styles/theme";
 import PriceWorking from "../advice/PriceWorking";
 import AppText from "../common/AppText";
@@ -60,29 +61,30 @@ function Line({ label, theirs, variant = "body", children }) {
 }
 
 /** The wholesaler's figures beside the reviewer's own, and what those make of the price. */
-function NumbersCard({ reviewCase, work, context }) {
+function NumbersCard({ reviewCase, values, context }) {
+  const reviewDraft = useReviewDraft(reviewCase);
   const { deal, pricing, standard, repairList } = context;
   const form = useDraftForm(
-    reviewCase.draft,
-    reviewCase.getPartName("figures"),
+    reviewDraft.draft,
+    reviewDraft.getPartName("figures"),
     {
       schema: figuresFormSchema,
-      initial: work.figures,
+      initial: values.figures,
     },
   );
   const [showsWorking, setShowsWorking] = useState(false);
   const [typing, setTyping] = useState(false);
-  const problem =
+  const validationError =
     !typing &&
-    figuresFormSchema.safeParse(work.figures).error?.issues[0].message;
-  const { totalRepairs, report } = readReportForm(work.report);
+    figuresFormSchema.safeParse(values.figures).error?.issues[0].message;
+  const { totalRepairs, report } = readReportForm(values.report);
   const affordable = Math.min(deal.askingPrice, pricing.target ?? 0);
 
   /** Otherwise the report would publish the ARV that it was started with. */
   function copyArvToReport() {
-    if (!isReportStarted(work.report)) return;
-    reviewCase.saveWork({
-      report: { ...work.report, assessedArv: form.getValues("arv") },
+    if (!isReportStarted(values.report)) return;
+    reviewDraft.saveValues({
+      report: { ...values.report, assessedArv: form.getValues("arv") },
     });
   }
 
@@ -153,7 +155,7 @@ function NumbersCard({ reviewCase, work, context }) {
       <AppText variant="caption">
         Spread is the after-repair value less price and repairs.
       </AppText>
-      <Notice tone="danger" text={problem} />
+      <Notice tone="danger" text={validationError} />
       <Row gap="lg" wrap>
         <TextButton
           label="See the math"

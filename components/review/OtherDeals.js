@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDollars, groupDigits } from "@gablemark/domain";
-import { displayMiles, dotted } from "../../utils/deals";
+import { displayMiles, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -34,7 +34,7 @@ function OtherDeals({ evidence: { duplicates, nearby } }) {
             {duplicates.map((deal) =>
               row(
                 deal,
-                dotted(
+                joinWithDots(
                   formatDollars(deal.askingPrice),
                   deal.sameWholesaler
                     ? "Same wholesaler"
@@ -50,7 +50,7 @@ function OtherDeals({ evidence: { duplicates, nearby } }) {
           {nearby.map((deal) =>
             row(
               deal,
-              dotted(
+              joinWithDots(
                 displayMiles(deal.miles),
                 `${groupDigits(deal.sqft)} sq ft`,
               ),

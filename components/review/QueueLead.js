@@ -1,9 +1,7 @@
-import { counted } from "@gablemark/domain";
-import useCounts from "../../hooks/useCounts";
+import { formatCount } from "@gablemark/domain";
+import { useQueueCounts } from "../../hooks/useQueue";
 import useReviewNext from "../../hooks/useReviewNext";
-import useLive from "../../hooks/useLive";
 import useReviewStats from "../../hooks/useReviewStats";
-import { latestMoveSource, queueSource } from "../../services/ReviewService";
 import { displayWait } from "../../utils/times";
 import Card from "../common/Card";
 import Figures from "../common/Figures";
@@ -14,20 +12,11 @@ function headline(counts) {
   if (!counts) return "Deals waiting";
   return counts.all === 0
     ? "All caught up"
-    : `${counted(counts.all, "deal")} waiting`;
+    : `${formatCount(counts.all, "deal")} waiting`;
 }
 
 function QueueLead({ now, onOpen }) {
-  const moves = useLive(latestMoveSource()).data;
-  const counts = useCounts(
-    Object.fromEntries(
-      ["all", "overdue", "resubmitted"].map((filter) => [
-        filter,
-        queueSource(filter, { now }),
-      ]),
-    ),
-    moves && String(moves[0]?.movedAt),
-  );
+  const counts = useQueueCounts(now);
   const stats = useReviewStats().data?.stats;
   const next = useReviewNext(onOpen);
 

@@ -1,14 +1,14 @@
 import {
   claimHolder,
   closesTooSoon,
-  counted,
+  formatCount,
   describeClosing,
   formatDollars,
   isOverdue,
 } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
 import usePerson from "../../hooks/usePerson";
-import { displayCity, dotted } from "../../utils/deals";
+import { displayCity, joinWithDots } from "../../utils/deals";
 import { firstName } from "../../utils/people";
 import { displayWait, localDay } from "../../utils/times";
 import Chip from "../common/Chip";
@@ -29,10 +29,13 @@ function QueueRow({ review, standard, now, onPress }) {
       testID="queue-row"
       coverKey={coverKey}
       address={address}
-      detail={dotted(displayCity(review), formatDollars(askingPrice))}
+      detail={joinWithDots(displayCity(review), formatDollars(askingPrice))}
       badge={
         <Chip
-          label={dotted(displayWait(now - submittedAt), overdue && "Overdue")}
+          label={joinWithDots(
+            displayWait(now - submittedAt),
+            overdue && "Overdue",
+          )}
           tone={overdue ? "alarm" : "neutral"}
         />
       }
@@ -43,7 +46,7 @@ function QueueRow({ review, standard, now, onPress }) {
       {closesTooSoon({ deal: review, standard, today }) && (
         <Chip label={describeClosing(closingDate, today)} tone="caution" />
       )}
-      {flags > 0 && <Chip label={counted(flags, "flag")} tone="caution" />}
+      {flags > 0 && <Chip label={formatCount(flags, "flag")} tone="caution" />}
       {colleague && (
         <Chip label={`${firstName(colleague.name)} is reviewing`} tone="info" />
       )}

@@ -1,12 +1,13 @@
 import {
   changesBetween,
-  counted,
+  formatCount,
   GENERAL_REPLY,
   itemTitle,
   itemWeight,
   roundOf,
   findOpenItems,
 } from "@gablemark/domain";
+import useReviewDraft from "../../hooks/useReviewDraft";
 import { ReplyNote, STATE_LOOKS, StateChip } from "../advice/AdviceItemCard";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -32,11 +33,9 @@ const VERDICT_OPTIONS = {
 };
 
 /** What a resubmission changed, and what became of each item of the last advice. */
-function SinceLastRound({
-  reviewCase: { events, round, submission, isOpen, saveWork },
-  verdicts,
-  onCarry,
-}) {
+function SinceLastRound({ reviewCase, verdicts, onCarry }) {
+  const { events, round, submission, isOpen } = reviewCase;
+  const { saveValues } = useReviewDraft(reviewCase);
   const previous = roundOf(events, round - 1);
   const note = previous.rejection?.advice.text;
   const open = findOpenItems(submission.earlier, verdicts);
@@ -82,7 +81,7 @@ function SinceLastRound({
                   options={VERDICT_OPTIONS[item.state]}
                   value={verdicts[item.reason]}
                   onChange={(verdict) =>
-                    saveWork({
+                    saveValues({
                       verdicts: { ...verdicts, [item.reason]: verdict },
                     })
                   }
@@ -98,7 +97,7 @@ function SinceLastRound({
           )}
           {onCarry && open.length > 0 && (
             <PillButton
-              label={`Carry ${counted(open.length, "open item")} forward`}
+              label={`Carry ${formatCount(open.length, "open item")} forward`}
               icon="arrow-redo-outline"
               kind="outline"
               onPress={() => onCarry(open)}

@@ -1,6 +1,5 @@
-import useLive from "../../hooks/useLive";
-import useStandard from "../../hooks/useStandard";
-import { queueSource } from "../../services/ReviewService";
+import { useQueueHead } from "../../hooks/useQueue";
+import useReviewPolicy from "../../hooks/useReviewPolicy";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import QueueRow from "./QueueRow";
@@ -9,9 +8,8 @@ const ROW_COUNT = 3;
 
 /** The head of the queue. */
 function UpNextSection({ now, onOpen }) {
-  const reviews =
-    useLive({ ...queueSource("all"), limit: ROW_COUNT }).data ?? [];
-  const standard = useStandard().data;
+  const reviews = useQueueHead(ROW_COUNT).data ?? [];
+  const standard = useReviewPolicy().data;
   if (reviews.length === 0) return null;
   return (
     <Section title="Up next">

@@ -1,5 +1,5 @@
 import usePerson from "../../hooks/usePerson";
-import { dotted } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import ContactRow from "../account/ContactRow";
 import Card from "../common/Card";
 import Section from "../common/Section";
@@ -14,7 +14,7 @@ function WholesalerSection({ deal, record }) {
           person={person}
           detail={
             record &&
-            dotted(
+            joinWithDots(
               `${record.submitted} submitted`,
               `${record.accepted} accepted`,
               `${record.sold} sold`,

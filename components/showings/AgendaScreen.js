@@ -1,12 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
 import usePerson from "../../hooks/usePerson";
-import {
-  bookedShowingsSource,
-  closedShowingsSource,
-} from "../../services/ShowingService";
+import { useAgenda } from "../../hooks/useShowings";
 import { optionsOf } from "../../utils/deals";
 import { sectionsBy } from "../../utils/sections";
 import { displayRelativeDate } from "../../utils/times";
@@ -19,7 +15,6 @@ import ShowingRow from "./ShowingRow";
 const LISTS = {
   booked: {
     label: "Booked",
-    source: bookedShowingsSource,
     empty: {
       title: "No showings booked",
       text: "Bookings appear here the moment buyers make them.",
@@ -27,7 +22,6 @@ const LISTS = {
   },
   closed: {
     label: "History",
-    source: closedShowingsSource,
     empty: {
       title: "No history yet",
       text: "Completed, missed and canceled showings are kept here.",
@@ -54,7 +48,7 @@ function AgendaScreen({ dealId, children, ...screen }) {
   const now = useNow();
   const [list, setList] = useState("booked");
   const [openedId, setOpenedId] = useState(null);
-  const showings = usePaged(LISTS[list].source(dealId));
+  const showings = useAgenda(list, dealId);
   const opened = showings.data?.find(({ id }) => id === openedId);
 
   function handleOpenDeal() {
@@ -65,7 +59,7 @@ function AgendaScreen({ dealId, children, ...screen }) {
   return (
     <ListScreen
       {...screen}
-      live={showings}
+      queryResult={showings}
       sections={sectionsBy(showings.data, ({ start }) =>
         displayRelativeDate(start, now),
       )}

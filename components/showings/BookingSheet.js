@@ -2,8 +2,8 @@ import { useState } from "react";
 import { canChangeShowing, explanationSchema } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import usePerson from "../../hooks/usePerson";
-import useServerAction from "../../hooks/useServerAction";
-import { dotted } from "../../utils/deals";
+import { useCallOffShowing, useRecordOutcome } from "../../hooks/useShowings";
+import { joinWithDots } from "../../utils/deals";
 import {
   displayDate,
   displayPropertyClock,
@@ -23,8 +23,8 @@ import Sheet from "../modals/Sheet";
 function BookingSheet({ showing, now, onOpenDeal, onClose }) {
   const { id: showingId, start } = showing;
   const buyer = usePerson(showing.buyerId);
-  const outcome = useServerAction("showings.recordOutcome");
-  const callOff = useServerAction("showings.callOff");
+  const outcome = useRecordOutcome();
+  const callOff = useCallOffShowing();
   const [cancelling, setCancelling] = useState(false);
   const [pendingStatus, setPendingStatus] = useState(null);
   const { isOnline } = useConnectivity();
@@ -32,8 +32,8 @@ function BookingSheet({ showing, now, onOpenDeal, onClose }) {
   async function recordOutcome(status) {
     setPendingStatus(status);
     const result = await outcome.run({ showingId, status });
-    setPendingStatus(null);
-    if (result) onClose();
+    if (result.status === "failed") setPendingStatus(null);
+    if (result.status === "succeeded") onClose();
   }
 
   if (cancelling) {
@@ -62,7 +62,7 @@ function BookingSheet({ showing, now, onOpenDeal, onClose }) {
   return (
     <Sheet title={showing.address} onClose={onClose}>
       <AppText color="ink">
-        {dotted(
+        {joinWithDots(
           `${displayDate(start)}, ${displayRange(showing)}`,
           displayPropertyClock(start, showing.timeZone),
         )}

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet } from "react-native";
 import theme from "../../styles/theme";
-import { dotted } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import Tappable from "../common/Tappable";
 
@@ -22,7 +22,7 @@ function DayTile({
   return (
     <Tappable
       role={role}
-      label={dotted(format(date, "EEEE, MMM d"), note)}
+      label={joinWithDots(format(date, "EEEE, MMM d"), note)}
       aria-checked={selected}
       disabled={disabled}
       onPress={onPress}

@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { counted, overlaps, SLOT } from "@gablemark/domain";
+import { formatCount, overlaps, SLOT } from "@gablemark/domain";
+import { useRemoveTime } from "../../hooks/useAvailability";
 import useNow from "../../hooks/useNow";
-import useServerAction from "../../hooks/useServerAction";
-import { dotted } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import {
   displayPropertyClock,
   displayRange,
@@ -19,17 +19,21 @@ import ConfirmSheet from "../modals/ConfirmSheet";
 const SHOWN_AT_FIRST = 4;
 
 function RemoveTimeSheet({ window: { id, name, bookings }, onClose }) {
-  const removal = useServerAction("showings.removeTime");
+  const removal = useRemoveTime();
+
+  async function handleConfirm() {
+    const { status } = await removal.run({ windowId: id, bookings });
+    if (status === "succeeded") onClose();
+  }
+
   return (
     <ConfirmSheet
       title="Remove this time?"
-      text={`${name}. ${bookings > 0 ? `This cancels ${counted(bookings, "booked showing")}, and we’ll tell the ${bookings === 1 ? "buyer" : "buyers"}.` : "Nobody has booked it."}`}
+      text={`${name}. ${bookings > 0 ? `This cancels ${formatCount(bookings, "booked showing")}, and we’ll tell the ${bookings === 1 ? "buyer" : "buyers"}.` : "Nobody has booked it."}`}
       confirmLabel={bookings > 0 ? "Remove and cancel" : "Remove"}
       keepLabel="Keep it"
       task={removal}
-      onConfirm={async () =>
-        (await removal.run({ windowId: id, bookings })) && onClose()
-      }
+      onConfirm={handleConfirm}
       onClose={onClose}
     />
   );
@@ -60,7 +64,7 @@ function OpenTimes({ windows, taken, timeZone }) {
             <ListRow
               key={id}
               title={displayRelativeDate(start, now)}
-              subtitle={dotted(
+              subtitle={joinWithDots(
                 displayRange({ start, end }),
                 displayPropertyClock(start, timeZone),
               )}

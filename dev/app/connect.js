@@ -1,3 +1,4 @@
+import Constants from "expo-constants";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
@@ -35,6 +36,13 @@ export function connect({ stack, host, persistence }) {
     origin,
     fileServer: createFileServer({ origin, getIdToken }),
     session: createDemoSession(firebase, origin),
-    sharedAdapters: { firebase, MapView: DrawnMap, links },
+    sharedAdapters: {
+      firebase,
+      MapView: DrawnMap,
+      links,
+      appVersion: Constants.expoConfig.version,
+      errorReporter: (error, operation) =>
+        console.error(`Unexpected error in ${operation}`, error),
+    },
   };
 }

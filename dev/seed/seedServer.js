@@ -2,8 +2,7 @@ import { HOUR } from "@gablemark/domain";
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
-import { ACTIONS } from "../../functions/actions.js";
-import { runAction } from "../../functions/lib/runAction.js";
+import { runNamedAction } from "../../functions/actions.js";
 
 /** The server's own code, in this process, with a clock that each call sets `hoursAgo`. */
 export function createSeedServer({ putFile }) {
@@ -23,13 +22,8 @@ export function createSeedServer({ putFile }) {
     getTime,
     getContext,
     /** `name` is "subject.action". */
-    callAction({ uid, hoursAgo }, name, input) {
-      const [subject, action] = name.split(".");
-      return runAction(getContext(hoursAgo), ACTIONS[subject], {
-        uid,
-        data: { action, input },
-      });
-    },
+    callAction: ({ uid, hoursAgo }, name, input) =>
+      runNamedAction(getContext(hoursAgo), name, { uid, input }),
     close: () => deleteApp(app),
   };
 }

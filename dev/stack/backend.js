@@ -1,6 +1,8 @@
+import { getFirestore } from "firebase-admin/firestore";
 import path from "node:path";
-import { initializeApp } from "firebase-admin/app";
+import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
+import { runMigrations } from "../../scripts/migrations/runMigrations.js";
 import { startStandIns } from "../server/index.js";
 import { emulatorEnv, LOOPBACK, originOf } from "../stacks.js";
 import { createServerClient } from "../standInClient.js";
@@ -38,4 +40,14 @@ export async function seedDemoData(stack) {
   const { seedDatabase } = await import("../seed/index.js");
   const { putFile } = createServerClient(originOf(stack, "standIns"));
   return withoutTriggers(stack, () => seedDatabase({ putFile }));
+}
+
+/** Brings data that an earlier release saved up to date. */
+export async function migrateSavedData({ projectId }) {
+  const app = initializeApp({ projectId }, "migrations");
+  await runMigrations(
+    { db: getFirestore(app), now: Date.now() },
+    { onProgress: console.log },
+  );
+  await deleteApp(app);
 }

@@ -1,5 +1,6 @@
 export { deleteAccount } from "./closing.js";
 export { attachPushToken, signOut } from "./devices.js";
+export { reportError } from "./errorReports.js";
 export { apply, decideBuyer } from "./qualification.js";
 export { register } from "./registration.js";
 export { requestCode, verifyCode } from "./signIn.js";

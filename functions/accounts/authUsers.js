@@ -1,4 +1,4 @@
-import { refuseIf } from "@gablemark/domain";
+import { throwIf } from "@gablemark/domain";
 import { readPath } from "../lib/store.js";
 
 /** Handles a rejected Auth call: the one expected error gives null. */
@@ -22,7 +22,7 @@ export async function findOrCreateAuthUser(server, email) {
     const ownsAddress = authUser.emailVerified || user?.email === email;
     // `deletedAt` is set if a deletion was interrupted before it freed the address.
     if (ownsAddress && !user?.deletedAt) {
-      refuseIf(user?.suspendedAt, "account_suspended");
+      throwIf(user?.suspendedAt, "account_suspended");
       return authUser;
     }
     await deleteAuthUser(server, authUser.uid);

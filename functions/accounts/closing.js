@@ -91,7 +91,7 @@ export async function finishInterruptedClosings(server) {
 }
 
 export const deleteAccount = {
-  who: "signedIn",
+  allowedRoles: "signedIn",
   input: z.strictObject({}),
   run: (call) => deleteUser(call, call.uid),
 };

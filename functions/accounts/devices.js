@@ -6,7 +6,7 @@ const pushToken = z.string().regex(/^[!-~]{1,1024}$/);
 
 /** A token belongs to a device, so it moves to whoever signs in there. */
 export const attachPushToken = {
-  who: Object.keys(ROLES),
+  allowedRoles: Object.keys(ROLES),
   input: z.strictObject({ pushToken }),
   async change(call, { user }) {
     const { db, tx, input } = call;
@@ -23,7 +23,7 @@ export const attachPushToken = {
 };
 
 export const signOut = {
-  who: "signedIn",
+  allowedRoles: "signedIn",
   input: z.strictObject({ pushToken: pushToken.nullable() }),
   change({ db, tx, input }, { user }) {
     // Another device's token stays, so that device keeps its pushes.

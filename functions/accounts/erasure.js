@@ -1,4 +1,6 @@
 import {
+  ERASED_CONTENT,
+  ERASED_PUBLIC_CONTENT,
   mediaKeysIn,
   mediaKind,
   mediaOwner,
@@ -42,15 +44,13 @@ async function eraseFiles(server, uid, submissions) {
   for (const key of keys.flatMap(storedKeys)) await mediaStore?.remove(key);
 }
 
-/** Free text is where people leave their name and number. The figures stay, as the deal's history. */
-const clearOwnWords = ({ db }, { dealId, id, earlier }) =>
+/** Free text can hold a name or phone number. The figures stay, as the deal's history. */
+const eraseSubmission = ({ db }, { dealId, id, content, earlier }) =>
   db
     .batch()
-    .update(db.doc(`deals/${dealId}`), { notes: "" })
+    .update(db.doc(`deals/${dealId}`), ERASED_PUBLIC_CONTENT)
     .update(db.doc(`deals/${dealId}/events/${id}`), {
-      "content.notes": "",
-      "content.accessNote": "",
-      "content.documents": [],
+      content: { ...content, ...ERASED_CONTENT },
       replies: {},
       earlier: earlier.map((item) => ({ ...item, reply: null })),
     })
@@ -62,7 +62,7 @@ export async function erasePersonalData(server, uid) {
   // Files go first: the documents below are the only record of their keys.
   await eraseFiles(server, uid, submissions);
   await Promise.all(
-    submissions.map((submission) => clearOwnWords(server, submission)),
+    submissions.map((submission) => eraseSubmission(server, submission)),
   );
 
   const owned = [

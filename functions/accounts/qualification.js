@@ -6,14 +6,14 @@ import {
   isActive,
   mediaKeysIn,
   mediaOwner,
-  refuseIf,
+  throwIf,
 } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
 
 const draftPath = (uid) => `users/${uid}/applicationDrafts/${uid}`;
 
 export const apply = {
-  who: ["buyer"],
+  allowedRoles: ["buyer"],
   input: applicationSchema,
   reads: (input, uid) => ({
     earlier: `buyerQualifications/${uid}`,
@@ -23,8 +23,8 @@ export const apply = {
     { db, tx, uid, now, input: { markets, documents, ...funds } },
     { earlier, draft },
   ) {
-    refuseIf(earlier && earlier.status !== "denied", "application_open");
-    refuseIf(
+    throwIf(earlier && earlier.status !== "denied", "application_open");
+    throwIf(
       documents.some(({ key }) => mediaOwner(key) !== uid),
       "foreign_file",
     );
@@ -52,7 +52,7 @@ export const apply = {
 const application = { buyerId: idField, round: z.number().int().min(1) };
 
 export const decideBuyer = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: z.discriminatedUnion("status", [
     z.strictObject({ ...application, status: z.literal("approved") }),
     explanationSchema.extend({ ...application, status: z.literal("denied") }),
@@ -64,11 +64,11 @@ export const decideBuyer = {
   change(call, { qualification, buyer }) {
     const { db, tx, uid, now } = call;
     const { buyerId, round, status, explanation = null } = call.input;
-    refuseIf(
+    throwIf(
       !qualification || (status === "approved" && !isActive(buyer)),
       "not_found",
     );
-    refuseIf(
+    throwIf(
       qualification.status !== "pending" || qualification.round !== round,
       "application_decided",
     );

@@ -1,4 +1,4 @@
-import { keyOf, refuseIf, registrationSchema, ROLES } from "@gablemark/domain";
+import { keyOf, throwIf, registrationSchema, ROLES } from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
 import { nullOn } from "./authUsers.js";
 
@@ -6,7 +6,7 @@ import { nullOn } from "./authUsers.js";
 export async function enroll(server, { uid, email }, { role, name, phone }) {
   await transact(server, async (call) => {
     const user = await readPath(call, `users/${uid}`);
-    refuseIf(user && user.role !== role, "role_taken");
+    throwIf(user && user.role !== role, "role_taken");
     if (user) return;
     call.tx.set(call.db.doc(`users/${uid}`), {
       role,
@@ -25,19 +25,19 @@ export async function enroll(server, { uid, email }, { role, name, phone }) {
 }
 
 export const register = {
-  who: "signedIn",
+  allowedRoles: "signedIn",
   input: registrationSchema.extend({ role: keyOf(ROLES) }),
   async run(call, { user }) {
     // Only the operator creates a reviewer, but the app repeats this call for
     // any existing profile whose token lacks the role claim.
-    refuseIf(
+    throwIf(
       call.input.role === "reviewer" && user?.role !== "reviewer",
       "not_allowed",
     );
     const authUser = await call.auth
       .getUser(call.uid)
       .catch(nullOn("user-not-found"));
-    refuseIf(!authUser?.emailVerified, "signed_out");
+    throwIf(!authUser?.emailVerified, "signed_out");
     await enroll(call, authUser, call.input);
   },
 };

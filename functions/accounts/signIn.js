@@ -1,5 +1,5 @@
 import { warn } from "firebase-functions/logger";
-import { codeSchema, emailSchema, Refusal } from "@gablemark/domain";
+import { codeSchema, emailSchema, ActionError } from "@gablemark/domain";
 import { signInMail } from "../notifications/mails.js";
 import { findOrCreateAuthUser } from "./authUsers.js";
 import {
@@ -11,7 +11,7 @@ import {
 
 /** Never looks the account up, so the answer can't show whether one exists. */
 export const requestCode = {
-  who: "anyone",
+  allowedRoles: "anyone",
   input: emailSchema,
   async run(call) {
     const { email } = call.input;
@@ -19,15 +19,17 @@ export const requestCode = {
     try {
       await call.mailer.send({ to: email, ...signInMail(code, CODE_MINUTES) });
     } catch (error) {
-      warn("A sign-in code could not be mailed", { cause: error.code });
+      warn("A sign-in code could not be mailed", {
+        cause: error.code ?? error.name,
+      });
       await withdrawCode(call, email, code);
-      throw new Refusal("mail_failed");
+      throw new ActionError("mail_failed");
     }
   },
 };
 
 export const verifyCode = {
-  who: "anyone",
+  allowedRoles: "anyone",
   input: codeSchema,
   async run(call) {
     const { email, code } = call.input;

@@ -6,7 +6,7 @@ import {
   DAY,
   HOUR,
   MINUTE,
-  refuseIf,
+  throwIf,
 } from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
 
@@ -30,7 +30,7 @@ export async function issueCode(server, email) {
   // Read outside the transaction, or every sign-in would queue on this one document.
   const tallyPath = `mailTallies/${Math.floor(now / HOUR)}`;
   const tally = await readPath(server, tallyPath);
-  refuseIf(tally?.sent >= CODES_PER_HOUR_FOR_EVERYONE, "mail_busy");
+  throwIf(tally?.sent >= CODES_PER_HOUR_FOR_EVERYONE, "mail_busy");
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
   const path = pathFor(server, email);
@@ -41,12 +41,12 @@ export async function issueCode(server, email) {
       stored?.dayEndsAt > now
         ? stored
         : { dayEndsAt: now + DAY, unanswered: 0, wrongTries: 0 };
-    refuseIf(
+    throwIf(
       day.unanswered >= UNANSWERED_SENDS_PER_DAY ||
         day.wrongTries >= WRONG_TRIES_PER_DAY,
       "code_limit",
     );
-    refuseIf(
+    throwIf(
       stored?.hash && now - stored.sentAt < CODE_RESEND_SECONDS * 1000,
       "code_too_soon",
     );
@@ -106,5 +106,5 @@ export async function redeemCode(server, email, code) {
     );
     return isRight ? null : "code_wrong";
   });
-  refuseIf(refusal, refusal);
+  throwIf(refusal, refusal);
 }

@@ -1,4 +1,4 @@
-import { DATED_RULES, HOUR, refuseIf, utcDay } from "@gablemark/domain";
+import { DATED_RULES, HOUR, throwIf, utcDay } from "@gablemark/domain";
 
 /** Today's date in the time zone that is furthest ahead. */
 export const getLatestToday = (now) => utcDay(now + 14 * HOUR);
@@ -10,7 +10,7 @@ export function requireTimely({ now }, fields) {
     const isWrong =
       field in fields &&
       possibleTodays.every((today) => rule(fields[field], today));
-    refuseIf(
+    throwIf(
       isWrong,
       field === "closingDate" ? "closing_passed" : "invalid_input",
       { field },

@@ -2,7 +2,7 @@ import { MOVES } from "@gablemark/domain";
 import { dealInput, moveDeal, readsDeal, requireVisible } from "./moveDeal.js";
 
 const plainMove = (action) => ({
-  who: [MOVES[action].actor],
+  allowedRoles: [MOVES[action].actor],
   input: dealInput(),
   reads: readsDeal,
   change(call, docs) {

@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { idField, MOVES, refuseIf } from "@gablemark/domain";
+import { idField, MOVES, throwIf } from "@gablemark/domain";
 import { upsert } from "../lib/store.js";
 import {
   cancelShowing,
@@ -19,14 +19,14 @@ export const readsDeal = ({ dealId }) => ({ deal: `deals/${dealId}` });
 
 /** Another wholesaler's deal answers as if it didn't exist. */
 export function requireVisible({ deal, user }) {
-  refuseIf(
+  throwIf(
     !deal || (user.role === "wholesaler" && deal.wholesalerId !== user.id),
     "not_found",
   );
 }
 
 export const requireMove = (deal, action) =>
-  refuseIf(!MOVES[action].from.includes(deal.status), "wrong_status");
+  throwIf(!MOVES[action].from.includes(deal.status), "wrong_status");
 
 /** Writes a change to a deal with its timeline event and its row in the reviewers' lists. */
 export function recordChange(call, deal, action, { changes, event, review }) {
@@ -60,10 +60,9 @@ export async function moveDeal(
       tell: showing.buyerId,
     });
   }
-  const position = recordChange(call, deal, action, {
+  return recordChange(call, deal, action, {
     changes: { ...changes, status: MOVES[action].to },
     event,
     review,
   });
-  return { ...position, showingsCancelled: showings.length };
 }

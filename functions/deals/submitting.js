@@ -10,8 +10,8 @@ import {
   judgingContext,
   mediaOwner,
   MOVES,
-  publicPart,
-  refuseIf,
+  getPublicFields,
+  throwIf,
   repliesSchema,
   standardFrom,
   versionField,
@@ -79,7 +79,7 @@ async function openRound(
   { content, replies = {}, earlier = [] },
 ) {
   const { db, tx, uid, now } = call;
-  refuseIf(
+  throwIf(
     [...content.photos, ...content.documents].some(
       ({ key }) => mediaOwner(key) !== uid,
     ),
@@ -96,7 +96,7 @@ async function openRound(
 
   const result = await moveDeal(call, deal, action, {
     changes: {
-      ...publicPart(content),
+      ...getPublicFields(content),
       wholesalerId: uid,
       round,
       timeZone,
@@ -127,7 +127,7 @@ async function openRound(
 }
 
 export const submit = {
-  who: [MOVES.submit.actor],
+  allowedRoles: [MOVES.submit.actor],
   input: dealInput({ content: dealContentSchema }),
   reads: readsForRound,
   change(call, docs) {
@@ -149,7 +149,7 @@ export const submit = {
 };
 
 export const resubmit = {
-  who: [MOVES.resubmit.actor],
+  allowedRoles: [MOVES.resubmit.actor],
   input: dealInput({
     version: versionField,
     content: dealContentSchema,
@@ -165,10 +165,10 @@ export const resubmit = {
     const { version, content, replies } = call.input;
     requireVisible(docs);
     requireMove(docs.deal, "resubmit");
-    refuseIf(docs.deal.version !== version, "deal_changed");
+    throwIf(docs.deal.version !== version, "deal_changed");
     requireTimely(call, content);
     const before = docs.submission.content;
-    refuseIf(
+    throwIf(
       !changesBetween(before, content).any && Object.keys(replies).length === 0,
       "nothing_changed",
     );
@@ -183,7 +183,7 @@ export const resubmit = {
 };
 
 export const revise = {
-  who: [MOVES.revise.actor],
+  allowedRoles: [MOVES.revise.actor],
   input: dealInput({
     askingPrice: DEAL_FIELDS.askingPrice,
     occupancy: DEAL_FIELDS.occupancy,
@@ -194,7 +194,7 @@ export const revise = {
     const { deal } = docs;
     requireVisible(docs);
     requireMove(deal, "revise");
-    refuseIf(
+    throwIf(
       askingPrice === deal.askingPrice && occupancy === deal.occupancy,
       "nothing_changed",
     );

@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { dayField, refuseIf } from "@gablemark/domain";
+import { dayField, throwIf } from "@gablemark/domain";
 import { countOf } from "../lib/store.js";
 import { futureShowings } from "../showings/cancelShowing.js";
 import { requireTimely } from "./datedRules.js";
@@ -11,13 +11,13 @@ import {
 } from "./moveDeal.js";
 
 export const moveClosingDate = {
-  who: ["wholesaler"],
+  allowedRoles: ["wholesaler"],
   input: dealInput({ closingDate: dayField }),
   reads: readsDeal,
   change(call, docs) {
     const moved = { closingDate: call.input.closingDate };
     requireVisible(docs);
-    refuseIf(docs.deal.status !== "live", "wrong_status");
+    throwIf(docs.deal.status !== "live", "wrong_status");
     requireTimely(call, moved);
     return recordChange(call, docs.deal, "moveClosingDate", {
       changes: moved,
@@ -28,19 +28,19 @@ export const moveClosingDate = {
 };
 
 export const archive = {
-  who: ["wholesaler"],
+  allowedRoles: ["wholesaler"],
   input: dealInput({ archived: z.boolean() }),
   reads: readsDeal,
   change({ db, tx, input }, docs) {
     requireVisible(docs);
-    refuseIf(docs.deal.status !== "rejected", "wrong_status");
+    throwIf(docs.deal.status !== "rejected", "wrong_status");
     tx.update(db.doc(`deals/${input.dealId}`), { archived: input.archived });
   },
 };
 
 /** Counts only: a wholesaler may not read who viewed or booked. */
 export const activity = {
-  who: ["wholesaler", "reviewer"],
+  allowedRoles: ["wholesaler", "reviewer"],
   input: dealInput(),
   reads: readsDeal,
   async run(call, docs) {

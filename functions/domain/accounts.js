@@ -83,6 +83,13 @@ export const applicationSchema = z.strictObject({
     .refine((documents) => allDistinct(documents.map(({ key }) => key))),
 });
 
+export const BLANK_APPLICATION_FORM = {
+  fundsType: null,
+  maxPurchase: "",
+  markets: [],
+  documents: [],
+};
+
 export const applicationFormSchema = applicationSchema.extend({
   maxPurchase: typedDollars(applicationSchema.shape.maxPurchase),
 });

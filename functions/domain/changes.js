@@ -1,44 +1,23 @@
 import { dequal } from "dequal";
-import { formatDollars } from "./money.js";
-import { formatDay } from "./time.js";
-import { OCCUPANCIES, PROPERTY_TYPES } from "./vocabulary.js";
-import { groupDigits } from "./words.js";
+import { DEAL_FIELD_RULES, listDealFields } from "./dealFieldRules.js";
 
-const shown =
-  (name, format = String) =>
-  (deal) =>
-    deal[name] === null || deal[name] === "" ? "None" : format(deal[name]);
+const COMPARED_FIELDS = listDealFields(
+  ({ comparison }) => comparison !== "byItem",
+);
 
-const each = (name, describe) => (deal) =>
-  deal[name].map(describe).join("; ") || "None";
-
-const COMPARED = {
-  Address: (deal) =>
-    [deal.address, deal.city, deal.state, deal.zip].filter(Boolean).join(", "),
-  Pin: (deal) =>
-    [deal.lat, deal.lng]
-      .map((degrees) => degrees?.toFixed(5) ?? "None")
-      .join(", "),
-  "Property type": shown("propertyType", (type) => PROPERTY_TYPES[type].label),
-  Beds: shown("beds"),
-  Baths: shown("baths"),
-  "Square feet": shown("sqft", groupDigits),
-  "Year built": shown("yearBuilt"),
-  Occupancy: shown("occupancy", (occupancy) => OCCUPANCIES[occupancy].label),
-  "Asking price": shown("askingPrice", formatDollars),
-  "Contract price": shown("contractPrice", formatDollars),
-  "After-repair value": shown("arvEstimate", formatDollars),
-  Repairs: shown("repairEstimate", formatDollars),
-  "Monthly rent": shown("monthlyRent", formatDollars),
-  "Closing date": shown("closingDate", formatDay),
-  Notes: shown("notes"),
-  "Access note": shown("accessNote"),
-  Comps: each(
-    "comps",
-    (comp) =>
-      `${comp.address} (${formatDollars(comp.price)}, ${groupDigits(comp.sqft)} sq ft, ${comp.miles} mi, ${formatDay(comp.soldOn)})`,
+const ROW_LABELS = [
+  ...new Set(
+    COMPARED_FIELDS.map((name) => DEAL_FIELD_RULES[name].comparison.label),
   ),
-};
+];
+
+/** The values of the fields that share the change list's row `label`. */
+function formatRow(content, label) {
+  const texts = listDealFields(({ comparison }) => comparison.label === label)
+    .filter((name) => content[name] !== null)
+    .map((name) => DEAL_FIELD_RULES[name].comparison.format(content[name]));
+  return texts.filter(Boolean).join(", ") || "None";
+}
 
 /** The photos or documents in the first list that the second lacks. */
 export const filesNotIn = (files, others) =>
@@ -54,9 +33,11 @@ export const hasNewDocument = ({ before, after }, kinds) =>
 
 /** What differs between two versions of a deal's content. */
 export function changesBetween(before, after) {
-  const fields = Object.entries(COMPARED)
-    .map(([label, show]) => ({ label, from: show(before), to: show(after) }))
-    .filter(({ from, to }) => from !== to);
+  const fields = ROW_LABELS.map((label) => ({
+    label,
+    from: formatRow(before, label),
+    to: formatRow(after, label),
+  })).filter(({ from, to }) => from !== to);
   const files = {
     photosAdded: filesNotIn(after.photos, before.photos),
     photosRemoved: filesNotIn(before.photos, after.photos),

@@ -1,4 +1,4 @@
-import { counted } from "./words.js";
+import { formatCount } from "./words.js";
 
 const MOST_MILES = 1;
 const MAX_AGE_MONTHS = 6;
@@ -19,7 +19,7 @@ function isSaleTooOld(soldOn, today) {
 export function findCompFaults(comp, { sqft, today }) {
   const sizePercent = (Math.abs(comp.sqft - sqft) * 100) / sqft;
   return [
-    comp.miles > MOST_MILES && `is ${counted(comp.miles, "mile")} away`,
+    comp.miles > MOST_MILES && `is ${formatCount(comp.miles, "mile")} away`,
     isSaleTooOld(comp.soldOn, today) && "sold over six months ago",
     sizePercent > MOST_SIZE_PERCENT &&
       `is ${Math.ceil(sizePercent)}% ${comp.sqft > sqft ? "larger" : "smaller"}`,

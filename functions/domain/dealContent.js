@@ -50,7 +50,7 @@ export const compSchema = z.strictObject({
   soldOn: dayField,
 });
 
-/** Every field of a house. The form reads typed text into these same rules. */
+/** Every field of a house. Each also needs an entry in DEAL_FIELD_RULES. */
 export const DEAL_FIELDS = {
   address: lineField(120, "Enter the street address."),
   city: lineField(60, "Enter the city."),
@@ -149,22 +149,6 @@ export const DATED_RULES = {
     comps.some(({ soldOn }) => soldOn > today) &&
     "A comp can’t have sold in the future.",
 };
-
-/** The part of a submission that buyers may see once the deal is live. */
-export function publicPart({
-  photos,
-  contractPrice,
-  accessNote,
-  comps,
-  documents,
-  ...facts
-}) {
-  return {
-    ...facts,
-    photoKeys: photos.map(({ key }) => key),
-    photoShots: photos.map(({ shot }) => shot),
-  };
-}
 
 export const photosOf = (deal) =>
   deal.photoKeys.map((key, at) => ({ key, shot: deal.photoShots[at] }));

@@ -36,3 +36,7 @@ export const roundOf = (events, round) => ({
   submission: events.find((event) => event.round === round && event.content),
   rejection: events.find((event) => event.round === round && event.advice),
 });
+
+/** @param {import("./typedefs.js").DealEvent[]} events Newest first. */
+export const findLatestSubmission = (events) =>
+  events.find((event) => event.content);

@@ -1,4 +1,66 @@
-/** A Firestore snapshot as the domain sees it: with its id, and times in epoch milliseconds. */
+import { BLANK_APPLICATION_FORM } from "./accounts.js";
+import { BLANK_ADVICE_FORM } from "./advice/compose.js";
+import { CONTENT_DEFAULTS, PUBLIC_CONTENT_DEFAULTS } from "./dealFieldRules.js";
+import { BLANK_DEAL_FORM } from "./dealForm.js";
+import { BLANK_REPORT_FORM } from "./reportForm.js";
+
+// Data from an earlier release lacks the fields added since. Every read of Firestore,
+// the device's cache and drafts passes through here, so no other code checks for them.
+
+const fillReportFormDefaults = (form) => ({
+  ...BLANK_REPORT_FORM,
+  ...form,
+  systems: Object.fromEntries(
+    Object.entries(BLANK_REPORT_FORM.systems).map(([system, defaults]) => [
+      system,
+      { ...defaults, ...form.systems[system] },
+    ]),
+  ),
+});
+
+/** By collection id. */
+const DOCUMENT_READERS = {
+  deals: (deal) => ({ ...PUBLIC_CONTENT_DEFAULTS, ...deal }),
+
+  events: (event) => ({
+    ...event,
+    ...(event.content && {
+      content: { ...CONTENT_DEFAULTS, ...event.content },
+    }),
+  }),
+
+  reviews: (review) => ({
+    ...review,
+    ...(review.carriedReport && {
+      carriedReport: fillReportFormDefaults(review.carriedReport),
+    }),
+  }),
+};
+
+/** By part name, without its round or version suffix. */
+const DRAFT_PART_READERS = {
+  deal: (form) => ({ ...BLANK_DEAL_FORM, ...form }),
+  application: (form) => ({ ...BLANK_APPLICATION_FORM, ...form }),
+  advice: (form) => ({ ...BLANK_ADVICE_FORM, ...form }),
+  report: fillReportFormDefaults,
+  correction: fillReportFormDefaults,
+};
+
+export function fillDocumentDefaults(collectionId, document) {
+  const readDocument = DOCUMENT_READERS[collectionId];
+  return readDocument ? readDocument(document) : document;
+}
+
+/** `parts` is a draft's parsed `values`. */
+export const fillDraftDefaults = (parts) =>
+  Object.fromEntries(
+    Object.entries(parts).map(([name, part]) => {
+      const readPart = DRAFT_PART_READERS[name.replace(/\d+$/, "")];
+      return [name, readPart && part ? readPart(part) : part];
+    }),
+  );
+
+/** A Firestore snapshot as the domain sees it: with its id and defaults, and times in epoch milliseconds. */
 export function fromSnapshot(snapshot) {
   const data = snapshot.data();
   if (!data) return null;
@@ -6,5 +68,8 @@ export function fromSnapshot(snapshot) {
     name,
     typeof value?.toMillis === "function" ? value.toMillis() : value,
   ]);
-  return { ...Object.fromEntries(fields), id: snapshot.id };
+  return fillDocumentDefaults(snapshot.ref.parent.id, {
+    ...Object.fromEntries(fields),
+    id: snapshot.id,
+  });
 }

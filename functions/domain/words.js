@@ -4,17 +4,17 @@ export const groupDigits = (number) =>
   );
 
 /** "1 day", "1,200 days" */
-export const counted = (count, one, many = `${one}s`) =>
+export const formatCount = (count, one, many = `${one}s`) =>
   `${groupDigits(count)} ${count === 1 ? one : many}`;
 
 /** "a", "a and b", "a, b and c" */
-export function listed(words, conjunction = "and") {
+export function formatList(words, conjunction = "and") {
   if (words.length < 2) return words.join("");
   return `${words.slice(0, -1).join(", ")} ${conjunction} ${words.at(-1)}`;
 }
 
 /** Joins the sentences that apply, skipping the falsy ones. */
-export const sentences = (...parts) => parts.filter(Boolean).join(" ");
+export const joinSentences = (...parts) => parts.filter(Boolean).join(" ");
 
 /** Removes the zero-width and direction marks that pasted text often carries. */
 export const removeInvisibleCharacters = (text) => text.replace(/\p{Cf}/gu, "");

@@ -1,3 +1,5 @@
+import pTimeout from "p-timeout";
+
 /** Shorter than the app's 30-second timeout for a callable. */
 const SEND_TIMEOUT_MS = 15_000;
 const LOOPBACK = ["127.0.0.1", "::1", "localhost"];
@@ -8,16 +10,6 @@ export const getTlsOptions = ({ host, port }) => ({
   requireTLS: !LOOPBACK.includes(host),
   ignoreTLS: LOOPBACK.includes(host),
 });
-
-function rejectOnTimeout(promise, timeoutMs) {
-  let timer;
-  const timeout = new Promise((resolve, reject) => {
-    const error = new Error(`SMTP send exceeded timeoutMs (${timeoutMs})`);
-    error.code = "ETIMEDOUT";
-    timer = setTimeout(() => reject(error), timeoutMs);
-  });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
-}
 
 export function createMailer({
   host,
@@ -41,9 +33,9 @@ export function createMailer({
     async send({ to, subject, text, html }) {
       // Loaded here so that functions that send no mail start faster.
       const { createTransport } = await import("nodemailer");
-      await rejectOnTimeout(
+      await pTimeout(
         createTransport(settings).sendMail({ from, to, subject, text, html }),
-        timeoutMs,
+        { milliseconds: timeoutMs },
       );
     },
   };

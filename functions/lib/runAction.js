@@ -4,12 +4,12 @@ import {
   DAY,
   idField,
   isApprovedBuyer,
-  Refusal,
-  refuseIf,
+  ActionError,
+  throwIf,
 } from "@gablemark/domain";
 import { readPaths, transact } from "./store.js";
 
-const RECEIPT_LASTS = 7 * DAY;
+const IDEMPOTENCY_TTL_MS = 7 * DAY;
 
 const requestSchema = z.strictObject({
   action: z.string(),
@@ -17,88 +17,98 @@ const requestSchema = z.strictObject({
   requestId: idField.optional(),
 });
 
-function parse(schema, value) {
+/**
+ * @typedef {import("../domain/typedefs.js").ActionContext} ActionContext
+ *
+ * @typedef {object} Action It has either `change` or `run`.
+ * @property {"anyone" | "signedIn" | string[]} allowedRoles A list holds roles and "approvedBuyer".
+ * @property {import("zod/v3").ZodType} input A strict schema.
+ * @property {(input: object, uid: string) => Record<string, string>} [reads] The paths to load into `docs`, by name.
+ * @property {(context: ActionContext, docs: object) => any} [change] Runs in one transaction, which a repeated requestId skips.
+ * @property {(context: ActionContext, docs: object) => any} [run] For lookups and idempotent work.
+ * @property {string} [whenTaken] The error reason for a document that `change` creates and that already exists.
+ */
+
+function parseInput(schema, value) {
   const { data, error } = schema.safeParse(value);
-  refuseIf(error, "invalid_input", {
+  throwIf(error, "invalid_input", {
     field: error?.issues[0].path.join(".").slice(0, 100),
   });
   return data;
 }
 
-function authorize(who, user) {
-  refuseIf(user?.deletedAt, "account_closed");
-  refuseIf(user?.suspendedAt, "account_suspended");
-  if (who === "signedIn") return;
-  const allowed =
-    who.includes(user?.role) ||
-    (who.includes("approvedBuyer") && isApprovedBuyer(user));
-  refuseIf(!allowed, "not_allowed");
+function authorizeUser(allowedRoles, user) {
+  throwIf(user?.deletedAt, "account_closed");
+  throwIf(user?.suspendedAt, "account_suspended");
+  if (allowedRoles === "signedIn") return;
+  const isAllowed =
+    allowedRoles.includes(user?.role) ||
+    (allowedRoles.includes("approvedBuyer") && isApprovedBuyer(user));
+  throwIf(!isAllowed, "not_allowed");
 }
 
-/** Reads the caller and the action's documents in one round trip, then checks the caller. */
-async function admit(call, action, morePaths) {
+/** Reads the caller and the action's documents in one round trip, then authorizes the caller. */
+async function loadAuthorizedDocs(context, action, extraPaths) {
   const paths = {
-    user: `users/${call.uid}`,
-    ...morePaths,
-    ...action.reads?.(call.input, call.uid),
+    user: `users/${context.uid}`,
+    ...extraPaths,
+    ...action.reads?.(context.input, context.uid),
   };
-  const found = await readPaths(call, Object.values(paths));
+  const documents = await readPaths(context, Object.values(paths));
   const docs = Object.fromEntries(
-    Object.keys(paths).map((name, at) => [name, found[at]]),
+    Object.keys(paths).map((name, index) => [name, documents[index]]),
   );
-  authorize(action.who, docs.user);
+  authorizeUser(action.allowedRoles, docs.user);
   return docs;
 }
 
-async function changeOnce(call, action, receiptPath) {
-  const docs = await admit(
-    call,
+async function applyChangeOnce(context, action, idempotencyPath) {
+  const docs = await loadAuthorizedDocs(
+    context,
     action,
-    receiptPath && { receipt: receiptPath },
+    idempotencyPath && { idempotencyRecord: idempotencyPath },
   );
-  if (docs.receipt) return docs.receipt.result;
-  const result = (await action.change(call, docs)) ?? {};
-  if (receiptPath) {
-    call.tx.set(call.db.doc(receiptPath), {
+  if (docs.idempotencyRecord) return docs.idempotencyRecord.result;
+  const result = (await action.change(context, docs)) ?? {};
+  if (idempotencyPath) {
+    context.tx.set(context.db.doc(idempotencyPath), {
       result,
-      expiresAt: new Date(call.now + RECEIPT_LASTS),
+      expiresAt: new Date(context.now + IDEMPOTENCY_TTL_MS),
     });
   }
   return result;
 }
 
 /**
- * Runs one of a callable's actions. An action is:
- *
- * who      "anyone", "signedIn", or a list of roles and "approvedBuyer"
- * input    a strict schema
- * reads    (input, uid) => the paths to load, by name
- * change   (call, docs), in one transaction that a repeated requestId skips; or
- * run      (call, docs), for lookups and work that is safe to repeat
- * whenTaken  the refusal for a document that `change` creates and finds already there
+ * Parses, authorizes and runs the action that `data` names.
+ * @param {Record<string, Action>} actions
  */
 export async function runAction(server, actions, { uid, data }) {
-  const { action: name, input, requestId } = parse(requestSchema, data);
-  refuseIf(!Object.keys(actions).includes(name), "invalid_input", {
+  const { action: name, input, requestId } = parseInput(requestSchema, data);
+  throwIf(!Object.keys(actions).includes(name), "invalid_input", {
     field: "action",
   });
   const action = actions[name];
-  refuseIf(!uid && action.who !== "anyone", "signed_out");
-  const call = { ...server, uid, input: parse(action.input, input) };
+  throwIf(!uid && action.allowedRoles !== "anyone", "signed_out");
+  const context = { ...server, uid, input: parseInput(action.input, input) };
 
   try {
     if (action.change) {
-      const receiptPath = requestId && `receipts/${uid}_${name}_${requestId}`;
-      return await transact(call, (within) =>
-        changeOnce(within, action, receiptPath),
+      const idempotencyPath =
+        requestId && `receipts/${uid}_${name}_${requestId}`;
+      return await transact(context, (transactionContext) =>
+        applyChangeOnce(transactionContext, action, idempotencyPath),
       );
     }
-    const docs = action.who === "anyone" ? {} : await admit(call, action);
-    return (await action.run(call, docs)) ?? {};
+    const docs =
+      action.allowedRoles === "anyone"
+        ? {}
+        : await loadAuthorizedDocs(context, action);
+    return (await action.run(context, docs)) ?? {};
   } catch (error) {
     if (error.code === GrpcStatus.ALREADY_EXISTS && action.whenTaken)
-      throw new Refusal(action.whenTaken);
-    if (error.code === GrpcStatus.ABORTED) throw new Refusal("busy");
+      throw new ActionError(action.whenTaken);
+    if (error.code === GrpcStatus.ABORTED) throw new ActionError("busy");
     throw error;
   }
 }

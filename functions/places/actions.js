@@ -3,7 +3,7 @@ import { ROLES } from "@gablemark/domain";
 import { searchPlaces } from "./searchPlaces.js";
 
 export const search = {
-  who: Object.keys(ROLES),
+  allowedRoles: Object.keys(ROLES),
   input: z.strictObject({ text: z.string().max(300) }),
   run: async ({ input }) => ({ places: await searchPlaces(input.text) }),
 };

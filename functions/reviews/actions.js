@@ -1,4 +1,5 @@
 export { claim, claimNext, release } from "./claims.js";
-export { accept, correctReport, reject } from "./decisions.js";
 export { evidence } from "./evidence.js";
 export { addNote } from "./notes.js";
+export { accept, correctReport } from "./publishing.js";
+export { reject } from "./rejecting.js";

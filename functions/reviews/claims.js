@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { CLAIM_LASTS, claimHolder, refuseIf } from "@gablemark/domain";
+import { CLAIM_LASTS, claimHolder, throwIf } from "@gablemark/domain";
 import { dealInput } from "../deals/moveDeal.js";
 import { readPath, readQuery, transact } from "../lib/store.js";
 
@@ -24,21 +24,21 @@ function take(call, review, { takeOver = false } = {}) {
 
 /** Claims or renews. A claim only informs colleagues; a decision is guarded by the version it names. */
 export const claim = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput({ takeOver: z.boolean().default(false) }),
   reads: readsReview,
   change(call, { review }) {
-    refuseIf(!review, "not_found");
+    throwIf(!review, "not_found");
     return { claimed: take(call, review, call.input) };
   },
 };
 
 export const release = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput(),
   reads: readsReview,
   change({ db, tx, uid, now }, { review }) {
-    refuseIf(!review, "not_found");
+    throwIf(!review, "not_found");
     if (claimHolder(review, now) === uid)
       tx.update(db.doc(`reviews/${review.id}`), { claimedUntil: null });
   },
@@ -46,7 +46,7 @@ export const release = {
 
 /** Claims the oldest deal that nobody else has open. */
 export const claimNext = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: z.strictObject({}),
   async run(call) {
     const waiting = call.db

@@ -115,7 +115,7 @@ export const readStoredAppetite = (demand, deal) =>
 
 /** What the rest of the marketplace says about a deal. */
 export const evidence = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput(),
   reads: readsDeal,
   async run(call, docs) {

@@ -1,13 +1,13 @@
-import { refuseIf, reviewNoteSchema } from "@gablemark/domain";
+import { throwIf, reviewNoteSchema } from "@gablemark/domain";
 import { dealInput } from "../deals/moveDeal.js";
 import { readsReview } from "./claims.js";
 
 export const addNote = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput(reviewNoteSchema.shape),
   reads: readsReview,
   change({ db, tx, uid, now, input }, { review }) {
-    refuseIf(!review, "not_found");
+    throwIf(!review, "not_found");
     tx.set(db.collection(`reviews/${review.id}/notes`).doc(), {
       text: input.text,
       reviewerId: uid,

@@ -1,7 +1,7 @@
 import {
   idField,
   MOST_SAVED_SEARCHES,
-  refuseIf,
+  throwIf,
   savedSearchSchema,
   searchBox,
 } from "@gablemark/domain";
@@ -9,7 +9,7 @@ import { readQuery } from "../lib/store.js";
 
 /** Creates or replaces a saved search. The server writes it so that its box and the limit can be trusted. */
 export const save = {
-  who: ["approvedBuyer"],
+  allowedRoles: ["approvedBuyer"],
   input: savedSearchSchema.extend({
     searchId: idField.nullable().default(null),
   }),
@@ -19,8 +19,8 @@ export const save = {
     const searches = db.collection("savedCriteria");
     const own = await readQuery(call, searches.where("buyerId", "==", uid));
     const replaced = own.find(({ id }) => id === searchId);
-    refuseIf(searchId && !replaced, "not_found");
-    refuseIf(!searchId && own.length >= MOST_SAVED_SEARCHES, "search_limit");
+    throwIf(searchId && !replaced, "not_found");
+    throwIf(!searchId && own.length >= MOST_SAVED_SEARCHES, "search_limit");
     const ref = searchId ? searches.doc(searchId) : searches.doc();
     tx.set(ref, {
       ...criteria,

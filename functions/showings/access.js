@@ -1,15 +1,15 @@
-import { accessSchema, isHeld, refuseIf } from "@gablemark/domain";
+import { accessSchema, isHeld, throwIf } from "@gablemark/domain";
 import { dealInput } from "../deals/moveDeal.js";
 import { readPath } from "../lib/store.js";
 import { readsReview } from "../reviews/claims.js";
 import { readsShowing, requireBooked, showingInput } from "./outcomes.js";
 
 export const setAccess = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput(accessSchema.shape),
   reads: readsReview,
   change({ db, tx, input }, { review }) {
-    refuseIf(!review, "not_found");
+    throwIf(!review, "not_found");
     tx.update(db.doc(`reviews/${review.id}`), {
       accessInstructions: input.instructions,
     });
@@ -18,12 +18,12 @@ export const setAccess = {
 
 /** A lockbox code goes only to a buyer who holds a booking, and is never stored where they can read it. */
 export const access = {
-  who: ["approvedBuyer"],
+  allowedRoles: ["approvedBuyer"],
   input: showingInput(),
   reads: readsShowing,
   async run(call, docs) {
     requireBooked(docs);
-    refuseIf(!isHeld(docs.showing, call.now), "showing_closed");
+    throwIf(!isHeld(docs.showing, call.now), "showing_closed");
     const review = await readPath(call, `reviews/${docs.showing.dealId}`);
     return { instructions: review.accessInstructions };
   },

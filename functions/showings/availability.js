@@ -3,7 +3,7 @@ import {
   DAY,
   idField,
   overlaps,
-  refuseIf,
+  throwIf,
   SLOT,
   SLOT_MINUTES,
   timesSchema,
@@ -32,29 +32,29 @@ const noteLastTime = ({ db, tx }, dealId, windows) =>
 
 function windowOn({ timeZone, occupancy }, day, { from, to }) {
   const fixedSlot = occupancy === "occupied";
-  refuseIf(fixedSlot && to - from !== SLOT_MINUTES, "slot_off_grid");
+  throwIf(fixedSlot && to - from !== SLOT_MINUTES, "slot_off_grid");
   const start = getZonedInstant(timeZone, day, from);
   const end = fixedSlot ? start + SLOT : getZonedInstant(timeZone, day, to);
-  refuseIf(start === null || end === null, "time_skipped");
+  throwIf(start === null || end === null, "time_skipped");
   return { start, end, fixedSlot };
 }
 
 /** Opens the same times, in the property's zone, on each of several days. */
 export const addTimes = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: dealInput(timesSchema.shape),
   reads: readsDeal,
   async change(call, { deal }) {
     const { db, tx, now, input } = call;
-    refuseIf(deal?.status !== "live", "deal_not_live");
+    throwIf(deal?.status !== "live", "deal_not_live");
     const added = input.days.flatMap((day) =>
       input.ranges.map((range) => windowOn(deal, day, range)),
     );
     const all = [...added, ...(await readOpenWindows(call, deal.id))];
     for (const window of added) {
-      refuseIf(window.end - SLOT <= now, "slot_past");
-      refuseIf(window.start > now + OPENS_AHEAD, "times_too_far");
-      refuseIf(
+      throwIf(window.end - SLOT <= now, "slot_past");
+      throwIf(window.start > now + OPENS_AHEAD, "times_too_far");
+      throwIf(
         all.some((other) => other !== window && overlaps(other, window)),
         "times_overlap",
       );
@@ -72,20 +72,20 @@ export const addTimes = {
 
 /** `bookings` is how many the reviewer was warned of, so a newer one is never cancelled unseen. */
 export const removeTime = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: z.strictObject({
     windowId: idField,
     bookings: z.number().int().min(0),
   }),
   reads: ({ windowId }) => ({ window: `availabilityWindows/${windowId}` }),
   async change(call, { window }) {
-    refuseIf(!window, "not_found");
+    throwIf(!window, "not_found");
     const [showings, windows] = await Promise.all([
       readFutureShowings(call, window.dealId),
       readOpenWindows(call, window.dealId),
     ]);
     const inside = showings.filter((showing) => overlaps(showing, window));
-    refuseIf(inside.length > call.input.bookings, "times_booked");
+    throwIf(inside.length > call.input.bookings, "times_booked");
     for (const showing of inside) {
       cancelShowing(call, showing, {
         why: "That time is no longer offered. You can book another.",
@@ -98,6 +98,5 @@ export const removeTime = {
       window.dealId,
       windows.filter(({ id }) => id !== window.id),
     );
-    return { showingsCancelled: inside.length };
   },
 };

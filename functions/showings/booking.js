@@ -1,10 +1,11 @@
 import { z } from "zod/v3";
 import {
+  hasReadReport,
   idField,
   MOST_SHOWINGS_PER_DEAL,
-  refuseIf,
   SLOT,
   slotRefusal,
+  throwIf,
 } from "@gablemark/domain";
 import { dealInput, readsDeal } from "../deals/moveDeal.js";
 import { notify } from "../notifications/notify.js";
@@ -24,15 +25,15 @@ const readsForSlot = (input, buyerId) => ({
 });
 
 function requireBookable({ input, now }, { deal, window, view }) {
-  refuseIf(deal?.status !== "live", "deal_not_live");
-  refuseIf(view?.reportVersion !== deal.reportVersion, "report_unread");
+  throwIf(deal?.status !== "live", "deal_not_live");
+  throwIf(!hasReadReport(view, deal), "report_unread");
   const refusal = slotRefusal({
     start: input.start,
     window: window?.dealId === deal.id ? window : null,
     occupancy: deal.occupancy,
     now,
   });
-  refuseIf(refusal, refusal);
+  throwIf(refusal, refusal);
 }
 
 function takeSlot(call, deal, { id, createdAt }, title) {
@@ -95,7 +96,7 @@ function takeSlot(call, deal, { id, createdAt }, title) {
 }
 
 export const book = {
-  who: ["approvedBuyer"],
+  allowedRoles: ["approvedBuyer"],
   input: slotInput,
   reads: readsForSlot,
   whenTaken: "slot_taken",
@@ -104,7 +105,7 @@ export const book = {
     const held = Object.values(docs.holds?.ends ?? {}).filter(
       (end) => end > call.now,
     );
-    refuseIf(held.length >= MOST_SHOWINGS_PER_DEAL, "showing_limit");
+    throwIf(held.length >= MOST_SHOWINGS_PER_DEAL, "showing_limit");
     return takeSlot(
       call,
       docs.deal,
@@ -115,7 +116,7 @@ export const book = {
 };
 
 export const reschedule = {
-  who: ["approvedBuyer"],
+  allowedRoles: ["approvedBuyer"],
   input: slotInput.extend({ showingId: idField }),
   reads: (input, uid) => ({
     ...readsForSlot(input, uid),
@@ -124,7 +125,7 @@ export const reschedule = {
   whenTaken: "slot_taken",
   change(call, docs) {
     requireChangeable(call, docs);
-    refuseIf(docs.showing.dealId !== call.input.dealId, "not_found");
+    throwIf(docs.showing.dealId !== call.input.dealId, "not_found");
     if (docs.showing.start === call.input.start)
       return { showingId: docs.showing.id };
     requireBookable(call, docs);

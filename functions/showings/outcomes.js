@@ -1,5 +1,5 @@
 import { z } from "zod/v3";
-import { explanationSchema, idField, refuseIf } from "@gablemark/domain";
+import { explanationSchema, idField, throwIf } from "@gablemark/domain";
 import { cancelShowing, releaseHold } from "./cancelShowing.js";
 
 export const showingInput = (fields) =>
@@ -11,20 +11,20 @@ export const readsShowing = ({ showingId }) => ({
 
 /** Another buyer's showing answers as if it didn't exist. */
 export function requireBooked({ showing, user }) {
-  refuseIf(
+  throwIf(
     !showing || (user.role === "buyer" && showing.buyerId !== user.id),
     "not_found",
   );
-  refuseIf(showing.status !== "booked", "showing_closed");
+  throwIf(showing.status !== "booked", "showing_closed");
 }
 
 export function requireChangeable({ now }, docs) {
   requireBooked(docs);
-  refuseIf(docs.showing.start <= now, "showing_started");
+  throwIf(docs.showing.start <= now, "showing_started");
 }
 
 export const cancel = {
-  who: ["buyer"],
+  allowedRoles: ["buyer"],
   input: showingInput(),
   reads: readsShowing,
   change(call, docs) {
@@ -37,7 +37,7 @@ export const cancel = {
 };
 
 export const callOff = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: showingInput(explanationSchema.shape),
   reads: readsShowing,
   change(call, docs) {
@@ -50,12 +50,12 @@ export const callOff = {
 };
 
 export const recordOutcome = {
-  who: ["reviewer"],
+  allowedRoles: ["reviewer"],
   input: showingInput({ status: z.enum(["completed", "no_show"]) }),
   reads: readsShowing,
   change(call, docs) {
     requireBooked(docs);
-    refuseIf(docs.showing.start > call.now, "showing_not_started");
+    throwIf(docs.showing.start > call.now, "showing_not_started");
     call.tx.update(call.db.doc(`showings/${docs.showing.id}`), {
       status: call.input.status,
     });

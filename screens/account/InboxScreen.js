@@ -3,18 +3,12 @@ import EmptyState from "../../components/common/EmptyState";
 import IconButton from "../../components/common/IconButton";
 import InboxRow from "../../components/inbox/InboxRow";
 import ListScreen from "../../components/layout/ListScreen";
-import { useAdapters } from "../../context/AdaptersContext";
 import { useInbox } from "../../context/InboxContext";
 import { useSession } from "../../context/SessionContext";
+import { useMarkRead, useNotifications } from "../../hooks/useNotifications";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
-import {
-  inboxSource,
-  markAllRead,
-  markRead,
-} from "../../services/InboxService";
-import { announceFailure } from "../../utils/announce";
-import { destinationOf } from "../../utils/destinations";
+
+import { getDestination } from "../../utils/destinations";
 import { sectionsBy } from "../../utils/sections";
 
 const WHAT_ARRIVES = {
@@ -31,16 +25,15 @@ function ageOf(sentAt, now) {
 }
 
 function InboxScreen({ navigation }) {
-  const { backend } = useAdapters();
-  const { uid, profile } = useSession();
+  const { markRead, markAllRead } = useMarkRead();
+  const { profile } = useSession();
   const { unread } = useInbox();
   const now = useNow();
-  const inbox = usePaged(inboxSource(uid));
+  const inbox = useNotifications();
 
   function handleOpen(notification) {
-    if (!notification.read)
-      markRead(backend, notification.id).catch(announceFailure);
-    navigation.navigate(...destinationOf(notification, profile.role));
+    if (!notification.read) markRead(notification.id);
+    navigation.navigate(...getDestination(notification, profile.role));
   }
 
   return (
@@ -53,12 +46,12 @@ function InboxScreen({ navigation }) {
             icon="checkmark-done"
             label="Mark all as read"
             color="card"
-            onPress={() => markAllRead(backend, uid).catch(announceFailure)}
+            onPress={markAllRead}
           />
         )
       }
       lead={false}
-      live={inbox}
+      queryResult={inbox}
       sections={sectionsBy(inbox.data, ({ sentAt }) => ageOf(sentAt, now))}
       renderRow={(notification) => (
         <InboxRow

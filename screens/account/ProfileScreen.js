@@ -14,17 +14,14 @@ import RowGroup from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
 import Screen from "../../components/layout/Screen";
 import FormSheet from "../../components/modals/FormSheet";
-import { useAdapters } from "../../context/AdaptersContext";
 import { useSession } from "../../context/SessionContext";
-import { useTask } from "../../hooks/useServerAction";
-import { updateProfile } from "../../services/AccountService";
+import { useUpdateContact } from "../../hooks/useProfile";
 import { displayPhone } from "../../utils/people";
 
 function ProfileScreen() {
-  const { backend } = useAdapters();
-  const { uid, profile } = useSession();
+  const { profile } = useSession();
   const [sheet, setSheet] = useState(null);
-  const save = useTask((contact) => updateProfile(backend, uid, contact));
+  const save = useUpdateContact();
   const handleClose = () => setSheet(null);
   const phone = displayPhone(profile.phone);
 

@@ -2,10 +2,11 @@ import {
   daysBetween,
   describeClosing,
   formatDollars,
+  hasReadReport,
+  joinSentences,
   LEAD_PAINT_BANNED,
   OCCUPANCIES,
   photosOf,
-  sentences,
 } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
@@ -22,14 +23,15 @@ import ListingScreen from "../../components/feed/ListingScreen";
 import ScheduleFooter from "../../components/feed/ScheduleFooter";
 import Screen from "../../components/layout/Screen";
 import PhotoMosaic from "../../components/media/PhotoMosaic";
-import { useListing, useReportView } from "../../hooks/useListing";
+import { useDeal } from "../../hooks/useDeal";
+import { useReportView } from "../../hooks/useReportView";
 import useToday from "../../hooks/useToday";
 import { displayPlace, displaySize } from "../../utils/deals";
 
 const CLOSING_SOON_DAYS = 7;
 
 const noticesFor = ({ yearBuilt }) =>
-  sentences(
+  joinSentences(
     "What is offered is an interest in a purchase contract, not the property itself.",
     "Values are estimates, not an appraisal, and the Damage Report is not a licensed inspection.",
     yearBuilt !== null &&
@@ -56,13 +58,13 @@ function AsIsFigures({ deal: { asIsValue, askingPrice } }) {
 function DealViewScreen({ navigation, route }) {
   const { dealId } = route.params;
   const today = useToday();
-  const versionRead = useReportView(dealId).data?.reportVersion;
+  const reportView = useReportView(dealId).data;
   const open = (screen) => () => navigation.navigate(screen, { dealId });
 
   return (
-    <ListingScreen live={useListing(dealId)} title="Deal">
+    <ListingScreen queryResult={useDeal(dealId)} title="Deal">
       {(deal) => {
-        const hasRead = versionRead === deal.reportVersion;
+        const hasRead = hasReadReport(reportView, deal);
         return (
           <Screen
             lead
@@ -110,7 +112,7 @@ function DealViewScreen({ navigation, route }) {
                     },
                   ]}
                 />
-                {versionRead < deal.reportVersion && (
+                {reportView && !hasRead && (
                   <Notice
                     tone="caution"
                     text="The report has changed since you read it."

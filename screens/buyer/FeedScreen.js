@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { counted, NO_CRITERIA, searchCircle } from "@gablemark/domain";
+import { formatCount, NO_CRITERIA, searchCircle } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import EmptyState from "../../components/common/EmptyState";
 import PillButton from "../../components/common/PillButton";
@@ -11,14 +11,11 @@ import FeedMap, { NO_MATCHES } from "../../components/feed/FeedMap";
 import ListScreen from "../../components/layout/ListScreen";
 import Page from "../../components/layout/Page";
 import ScreenFrame from "../../components/layout/ScreenFrame";
-import { useSession } from "../../context/SessionContext";
-import useFeed, { useFeedCriteria } from "../../hooks/useFeed";
-import { useStoreListing } from "../../hooks/useListing";
-import useLive from "../../hooks/useLive";
+import { useDealCacheWriter } from "../../hooks/useDeal";
+import useFeed, { useFeedCriteria, useFeedSort } from "../../hooks/useFeed";
 import usePosition from "../../hooks/usePosition";
-import useRemembered from "../../hooks/useRemembered";
-import { qualificationSource } from "../../services/AccountService";
-import { activeFilters, dotted, WHOLE_COUNTRY } from "../../utils/deals";
+import { useOwnQualification } from "../../hooks/useQualification";
+import { activeFilters, joinWithDots, WHOLE_COUNTRY } from "../../utils/deals";
 
 const STARTING_MILES = 12;
 
@@ -26,8 +23,8 @@ const STARTING_MILES = 12;
 function describeResults({ deals, confirmed, hasMore }, origin) {
   const count = hasMore
     ? `${deals.length}+ deals`
-    : counted(deals.length, "deal");
-  return dotted(
+    : formatCount(deals.length, "deal");
+  return joinWithDots(
     confirmed ? count : "Last seen",
     origin && `distance from ${origin.name}`,
   );
@@ -35,16 +32,13 @@ function describeResults({ deals, confirmed, hasMore }, origin) {
 
 function Feed({ onOpen, ...choices }) {
   const { criteria, onCriteria, sort } = choices;
-  const { uid } = useSession();
   const [view, setView] = useState("list");
   const feed = useFeed(criteria, sort);
   // The map is where location earns its prompt; the list uses it only once it is allowed.
   const [mayAsk, setMayAsk] = useState(false);
   if (view === "map" && !mayAsk) setMayAsk(true);
   const position = usePosition({ ask: mayAsk });
-  const firstMarket = useLive(qualificationSource(uid), {
-    copy: "qualification",
-  }).data?.marketPlaces[0];
+  const firstMarket = useOwnQualification().data?.marketPlaces[0];
   const home = position ? { ...position, name: "you" } : firstMarket;
   const circle = searchCircle(criteria);
   const origin = circle ? { ...circle, name: criteria.placeName } : home;
@@ -75,7 +69,7 @@ function Feed({ onOpen, ...choices }) {
       home
       loose
       title="Deals"
-      live={feed}
+      queryResult={feed}
       sections={[{ title: describeResults(feed, origin), rows: feed.deals }]}
       renderRow={(deal) => (
         <DealCard deal={deal} origin={origin} onPress={() => onOpen(deal)} />
@@ -108,8 +102,8 @@ function Feed({ onOpen, ...choices }) {
 
 function FeedScreen({ navigation }) {
   const [criteria, setCriteria] = useFeedCriteria();
-  const [sort, setSort] = useRemembered("feed-sort", "newest");
-  const storeListing = useStoreListing();
+  const [sort, setSort] = useFeedSort();
+  const storeListing = useDealCacheWriter();
 
   function handleOpen(deal) {
     storeListing(deal);

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { isHeld } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
@@ -7,28 +6,18 @@ import Intro from "../../components/common/Intro";
 import PillButton from "../../components/common/PillButton";
 import ListScreen from "../../components/layout/ListScreen";
 import ShowingRow from "../../components/showings/ShowingRow";
-import { useSession } from "../../context/SessionContext";
-import useLive from "../../hooks/useLive";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
-import {
-  ownShowingsSource,
-  upcomingShowingsSource,
-} from "../../services/ShowingService";
+import { useOwnShowings, useUpcomingShowings } from "../../hooks/useShowings";
 import { toTab } from "../../utils/destinations";
 import { displayClock, displayRelativeDate } from "../../utils/times";
 
 function MyShowingsScreen({ navigation }) {
-  const { uid } = useSession();
   const now = useNow();
-  const [openedAt] = useState(now);
-  const latest = usePaged(ownShowingsSource(uid), { copy: "showings/latest" });
+  const latest = useOwnShowings();
   const past = (latest.data ?? []).filter((showing) => !isHeld(showing, now));
   // Until its own listener answers, `latest` supplies the upcoming showings too.
   const booked =
-    useLive(upcomingShowingsSource(uid, openedAt), {
-      copy: "showings/upcoming",
-    }).data ?? [...(latest.data ?? [])].reverse();
+    useUpcomingShowings().data ?? [...(latest.data ?? [])].reverse();
   const upcoming = booked.filter(
     (showing) =>
       isHeld(showing, now) && !past.some(({ id }) => id === showing.id),
@@ -47,7 +36,7 @@ function MyShowingsScreen({ navigation }) {
     <ListScreen
       home
       title="My Showings"
-      live={latest}
+      queryResult={latest}
       sections={[
         { title: "Upcoming", rows: upcoming },
         { title: "Past and canceled", rows: past },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import Loaded from "../../components/common/Loaded";
@@ -9,8 +9,12 @@ import ApplicationFacts from "../../components/qualification/ApplicationFacts";
 import ApplicationForm from "../../components/qualification/ApplicationForm";
 import { useSession } from "../../context/SessionContext";
 import { useDraftLoading } from "../../hooks/useDraft";
-import useLive, { optional, together } from "../../hooks/useLive";
-import { qualificationSource } from "../../services/AccountService";
+import { useClearDealCache } from "../../hooks/useFeed";
+import { useOwnQualification } from "../../hooks/useQualification";
+import {
+  allowMissingDocument,
+  combineQueryResults,
+} from "../../utils/queryResults";
 
 function Standing({ application }) {
   const [reapplying, setReapplying] = useState(false);
@@ -45,25 +49,22 @@ function Standing({ application }) {
 }
 
 function QualificationScreen() {
-  const { uid, storage } = useSession();
-  const live = together({
-    application: optional(
-      useLive(qualificationSource(uid), { copy: "qualification" }),
-    ),
+  const { uid } = useSession();
+  const queryResult = combineQueryResults({
+    application: allowMissingDocument(useOwnQualification()),
     draftKnown: useDraftLoading(uid),
   });
 
-  // A buyer on this screen has no access to deals, so none may stay on the device.
-  useEffect(() => ["feed", "deal/"].forEach(storage.dropCopies), [storage]);
+  useClearDealCache();
 
   return (
     <Screen
       home
       lead
       title="Pre-qualification"
-      scrollKey={live.data?.application?.status}
+      scrollKey={queryResult.data?.application?.status}
     >
-      <Loaded live={live}>
+      <Loaded queryResult={queryResult}>
         {({ application }) => (
           <Standing key={application?.round} application={application} />
         )}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
-import { asTyped, USUAL_ASSUMPTIONS } from "@gablemark/domain";
+import { asTyped } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import CapsuleSwitch from "../../components/common/CapsuleSwitch";
 import Card from "../../components/common/Card";
@@ -13,8 +13,8 @@ import MoneyField from "../../components/fields/MoneyField";
 import NumberField from "../../components/fields/NumberField";
 import Footer from "../../components/layout/Footer";
 import Screen from "../../components/layout/Screen";
-import { useListing } from "../../hooks/useListing";
-import useRemembered from "../../hooks/useRemembered";
+import useAssumptions from "../../hooks/useAssumptions";
+import { useDeal } from "../../hooks/useDeal";
 import { optionsOf } from "../../utils/deals";
 
 const TITLE = "Run the numbers";
@@ -122,12 +122,9 @@ function Worksheet({ deal, assumptions, onAssumptionsChange }) {
 }
 
 function RunNumbersScreen({ route }) {
-  const [assumptions, setAssumptions] = useRemembered(
-    "assumptions",
-    USUAL_ASSUMPTIONS,
-  );
+  const [assumptions, setAssumptions] = useAssumptions();
   return (
-    <ListingScreen live={useListing(route.params.dealId)} title={TITLE}>
+    <ListingScreen queryResult={useDeal(route.params.dealId)} title={TITLE}>
       {(deal) =>
         assumptions ? (
           <Worksheet

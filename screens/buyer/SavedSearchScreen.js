@@ -15,32 +15,32 @@ import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import ConfirmSheet from "../../components/modals/ConfirmSheet";
-import { useAdapters } from "../../context/AdaptersContext";
-import { useSession } from "../../context/SessionContext";
-import useLive from "../../hooks/useLive";
-import useSchemaForm from "../../hooks/useSchemaForm";
-import useServerAction, { useTask } from "../../hooks/useServerAction";
 import {
-  deleteSavedSearch,
-  savedSearchesSource,
-} from "../../services/FeedService";
+  useDeleteSearch,
+  useSavedSearches,
+  useSaveSearch,
+} from "../../hooks/useSavedSearches";
+import useSchemaForm from "../../hooks/useSchemaForm";
 
 function SearchEditor({ search, onDone }) {
   const { id: searchId, label, notify } = search;
-  const { backend } = useAdapters();
   const form = useSchemaForm(savedSearchFormSchema, {
     label,
     notify,
     criteria: criteriaToForm(criteriaOf(search)),
   });
-  const save = useServerAction("searches.save");
-  const removal = useTask(() =>
-    deleteSavedSearch(backend, searchId).then(onDone),
-  );
+  const save = useSaveSearch();
+  const removal = useDeleteSearch();
   const [deleting, setDeleting] = useState(false);
 
   async function handleSave({ placeQuery, ...changes }) {
-    if (await save.run({ searchId, ...changes })) onDone();
+    const { status } = await save.run({ searchId, ...changes });
+    if (status === "succeeded") onDone();
+  }
+
+  async function handleDelete() {
+    const { status } = await removal.run(searchId);
+    if (status === "succeeded") onDone();
   }
 
   return (
@@ -75,7 +75,7 @@ function SearchEditor({ search, onDone }) {
           confirmLabel="Delete"
           keepLabel="Keep it"
           task={removal}
-          onConfirm={removal.run}
+          onConfirm={handleDelete}
           onClose={() => setDeleting(false)}
         />
       )}
@@ -84,14 +84,12 @@ function SearchEditor({ search, onDone }) {
 }
 
 function SavedSearchScreen({ navigation, route }) {
-  const searches = useLive(savedSearchesSource(useSession().uid), {
-    copy: "searches",
-  });
+  const searches = useSavedSearches();
   const search =
     searches.data?.find(({ id }) => id === route.params.searchId) ?? null;
   return (
     <LoadedScreen
-      live={{ ...searches, data: search }}
+      queryResult={{ ...searches, data: search }}
       title="Edit search"
       gone={
         <EmptyState

@@ -10,17 +10,14 @@ import PillButton from "../../components/common/PillButton";
 import { Column, Row } from "../../components/common/Stack";
 import Toggle from "../../components/common/Toggle";
 import ListScreen from "../../components/layout/ListScreen";
-import { useSession } from "../../context/SessionContext";
 import { useFeedCriteria } from "../../hooks/useFeed";
-import useLive from "../../hooks/useLive";
-import useServerAction from "../../hooks/useServerAction";
-import { savedSearchesSource } from "../../services/FeedService";
+import { useSavedSearches, useSaveSearch } from "../../hooks/useSavedSearches";
 import { activeFilters } from "../../utils/deals";
 import { toTab } from "../../utils/destinations";
 
 function SearchCard({ search, onApply, onEdit }) {
   const { id: searchId, label, notify } = search;
-  const save = useServerAction("searches.save");
+  const save = useSaveSearch();
   // The switch shows `pendingNotify` until the listener delivers the saved value.
   const [pendingNotify, setPendingNotify] = useState(null);
   if (pendingNotify === notify) setPendingNotify(null);
@@ -35,7 +32,7 @@ function SearchCard({ search, onApply, onEdit }) {
       notify: nextNotify,
       criteria: criteriaOf(search),
     });
-    if (!result) setPendingNotify(null);
+    if (result.status === "failed") setPendingNotify(null);
   }
 
   return (
@@ -81,9 +78,8 @@ function SearchCard({ search, onApply, onEdit }) {
 }
 
 function SavedSearchesScreen({ navigation }) {
-  const { uid } = useSession();
   const [, setCriteria] = useFeedCriteria();
-  const searches = useLive(savedSearchesSource(uid), { copy: "searches" });
+  const searches = useSavedSearches();
   const rows = [...(searches.data ?? [])].sort(
     (a, b) => b.createdAt - a.createdAt,
   );
@@ -99,7 +95,7 @@ function SavedSearchesScreen({ navigation }) {
       home
       loose
       title="Saved searches"
-      live={searches}
+      queryResult={searches}
       sections={[{ title: `${rows.length} of ${MOST_SAVED_SEARCHES}`, rows }]}
       renderRow={(search) => (
         <SearchCard

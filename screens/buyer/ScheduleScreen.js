@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import {
+  hasReadReport,
   isHeld,
   MOST_SHOWINGS_PER_DEAL,
   offeredSlots,
@@ -17,18 +18,17 @@ import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import PlaceCard from "../../components/showings/PlaceCard";
 import SlotPicker from "../../components/showings/SlotPicker";
-import { useSession } from "../../context/SessionContext";
-import { useListing, useReportView } from "../../hooks/useListing";
-import useLive, { optional, together } from "../../hooks/useLive";
+import { useAvailability } from "../../hooks/useAvailability";
+import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
-import useServerAction from "../../hooks/useServerAction";
-import {
-  takenSlotsSource,
-  upcomingShowingsSource,
-  windowsSource,
-} from "../../services/ShowingService";
+import { useReportView } from "../../hooks/useReportView";
+import { useBookShowing, useUpcomingShowings } from "../../hooks/useShowings";
 import { toTab } from "../../utils/destinations";
-import { refusalText } from "../../utils/failures";
+import { getActionErrorMessage } from "../../utils/errors";
+import {
+  allowMissingDocument,
+  combineQueryResults,
+} from "../../utils/queryResults";
 import {
   displayClock,
   displayDate,
@@ -73,16 +73,14 @@ function Schedule({
   navigation,
 }) {
   const now = useNow();
-  const booking = useServerAction(
-    showingId ? "showings.reschedule" : "showings.book",
-  );
+  const booking = useBookShowing({ isRescheduling: Boolean(showingId) });
   const [start, setStart] = useState(null);
   const isOccupied = deal.occupancy === "occupied";
   const heldShowings = booked.filter((showing) => isHeld(showing, now));
   const dealShowings = heldShowings.filter(({ dealId }) => dealId === deal.id);
   const rescheduled = dealShowings.find(({ id }) => id === showingId);
   const atLimit = !showingId && dealShowings.length >= MOST_SHOWINGS_PER_DEAL;
-  const hasRead = view?.reportVersion === deal.reportVersion;
+  const hasRead = hasReadReport(view, deal);
 
   // While their own booking is on its way, the slot it takes isn't "taken".
   const takenStarts = taken
@@ -113,7 +111,7 @@ function Schedule({
   function getWarning() {
     if (!tapped || booking.busy || booking.error) return null;
     if (isOwnSlot) return "You have this time booked.";
-    if (tapped.refusal) return refusalText(tapped.refusal);
+    if (tapped.refusal) return getActionErrorMessage(tapped.refusal);
     const clash = heldShowings.find((showing) =>
       overlaps(showing, rangeFrom(start)),
     );
@@ -136,7 +134,7 @@ function Schedule({
       start,
       ...(showingId && { showingId }),
     });
-    if (result) setSubmission({ start, ...result });
+    if (result.status === "succeeded") setSubmission({ start, ...result.data });
   }
 
   return (
@@ -186,7 +184,7 @@ function Schedule({
         )}
       </PlaceCard>
       {!hasRead && (
-        <Notice tone="caution" text={refusalText("report_unread")}>
+        <Notice tone="caution" text={getActionErrorMessage("report_unread")}>
           <TextButton
             label="Open the latest report"
             color="caution"
@@ -197,7 +195,7 @@ function Schedule({
       {atLimit && !booking.busy && (
         <Notice
           tone="caution"
-          text={`${refusalText("showing_limit")} The limit keeps times free for other buyers.`}
+          text={`${getActionErrorMessage("showing_limit")} The limit keeps times free for other buyers.`}
         >
           <TextButton
             label="See my showings"
@@ -232,17 +230,14 @@ function Schedule({
 
 function ScheduleScreen({ navigation, route }) {
   const { dealId, showingId } = route.params;
-  const { uid } = useSession();
-  const [openedAt] = useState(Date.now);
-  const live = together({
-    deal: useListing(dealId),
-    view: optional(useReportView(dealId)),
-    windows: useLive(windowsSource(dealId, openedAt)),
-    taken: useLive(takenSlotsSource(dealId, openedAt)),
-    booked: useLive(upcomingShowingsSource(uid, openedAt)),
+  const queryResult = combineQueryResults({
+    deal: useDeal(dealId),
+    view: allowMissingDocument(useReportView(dealId)),
+    ...useAvailability(dealId),
+    booked: useUpcomingShowings(),
   });
   return (
-    <ListingScreen live={live} title={getTitle(showingId)}>
+    <ListingScreen queryResult={queryResult} title={getTitle(showingId)}>
       {(loaded) => (
         <Schedule {...loaded} showingId={showingId} navigation={navigation} />
       )}

@@ -18,14 +18,15 @@ import Photo from "../../components/media/Photo";
 import ConfirmSheet from "../../components/modals/ConfirmSheet";
 import { ShowingChip } from "../../components/showings/ShowingRow";
 import { useAdapters } from "../../context/AdaptersContext";
-import useLive from "../../hooks/useLive";
-import useLookup from "../../hooks/useLookup";
 import useNow from "../../hooks/useNow";
-import useServerAction from "../../hooks/useServerAction";
-import { showingSource } from "../../services/ShowingService";
+import {
+  useAccessInstructions,
+  useCancelShowing,
+  useShowing,
+} from "../../hooks/useShowings";
 import { announce } from "../../utils/announce";
 import { buildCalendarFile } from "../../utils/calendarFile";
-import { displayPlace, dotted } from "../../utils/deals";
+import { displayPlace, joinWithDots } from "../../utils/deals";
 import { directionsLink, openLink } from "../../utils/links";
 import {
   displayDate,
@@ -41,9 +42,14 @@ function Showing({ showing, navigation }) {
   const { device } = useAdapters();
   const now = useNow();
   const held = isHeld(showing, now);
-  const access = useLookup("showings.access", held ? { showingId } : null);
-  const cancel = useServerAction("showings.cancel");
+  const access = useAccessInstructions(held ? showingId : null);
+  const cancel = useCancelShowing();
   const [cancelling, setCancelling] = useState(false);
+
+  async function handleCancel() {
+    const { status } = await cancel.run({ showingId });
+    if (status === "succeeded") setCancelling(false);
+  }
 
   const footer = canChangeShowing(showing, now) && (
     <Footer>
@@ -77,7 +83,7 @@ function Showing({ showing, navigation }) {
         <Intro
           title={displayDate(start)}
           color={held ? "action" : "ink"}
-          text={dotted(
+          text={joinWithDots(
             displayRange(showing),
             displayPropertyClock(start, showing.timeZone),
           )}
@@ -86,7 +92,7 @@ function Showing({ showing, navigation }) {
       </Card>
       {held && (
         <Section title="Getting in">
-          <Loaded live={access} rows={1}>
+          <Loaded queryResult={access} rows={1}>
             {({ instructions }) => (
               <Card>
                 <AppText
@@ -151,9 +157,7 @@ function Showing({ showing, navigation }) {
           confirmLabel="Cancel showing"
           keepLabel="Keep it"
           task={cancel}
-          onConfirm={async () =>
-            (await cancel.run({ showingId })) && setCancelling(false)
-          }
+          onConfirm={handleCancel}
           onClose={() => setCancelling(false)}
         />
       )}
@@ -164,10 +168,7 @@ function Showing({ showing, navigation }) {
 function ShowingScreen({ navigation, route }) {
   const { showingId } = route.params;
   return (
-    <LoadedScreen
-      live={useLive(showingSource(showingId), { copy: `showing/${showingId}` })}
-      title="Your showing"
-    >
+    <LoadedScreen queryResult={useShowing(showingId)} title="Your showing">
       {(showing) => <Showing showing={showing} navigation={navigation} />}
     </LoadedScreen>
   );

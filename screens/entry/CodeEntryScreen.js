@@ -8,42 +8,41 @@ import TextButton from "../../components/common/TextButton";
 import CodeBoxes from "../../components/fields/CodeBoxes";
 import Screen from "../../components/layout/Screen";
 import SendButton from "../../components/modals/SendButton";
-import { useAdapters } from "../../context/AdaptersContext";
 import useNow from "../../hooks/useNow";
-import { useTask } from "../../hooks/useServerAction";
+import useSignIn from "../../hooks/useSignIn";
+import useTask from "../../hooks/useTask";
 import { announce } from "../../utils/announce";
 
 const SECOND = 1000;
 
 function CodeEntryScreen({ route }) {
   const { email } = route.params;
-  const { backend } = useAdapters();
+  const { requestCode, signInWithCode } = useSignIn();
   const now = useNow(SECOND);
   const [sentAt, setSentAt] = useState(now);
   const [code, setCode] = useState("");
   const wait = CODE_RESEND_SECONDS - Math.round((now - sentAt) / SECOND);
 
-  const verify = useTask(async (typed) => {
-    const { token } = await backend
-      .call("accounts.verifyCode", { email, code: typed })
-      .catch((error) => {
-        if (error.details?.reason) setCode("");
-        throw error;
-      });
-    await backend.signIn(token);
-  });
+  const verify = useTask(async (enteredCode) => {
+    try {
+      await signInWithCode(email, enteredCode);
+    } catch (error) {
+      if (error.details?.reason) setCode("");
+      throw error;
+    }
+  }, "signIn");
 
   const resend = useTask(async () => {
-    await backend.call("accounts.requestCode", { email });
+    await requestCode(email);
     setSentAt(now);
     verify.clearError();
     announce("We sent a new code.");
   });
 
-  function handleChange(typed) {
-    setCode(typed);
+  function handleChange(enteredCode) {
+    setCode(enteredCode);
     verify.clearError();
-    if (typed.length === CODE_LENGTH) verify.run(typed);
+    if (enteredCode.length === CODE_LENGTH) verify.run(enteredCode);
   }
 
   return (

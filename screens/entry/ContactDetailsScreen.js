@@ -9,14 +9,14 @@ import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import StepLine from "../../components/layout/StepLine";
 import { useSession } from "../../context/SessionContext";
+import { useRegister } from "../../hooks/useProfile";
 import useSchemaForm from "../../hooks/useSchemaForm";
-import useServerAction from "../../hooks/useServerAction";
 
 function ContactDetailsScreen({ route }) {
   const { role } = route.params;
   const { email, storage } = useSession();
   const form = useSchemaForm(contactSchema, { name: "", phone: "" });
-  const register = useServerAction("accounts.register");
+  const register = useRegister();
 
   useEffect(() => {
     storage.read("joining/contact").then((saved) => saved && form.reset(saved));

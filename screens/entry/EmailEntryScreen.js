@@ -10,16 +10,16 @@ import { Column } from "../../components/common/Stack";
 import TextField from "../../components/fields/TextField";
 import BrandScreen from "../../components/layout/BrandScreen";
 import SendButton from "../../components/modals/SendButton";
-import { useAdapters } from "../../context/AdaptersContext";
 import useSchemaForm from "../../hooks/useSchemaForm";
-import { useTask } from "../../hooks/useServerAction";
+import useSignIn from "../../hooks/useSignIn";
+import useTask from "../../hooks/useTask";
 import theme from "../../styles/theme";
 
 function EmailEntryScreen({ navigation }) {
-  const { backend } = useAdapters();
+  const { requestCode } = useSignIn();
   const form = useSchemaForm(emailSchema, { email: "" });
   const request = useTask(async ({ email }) => {
-    await backend.call("accounts.requestCode", { email }).catch((error) => {
+    await requestCode(email).catch((error) => {
       // The code sent a moment ago still works, so carry on to it.
       if (error.details?.reason !== "code_too_soon") throw error;
     });

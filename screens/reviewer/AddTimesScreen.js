@@ -2,7 +2,8 @@ import { FormProvider, useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
   BOOKING_DAYS,
-  counted,
+  findLatestSubmission,
+  formatCount,
   plusDays,
   SLOT_MINUTES,
   timesFormSchema,
@@ -19,10 +20,10 @@ import DayTile from "../../components/showings/DayTile";
 import Grid from "../../components/showings/Grid";
 import PlaceCard from "../../components/showings/PlaceCard";
 import TimePill from "../../components/showings/TimePill";
+import { useAddTimes } from "../../hooks/useAvailability";
 import useDealHistory from "../../hooks/useDealHistory";
 import useNow from "../../hooks/useNow";
 import useSchemaForm from "../../hooks/useSchemaForm";
-import useServerAction from "../../hooks/useServerAction";
 import useToday from "../../hooks/useToday";
 import theme from "../../styles/theme";
 import { announce } from "../../utils/announce";
@@ -47,7 +48,7 @@ function DaysField() {
       label="Days"
       hint={
         field.value.length > 0
-          ? `${counted(field.value.length, "day")} chosen`
+          ? `${formatCount(field.value.length, "day")} chosen`
           : "Choose as many as you like."
       }
       error={fieldState.error?.message}
@@ -99,15 +100,16 @@ function AddTimes({ deal, events, onDone }) {
     from: 9 * 60,
     to: 17 * 60,
   });
-  const add = useServerAction("showings.addTimes");
+  const add = useAddTimes();
   const zone = displayZone(useNow(), deal.timeZone);
-  const { accessNote } = events.find((event) => event.content).content;
+  const { accessNote } = findLatestSubmission(events).content;
   const isOccupied = deal.occupancy === "occupied";
   // Repeated in the footer, because the invalid field may be scrolled out of view.
   const [firstError] = Object.values(form.formState.errors);
 
   async function handleAdd(times) {
-    if (!(await add.run({ dealId: deal.id, ...times }))) return;
+    const { status } = await add.run({ dealId: deal.id, ...times });
+    if (status !== "succeeded") return;
     announce("Those times are open.");
     onDone();
   }
@@ -166,7 +168,10 @@ function AddTimes({ deal, events, onDone }) {
 
 function AddTimesScreen({ navigation, route }) {
   return (
-    <LoadedScreen live={useDealHistory(route.params.dealId)} title="Add times">
+    <LoadedScreen
+      queryResult={useDealHistory(route.params.dealId)}
+      title="Add times"
+    >
       {({ deal, events }) => (
         <AddTimes
           deal={deal}

@@ -36,6 +36,8 @@ import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
 import { useDraftForm } from "../../hooks/useDraft";
 import useReviewCase from "../../hooks/useReviewCase";
+import useReviewDraft from "../../hooks/useReviewDraft";
+import useReviewPricing from "../../hooks/useReviewPricing";
 import { optionsOf } from "../../utils/deals";
 
 function OwnWords({ isOnlyAdvice }) {
@@ -79,13 +81,15 @@ function Outlook({ context }) {
 }
 
 function Composer({ reviewCase }) {
-  const { deal, review, round, draft, isOpen } = reviewCase;
+  const { deal, review, round, isOpen } = reviewCase;
   const colleague = useClaim(reviewCase);
-  const work = reviewCase.readWork();
-  const context = reviewCase.contextFor(work);
+  const { draft, readValues } = useReviewDraft(reviewCase);
+  const buildContext = useReviewPricing(reviewCase);
+  const values = readValues();
+  const context = buildContext(values);
   const form = useDraftForm(draft, "advice", {
     schema: adviceFormSchema(context),
-    initial: work.advice,
+    initial: values.advice,
   });
   const items = useFieldArray({ control: form.control, name: "items" });
   const reject = useDecision("reject", reviewCase);
@@ -119,7 +123,11 @@ function Composer({ reviewCase }) {
     ),
   );
   const handleReject = form.handleSubmit((advice) =>
-    reject.run({ advice, figures: context.figures, reportDraft: work.report }),
+    reject.run({
+      advice,
+      figures: context.figures,
+      reportDraft: values.report,
+    }),
   );
 
   return (
@@ -193,7 +201,7 @@ function Composer({ reviewCase }) {
 function AdviceScreen({ route: { params } }) {
   return (
     <LoadedScreen
-      live={useReviewCase(params.dealId, params.round)}
+      queryResult={useReviewCase(params.dealId, params.round)}
       title="Advice"
     >
       {(reviewCase) => <Composer reviewCase={reviewCase} />}

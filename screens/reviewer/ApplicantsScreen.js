@@ -1,23 +1,22 @@
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import Intro from "../../components/common/Intro";
 import ListScreen from "../../components/layout/ListScreen";
 import ApplicantCard from "../../components/qualification/ApplicantCard";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
-import { applicantsSource } from "../../services/AccountService";
+import { useApplicants } from "../../hooks/useQualification";
 
 function ApplicantsScreen() {
   const now = useNow();
-  const applicants = usePaged(applicantsSource());
+  const applicants = useApplicants();
   const rows = applicants.data ?? [];
   return (
     <ListScreen
       home
       loose
       title="Buyer Qualification"
-      live={applicants}
+      queryResult={applicants}
       sections={[{ title: "Oldest first", rows }]}
       renderRow={(application) => (
         <ApplicantCard application={application} now={now} />
@@ -36,7 +35,7 @@ function ApplicantsScreen() {
             title={
               applicants.hasMore
                 ? `${rows.length}+ buyers waiting`
-                : `${counted(rows.length, "buyer")} waiting`
+                : `${formatCount(rows.length, "buyer")} waiting`
             }
             text="Check that each document is recent, is in their name and covers what they say they can spend."
           />

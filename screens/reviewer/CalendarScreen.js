@@ -1,4 +1,4 @@
-import { counted, OCCUPANCIES } from "@gablemark/domain";
+import { formatCount, OCCUPANCIES } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Chip from "../../components/common/Chip";
 import Intro from "../../components/common/Intro";
@@ -6,9 +6,7 @@ import RowGroup from "../../components/common/RowGroup";
 import TextButton from "../../components/common/TextButton";
 import DealRow from "../../components/deals/DealRow";
 import AgendaScreen from "../../components/showings/AgendaScreen";
-import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
-import { dealsWithoutTimesSource } from "../../services/ShowingService";
+import { useDealsWithoutTimes } from "../../hooks/useAvailability";
 import { displayCity } from "../../utils/deals";
 
 function getHeadline({ data, hasMore }) {
@@ -19,15 +17,13 @@ function getHeadline({ data, hasMore }) {
       text: "Open a deal from the Deals tab to change its times or access instructions.",
     };
   return {
-    title: `${hasMore ? `${data.length}+ deals need` : counted(data.length, "deal needs", "deals need")} times`,
+    title: `${hasMore ? `${data.length}+ deals need` : formatCount(data.length, "deal needs", "deals need")} times`,
     text: "Buyers can’t book a showing until you add times.",
   };
 }
 
 function CalendarScreen({ navigation }) {
-  const withoutTimes = usePaged(dealsWithoutTimesSource(useNow()), {
-    firstPage: 4,
-  });
+  const withoutTimes = useDealsWithoutTimes();
   return (
     <AgendaScreen home title="Showing Calendar">
       <Card gap="xs">

@@ -3,29 +3,26 @@ import { photosOf, reportToForm } from "@gablemark/domain";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import ReportEditor from "../../components/report/ReportEditor";
 
+import { useDeal } from "../../hooks/useDeal";
 import { useDraftLoading } from "../../hooks/useDraft";
-import useDraftAction from "../../hooks/useDraftAction";
-import useLive, { together } from "../../hooks/useLive";
-import useStandard from "../../hooks/useStandard";
+import { useCorrectReport, useCurrentReport } from "../../hooks/useReport";
+import useReviewPolicy from "../../hooks/useReviewPolicy";
 
-import { dealSource } from "../../services/DealService";
-import { reportSource } from "../../services/FeedService";
 import { announce } from "../../utils/announce";
+import { combineQueryResults } from "../../utils/queryResults";
 
 function Correction({ deal, report, standard, onDone }) {
   // The version that was opened, so that a colleague's correction is never overwritten unseen.
   const [reportVersion] = useState(report.version);
-  const correct = useDraftAction("reviews.correctReport", deal.id);
+  const correct = useCorrectReport(deal.id);
 
   async function handlePublish(corrected) {
-    if (
-      !(await correct.run({
-        dealId: deal.id,
-        reportVersion,
-        report: corrected,
-      }))
-    )
-      return;
+    const { status } = await correct.run({
+      dealId: deal.id,
+      reportVersion,
+      report: corrected,
+    });
+    if (status !== "succeeded") return;
 
     announce("Buyers now see the corrected report.");
     onDone();
@@ -51,14 +48,14 @@ function Correction({ deal, report, standard, onDone }) {
 
 function CorrectReportScreen({ navigation, route }) {
   const { dealId } = route.params;
-  const live = together({
-    deal: useLive(dealSource(dealId)),
-    report: useLive(reportSource(dealId)),
-    standard: useStandard(),
+  const queryResult = combineQueryResults({
+    deal: useDeal(dealId),
+    report: useCurrentReport(dealId),
+    standard: useReviewPolicy(),
     draftKnown: useDraftLoading(dealId),
   });
   return (
-    <LoadedScreen live={live} title="Damage Report">
+    <LoadedScreen queryResult={queryResult} title="Damage Report">
       {(loaded) => <Correction {...loaded} onDone={navigation.goBack} />}
     </LoadedScreen>
   );

@@ -10,11 +10,11 @@ import FormSheet from "../../components/modals/FormSheet";
 import AgendaScreen from "../../components/showings/AgendaScreen";
 import OpenTimes from "../../components/showings/OpenTimes";
 import PlaceCard from "../../components/showings/PlaceCard";
-import useLive, { together } from "../../hooks/useLive";
-import useServerAction from "../../hooks/useServerAction";
-import { dealSource } from "../../services/DealService";
-import { reviewSource } from "../../services/ReviewService";
-import { takenSlotsSource, windowsSource } from "../../services/ShowingService";
+import { useAvailability } from "../../hooks/useAvailability";
+import { useDeal } from "../../hooks/useDeal";
+import { useReview } from "../../hooks/useReview";
+import { useSaveAccessInstructions } from "../../hooks/useShowings";
+import { combineQueryResults } from "../../utils/queryResults";
 
 const ARRANGEMENTS = {
   vacant: {
@@ -30,7 +30,7 @@ const ARRANGEMENTS = {
 function AccessInstructions({
   review: { id: dealId, accessInstructions: instructions },
 }) {
-  const save = useServerAction("showings.setAccess");
+  const save = useSaveAccessInstructions();
   const [editing, setEditing] = useState(false);
   return (
     <>
@@ -71,16 +71,14 @@ function AccessInstructions({
 
 function DealCalendarScreen({ navigation, route }) {
   const { dealId } = route.params;
-  const [openedAt] = useState(Date.now);
-  const live = together({
-    deal: useLive(dealSource(dealId)),
-    review: useLive(reviewSource(dealId)),
-    windows: useLive(windowsSource(dealId, openedAt)),
-    taken: useLive(takenSlotsSource(dealId, openedAt)),
+  const queryResult = combineQueryResults({
+    deal: useDeal(dealId),
+    review: useReview(dealId),
+    ...useAvailability(dealId),
   });
 
   return (
-    <LoadedScreen live={live} title="Showing Calendar">
+    <LoadedScreen queryResult={queryResult} title="Showing Calendar">
       {({ deal, review, windows, taken }) => (
         <AgendaScreen
           dealId={dealId}

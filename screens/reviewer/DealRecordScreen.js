@@ -1,5 +1,9 @@
 import { useState } from "react";
-import { canMove, formatDollars } from "@gablemark/domain";
+import {
+  canMove,
+  findLatestSubmission,
+  formatDollars,
+} from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Intro from "../../components/common/Intro";
 import ListRow from "../../components/common/ListRow";
@@ -22,14 +26,13 @@ import InternalNotes from "../../components/review/InternalNotes";
 import WholesalerSection from "../../components/review/WholesalerSection";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import useDealHistory from "../../hooks/useDealHistory";
-import useLive from "../../hooks/useLive";
-import { reportSource } from "../../services/FeedService";
+import { useReport } from "../../hooks/useReport";
 import { displayPlace, displaySize } from "../../utils/deals";
 
 function ReportSheet({ dealId, onClose }) {
   return (
     <Sheet title="Damage Report" onClose={onClose}>
-      <Loaded live={useLive(reportSource(dealId))}>
+      <Loaded queryResult={useReport(dealId)}>
         {(report) => <ReportBody report={report} />}
       </Loaded>
     </Sheet>
@@ -99,7 +102,7 @@ function Record({ deal, events, navigation }) {
       <Timeline events={events} />
       <SubmissionSections
         deal={deal}
-        content={events.find((event) => event.content).content}
+        content={findLatestSubmission(events).content}
       />
       <WholesalerSection deal={deal} />
       <InternalNotes dealId={deal.id} />
@@ -116,7 +119,10 @@ function Record({ deal, events, navigation }) {
 
 function DealRecordScreen({ navigation, route }) {
   return (
-    <LoadedScreen live={useDealHistory(route.params.dealId)} title="Deal">
+    <LoadedScreen
+      queryResult={useDealHistory(route.params.dealId)}
+      title="Deal"
+    >
       {({ deal, events }) => (
         <Record deal={deal} events={events} navigation={navigation} />
       )}

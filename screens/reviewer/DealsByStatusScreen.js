@@ -10,11 +10,10 @@ import DealRow from "../../components/deals/DealRow";
 import StatusChip from "../../components/deals/StatusChip";
 import ListScreen from "../../components/layout/ListScreen";
 import StatsFigures from "../../components/review/StatsFigures";
+import useDealsByStatus from "../../hooks/useDealsByStatus";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
 import useReviewStats from "../../hooks/useReviewStats";
-import { dealsByStatusSource } from "../../services/DealService";
-import { displayCity, dotted } from "../../utils/deals";
+import { displayCity, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
 
 const HOW_DEALS_GET_THERE = {
@@ -33,20 +32,23 @@ const STATUSES = Object.keys(HOW_DEALS_GET_THERE).map((value) => ({
 function DealsByStatusScreen({ navigation }) {
   const now = useNow();
   const [status, setStatus] = useState("live");
-  const deals = usePaged(dealsByStatusSource(status));
+  const deals = useDealsByStatus(status);
   const stats = useReviewStats().data?.stats;
 
   return (
     <ListScreen
       home
       title="Deals"
-      live={deals}
+      queryResult={deals}
       sections={[{ title: "Latest first", rows: deals.data ?? [] }]}
       renderRow={(deal) => (
         <DealRow
           coverKey={deal.photoKeys[0]}
           address={deal.address}
-          detail={dotted(displayCity(deal), formatDollars(deal.askingPrice))}
+          detail={joinWithDots(
+            displayCity(deal),
+            formatDollars(deal.askingPrice),
+          )}
           onPress={() => navigation.navigate("DealRecord", { dealId: deal.id })}
         >
           <StatusChip status={deal.status} />

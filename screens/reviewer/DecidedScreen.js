@@ -4,10 +4,9 @@ import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import UpNextSection from "../../components/review/UpNextSection";
+import { useReview } from "../../hooks/useReview";
 import useReviewNext from "../../hooks/useReviewNext";
-import useLive from "../../hooks/useLive";
 import useNow from "../../hooks/useNow";
-import { reviewSource } from "../../services/ReviewService";
 import { toTab } from "../../utils/destinations";
 
 function DecidedScreen({ navigation, route }) {
@@ -19,7 +18,7 @@ function DecidedScreen({ navigation, route }) {
   const accepted = route.params.decision === "accept";
 
   return (
-    <LoadedScreen live={useLive(reviewSource(dealId))} title="Decision sent">
+    <LoadedScreen queryResult={useReview(dealId)} title="Decision sent">
       {({ address, timesEndAt }) => (
         <Screen
           lead

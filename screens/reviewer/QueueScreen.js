@@ -5,11 +5,9 @@ import PillGroup from "../../components/common/PillGroup";
 import ListScreen from "../../components/layout/ListScreen";
 import QueueLead from "../../components/review/QueueLead";
 import QueueRow from "../../components/review/QueueRow";
-import { useSession } from "../../context/SessionContext";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
-import useStandard from "../../hooks/useStandard";
-import { queueSource } from "../../services/ReviewService";
+import { useQueue } from "../../hooks/useQueue";
+import useReviewPolicy from "../../hooks/useReviewPolicy";
 import { optionsOf } from "../../utils/deals";
 
 const FILTERS = {
@@ -44,15 +42,11 @@ const FILTERS = {
 };
 
 function QueueScreen({ navigation }) {
-  const { uid } = useSession();
   const now = useNow();
-  const standard = useStandard().data;
+  const reviewPolicy = useReviewPolicy().data;
   const [filter, setFilter] = useState("all");
   // The overdue deals are the head of the whole queue, so the clock can move the line without a new query.
-  const listed = filter === "overdue" ? "all" : filter;
-  const queue = usePaged(queueSource(listed, { uid }), {
-    copy: `queue/${listed}`,
-  });
+  const queue = useQueue(filter === "overdue" ? "all" : filter);
   const rows = (queue.data ?? []).filter(
     ({ submittedAt }) => filter !== "overdue" || isOverdue(submittedAt, now),
   );
@@ -62,7 +56,7 @@ function QueueScreen({ navigation }) {
     <ListScreen
       home
       title="Review Queue"
-      live={{
+      queryResult={{
         ...queue,
         hasMore: queue.hasMore && rows.length === queue.data.length,
       }}
@@ -70,7 +64,7 @@ function QueueScreen({ navigation }) {
       renderRow={(review) => (
         <QueueRow
           review={review}
-          standard={standard}
+          standard={reviewPolicy}
           now={now}
           onPress={() => handleOpen(review.id)}
         />

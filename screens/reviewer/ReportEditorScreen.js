@@ -12,24 +12,30 @@ import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
 import useReviewCase from "../../hooks/useReviewCase";
+import useReviewDraft from "../../hooks/useReviewDraft";
+import useReviewPricing from "../../hooks/useReviewPricing";
+import useToday from "../../hooks/useToday";
 
 function Acceptance({ reviewCase, navigation }) {
-  const { deal, round, submission, draft, today, isOpen } = reviewCase;
+  const { deal, round, submission, isOpen } = reviewCase;
+  const today = useToday();
+  const reviewDraft = useReviewDraft(reviewCase);
+  const buildContext = useReviewPricing(reviewCase);
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
 
   function handleReject() {
-    const work = reviewCase.readWork();
-    const currentRepairs = reviewCase.contextFor(work).pricing.repairs;
-    const figures = getFiguresFromReport(work, currentRepairs);
-    const context = reviewCase.contextFor({ ...work, figures });
+    const values = reviewDraft.readValues();
+    const currentRepairs = buildContext(values).pricing.repairs;
+    const figures = getFiguresFromReport(values, currentRepairs);
+    const context = buildContext({ ...values, figures });
     const dollarFlags = flagsFor(context).filter(
       ({ reason }) => REASONS[reason]?.targetKind === "dollars",
     );
-    reviewCase.saveWork({
+    reviewDraft.saveValues({
       figures,
       advice: appendItems(
-        work.advice,
+        values.advice,
         dollarFlags.map(({ reason }) => draftItem(reason, context)),
       ),
     });
@@ -39,10 +45,10 @@ function Acceptance({ reviewCase, navigation }) {
   return (
     <ReportEditor
       deal={submission.content}
-      standard={reviewCase.standard}
-      draft={draft}
-      part={reviewCase.getPartName("report")}
-      initial={prefillReport(reviewCase.readWork(), {
+      standard={reviewCase.reviewPolicy}
+      draft={reviewDraft.draft}
+      part={reviewDraft.getPartName("report")}
+      initial={prefillReport(reviewDraft.readValues(), {
         propertyType: submission.content.propertyType,
         today,
       })}
@@ -57,7 +63,7 @@ function Acceptance({ reviewCase, navigation }) {
 function ReportEditorScreen({ navigation, route: { params } }) {
   return (
     <LoadedScreen
-      live={useReviewCase(params.dealId, params.round)}
+      queryResult={useReviewCase(params.dealId, params.round)}
       title="Damage Report"
     >
       {(reviewCase) => (

@@ -26,17 +26,23 @@ import NumbersCard from "../../components/review/NumbersCard";
 import OtherDeals from "../../components/review/OtherDeals";
 import SinceLastRound from "../../components/review/SinceLastRound";
 import WholesalerSection from "../../components/review/WholesalerSection";
-import { useClaim, useReleaseOnLeaving } from "../../hooks/useClaim";
+import {
+  useClaim,
+  useClaimDeal,
+  useReleaseOnLeaving,
+} from "../../hooks/useClaim";
 import { useDraftValues } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
 import useReviewCase from "../../hooks/useReviewCase";
-import useServerAction from "../../hooks/useServerAction";
-import { dotted } from "../../utils/deals";
+import useReviewDraft from "../../hooks/useReviewDraft";
+import useReviewEvidence from "../../hooks/useReviewEvidence";
+import useReviewPricing from "../../hooks/useReviewPricing";
+import { joinWithDots } from "../../utils/deals";
 import { displayWait } from "../../utils/times";
 
 function TimeToAnswer({ reviewCase: { round, isOpen, submission } }) {
   const left = submission.at + ANSWER_WITHIN - useNow();
-  return dotted(
+  return joinWithDots(
     `Round ${round}`,
     isOpen &&
       (left < 0
@@ -46,7 +52,7 @@ function TimeToAnswer({ reviewCase: { round, isOpen, submission } }) {
 }
 
 function TakeOverButton({ dealId }) {
-  const claim = useServerAction("reviews.claim");
+  const claim = useClaimDeal();
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -72,29 +78,31 @@ function TakeOverButton({ dealId }) {
 }
 
 function Review({ reviewCase, navigation }) {
-  const { deal, events, round, submission, draft, evidence, isOpen } =
-    reviewCase;
+  const { deal, events, round, submission, isOpen } = reviewCase;
   const { content } = submission;
   const colleague = useClaim(reviewCase);
-  const work = reviewCase.readWork(useDraftValues(draft));
-  const context = reviewCase.contextFor(work);
+  const evidence = useReviewEvidence(reviewCase, { shouldRefresh: true });
+  const reviewDraft = useReviewDraft(reviewCase);
+  const buildContext = useReviewPricing(reviewCase);
+  const values = reviewDraft.readValues(useDraftValues(reviewDraft.draft));
+  const context = buildContext(values);
   const [triedWith, setTriedWith] = useState(null);
-  const figuresProblem = figuresFormSchema.safeParse(work.figures).error
+  const figuresError = figuresFormSchema.safeParse(values.figures).error
     ?.issues[0].message;
   const canDecide = isOpen && !colleague;
 
   /** A figure that can't be read would otherwise fall back, unnoticed, to the wholesaler's. */
   function proceed(screen, items = []) {
-    if (figuresProblem) return setTriedWith(figuresProblem);
+    if (figuresError) return setTriedWith(figuresError);
     if (items.length > 0)
-      reviewCase.saveWork({ advice: appendItems(work.advice, items) });
+      reviewDraft.saveValues({ advice: appendItems(values.advice, items) });
     return navigation.navigate(screen, { dealId: deal.id, round });
   }
 
   const footer = (
     <Footer
       error={
-        triedWith === figuresProblem && `Check your figures. ${figuresProblem}`
+        triedWith === figuresError && `Check your figures. ${figuresError}`
       }
     >
       {canDecide && (
@@ -117,7 +125,7 @@ function Review({ reviewCase, navigation }) {
         <PillButton
           label={`Read round ${deal.round}`}
           grow
-          onPress={reviewCase.readLatestRound}
+          onPress={reviewCase.showLatestRound}
         />
       )}
       {deal.status !== "submitted" && (
@@ -145,7 +153,7 @@ function Review({ reviewCase, navigation }) {
         <>
           <SinceLastRound
             reviewCase={reviewCase}
-            verdicts={work.verdicts}
+            verdicts={values.verdicts}
             onCarry={
               canDecide &&
               ((open) =>
@@ -160,8 +168,8 @@ function Review({ reviewCase, navigation }) {
           </Section>
         </>
       )}
-      <NumbersCard reviewCase={reviewCase} work={work} context={context} />
-      <Loaded live={evidence} rows={1}>
+      <NumbersCard reviewCase={reviewCase} values={values} context={context} />
+      <Loaded queryResult={evidence} rows={1}>
         {() => <DemandCard context={context} />}
       </Loaded>
       <FlagList
@@ -186,7 +194,7 @@ function ReviewDealScreen({ navigation, route }) {
   const { dealId } = route.params;
   useReleaseOnLeaving(navigation, dealId);
   return (
-    <LoadedScreen live={useReviewCase(dealId)} title="Review deal">
+    <LoadedScreen queryResult={useReviewCase(dealId)} title="Review deal">
       {(reviewCase) => (
         <Review
           key={reviewCase.round}

@@ -64,7 +64,7 @@ function Stats({ stats }) {
 function ReviewStatsScreen() {
   return (
     <Screen lead title="Last 30 days" subtitle="All reviewers">
-      <Loaded live={useReviewStats()}>
+      <Loaded queryResult={useReviewStats()}>
         {({ stats }) => <Stats stats={stats} />}
       </Loaded>
     </Screen>

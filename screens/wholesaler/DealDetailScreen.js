@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { canMove, roundOf } from "@gablemark/domain";
+import { canMove, findLatestSubmission, roundOf } from "@gablemark/domain";
 import AdviceChecklist from "../../components/advice/AdviceChecklist";
 import ResubmitSheet from "../../components/advice/ResubmitSheet";
 import PillButton from "../../components/common/PillButton";
@@ -17,7 +17,7 @@ import useWorkingCopy from "../../hooks/useWorkingCopy";
 import { displayPlace } from "../../utils/deals";
 
 function Detail({ deal, events, children, ...screen }) {
-  const { content } = events.find((event) => event.content);
+  const { content } = findLatestSubmission(events);
   return (
     <Screen
       lead
@@ -81,7 +81,7 @@ function StandingDeal({ deal, events }) {
 function DealDetailScreen({ navigation, route }) {
   const { dealId } = route.params;
   return (
-    <LoadedScreen live={useDealHistory(dealId)} title="Deal">
+    <LoadedScreen queryResult={useDealHistory(dealId)} title="Deal">
       {({ deal, events }) => {
         const round = roundOf(events, deal.round);
         const isFixable =

@@ -9,7 +9,7 @@ function FixDealScreen({ navigation, route }) {
   const lastRejection = history.data?.events.find(({ advice }) => advice);
   return (
     <LoadedScreen
-      live={{ ...history, data: lastRejection ?? null }}
+      queryResult={{ ...history, data: lastRejection ?? null }}
       title="Edit deal"
     >
       {({ round }) => (

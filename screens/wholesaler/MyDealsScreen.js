@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { counted } from "@gablemark/domain";
+import { formatCount } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import Figures from "../../components/common/Figures";
@@ -13,16 +13,13 @@ import TextButton from "../../components/common/TextButton";
 import DraftRow from "../../components/deals/DraftRow";
 import MyDealRow from "../../components/deals/MyDealRow";
 import ListScreen from "../../components/layout/ListScreen";
-import { useSession } from "../../context/SessionContext";
-import useCounts from "../../hooks/useCounts";
 import { useNewDealDrafts } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
-import usePaged from "../../hooks/usePaged";
 import {
-  dealsToFixSource,
-  ownDealsInSource,
-  ownDealsSource,
-} from "../../services/DealService";
+  useDealsToFix,
+  useOwnDealCounts,
+  useOwnDeals,
+} from "../../hooks/useOwnDeals";
 
 const GROUPS = {
   "In review": ["submitted"],
@@ -65,7 +62,7 @@ function Overview({ counts, dealsToFix, onOpen }) {
       <Intro
         title={
           firstToFix
-            ? `${counted(toFixCount, "deal needs", "deals need")} changes`
+            ? `${formatCount(toFixCount, "deal needs", "deals need")} changes`
             : "Nothing needs you now"
         }
       />
@@ -84,12 +81,11 @@ function Overview({ counts, dealsToFix, onOpen }) {
 }
 
 function MyDealsScreen({ navigation }) {
-  const { uid } = useSession();
   const now = useNow();
   const [showsArchive, setShowsArchive] = useState(false);
-  const latest = usePaged(ownDealsSource(uid), { copy: "my-deals" });
+  const latest = useOwnDeals();
   // Asked for separately, so that an old rejection can't fall off the first page.
-  const rejected = usePaged(dealsToFixSource(uid), { copy: "deals-to-fix" });
+  const rejected = useDealsToFix();
   const deals = latest.data ?? [];
   const toFix = (rejected.data ?? []).filter(
     ({ id }) =>
@@ -102,16 +98,7 @@ function MyDealsScreen({ navigation }) {
     ({ id }) => !deals.some((deal) => deal.id === id),
   );
   const archived = deals.filter((deal) => deal.archived);
-  const counts = useCounts(
-    {
-      toFix: dealsToFixSource(uid),
-      ...Object.fromEntries(
-        ["submitted", "live", "sold"].map((status) => [
-          status,
-          ownDealsInSource(uid, status),
-        ]),
-      ),
-    },
+  const counts = useOwnDealCounts(
     deals.length > 0 && `${deals[0].updatedAt} ${toFix.length}`,
   );
 
@@ -123,7 +110,7 @@ function MyDealsScreen({ navigation }) {
     <ListScreen
       home
       title="My Deals"
-      live={{
+      queryResult={{
         ...latest,
         loadMore: () => [latest, rejected].forEach((list) => list.loadMore()),
       }}

@@ -5,7 +5,7 @@ import { useDraftLoading } from "../../hooks/useDraft";
 function NewDealScreen({ navigation, route }) {
   const { dealId } = route.params;
   return (
-    <LoadedScreen live={useDraftLoading(dealId)} title="New deal">
+    <LoadedScreen queryResult={useDraftLoading(dealId)} title="New deal">
       {() => (
         <DealForm
           dealId={dealId}

@@ -43,7 +43,9 @@ test("the app gets every adapter, aimed at the computer that served it", () => {
   const { adapters } = App.mock.lastCall[0];
   expect(Object.keys(adapters).sort()).toEqual([
     "MapView",
+    "appVersion",
     "device",
+    "errorReporter",
     "firebase",
     "links",
     "mediaStore",

@@ -20,7 +20,7 @@ test.each([
     "Mar 1, 2027",
   ],
   [{ occupancy: "occupied" }, "Occupancy", "Vacant", "Occupied"],
-  [{ lat: null, lng: null }, "Pin", "40.01000, -82.97000", "None, None"],
+  [{ lat: null, lng: null }, "Pin", "40.01000, -82.97000", "None"],
 ])("%j shows its old and new values", (overrides, label, from, to) => {
   expect(getChanges(overrides).fields).toEqual([{ label, from, to }]);
 });

@@ -5,7 +5,7 @@ import {
   dealFormSchema,
   dealToForm,
   photosOf,
-  publicPart,
+  getPublicFields,
   readDealForm,
   repricingFormSchema,
   revisionFormSchema,
@@ -221,16 +221,16 @@ describe("land", () => {
   );
 });
 
-describe("publicPart", () => {
+describe("getPublicFields", () => {
   test.each(["contractPrice", "accessNote", "comps", "documents"])(
     "omits %s",
     (field) => {
-      expect(publicPart(buildDeal())).not.toHaveProperty(field);
+      expect(getPublicFields(buildDeal())).not.toHaveProperty(field);
     },
   );
 
   test("keeps the photos' order and labels", () => {
-    expect(photosOf(publicPart(buildDeal()))).toEqual(HOUSE.photos);
+    expect(photosOf(getPublicFields(buildDeal()))).toEqual(HOUSE.photos);
   });
 });
 

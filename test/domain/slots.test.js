@@ -8,7 +8,7 @@ import {
   MINUTE,
   offeredSlots,
   overlaps,
-  REFUSALS,
+  ACTION_ERRORS,
   SLOT,
   slotRefusal,
   timesFormSchema,
@@ -205,7 +205,7 @@ describe("slotRefusal", () => {
     expect(slotRefusal({ start, window, occupancy: "vacant", now: NOW })).toBe(
       expected,
     );
-    expect(REFUSALS).toHaveProperty(expected);
+    expect(ACTION_ERRORS).toHaveProperty(expected);
   });
 
   test("accepts exactly the starts that bookableStarts offers", () => {

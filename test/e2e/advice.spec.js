@@ -21,6 +21,7 @@ import {
 import {
   addPhotos,
   fillReport,
+  openReview,
   REVIEWER_FIGURE_FIELDS,
 } from "./support/flows.js";
 
@@ -55,15 +56,13 @@ async function createRejectedDeal(server, { items, content }) {
 
 const openDealDetail = (openApp, deal) =>
   openApp({ email: wholesaler.email, path: `/my-deals/${deal.id}` });
-const openReview = (openApp, deal) =>
-  openApp({ email: reviewer.email, path: `/queue/${deal.id}` });
 
 test("the reference deal is rejected, fixed, resubmitted and accepted", async ({
   server,
   openApp,
 }) => {
   const deal = await submitDeal(server, { wholesaler });
-  const reviewerPage = await openReview(openApp, deal);
+  const reviewerPage = await openReview(openApp, reviewer, deal);
   await fillFields(reviewerPage, REVIEWER_FIGURE_FIELDS);
   await tapControl(reviewerPage, /^Asking is \$25,250 over/);
   await tapControl(reviewerPage, "Reject with advice");
@@ -101,7 +100,7 @@ test("with figures entered, a two-reason rejection takes at most 5 taps", async 
   openApp,
 }) => {
   const deal = await submitDeal(server, { wholesaler });
-  const page = await openReview(openApp, deal);
+  const page = await openReview(openApp, reviewer, deal);
   await fillFields(page, REVIEWER_FIGURE_FIELDS);
   const tapCount = await countTaps(page, async () => {
     await tapControl(page, "Reject");
@@ -147,7 +146,7 @@ test("edited text survives a changed figure and cannot be sent while it contradi
 }) => {
   const editedText = "Please lower your asking price to $109,750.";
   const deal = await submitDeal(server, { wholesaler });
-  const page = await openReview(openApp, deal);
+  const page = await openReview(openApp, reviewer, deal);
   await fillFields(page, REVIEWER_FIGURE_FIELDS);
   await tapControl(page, /^Asking is \$25,250 over/);
   await getField(page, "Advice on price too high").fill(editedText);
@@ -231,7 +230,7 @@ test("a disagreement reaches the reviewer as an answered item", async ({
   await tapControl(page, "Send to the reviewers");
   await expect(getText(page, "With our reviewers")).toBeVisible();
 
-  const reviewerPage = await openReview(openApp, deal);
+  const reviewerPage = await openReview(openApp, reviewer, deal);
   await expect(getByTestId(reviewerPage, "earlier-price")).toContainText(
     /Answered.*They disagree.*next door/,
   );
@@ -245,7 +244,7 @@ test("open items carry forward in one tap, and an item first raised later is mar
     items: [PRICE_ITEM, PHOTOS_ITEM],
   });
   await resubmitDeal(server, deal, { content: { askingPrice: 109_750 } });
-  const reviewerPage = await openReview(openApp, deal);
+  const reviewerPage = await openReview(openApp, reviewer, deal);
   await tapControl(reviewerPage, "Carry 1 open item forward");
   await tapControl(reviewerPage, "Contract not shown", "checkbox");
   await tapControl(reviewerPage, "Reject with advice");

@@ -24,7 +24,11 @@ import {
   getText,
   tapControl,
 } from "./support/controls.js";
-import { rateSystem, REVIEWER_FIGURE_FIELDS } from "./support/flows.js";
+import {
+  openReview,
+  rateSystem,
+  REVIEWER_FIGURE_FIELDS,
+} from "./support/flows.js";
 
 let reviewer;
 test.beforeEach(async ({ server }) => {
@@ -95,10 +99,7 @@ test("the reference deal shows $109,750, $25,250 over, and the demand at both pr
     await saveSearch(server, buyer, { minSpread, minBeds: 2 });
   }
   const deal = await submitDeal(server);
-  const page = await openApp({
-    email: reviewer.email,
-    path: `/queue/${deal.id}`,
-  });
+  const page = await openReview(openApp, reviewer, deal);
   await fillFields(page, REVIEWER_FIGURE_FIELDS);
 
   await expect(getText(page, /^\$25,250 over$/)).toBeVisible();
@@ -113,10 +114,7 @@ test("the photo viewer swipes between labeled shots", async ({
   openApp,
 }) => {
   const deal = await submitDeal(server);
-  const page = await openApp({
-    email: reviewer.email,
-    path: `/queue/${deal.id}`,
-  });
+  const page = await openReview(openApp, reviewer, deal);
   await tapControl(page, /^Photo 1, Front/);
   await expect(getSheet(page)).toContainText(/Front.*1 of 3/);
   await page.mouse.move(320, 400);
@@ -184,10 +182,7 @@ test("a deal withdrawn mid-review says so at once", async ({
   openApp,
 }) => {
   const deal = await submitDeal(server);
-  const page = await openApp({
-    email: reviewer.email,
-    path: `/queue/${deal.id}`,
-  });
+  const page = await openReview(openApp, reviewer, deal);
   await expect(getControl(page, "Accept")).toBeVisible();
   await server.callAction(getOwner(deal), "deals.withdraw", {
     dealId: deal.id,
@@ -231,10 +226,7 @@ test("a report that sinks the deal survives a restart, becomes a rejection and r
 
 test("an internal note shows with its author", async ({ server, openApp }) => {
   const deal = await submitDeal(server);
-  const page = await openApp({
-    email: reviewer.email,
-    path: `/queue/${deal.id}`,
-  });
+  const page = await openReview(openApp, reviewer, deal);
   await tapControl(page, /^Add a note/);
   await getField(page, "Note").fill("Called the title company.");
   await tapControl(page, "Save note");

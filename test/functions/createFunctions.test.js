@@ -1,4 +1,9 @@
+import { error as logError } from "firebase-functions/logger";
 import { createFunctions } from "../../functions/createFunctions.js";
+import { runAction } from "../../functions/lib/runAction.js";
+
+jest.mock("firebase-functions/logger");
+jest.mock("../../functions/lib/runAction.js");
 
 const cloudFunctions = createFunctions({ secrets: ["ADAPTER_KEY"] });
 
@@ -11,3 +16,32 @@ test.each(["accounts", "deliverNotification", "housekeeping"])(
     ).toEqual([{ key: "ADAPTER_KEY" }]);
   },
 );
+
+describe("an unexpected error in an action", () => {
+  const error = new TypeError("deal.photos is undefined");
+  const submitDeal = () =>
+    cloudFunctions.deals.run({
+      auth: { uid: "dana" },
+      data: { action: "submit" },
+      rawRequest: { headers: {} },
+    });
+
+  beforeEach(() => {
+    logError.mockClear();
+    runAction.mockRejectedValue(error);
+  });
+
+  test("reaches the app as server_error", () =>
+    expect(submitDeal()).rejects.toMatchObject({
+      code: "internal",
+      details: { reason: "server_error" },
+    }));
+
+  test("is logged with the action and uid", async () => {
+    await expect(submitDeal()).rejects.toThrow();
+    expect(logError).toHaveBeenCalledWith("Action failed", error, {
+      action: "deals.submit",
+      uid: "dana",
+    });
+  });
+});

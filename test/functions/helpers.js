@@ -30,7 +30,7 @@ export function startServer(options) {
 }
 
 export const expectRefusal = (promise, reason) =>
-  expect(promise).rejects.toMatchObject({ name: "Refusal", reason });
+  expect(promise).rejects.toMatchObject({ name: "ActionError", reason });
 
 /** Resolves to "ok" or the refusal's reason. Any other error is rethrown. */
 export async function getOutcome(promise) {
@@ -38,7 +38,7 @@ export async function getOutcome(promise) {
     await promise;
     return "ok";
   } catch (error) {
-    if (error.name !== "Refusal") throw error;
+    if (error.name !== "ActionError") throw error;
     return error.reason;
   }
 }

@@ -14,8 +14,10 @@ const HIDDEN_STATUSES = [
 
 const SERVER_ONLY_PATHS = [
   "demand/live",
+  "errorCounters/1",
   "holds/live_buyer",
   "mailTallies/1",
+  "migrations/1",
   "receipts/buyer_book_1",
   "signInCodes/1",
   "settings/unknown",
@@ -138,6 +140,13 @@ export const ACCESS_TABLE = [
     where: [["userId", "==", "wholesaler"]],
     update: { read: true },
     allowed: { ...allowReads("wholesaler"), update: ["wholesaler"] },
+  },
+  {
+    path: "settings/app",
+    allowed: { get: ["signedOut", "noRole", ...Object.keys(USERS)] },
+    allowedWhenInactive: {
+      get: ["wholesaler", "deniedBuyer", "buyer", "reviewer"],
+    },
   },
   { path: "settings/review", allowed: { get: Object.keys(USERS) } },
   ...SERVER_ONLY_PATHS.map((path) => ({ path })),

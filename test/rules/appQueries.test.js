@@ -1,6 +1,7 @@
 import fs from "node:fs";
 import { FEED_SORTS, NO_CRITERIA } from "@gablemark/domain";
 import * as accounts from "../../services/AccountService.js";
+import * as appSettings from "../../services/AppSettingsService.js";
 import * as deals from "../../services/DealService.js";
 import * as feed from "../../services/FeedService.js";
 import * as inbox from "../../services/InboxService.js";
@@ -16,6 +17,7 @@ const { getBackend, writeDocuments } = setUpRulesProject();
 
 const SERVICES = {
   ...accounts,
+  ...appSettings,
   ...deals,
   ...feed,
   ...inbox,
@@ -35,72 +37,73 @@ const EVERY_FILTER = buildCriteria({
 });
 
 const buildSharedQueries = (uid) => [
-  ["userSource", uid],
-  ["inboxSource", uid],
-  ["unreadSource", uid],
-  ["standardSource"],
+  ["buildUserQuery", uid],
+  ["buildInboxQuery", uid],
+  ["buildUnreadQuery", uid],
+  ["buildReviewPolicyQuery"],
+  ["buildAppSettingsQuery"],
 ];
 
-/** For each user, the name and arguments of each source that their screens read. */
+/** For each user, the name and arguments of each query that their screens read. */
 const QUERIES = {
   wholesaler: [
     ...buildSharedQueries("wholesaler"),
-    ["dealSource", "live"],
-    ["timelineSource", "live"],
-    ["ownDealsSource", "wholesaler"],
-    ["ownDealsInSource", "wholesaler", "submitted"],
-    ["dealsToFixSource", "wholesaler"],
+    ["buildDealQuery", "live"],
+    ["buildTimelineQuery", "live"],
+    ["buildOwnDealsQuery", "wholesaler"],
+    ["buildOwnDealsByStatusQuery", "wholesaler", "submitted"],
+    ["buildDealsToFixQuery", "wholesaler"],
   ],
   pendingBuyer: [
     ...buildSharedQueries("pendingBuyer"),
-    ["qualificationSource", "pendingBuyer"],
+    ["buildQualificationQuery", "pendingBuyer"],
   ],
   buyer: [
     ...buildSharedQueries("buyer"),
     ...Object.keys(FEED_SORTS).flatMap((sort) => [
-      ["feedSource", NO_CRITERIA, sort],
-      ["feedSource", EVERY_FILTER, sort],
+      ["buildFeedQuery", NO_CRITERIA, sort],
+      ["buildFeedQuery", EVERY_FILTER, sort],
     ]),
-    ["qualificationSource", "buyer"],
-    ["savedSearchesSource", "buyer"],
-    ["dealSource", "live"],
-    ["reportSource", "live"],
-    ["reportViewSource", "live", "buyer"],
-    ["windowsSource", "live", NOW],
-    ["takenSlotsSource", "live", NOW],
-    ["showingSource", "1"],
-    ["ownShowingsSource", "buyer"],
-    ["upcomingShowingsSource", "buyer", NOW],
+    ["buildQualificationQuery", "buyer"],
+    ["buildSavedSearchesQuery", "buyer"],
+    ["buildDealQuery", "live"],
+    ["buildReportQuery", "live"],
+    ["buildReportViewQuery", "live", "buyer"],
+    ["buildWindowsQuery", "live", NOW],
+    ["buildTakenSlotsQuery", "live", NOW],
+    ["buildShowingQuery", "1"],
+    ["buildOwnShowingsQuery", "buyer"],
+    ["buildUpcomingShowingsQuery", "buyer", NOW],
   ],
   reviewer: [
     ...buildSharedQueries("reviewer"),
     ...["all", "overdue", "resubmitted", "mine"].map((filter) => [
-      "queueSource",
+      "buildQueueQuery",
       filter,
       { uid: "reviewer", now: NOW },
     ]),
-    ["userSource", "buyer"],
-    ["applicantsSource"],
-    ["dealSource", "live"],
-    ["timelineSource", "live"],
-    ["dealsByStatusSource", "sold"],
-    ["reportSource", "live"],
-    ["latestMoveSource"],
-    ["reviewSource", "live"],
-    ["notesSource", "live"],
-    ["talliesSource", NOW],
-    ["windowsSource", "live", NOW],
-    ["takenSlotsSource", "live", NOW],
-    ["bookedShowingsSource"],
-    ["bookedShowingsSource", "live"],
-    ["closedShowingsSource"],
-    ["closedShowingsSource", "live"],
-    ["dealsWithoutTimesSource", NOW],
+    ["buildUserQuery", "buyer"],
+    ["buildApplicantsQuery"],
+    ["buildDealQuery", "live"],
+    ["buildTimelineQuery", "live"],
+    ["buildDealsByStatusQuery", "sold"],
+    ["buildReportQuery", "live"],
+    ["buildLatestTransitionQuery"],
+    ["buildReviewQuery", "live"],
+    ["buildNotesQuery", "live"],
+    ["buildReviewCountersQuery", NOW],
+    ["buildWindowsQuery", "live", NOW],
+    ["buildTakenSlotsQuery", "live", NOW],
+    ["buildBookedShowingsQuery"],
+    ["buildBookedShowingsQuery", "live"],
+    ["buildClosedShowingsQuery"],
+    ["buildClosedShowingsQuery", "live"],
+    ["buildDealsWithoutTimesQuery", NOW],
   ],
 };
 
 const CASES = Object.entries(QUERIES).flatMap(([userName, queries]) =>
-  queries.map(([sourceName, ...args]) => ({ userName, sourceName, args })),
+  queries.map(([builderName, ...args]) => ({ userName, builderName, args })),
 );
 
 beforeAll(() =>
@@ -112,23 +115,23 @@ beforeAll(() =>
 );
 
 test.each(CASES)(
-  "$userName can read $sourceName",
-  async ({ userName, sourceName, args }) => {
+  "$userName can read $builderName",
+  async ({ userName, builderName, args }) => {
     const backend = getBackend(USERS[userName]);
-    const source = SERVICES[sourceName](...args);
-    const request = source.doc
-      ? backend.read(source.doc)
-      : Promise.all([backend.list(source), backend.count(source)]);
+    const query = SERVICES[builderName](...args);
+    const request = query.doc
+      ? backend.read(query.doc)
+      : Promise.all([backend.list(query), backend.count(query)]);
     expect(await isAllowed(request)).toBe(true);
   },
 );
 
-test("QUERIES covers every source that services/ exports", () => {
+test("QUERIES covers every query builder that services/ exports", () => {
   const code = fs
     .readdirSync("services")
     .map((file) => fs.readFileSync(`services/${file}`, "utf8"))
     .join("\n");
-  const exported = code.match(/(?<=export (const|function) )\w+Source\b/g);
-  const covered = CASES.map(({ sourceName }) => sourceName);
+  const exported = code.match(/(?<=export (const|function) )build\w+Query\b/g);
+  const covered = CASES.map(({ builderName }) => builderName);
   expect(new Set(covered)).toEqual(new Set(exported));
 });

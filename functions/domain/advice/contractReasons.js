@@ -1,7 +1,7 @@
 import { leastDaysToClosing } from "../pricing.js";
 import { hasDemandAtAnyPrice } from "../search.js";
 import { daysBetween, formatDay, plusDays } from "../time.js";
-import { counted, sentences } from "../words.js";
+import { formatCount, joinSentences } from "../words.js";
 
 // Time to get the extension signed, so that the next round isn't short again.
 const DAYS_TO_RESUBMIT = 7;
@@ -10,7 +10,7 @@ const DAYS_TO_RESUBMIT = 7;
 export function describeClosing(closingDate, today) {
   const days = daysBetween(today, closingDate);
   if (days < 0) return "Closing date has passed";
-  return days === 0 ? "Closes today" : `Closes in ${counted(days, "day")}`;
+  return days === 0 ? "Closes today" : `Closes in ${formatCount(days, "day")}`;
 }
 
 export const closesTooSoon = ({ deal, standard, today }) =>
@@ -46,7 +46,7 @@ export const duplicate = {
 
 function describeTimeShortage({ deal, standard, today }) {
   const requiredDays = leastDaysToClosing(standard, deal.occupancy);
-  const requirement = `buyers need at least ${counted(requiredDays, "day")} to see the property and fund it`;
+  const requirement = `buyers need at least ${formatCount(requiredDays, "day")} to see the property and fund it`;
   if (deal.closingDate === null)
     return `We don’t have your closing date, and ${requirement}.`;
   const closingDay = formatDay(deal.closingDate);
@@ -81,7 +81,7 @@ export const time = {
   title: ({ target }) => `Extend closing to ${formatDay(target)}`,
 
   draft: ({ target }, context) =>
-    sentences(
+    joinSentences(
       describeTimeShortage(context),
       `Get the seller’s written agreement to close on ${formatDay(target)} or later, which also leaves time for our next review. Then enter the new date.`,
     ),
@@ -127,7 +127,7 @@ function draftMarketAdvice(item, { deal, appetite, pricing }) {
   if (appetite?.length > 0 && !hasDemandAtAnyPrice(appetite, pricing)) {
     return `Our buyers around ${deal.city} want lighter repairs or a wider spread than this property can offer at any price, so editing it won’t help. ${nextStep}, and send us one that needs less work.`;
   }
-  return sentences(
+  return joinSentences(
     `Our buyers aren’t looking for ${deal.propertyType === "land" ? "land" : "a property like this"} around ${deal.city} right now, so editing it won’t help.`,
     `${nextStep}.`,
     deal.propertyType === "single_family"

@@ -2,7 +2,12 @@ import { hasNewComp } from "../changes.js";
 import { findCompFaults } from "../comps.js";
 import { formatDollars, sum } from "../money.js";
 import { FACTS, PROPERTY_TYPES, SYSTEMS } from "../vocabulary.js";
-import { counted, groupDigits, listed, sentences } from "../words.js";
+import {
+  formatCount,
+  groupDigits,
+  formatList,
+  joinSentences,
+} from "../words.js";
 
 const LEAST_SHORTFALL = 5_000;
 
@@ -31,7 +36,7 @@ export const arv = {
     return (
       unusable > 0 &&
       deal.comps.length - unusable < 3 &&
-      `${unusable} of ${counted(deal.comps.length, "comp")} can’t be used`
+      `${unusable} of ${formatCount(deal.comps.length, "comp")} can’t be used`
     );
   },
 
@@ -49,13 +54,13 @@ export const arv = {
     const theirs = formatDollars(context.deal.arvEstimate);
     const comps =
       "three sales that closed in the last six months, within a mile and within 20% of this property’s size.";
-    return sentences(
+    return joinSentences(
       target === null
         ? `We can’t yet confirm your after-repair value of ${theirs}.`
         : `We put the after-repair value at ${formatDollars(target)}; you have ${theirs}.`,
       ...unusableComps(context).map(
         ({ address, faults }) =>
-          `We can’t use the comp at ${address}: it ${listed(faults)}.`,
+          `We can’t use the comp at ${address}: it ${formatList(faults)}.`,
       ),
       target === null
         ? `Back it up with ${comps}`
@@ -75,7 +80,7 @@ function describeRepairList(repairList, total) {
   const costs = repairList.map(
     ({ system, cost }) => `${SYSTEMS[system].noun} ${formatDollars(cost)}`,
   );
-  return `Our figure ${itemizedTotal < total ? "includes" : "is made up of"} ${listed(costs)}.`;
+  return `Our figure ${itemizedTotal < total ? "includes" : "is made up of"} ${formatList(costs)}.`;
 }
 
 export const repairs = {
@@ -112,7 +117,7 @@ export const repairs = {
     if (target === null) {
       return `We can’t yet confirm your repair estimate of ${theirs}. Walk the property with a contractor and attach their written bid.`;
     }
-    return sentences(
+    return joinSentences(
       `We estimate repairs at ${formatDollars(target)}; you have ${theirs}.`,
       describeRepairList(repairList, target),
       "Use our figure and show it to the seller, or attach a contractor’s written bid that supports yours.",
@@ -139,7 +144,7 @@ export const risk = {
 
   flag(context) {
     const names = risksUnseen(context).map(({ name }) => name);
-    return names.length > 0 && `Nobody has seen the ${listed(names, "or")}`;
+    return names.length > 0 && `Nobody has seen the ${formatList(names, "or")}`;
   },
 
   title: () => "Get a specialist’s report",
@@ -153,17 +158,17 @@ export const risk = {
       return "We couldn’t judge the building’s structure, and buyers price an unknown at its worst. Ask the condo association for its latest inspection or reserve study and any planned assessments, and attach them.";
     }
     const risks = unseen.length > 0 ? unseen : [MAJOR_RISKS.foundation];
-    return `We couldn’t judge the ${listed(
+    return `We couldn’t judge the ${formatList(
       risks.map(({ name }) => name),
       "or",
-    )}, and buyers price an unknown at its worst. Attach ${listed(risks.map(({ proof }) => proof))}, with the cost of any work needed.`;
+    )}, and buyers price an unknown at its worst. Attach ${formatList(risks.map(({ proof }) => proof))}, with the cost of any work needed.`;
   },
 };
 
 function doubtsAbout({ propertyType, sqft, beds, baths, yearBuilt }) {
   if (propertyType === "land") return [];
   const area = `${groupDigits(sqft)} sq ft`;
-  const rooms = counted(beds, "bedroom");
+  const rooms = formatCount(beds, "bedroom");
   return [
     sqft < 200 * Math.max(beds, 1) && {
       field: "sqft",
@@ -217,7 +222,7 @@ export const facts = {
   draft({ field }, { deal }) {
     const { noun } = FACTS[field];
     const doubt = doubtsAbout(deal).find((each) => each.field === field)?.doubt;
-    return sentences(
+    return joinSentences(
       doubt
         ? `${doubt}. Check the ${noun}`
         : `We couldn’t confirm the ${describeFact(deal, field)}. Check it`,

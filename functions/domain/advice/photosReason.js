@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 import { filesNotIn } from "../changes.js";
 import { SHOTS } from "../vocabulary.js";
-import { counted, listed, sentences } from "../words.js";
+import { formatCount, formatList, joinSentences } from "../words.js";
 
 const INDOOR_SHOTS = ["front", "kitchen", "bathroom", "panel", "furnace"];
 const KEY_SHOTS = { land: ["front"], condo: INDOOR_SHOTS };
@@ -13,7 +13,7 @@ export const findMissingShots = (deal) =>
   );
 
 const listShotNames = (shots, conjunction) =>
-  listed(
+  formatList(
     shots.map((shot) => SHOTS[shot].label.toLowerCase()),
     conjunction,
   );
@@ -56,7 +56,7 @@ export const photos = {
     if (shots.length > 0)
       return `${shots.length > 1 ? "Photos" : "A photo"} of the ${listShotNames(shots)}`;
     return photoKeys.length > 0
-      ? `Retake ${counted(photoKeys.length, "photo")}`
+      ? `Retake ${formatCount(photoKeys.length, "photo")}`
       : "Add clearer photos";
   },
 
@@ -64,14 +64,14 @@ export const photos = {
     const numbers = deal.photos.flatMap(({ key }, index) =>
       photoKeys.includes(key) ? [index + 1] : [],
     );
-    return sentences(
+    return joinSentences(
       "Buyers assume the worst about what they can’t see.",
       shots.length > 0 && describeShots(shots),
       shots.length > 0 &&
         deal.photos.some(({ shot }) => !shot) &&
         "If you already sent one that fits, just label it.",
       numbers.length > 0 &&
-        `We can’t judge the condition from ${numbers.length > 1 ? "photos" : "photo"} ${listed(numbers)}: replace ${numbers.length > 1 ? "them" : "it"}, in good light and with the whole subject in frame.`,
+        `We can’t judge the condition from ${numbers.length > 1 ? "photos" : "photo"} ${formatList(numbers)}: replace ${numbers.length > 1 ? "them" : "it"}, in good light and with the whole subject in frame.`,
       shots.length + numbers.length === 0 &&
         "Add sharp, well-lit photos of every part of the property, including any damage.",
     );

@@ -1,7 +1,7 @@
 import { hasNewComp, hasNewDocument } from "../changes.js";
 import { formatDollars } from "../money.js";
 import { planForTarget } from "../pricing.js";
-import { sentences } from "../words.js";
+import { joinSentences } from "../words.js";
 
 /** Attributes each figure to whoever supplied it. */
 function describeFigures({ figures, pricing }) {
@@ -33,7 +33,7 @@ function describeNextStep(target, { deal, standard }) {
   const targetText = formatDollars(target);
   const usualFee = formatDollars(standard.feeToKeep);
   if (alone) {
-    return sentences(
+    return joinSentences(
       `You can fix this alone: lower your asking price to ${targetText} and keep ${formatDollars(fee)}.`,
       fee < standard.feeToKeep &&
         sellerPrice !== null &&
@@ -76,7 +76,7 @@ export const price = {
     if (target === null) {
       return `${figures}. ${describeCalculation(context)}, so no asking price works. If recent sales or a contractor’s bid show better figures, add them and resubmit. If not, we’d be glad to see your next deal.`;
     }
-    return sentences(
+    return joinSentences(
       `${figures}.`,
       target === context.pricing.target
         ? `${describeCalculation(context)}, so they can pay up to ${formatDollars(target)}.`

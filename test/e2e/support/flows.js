@@ -106,3 +106,7 @@ export async function fillReport(page, { repairs, arv }) {
   });
   await tapControl(page, "A visit", "radio");
 }
+
+/** Opens Review Deal on a new device. */
+export const openReview = (openApp, reviewer, deal) =>
+  openApp({ email: reviewer.email, path: `/queue/${deal.id}` });

@@ -19,8 +19,13 @@ export async function seedStackScenario() {
   return scenario;
 }
 
-/** Returns [user, states] pairs, so that one page serves all of a user's states. */
-export function groupStatesByUser(states) {
+/**
+ * Returns [user, states] pairs, so that one page serves all of a user's states.
+ * The SCREENS environment variable, a regular expression, selects states by name.
+ */
+export function groupStatesByUser(allStates) {
+  const namePattern = new RegExp(process.env.SCREENS ?? "");
+  const states = allStates.filter(({ name }) => namePattern.test(name));
   const users = new Set(states.map(({ user }) => user));
   return [...users].map((user) => [
     user,

@@ -26,6 +26,7 @@ const SHOWING_OWNER = allowCallers(["buyer"], { otherBuyer: "not_found" });
 export const ACTION_ACCESS = {
   "accounts.requestCode": allowCallers(ANYONE),
   "accounts.verifyCode": allowCallers(ANYONE),
+  "accounts.reportError": allowCallers(ANYONE),
   "accounts.register": allowCallers(SIGNED_IN),
   "accounts.signOut": allowCallers(SIGNED_IN),
   "accounts.deleteAccount": allowCallers(SIGNED_IN),

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { Refusal } from "@gablemark/domain";
+import { ActionError } from "@gablemark/domain";
 import {
   dumpDatabase,
   restoreDatabase,
@@ -35,10 +35,10 @@ describe.each(ACTION_NAMES)("%s", (actionName) => {
     const outcome = await server
       .callAction(caller, actionName, input)
       .catch((error) =>
-        error instanceof Refusal ? error : Promise.reject(error),
+        error instanceof ActionError ? error : Promise.reject(error),
       );
 
-    if (!(outcome instanceof Refusal)) {
+    if (!(outcome instanceof ActionError)) {
       // A callable cannot encode NaN or Infinity, and would answer "internal".
       expect(JSON.parse(JSON.stringify(outcome))).toEqual(outcome);
       await restoreDatabase(server, initialDump);

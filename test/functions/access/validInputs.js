@@ -6,6 +6,7 @@ import {
   buildApplication,
   buildCriteria,
   buildDealContent,
+  buildErrorReport,
   buildMediaKey,
   buildReport,
   buildSlotInput,
@@ -103,6 +104,7 @@ export const VALID_INPUTS = {
     email,
     code: await requestCode(server, email),
   }),
+  "accounts.reportError": () => buildErrorReport(),
   "accounts.register": (server, users, { role = "buyer" }) => ({
     role,
     name: "Dana Whitfield",

@@ -9,7 +9,7 @@ export function setUpServer(options) {
 }
 
 export const expectRefusal = (request, reason) =>
-  expect(request).rejects.toMatchObject({ name: "Refusal", reason });
+  expect(request).rejects.toMatchObject({ name: "ActionError", reason });
 
 /** Resolves to "ok", or to the reason of the refusal. */
 export const getOutcome = (request) =>

@@ -1,4 +1,4 @@
-import { keepHouse } from "../../../functions/housekeeping.js";
+import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import { runCommand } from "../../../scripts/operatorCommands.js";
 import {
   createPendingBuyer,
@@ -38,7 +38,7 @@ describe("a deletion interrupted before the Auth user is removed", () => {
     expectRefusal(submitDeal(server, { wholesaler }), "account_closed"));
 
   test("is finished by housekeeping", async () => {
-    await keepHouse(server);
+    await runScheduledJobs(server);
     expect((await getDeal(server, deal)).status).toBe("withdrawn");
     expect((await getProfile(server, wholesaler)).closing).toBe(false);
     await expect(server.auth.getUser(wholesaler.uid)).rejects.toMatchObject({
@@ -47,7 +47,7 @@ describe("a deletion interrupted before the Auth user is removed", () => {
   });
 
   test("withdraws the deal once when two housekeeping runs overlap", async () => {
-    await Promise.all([keepHouse(server), keepHouse(server)]);
+    await Promise.all([runScheduledJobs(server), runScheduledJobs(server)]);
     const withdrawals = await listDocuments(server, `deals/${deal.id}/events`, {
       action: "withdraw",
     });
@@ -85,7 +85,7 @@ test("housekeeping erases a file that the media store failed to remove", async (
   const path = `buyerQualifications/${buyer.uid}`;
   const { documentKeys } = await getDocument(server, path);
   await interruptDeletion(buyer, server.mediaStore, "remove");
-  await keepHouse(server);
+  await runScheduledJobs(server);
   expect(server.mediaStore.calls).toEqual(documentKeys);
   expect(await getDocument(server, path)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { plusDays, SLOT, utcDay } from "@gablemark/domain";
-import { keepHouse } from "../../../functions/housekeeping.js";
+import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import {
   acceptDeal,
   addWindow,
@@ -239,6 +239,6 @@ export const STEPS = {
   housekeeping: {
     weight: 1,
     selectTargets: () => [null],
-    run: ({ server }) => keepHouse(server),
+    run: ({ server }) => runScheduledJobs(server),
   },
 };

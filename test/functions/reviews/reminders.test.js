@@ -1,6 +1,6 @@
 import { HOUR } from "@gablemark/domain";
 import { suspendUser } from "../../../functions/accounts/closing.js";
-import { keepHouse } from "../../../functions/housekeeping.js";
+import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import {
   createUser,
   rejectDeal,
@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 async function runHousekeepingAfter(milliseconds) {
   server.advanceClock(milliseconds);
-  await keepHouse(server);
+  await runScheduledJobs(server);
 }
 
 const listReminded = () => listRecipients(server, "review_due");

@@ -1,5 +1,5 @@
 import { DAY, HOUR, summarizeStats } from "@gablemark/domain";
-import { talliesSource } from "../../../services/ReviewService.js";
+import { buildReviewCountersQuery } from "../../../services/ReviewService.js";
 import {
   acceptDeal,
   rejectDeal,
@@ -16,7 +16,7 @@ beforeEach(() => {
 });
 
 const getStats = async () =>
-  summarizeStats(await runQuery(server, talliesSource(server.now)));
+  summarizeStats(await runQuery(server, buildReviewCountersQuery(server.now)));
 
 const rejectFor = async (deal, reasons) =>
   rejectDeal(server, deal, await draftRejection(server, deal, reasons));

@@ -1,5 +1,5 @@
 import { matches, NO_CRITERIA } from "@gablemark/domain";
-import { FEED_PAGE, feedSource } from "../../../services/FeedService.js";
+import { FEED_PAGE, buildFeedQuery } from "../../../services/FeedService.js";
 import {
   buildCriteria,
   createLiveDeal,
@@ -38,7 +38,7 @@ const writeDeals = (deals) =>
 /** As in the app: Firestore narrows to a box and the device trims that to the circle. */
 async function loadFeed(criteria, sort, limit) {
   const inBox = await runQuery(server, {
-    ...feedSource(criteria, sort),
+    ...buildFeedQuery(criteria, sort),
     limit,
   });
   return inBox.filter((deal) => matches(criteria, deal));

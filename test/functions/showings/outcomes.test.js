@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from "@gablemark/domain";
-import { keepHouse } from "../../../functions/housekeeping.js";
+import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import { deliverNotification } from "../../../functions/notifications/deliver.js";
 import {
   addWindow,
@@ -147,7 +147,7 @@ describe("access instructions", () => {
 
   test("appear in no email and no document that a buyer can read", async () => {
     server.setClock(showing.start - HOUR);
-    await keepHouse(server);
+    await runScheduledJobs(server);
     const [reminder] = await listNotifications(server, "showing_reminder");
     await deliverNotification(server, reminder.id);
 
@@ -171,7 +171,7 @@ describe("access instructions", () => {
 describe("the reminder", () => {
   async function runHousekeepingAt(time) {
     server.setClock(time);
-    await keepHouse(server);
+    await runScheduledJobs(server);
   }
 
   const listReminded = () => listRecipients(server, "showing_reminder");
@@ -192,7 +192,7 @@ describe("the reminder", () => {
   test("is sent once by two overlapping runs", async () => {
     server.setClock(showing.start - HOUR);
 
-    await Promise.all([keepHouse(server), keepHouse(server)]);
+    await Promise.all([runScheduledJobs(server), runScheduledJobs(server)]);
 
     expect(await listReminded()).toEqual([buyer.uid]);
   });

@@ -3,7 +3,12 @@ import { act, screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import device from "../../../services/DeviceService";
-import { renderApp, tapControl, waitUntilSettled } from "../../support/app";
+import {
+  renderApp,
+  takeErrorReports,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
@@ -60,6 +65,7 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
 
   expect(screen.getByText("Send code")).toBeVisible();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(takeErrorReports()).toEqual(["dropWaitingFiles"]);
 });
 
 test("sign-out deletes an exported calendar file", async () => {

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import {
   clearCachedData,
-  COPY_BUDGET_CHARACTERS,
+  CACHE_BUDGET_CHARACTERS,
   createUserStorage,
 } from "../../../services/StorageService";
 
 /** Two of these fit the budget, and three do not. */
-const LARGE_VALUE = "x".repeat(COPY_BUDGET_CHARACTERS * 0.4);
+const LARGE_VALUE = "x".repeat(CACHE_BUDGET_CHARACTERS * 0.4);
 
 let storage;
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function keepLargeCopies(names) {
-  await Promise.all(names.map((name) => storage.keepCopy(name, LARGE_VALUE)));
+  await Promise.all(names.map((name) => storage.writeCache(name, LARGE_VALUE)));
 }
 
 async function listCopyNames() {
@@ -37,13 +37,13 @@ test("eviction never removes a draft", async () => {
 
 test("a value larger than the budget is skipped without evicting others", async () => {
   await keepLargeCopies(["first"]);
-  await storage.keepCopy("oversize", LARGE_VALUE.repeat(3));
+  await storage.writeCache("oversize", LARGE_VALUE.repeat(3));
   expect(await listCopyNames()).toEqual(["first"]);
 });
 
 test("a dropped copy no longer counts against the budget", async () => {
   await keepLargeCopies(["first", "second"]);
-  await storage.dropCopies("second");
+  await storage.clearCache("second");
   await keepLargeCopies(["third"]);
   expect(await listCopyNames()).toEqual(["first", "third"]);
 });
@@ -56,13 +56,13 @@ test("a failed write does not block later copies", async () => {
 
 test("a corrupt copy reads as missing", async () => {
   await AsyncStorage.setItem("gablemark/bea/copy/feed", "[{");
-  expect(await storage.readCopy("feed")).toBeNull();
+  expect(await storage.readCache("feed")).toBeNull();
 });
 
 test("erase discards queued writes and spares other users", async () => {
   await createUserStorage("beatrix").write("profile", {});
   await storage.write("draft/1", {});
-  await Promise.all([storage.keepCopy("feed", []), storage.erase()]);
+  await Promise.all([storage.writeCache("feed", []), storage.erase()]);
   expect(await AsyncStorage.getAllKeys()).toEqual([
     "gablemark/beatrix/profile",
   ]);
@@ -71,7 +71,7 @@ test("erase discards queued writes and spares other users", async () => {
 test("clearCachedData removes profiles and copies, and keeps drafts", async () => {
   await storage.write("profile", {});
   await storage.write("draft/1", {});
-  await storage.keepCopy("feed", []);
+  await storage.writeCache("feed", []);
   await clearCachedData();
   expect(await AsyncStorage.getAllKeys()).toEqual(["gablemark/bea/draft/1"]);
 });

@@ -27,7 +27,7 @@ const buildDeals = (count, position = CENTER) =>
 /** `emitSnapshot` answers the newest listener. */
 async function renderFeed({ storedCopy = null } = {}) {
   const watch = jest.fn(() => () => {});
-  const storage = { readCopy: async () => storedCopy, keepCopy: jest.fn() };
+  const storage = { readCache: async () => storedCopy, writeCache: jest.fn() };
   useAdapters.mockReturnValue({ backend: { watch } });
   useSession.mockReturnValue({ storage });
   const hook = renderHook((sort) => useFeed(CRITERIA, sort), {
@@ -50,7 +50,7 @@ test("an empty cache snapshot replaces neither the stored deals nor their copy",
   emitSnapshot([], { confirmed: false });
 
   expect(result.current.deals).toHaveLength(2);
-  expect(storage.keepCopy).not.toHaveBeenCalled();
+  expect(storage.writeCache).not.toHaveBeenCalled();
 });
 
 test("an empty result is loading until the server confirms it", async () => {

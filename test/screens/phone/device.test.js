@@ -1,4 +1,5 @@
 import {
+  createConnectionError,
   fillFields,
   getOpenModals,
   getTopLayer,
@@ -251,7 +252,7 @@ describe("accessibility settings", () => {
     await renderApp({
       path: "sign-in",
       backendOverrides: () => ({
-        call: () => Promise.reject(new Error("Network failure")),
+        call: () => Promise.reject(createConnectionError()),
       }),
     });
     await fillFields({ Email: "noah@example.com" });

@@ -6,19 +6,14 @@ import {
 } from "../../support/app";
 import { act, screen } from "@testing-library/react-native";
 import { BLANK_REPORT_FORM } from "@gablemark/domain";
-import { ACTIONS } from "../../../functions/actions.js";
-import { runAction } from "../../../functions/lib/runAction.js";
+import { runNamedAction } from "../../../functions/actions.js";
 import { DEAL_IDS, getEmail } from "../../support/screens/scenario.js";
 import { getDocument, listDocuments } from "../../support/server/documents.js";
 
 /** Runs the server action `name` as `uid`, as another device would. */
 async function callAction({ db, uid }, name, input) {
-  const [subject, action] = name.split(".");
   await act(() =>
-    runAction({ db, now: Date.now() }, ACTIONS[subject], {
-      uid,
-      data: { action, input },
-    }),
+    runNamedAction({ db, now: Date.now() }, name, { uid, input }),
   );
   await waitUntilSettled();
 }

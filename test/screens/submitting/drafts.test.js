@@ -24,7 +24,7 @@ async function startDevice(deviceName, { isOnline = true } = {}) {
   const stop = drafts.start();
   await waitUntilSynced();
 
-  const getDeal = () => drafts.valuesOf(DRAFT.id).deal;
+  const getDeal = () => drafts.valuesOf(DRAFT.id).form;
   return {
     backend,
     storage,
@@ -33,7 +33,7 @@ async function startDevice(deviceName, { isOnline = true } = {}) {
     getDeal,
     getState: () => drafts.store.getState(),
     async editDeal(fields) {
-      drafts.save(DRAFT, { deal: { ...getDeal(), ...fields } });
+      drafts.save(DRAFT, { form: { ...getDeal(), ...fields } });
       await waitUntilSynced();
     },
     async setOnline(value) {
@@ -61,7 +61,7 @@ beforeEach(async () => {
 describe("on one device", () => {
   test("an offline draft survives a restart", async () => {
     const phone = await startDevice("phone", { isOnline: false });
-    phone.drafts.save(DRAFT, { deal: DEAL });
+    phone.drafts.save(DRAFT, { form: DEAL });
     phone.stop();
 
     const restarted = await startDevice("phone", { isOnline: false });
@@ -74,7 +74,7 @@ describe("on one device", () => {
     phone.stop();
 
     await startDevice("phone");
-    expect(server.getValues(DRAFT.id)).toEqual({ deal: DEAL });
+    expect(server.getValues(DRAFT.id)).toEqual({ form: DEAL });
   });
 
   test("a draft counts as synced only once the server has it", async () => {
@@ -94,16 +94,16 @@ describe("on one device", () => {
   test("a burst of keystrokes costs one server write", async () => {
     const phone = await startDevice("phone");
     for (const price of ["1", "12", "125"])
-      phone.drafts.save(DRAFT, { deal: { price } });
+      phone.drafts.save(DRAFT, { form: { price } });
     await waitUntilSynced();
 
     expect(phone.backend.set).toHaveBeenCalledTimes(1);
-    expect(server.getValues(DRAFT.id).deal.price).toBe("125");
+    expect(server.getValues(DRAFT.id).form.price).toBe("125");
   });
 
   test("a refused write keeps the draft and is not repeated in a loop", async () => {
     const phone = await startDevice("phone");
-    phone.drafts.save({ ...DRAFT, round: 3 }, { deal: DEAL });
+    phone.drafts.save({ ...DRAFT, round: 3 }, { form: DEAL });
     await waitUntilSynced();
 
     expect(phone.backend.set).toHaveBeenCalledTimes(1);
@@ -123,7 +123,7 @@ describe("on a full device", () => {
 
   test("the draft still reaches the server", async () => {
     await startFullDevice();
-    expect(server.getValues(DRAFT.id)).toEqual({ deal: DEAL });
+    expect(server.getValues(DRAFT.id)).toEqual({ form: DEAL });
   });
 
   test("deviceFull is set until a write succeeds", async () => {
@@ -139,7 +139,7 @@ describe("on a full device", () => {
 describe("on two devices", () => {
   function expectDealEverywhere({ phone, tablet }, fields) {
     const expected = { ...DEAL, ...fields };
-    expect(server.getValues(DRAFT.id).deal).toEqual(expected);
+    expect(server.getValues(DRAFT.id).form).toEqual(expected);
     expect(phone.getDeal()).toEqual(expected);
     expect(tablet.getDeal()).toEqual(expected);
   }
@@ -222,7 +222,7 @@ describe("on two devices", () => {
     server.submitDeal(DRAFT.id);
     devices.tablet.drafts.save(
       { ...DRAFT, round: 1 },
-      { deal: { ...DEAL, price: "80" } },
+      { form: { ...DEAL, price: "80" } },
     );
     await waitUntilSynced();
     await devices.phone.editDeal({ price: "110" });

@@ -2,7 +2,12 @@ import { buildPickerResult, picker } from "./support/photoMocks";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import device from "../../../services/DeviceService";
-import { renderApp, tapControl, waitUntilSettled } from "../../support/app";
+import {
+  renderApp,
+  takeErrorReports,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario";
 import { openDraft, openStep } from "./support/dealForm";
 
@@ -65,6 +70,7 @@ test("a camera that fails to open says so", async () => {
   await tapControl("Use the camera");
 
   expect(screen.getByText(/The camera didn’t open/)).toBeVisible();
+  expect(takeErrorReports()).toEqual(["openPicker"]);
 });
 
 test("each refused file is named, and the others are added", async () => {
@@ -81,6 +87,7 @@ test("each refused file is named, and the others are added", async () => {
     ),
   ).toBeVisible();
   expect(app.getSavedDeal().photos).toHaveLength(1);
+  expect(takeErrorReports()).toEqual(["addFile"]);
 });
 
 test("a full device is given as the reason", async () => {
@@ -91,6 +98,7 @@ test("a full device is given as the reason", async () => {
   expect(
     screen.getByText(/front.jpg couldn’t be saved. Free some space/),
   ).toBeVisible();
+  expect(takeErrorReports()).toEqual(["addFile"]);
 });
 
 test("Retry all sends every failed upload", async () => {
@@ -105,6 +113,7 @@ test("Retry all sends every failed upload", async () => {
   await tapControl("Retry all");
   expect(screen.queryByText("Upload failed — tap to retry.")).toBeNull();
   expect(adapters.mediaStore.put).toHaveBeenCalledTimes(4);
+  expect(takeErrorReports()).toEqual(["uploadFile", "uploadFile"]);
 });
 
 describe("continuing while photos are being prepared", () => {

@@ -1,5 +1,5 @@
 import { NOTIFICATION_KINDS } from "@gablemark/domain";
-import { destinationOf, toTab } from "../../../utils/destinations";
+import { getDestination, toTab } from "../../../utils/destinations";
 
 const dealId = "deal-1";
 const showingId = "showing-1";
@@ -18,7 +18,7 @@ const CASES = [
 ];
 
 test.each(CASES)("%s for a %s opens %j", (kind, role, expected) => {
-  expect(destinationOf({ kind, dealId, showingId }, role)).toEqual(expected);
+  expect(getDestination({ kind, dealId, showingId }, role)).toEqual(expected);
 });
 
 test("the cases cover every kind for every role that receives it", () => {
@@ -31,13 +31,16 @@ test("the cases cover every kind for every role that receives it", () => {
 });
 
 test("a showing's push, which has no showingId, opens My Showings", () => {
-  expect(destinationOf({ kind: "showing_reminder", dealId }, "buyer")).toEqual(
+  expect(getDestination({ kind: "showing_reminder", dealId }, "buyer")).toEqual(
     toTab("MyShowings"),
   );
 });
 
 test("a denial opens the applicant's Deals tab, which gives the reason", () => {
   expect(
-    destinationOf({ kind: "qualification_decided", dealId: null }, "applicant"),
+    getDestination(
+      { kind: "qualification_decided", dealId: null },
+      "applicant",
+    ),
   ).toEqual(toTab("Feed"));
 });

@@ -1,6 +1,5 @@
-import { Refusal } from "@gablemark/domain";
-import { ACTIONS } from "../../../functions/actions.js";
-import { runAction } from "../../../functions/lib/runAction.js";
+import { ActionError } from "@gablemark/domain";
+import { runNamedAction } from "../../../functions/actions.js";
 import { getDocument, runQuery } from "../server/documents.js";
 
 /** As over the network, the app and the server never share an object. */
@@ -37,16 +36,15 @@ export function createMemoryBackend({ db, user }) {
   }
 
   async function callAction(name, input = {}, requestId) {
-    const [subject, action] = name.split(".");
-    const data = copyAsJson({ action, input, requestId });
+    const data = copyAsJson({ input, requestId });
     calls.push({ name, input: data.input });
     try {
       const server = { db, now: Date.now() };
       return copyAsJson(
-        await runAction(server, ACTIONS[subject], { uid: user?.uid, data }),
+        await runNamedAction(server, name, { uid: user?.uid, ...data }),
       );
     } catch (error) {
-      if (error instanceof Refusal)
+      if (error instanceof ActionError)
         error.details = { ...error.details, reason: error.reason };
       else console.error(`Action ${name} threw`, error);
       throw error;

@@ -7,6 +7,9 @@ const OPERATORS = {
   "<=": (value, operand) => value !== null && value <= operand,
   ">": (value, operand) => value !== null && value > operand,
   ">=": (value, operand) => value !== null && value >= operand,
+  "!=": (value, operand) =>
+    value !== undefined && value !== null && value !== operand,
+  "array-contains": (values, operand) => Boolean(values?.includes(operand)),
   in: (value, operands) => operands.includes(value),
 };
 
@@ -39,7 +42,21 @@ function applyFields(document, fields, { merge }) {
 const expandFieldPath = (fieldPath, value) =>
   fieldPath.split(".").reduceRight((inner, name) => ({ [name]: inner }), value);
 
+const DOCUMENT_ID = "__name__";
+
+const getCollectionId = (path) => path.split("/").at(-2);
+
 const getParentPath = (path) => path.slice(0, path.lastIndexOf("/"));
+
+/** Compares two lists of field values, one value for each entry of `orders`. */
+function compareByOrders(orders, leftValues, rightValues) {
+  for (const [index, [, direction]] of orders.entries()) {
+    const sign = direction === "desc" ? -1 : 1;
+    if (leftValues[index] < rightValues[index]) return -sign;
+    if (leftValues[index] > rightValues[index]) return sign;
+  }
+  return 0;
+}
 
 /** `initialDocuments` is the `documents` of another instance. A write never mutates a stored object. */
 export function createMemoryFirestore(initialDocuments) {
@@ -55,7 +72,16 @@ export function createMemoryFirestore(initialDocuments) {
   function createSnapshot(path) {
     const ref = createReference(path);
     const data = documents.get(path);
-    return { id: ref.id, ref, data: () => data };
+    return {
+      id: ref.id,
+      ref,
+      exists: Boolean(data),
+      data: () => data,
+      get: (fieldPath) =>
+        fieldPath === DOCUMENT_ID
+          ? path
+          : fieldPath.split(".").reduce((value, name) => value?.[name], data),
+    };
   }
 
   function createReference(path) {
@@ -73,6 +99,8 @@ export function createMemoryFirestore(initialDocuments) {
     }
     return {
       id: path.split("/").at(-1),
+      path,
+      parent: { id: getCollectionId(path) },
       get: async () => createSnapshot(path),
       set: setFields,
       create: setFields,
@@ -81,28 +109,44 @@ export function createMemoryFirestore(initialDocuments) {
     };
   }
 
-  function runQuery({ path, filters, order, maxCount }) {
-    const docs = [...documents.keys()]
-      .filter((documentPath) => getParentPath(documentPath) === path)
+  function runQuery({ path, groupId, filters, orders, cursor, maxCount }) {
+    // Firestore breaks ties by document id, in the direction of the last order.
+    const allOrders = [...orders, [DOCUMENT_ID, orders.at(-1)?.[1]]];
+    const getSortValues = (snapshot) =>
+      allOrders.map(([field]) => snapshot.get(field));
+    const cursorValues = cursor?.[0].ref
+      ? getSortValues(cursor[0])
+      : cursor?.map((value) => value.path ?? encodeValue(value));
+    const isInScope = (documentPath) =>
+      groupId
+        ? getCollectionId(documentPath) === groupId
+        : getParentPath(documentPath) === path;
+    const isMatch = (snapshot) =>
+      filters.every(([field, operator, operand]) =>
+        OPERATORS[operator](snapshot.get(field), encodeValue(operand)),
+      ) &&
+      !getSortValues(snapshot).includes(undefined) &&
+      (!cursor ||
+        compareByOrders(allOrders, getSortValues(snapshot), cursorValues) > 0);
+
+    return [...documents.keys()]
+      .filter(isInScope)
       .map(createSnapshot)
-      .filter(({ data }) =>
-        filters.every(([field, operator, operand]) =>
-          OPERATORS[operator](data()[field], encodeValue(operand)),
-        ),
-      );
-    if (order) {
-      const [field, direction] = order;
-      docs.sort((left, right) => left.data()[field] - right.data()[field]);
-      if (direction === "desc") docs.reverse();
-    }
-    return docs.slice(0, maxCount);
+      .filter(isMatch)
+      .sort((left, right) =>
+        compareByOrders(allOrders, getSortValues(left), getSortValues(right)),
+      )
+      .slice(0, maxCount);
   }
 
   const createQuery = (query) => ({
     doc: (id = crypto.randomUUID()) => createReference(`${query.path}/${id}`),
     where: (...filter) =>
       createQuery({ ...query, filters: [...query.filters, filter] }),
-    orderBy: (...order) => createQuery({ ...query, order }),
+    orderBy: (...order) =>
+      createQuery({ ...query, orders: [...query.orders, order] }),
+    startAfter: (...cursor) => createQuery({ ...query, cursor }),
+    select: () => createQuery(query),
     limit: (maxCount) => createQuery({ ...query, maxCount }),
     get: async () => ({ docs: runQuery(query) }),
     count: () => ({
@@ -120,7 +164,9 @@ export function createMemoryFirestore(initialDocuments) {
 
   return {
     doc: createReference,
-    collection: (path) => createQuery({ path, filters: [] }),
+    collection: (path) => createQuery({ path, filters: [], orders: [] }),
+    collectionGroup: (groupId) =>
+      createQuery({ groupId, filters: [], orders: [] }),
     getAll,
     runTransaction: async (callback) =>
       callback({ ...writer, getAll, get: (query) => query.get() }),

@@ -30,9 +30,10 @@ jest.mock("../../../functions/places/timeZone", () => ({
   timeZoneAt: () => "America/New_York",
 }));
 jest.mock("../../../functions/places/searchPlaces", () => ({
-  searchPlaces: () => [
-    { city: "Columbus", state: "OH", zip: "43211", lat: 40.01, lng: -82.97 },
-  ],
+  searchPlaces(text) {
+    const zip = text === "43215" ? text : "43211";
+    return [{ city: "Columbus", state: "OH", zip, lat: 40.01, lng: -82.97 }];
+  },
 }));
 jest.mock("../../../dev/pictures", () => ({
   drawPhoto: () => ({}),
@@ -41,3 +42,12 @@ jest.mock("../../../dev/pictures", () => ({
 
 // Native modules whose jest-expo mocks return undefined.
 jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-location", () => ({
+  Accuracy: { Low: 2, High: 4 },
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getLastKnownPositionAsync: jest.fn(async () => null),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: 47.6, longitude: -122.3 },
+  })),
+}));

@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, render } from "@testing-library/react-native";
 import { Linking, View } from "react-native";
 import App from "../../../App";
+import appConfig from "../../../app.config.js";
 import { createSeedServer } from "../../../dev/seed/seedServer.js";
 import { buildPath, getEmail, seedScenario } from "../screens/scenario.js";
 import { createMemoryBackend } from "./memoryBackend";
@@ -15,6 +16,7 @@ const SETTLE_MS = 1000;
 
 let seededDocuments;
 let scenario;
+let errorReports;
 
 beforeAll(async () => {
   jest.useFakeTimers({ now: START_TIME });
@@ -29,15 +31,21 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   jest.setSystemTime(START_TIME);
+  errorReports = [];
   await AsyncStorage.clear();
   jest.spyOn(console, "error").mockClear();
   jest.spyOn(console, "warn").mockClear();
 });
 
 afterEach(() => {
+  expect(errorReports).toEqual([]);
   expect(console.error).not.toHaveBeenCalled();
   expect(console.warn).not.toHaveBeenCalled();
 });
+
+/** Returns the operation of each error that the app has reported, so that they no longer fail the test. */
+export const takeErrorReports = () =>
+  errorReports.splice(0).map(({ operation }) => operation);
 
 /**
  * Advances the fake clock in steps. React commits only at the end of each `act`,
@@ -51,6 +59,8 @@ export async function waitUntilSettled() {
 }
 
 const createAdapters = () => ({
+  appVersion: appConfig.version,
+  errorReporter: (error, operation) => errorReports.push({ operation, error }),
   MapView: ({ accessibilityLabel }) => <View aria-label={accessibilityLabel} />,
   mediaStore: {
     put: jest.fn(async () => {}),
@@ -76,23 +86,24 @@ const createAdapters = () => ({
 
 /**
  * Renders the real App on a fresh copy of the scenario's data, with fake timers.
- * A console error or warning fails the test.
+ * A console error or warning, or a reported error, fails the test.
  *
  * user              first name of a scenario account; omit it to start signed out
  * path              the link that opens the app, such as "queue/412-alder-row"
+ * db                a memory Firestore to use in place of the scenario's
  * adapters          overrides of the adapters handed to App
  * backendOverrides  a function from the backend to overrides of its methods
  */
 export async function renderApp({
   user,
   path = "",
+  db = createMemoryFirestore(seededDocuments),
   adapters: adapterOverrides,
   backendOverrides,
 } = {}) {
-  const db = createMemoryFirestore(seededDocuments);
   const backend = createMemoryBackend({
     db,
-    user: user ? { uid: scenario.userIds[user], email: getEmail(user) } : null,
+    user: user ? { uid: user.toLowerCase(), email: getEmail(user) } : null,
   });
   let connectivityListener;
   const adapters = {

@@ -18,6 +18,7 @@ const UNCOMPILED = [
   "standard-navigation",
   "@?firebase/",
   "p-retry",
+  "p-timeout",
   "is-network-error",
   "supercluster",
   "kdbush",
@@ -38,6 +39,7 @@ export function nodeProject(displayName, patterns) {
     displayName,
     testEnvironment: "node",
     testMatch: patterns.map(inTestFolder),
+    transformIgnorePatterns: ["/node_modules/(?!p-timeout)"],
     transform: {
       [SCRIPTS]: [
         "babel-jest",

@@ -89,3 +89,13 @@ export const buildApplication = (buyer, overrides = {}) => ({
   documents: [{ key: buildMediaKey(buyer, "funds"), name: "statement.pdf" }],
   ...overrides,
 });
+
+export const buildErrorReport = (overrides = {}) => ({
+  operation: "render",
+  name: "TypeError",
+  code: null,
+  frames: ["DealRow:1:52310"],
+  platform: "ios",
+  appVersion: "2.0.0",
+  ...overrides,
+});

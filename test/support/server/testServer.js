@@ -3,8 +3,7 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { emulatorEnv, TEST_STACK } from "../../../dev/stacks.js";
-import { ACTIONS } from "../../../functions/actions.js";
-import { runAction } from "../../../functions/lib/runAction.js";
+import { runNamedAction } from "../../../functions/actions.js";
 
 export const createId = (prefix) =>
   `${prefix}-${randomBytes(6).toString("hex")}`;
@@ -60,13 +59,9 @@ export function createTestServer({
       frozenTime = server.now + milliseconds;
     },
 
-    /** `name` is "subject.action"; a null `user` is signed out. Rejects with a Refusal. */
+    /** `name` is "subject.action"; a null `user` is signed out. Rejects with an ActionError. */
     callAction(user, name, input = {}, { requestId } = {}) {
-      const [subject, action] = name.split(".");
-      return runAction(server, ACTIONS[subject], {
-        uid: user?.uid,
-        data: { action, input, requestId },
-      });
+      return runNamedAction(server, name, { uid: user?.uid, input, requestId });
     },
 
     async close() {

@@ -1,5 +1,5 @@
-/** Every way the server says no: its callable error code and the words users see. */
-export const REFUSALS = {
+/** For each reason that an action can fail: its callable error code and the message that users see. */
+export const ACTION_ERRORS = {
   invalid_input: [
     "invalid-argument",
     "Something in that wasn’t valid. Check it and try again.",
@@ -12,6 +12,10 @@ export const REFUSALS = {
     "This account is suspended. Contact support to reopen it.",
   ],
   busy: ["aborted", "Too much is happening at once. Try again."],
+  server_error: [
+    "internal",
+    "Something went wrong on our side. Try again in a moment.",
+  ],
   not_found: ["not-found", "We couldn’t find that. It may have been removed."],
 
   code_too_soon: [
@@ -147,14 +151,14 @@ export const REFUSALS = {
   ],
 };
 
-export class Refusal extends Error {
+export class ActionError extends Error {
   constructor(reason, details = {}) {
-    const [code, message] = REFUSALS[reason];
+    const [code, message] = ACTION_ERRORS[reason];
     super(message);
-    Object.assign(this, { name: "Refusal", code, reason, details });
+    Object.assign(this, { name: "ActionError", code, reason, details });
   }
 }
 
-export function refuseIf(condition, reason, details) {
-  if (condition) throw new Refusal(reason, details);
+export function throwIf(condition, reason, details) {
+  if (condition) throw new ActionError(reason, details);
 }

@@ -1,9 +1,14 @@
-import { Refusal, REFUSALS, refuseIf } from "../../functions/domain/index.js";
+import {
+  ActionError,
+  ACTION_ERRORS,
+  throwIf,
+} from "../../functions/domain/index.js";
 
 const CALLABLE_ERROR_CODES = [
   "aborted",
   "already-exists",
   "failed-precondition",
+  "internal",
   "invalid-argument",
   "not-found",
   "permission-denied",
@@ -12,31 +17,31 @@ const CALLABLE_ERROR_CODES = [
   "unavailable",
 ];
 
-test.each(Object.keys(REFUSALS))(
+test.each(Object.keys(ACTION_ERRORS))(
   "%s has a callable error code and a sentence for users",
   (reason) => {
-    const { code, message } = new Refusal(reason);
+    const { code, message } = new ActionError(reason);
     expect(CALLABLE_ERROR_CODES).toContain(code);
     expect(message).toMatch(/^[A-Z][^_]+\.$/);
   },
 );
 
 test("no two reasons share a message", () => {
-  const messages = Object.values(REFUSALS).map(([, message]) => message);
+  const messages = Object.values(ACTION_ERRORS).map(([, message]) => message);
   expect([...new Set(messages)]).toEqual(messages);
 });
 
-test("refuseIf throws the reason and details for a true condition", () => {
+test("throwIf throws the reason and details for a true condition", () => {
   const details = { field: "zip" };
-  expect(() => refuseIf(true, "invalid_input", details)).toThrow(
+  expect(() => throwIf(true, "invalid_input", details)).toThrow(
     expect.objectContaining({
-      name: "Refusal",
+      name: "ActionError",
       reason: "invalid_input",
       details,
     }),
   );
 });
 
-test("refuseIf returns for a false condition", () => {
-  expect(() => refuseIf(false, "invalid_input")).not.toThrow();
+test("throwIf returns for a false condition", () => {
+  expect(() => throwIf(false, "invalid_input")).not.toThrow();
 });

@@ -1,19 +1,24 @@
 import { Component } from "react";
+import { reportError } from "../../utils/errors";
 import EmptyState from "../common/EmptyState";
 import PillButton from "../common/PillButton";
 import BrandScreen from "./BrandScreen";
 
-/** Turns an error thrown while drawing into a plain message and a way on. */
-class CrashGuard extends Component {
-  state = { crashed: false };
+/** Reports an error thrown during rendering, and shows a message with a retry button. */
+class ErrorBoundary extends Component {
+  state = { hasError: false };
 
   static getDerivedStateFromError() {
-    return { crashed: true };
+    return { hasError: true };
+  }
+
+  componentDidCatch(error) {
+    reportError(error, "render");
   }
 
   render() {
     const { onLeave, children } = this.props;
-    if (!this.state.crashed) return children;
+    if (!this.state.hasError) return children;
     return (
       <BrandScreen>
         <EmptyState
@@ -24,7 +29,7 @@ class CrashGuard extends Component {
         >
           <PillButton
             label="Try again"
-            onPress={() => this.setState({ crashed: false })}
+            onPress={() => this.setState({ hasError: false })}
           />
           {onLeave && (
             <PillButton label="Go back" kind="outline" onPress={onLeave} />
@@ -35,4 +40,4 @@ class CrashGuard extends Component {
   }
 }
 
-export default CrashGuard;
+export default ErrorBoundary;

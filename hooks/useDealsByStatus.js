@@ -1,0 +1,6 @@
+import { buildDealsByStatusQuery } from "../services/DealService";
+import usePaged from "./usePaged";
+
+export default function useDealsByStatus(status) {
+  return usePaged(buildDealsByStatusQuery(status));
+}

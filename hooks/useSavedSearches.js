@@ -1,0 +1,24 @@
+import { useAdapters } from "../context/AdaptersContext";
+import { useSession } from "../context/SessionContext";
+import {
+  buildSavedSearchesQuery,
+  deleteSavedSearch,
+} from "../services/FeedService";
+import useServerAction from "./useServerAction";
+import useSubscription from "./useSubscription";
+import useTask from "./useTask";
+
+export const useSavedSearches = () =>
+  useSubscription(buildSavedSearchesQuery(useSession().uid), {
+    cacheKey: "searches",
+  });
+
+export const useSaveSearch = () => useServerAction("searches.save");
+
+export function useDeleteSearch() {
+  const { backend } = useAdapters();
+  return useTask(
+    (searchId) => deleteSavedSearch(backend, searchId),
+    "deleteSavedSearch",
+  );
+}

@@ -1,0 +1,16 @@
+/**
+ * @typedef {object} Migration
+ * @property {number} number Identifies its progress document, so it never changes after a release.
+ * @property {string} description
+ * @property {string} collectionId Every document in collections with this id is visited.
+ * @property {(context: object, document: object, path: string) => Promise<Array[]> | Array[]} listWrites
+ *   Returns `[path, fields]` entries to merge. It may read through `context` but not write,
+ *   and must leave a document that the current release wrote unchanged.
+ */
+
+/**
+ * In order of `number`. A field that only needs a default belongs in
+ * functions/domain/stored.js; one that a query or rule reads needs a migration.
+ * @type {Migration[]}
+ */
+export const MIGRATIONS = [];

@@ -1,0 +1,1 @@
+export const buildAppSettingsQuery = () => ({ doc: "settings/app" });

@@ -1,0 +1,3 @@
+/** What the Functions SDK rejects with when no response arrives. */
+export const createConnectionError = () =>
+  Object.assign(new Error("internal [0]"), { code: "functions/internal" });
