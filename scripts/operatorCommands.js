@@ -60,6 +60,15 @@ const onAccount = (act, done, role) => ({
   },
 });
 
+/**
+ * @typedef {object} Command
+ * @property {string[]} options The options that take a value.
+ * @property {string[]} [flags] The boolean options.
+ * @property {(options: object) => boolean} [isOffline] When true, `run` gets no connection and needs no project.
+ * @property {(server: object, options: object, hooks: { onProgress?: Function }) => Promise<string>} run
+ *
+ * @type {Record<string, Command>}
+ */
 const COMMANDS = {
   "add-reviewer": {
     options: ["email", "name", "phone"],
@@ -108,26 +117,28 @@ const COMMANDS = {
 const USAGE = [
   "Commands:",
   ...Object.entries(COMMANDS).map(
-    ([name, { options }]) =>
-      `  ${name} ${options.map((option) => `--${option}`).join(" ")}`,
+    ([name, { options, flags = [] }]) =>
+      `  ${name} ${[...options, ...flags].map((option) => `--${option}`).join(" ")}`,
   ),
 ].join("\n");
 
-/** `connect(options)` returns the server to act on. Resolves to the text to print; `onProgress` receives interim lines. */
+/** `connect(options)` gives the server to act on. Resolves to the text to print; `onProgress` receives interim lines. */
 export async function runCommand(
   [name, ...args],
   connect,
   { onProgress } = {},
 ) {
   if (!Object.hasOwn(COMMANDS, name)) throw new Error(USAGE);
-  const { options, run } = COMMANDS[name];
+  const { options, flags = [], isOffline, run } = COMMANDS[name];
   const { values } = parseArgs({
     args,
-    options: Object.fromEntries(
-      ["project", ...options].map((option) => [option, { type: "string" }]),
-    ),
+    options: Object.fromEntries([
+      ...["project", ...options].map((option) => [option, { type: "string" }]),
+      ...flags.map((flag) => [flag, { type: "boolean" }]),
+    ]),
   });
-  return run({ now: Date.now(), ...connect(values) }, values, { onProgress });
+  const connection = isOffline?.(values) ? {} : await connect(values);
+  return run({ now: Date.now(), ...connection }, values, { onProgress });
 }
 
 export async function runFromCommandLine(connect) {
