@@ -1,4 +1,5 @@
 const INK = "#1D2327";
+const ACTION = "#377473";
 
 export default {
   name: "Gablemark",
@@ -21,11 +22,35 @@ export default {
       monochromeImage: "./assets/monochrome-icon.png",
       backgroundColor: INK,
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      // The system's new-event form needs neither.
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
+    ],
   },
   web: { favicon: "./assets/favicon.png" },
   plugins: [
     "@rnmapbox/maps",
+    // Without a scene manifest, an app built with Xcode 27 crashes at launch on iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Gablemark adds your showings to your calendar.",
+        remindersPermission: false,
+      },
+    ],
+    [
+      "@react-native-community/datetimepicker",
+      {
+        android: {
+          datePicker: { colorAccent: { light: ACTION } },
+          timePicker: { numbersSelectorColor: { light: ACTION } },
+        },
+      },
+    ],
     [
       "expo-splash-screen",
       {
@@ -38,9 +63,9 @@ export default {
       "expo-image-picker",
       {
         photosPermission:
-          "Gablemark uses the photos you choose to show a property to reviewers and buyers.",
+          "Gablemark uses the photos you choose to show a property or to attach a document.",
         cameraPermission:
-          "Gablemark uses the camera when you photograph a property.",
+          "Gablemark uses the camera when you photograph a property or a document.",
         microphonePermission: false,
       },
     ],
@@ -51,12 +76,14 @@ export default {
           "Gablemark uses your location to center the map, show how far deals are and place a property’s pin.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, and the App Store refuses an upload without this string.
+        motionUsagePermission:
+          "Gablemark’s location library includes motion detection. Gablemark never reads your motion activity.",
       },
     ],
     [
       "expo-notifications",
-      { icon: "./assets/notification-icon.png", color: "#377473" },
+      { icon: "./assets/notification-icon.png", color: ACTION },
     ],
   ],
 };

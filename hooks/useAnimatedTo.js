@@ -1,24 +1,22 @@
 import { useEffect, useState } from "react";
-import { Animated, Platform } from "react-native";
+import { Animated } from "react-native";
 import theme from "../styles/theme";
 import useReducedMotion from "./useReducedMotion";
-
-export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== "web" };
 
 /** An animated value that springs to `target`, or jumps there when motion is reduced. */
 export default function useAnimatedTo(target, from = target) {
   const [value] = useState(() => new Animated.Value(from));
-  const reduced = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
   useEffect(() => {
-    if (reduced) return value.setValue(target);
+    if (isMotionReduced) return value.setValue(target);
     const spring = Animated.spring(value, {
       toValue: target,
       overshootClamping: true,
       ...theme.motion.spring,
-      ...NATIVE_DRIVER,
+      useNativeDriver: true,
     });
     spring.start();
     return () => spring.stop();
-  }, [value, target, reduced]);
+  }, [value, target, isMotionReduced]);
   return value;
 }

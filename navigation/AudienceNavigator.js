@@ -15,11 +15,6 @@ import TabBar from "./TabBar";
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const PAGE_TITLE = {
-  formatter: (options) =>
-    [options?.title, "Gablemark"].filter(Boolean).join(" · "),
-};
-
 const pathsOf = (routes) =>
   Object.fromEntries(
     Object.entries(routes).map(([name, { path }]) => [name, path]),
@@ -72,7 +67,6 @@ function AudienceNavigator({ audience }) {
     <NavigationContainer
       ref={container}
       linking={linking}
-      documentTitle={PAGE_TITLE}
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

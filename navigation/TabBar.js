@@ -15,31 +15,37 @@ function TabBar({ state, descriptors, navigation, insets }) {
     (state.index + 0.5) * tabWidth - MARKER_WIDTH / 2,
   );
 
+  function handleTabPress({ key, name }) {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: "tabPress", target: key });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         <Animated.View
           style={[styles.marker, { transform: [{ translateX }] }]}
         />
-        {state.routes.map(({ key, name }, at) => {
-          const { title, icon } = descriptors[key].options;
-          const selected = at === state.index;
+        {state.routes.map((route, index) => {
+          const { title, icon } = descriptors[route.key].options;
+          const isSelected = index === state.index;
           return (
             <Tappable
-              key={key}
+              key={route.key}
               role="tab"
               label={title}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              aria-selected={isSelected}
+              onPress={() => handleTabPress(route)}
               style={styles.tab}
             >
               <Icon
-                name={selected ? icon : `${icon}-outline`}
-                color={selected ? "ink" : "muted"}
+                name={isSelected ? icon : `${icon}-outline`}
+                color={isSelected ? "ink" : "muted"}
                 size="iconButton"
               />
               <AppText
-                variant={selected ? "tag" : "caption"}
+                variant={isSelected ? "tag" : "caption"}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

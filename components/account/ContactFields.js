@@ -15,7 +15,6 @@ function ContactFields() {
         placeholder="(614) 555-0142"
         inputMode="tel"
         autoComplete="tel"
-        returnKeyType="done"
       />
     </>
   );

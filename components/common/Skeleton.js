@@ -1,6 +1,5 @@
 import { useEffect, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
-import { NATIVE_DRIVER } from "../../hooks/useAnimatedTo";
 import useReducedMotion from "../../hooks/useReducedMotion";
 import theme from "../../styles/theme";
 import Card from "./Card";
@@ -8,24 +7,24 @@ import { Column, Row } from "./Stack";
 
 function Skeleton({ rows = 3 }) {
   const [opacity] = useState(() => new Animated.Value(1));
-  const reduced = useReducedMotion();
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (reduced) return undefined;
+    if (isMotionReduced) return undefined;
     const fadeTo = (toValue) =>
       Animated.timing(opacity, {
         toValue,
         duration: theme.motion.pulse,
         // An endless interaction would stop a list from mounting more rows.
         isInteraction: false,
-        ...NATIVE_DRIVER,
+        useNativeDriver: true,
       });
     const pulse = Animated.loop(
       Animated.sequence([fadeTo(theme.opacity.disabled), fadeTo(1)]),
     );
     pulse.start();
     return () => pulse.stop();
-  }, [opacity, reduced]);
+  }, [opacity, isMotionReduced]);
 
   return (
     <Card accessible role="progressbar" aria-label="Loading">

@@ -8,8 +8,8 @@ import {
   listDealFields,
 } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
+import useBackInterceptor from "../../hooks/useBackInterceptor";
 import { useDraftForm } from "../../hooks/useDraft";
-import useHardwareBack from "../../hooks/useHardwareBack";
 import useSendDeal from "../../hooks/useSendDeal";
 import useToday from "../../hooks/useToday";
 import Intro from "../common/Intro";
@@ -108,7 +108,8 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
     return () => cancelAnimationFrame(frame);
   }, [form, focus]);
 
-  useHardwareBack(Boolean(previous), () => goTo(previous));
+  // A swipe or Android's button goes back one step, and the header's arrow leaves the form.
+  const leaveForm = useBackInterceptor(Boolean(previous), () => goTo(previous));
 
   /** An edit made from the summary returns there once nothing else is missing. */
   function getNextStep() {
@@ -186,6 +187,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
           scrollKey={step}
           scrollRef={scrollRef}
           footer={footer}
+          onBack={leaveForm}
         >
           <Intro title={title} text={text} />
           <Step />

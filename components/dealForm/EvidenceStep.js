@@ -7,7 +7,6 @@ import {
   readDealForm,
   REASONS,
   reviewFixes,
-  withLiveSeparators,
 } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
 import Card from "../common/Card";
@@ -47,12 +46,7 @@ function CompSheet({ comp = {}, onSave, onClose }) {
       <TextField name="address" label="Address" autoCapitalize="words" />
       <MoneyField name="price" label="Sale price" />
       <Row gap="md" align="flex-start">
-        <NumberField
-          name="sqft"
-          label="Square feet"
-          format={withLiveSeparators}
-          grow
-        />
+        <NumberField name="sqft" label="Square feet" groupsDigits grow />
         <NumberField name="miles" label="Miles away" inputMode="decimal" grow />
       </Row>
       <DayField name="soldOn" label="Date sold" to={today} />

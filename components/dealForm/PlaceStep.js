@@ -76,7 +76,6 @@ function PlaceStep() {
             {...completes("zip", (text) => !readZip(text).value)}
             label="ZIP code"
             inputMode="numeric"
-            returnKeyType="done"
             grow
           />
         </Row>

@@ -1,10 +1,5 @@
 import { useWatch } from "react-hook-form";
-import {
-  FACTS,
-  OCCUPANCIES,
-  PROPERTY_TYPES,
-  withLiveSeparators,
-} from "@gablemark/domain";
+import { FACTS, OCCUPANCIES, PROPERTY_TYPES } from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import { Row } from "../common/Stack";
@@ -35,7 +30,7 @@ function PropertyStep() {
           <NumberField
             name="sqft"
             label={isLand ? "Lot square feet" : "Square feet"}
-            format={withLiveSeparators}
+            groupsDigits
             grow
           />
           {!isLand && <NumberField name="yearBuilt" label="Year built" grow />}

@@ -1,7 +1,15 @@
-import { useState } from "react";
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
+import { IsPresentedContext } from "../modals/AppModal";
+import { useFocusOrder } from "./FocusOrder";
 
 export const fieldBox = {
   minHeight: theme.size.button,
@@ -14,28 +22,46 @@ export const fieldBox = {
 };
 
 function InputBox({
+  ref,
   label,
   prefix,
   invalid,
   compact,
   multiline,
   tall,
+  autoFocus,
   onFocus,
   onBlur,
   ...props
 }) {
-  const [focused, setFocused] = useState(false);
-  const track = (isFocused, handler) => () => {
-    setFocused(isFocused);
-    handler?.();
-  };
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+  const returnKeyProps = useFocusOrder(inputRef);
+  const isPresented = useContext(IsPresentedContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  // Android opens no keyboard for an input that is focused before its modal has a window.
+  useEffect(() => {
+    if (autoFocus && isPresented) inputRef.current.focus();
+  }, [autoFocus, isPresented]);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
   return (
     <View
       style={[
         fieldBox,
-        focused && styles.focused,
+        isFocused && styles.focused,
         invalid && styles.invalid,
-        focused && invalid && styles.focusedInvalid,
+        isFocused && invalid && styles.focusedInvalid,
       ]}
     >
       {prefix && (
@@ -54,19 +80,21 @@ function InputBox({
           </AppText>
         )}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={invalid}
           multiline={multiline}
           scrollEnabled={multiline ? false : undefined}
           maxFontSizeMultiplier={theme.largestFontScale}
           placeholderTextColor={theme.color.muted}
-          onFocus={track(true, onFocus)}
-          onBlur={track(false, onBlur)}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
           style={[
             styles.input,
             multiline && styles.overSizer,
             compact && styles.compact,
           ]}
+          {...(!multiline && returnKeyProps)}
           {...props}
         />
       </View>

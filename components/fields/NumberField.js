@@ -1,11 +1,13 @@
+import { regroupEditedNumber } from "@gablemark/domain";
 import TextField from "./TextField";
 
-function NumberField(props) {
+/** With `groupsDigits`, thousands separators appear when the field loses focus. */
+function NumberField({ groupsDigits, ...props }) {
   return (
     <TextField
       inputMode="numeric"
-      returnKeyType="done"
       autoCorrect={false}
+      normalize={groupsDigits ? regroupEditedNumber : undefined}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { useController } from "react-hook-form";
-import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
@@ -48,6 +48,7 @@ function PickerField({
         />
         <Dropdown
           ref={dropdown}
+          testID="picker-trigger"
           mode="modal"
           // The library writes to its items and takes only text as a value.
           data={options.map((option) => ({ ...option }))}
@@ -82,11 +83,7 @@ function PickerField({
 }
 
 const styles = StyleSheet.create({
-  hiddenTrigger: {
-    height: 0,
-    overflow: "hidden",
-    ...Platform.select({ web: { visibility: "hidden" } }),
-  },
+  hiddenTrigger: { height: 0, overflow: "hidden" },
   list: {
     minWidth: theme.size.gallery,
     // Keeps a long list clear of the status bar and the home indicator.

@@ -1,10 +1,15 @@
-import { useController, useFormContext } from "react-hook-form";
+import { useState } from "react";
+import { useController } from "react-hook-form";
 import FieldFrame from "./FieldFrame";
 import InputBox from "./InputBox";
 
 /**
- * A text input bound to the form around it. `shownValue` stands in while the
- * form's value is null, and `error` for a problem found outside the form's schema.
+ * A text input bound to the form around it. `shownValue` is displayed while the
+ * form's value is null, and `error` is a message from outside the form's schema.
+ *
+ * `normalize({ text, previousText, previousValue })` returns the form's value for an
+ * edit. The input shows that value only after it loses focus, because replacing the
+ * text of a focused input moves its caret.
  */
 function TextField({
   name,
@@ -15,22 +20,33 @@ function TextField({
   error,
   grow,
   shownValue,
-  format,
+  normalize,
   onChanged,
+  onBlur,
   ...props
 }) {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value: formValue, onChange, onBlur: markTouched },
     fieldState,
   } = useController({ name });
-  const { trigger } = useFormContext();
-  const text = value ?? shownValue;
+  const [edit, setEdit] = useState(null);
+  const value = formValue ?? shownValue ?? "";
+  const displayedText = edit?.value === value ? edit.text : value;
   const message = error ?? fieldState.error?.message;
 
-  function handleChange(typed) {
-    onChange(format ? format(text, typed) : typed);
-    if (fieldState.invalid) trigger(name);
-    onChanged?.(typed);
+  function handleChangeText(text) {
+    const nextValue = normalize
+      ? normalize({ text, previousText: displayedText, previousValue: value })
+      : text;
+    setEdit({ text, value: nextValue });
+    onChange(nextValue);
+    onChanged?.(nextValue);
+  }
+
+  function handleBlur() {
+    setEdit(null);
+    markTouched();
+    onBlur?.();
   }
 
   return (
@@ -44,10 +60,10 @@ function TextField({
       <InputBox
         ref={ref}
         label={label}
-        value={text}
+        value={displayedText}
         invalid={Boolean(message)}
-        onChangeText={handleChange}
-        onBlur={onBlur}
+        onChangeText={handleChangeText}
+        onBlur={handleBlur}
         {...props}
       />
     </FieldFrame>

@@ -1,14 +1,10 @@
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import BrandMark from "../common/BrandMark";
 import { Column } from "../common/Stack";
+import FormScrollView from "./FormScrollView";
 
 /** The mark and name on ink, over one card. For screens outside anyone's account. */
 function BrandScreen({ children }) {
@@ -18,8 +14,7 @@ function BrandScreen({ children }) {
       behavior="padding"
       style={[styles.screen, { paddingTop: top }]}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScrollView
         bounces={false}
         style={styles.page}
         contentContainerStyle={{ paddingBottom: bottom }}
@@ -34,7 +29,7 @@ function BrandScreen({ children }) {
           </AppText>
         </Column>
         <View style={styles.content}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
     </KeyboardAvoidingView>
   );
 }

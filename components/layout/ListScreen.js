@@ -1,4 +1,5 @@
-import { Children } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { Children, useEffect, useRef } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import theme from "../../styles/theme";
 import Loaded from "../common/Loaded";
@@ -6,6 +7,7 @@ import { Divider } from "../common/RowGroup";
 import Section from "../common/Section";
 import Skeleton from "../common/Skeleton";
 import { Column } from "../common/Stack";
+import { KEYBOARD_SCROLL_PROPS } from "./FormScrollView";
 import Page from "./Page";
 import { useBottomRoom } from "./Screen";
 import ScreenFrame from "./ScreenFrame";
@@ -23,7 +25,8 @@ const flatten = (sections) =>
 /**
  * A screen for a list of any length: only the rows near the viewport are mounted.
  * `sections` is [{ title, rows }], drawn from `queryResult`. Rows join into
- * one card a section, unless they are `loose` cards of their own.
+ * one card a section, unless they are `loose` cards of their own. A new `scrollKey`
+ * scrolls to the top.
  */
 function ListScreen({
   queryResult,
@@ -33,11 +36,17 @@ function ListScreen({
   empty,
   after,
   lead = true,
+  scrollKey,
   children,
   ...frame
 }) {
   const paddingBottom = useBottomRoom(frame);
   const entries = flatten(sections);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
 
   const renderEntry = ({ item: { row, title, isFirst, isLast }, index }) => (
     <View style={[styles.column, loose && styles.loose]}>
@@ -65,6 +74,7 @@ function ListScreen({
   return (
     <ScreenFrame {...frame}>
       <FlatList
+        ref={listRef}
         tabIndex={0}
         data={entries}
         keyExtractor={({ row }) => row.id}
@@ -74,7 +84,7 @@ function ListScreen({
         removeClippedSubviews={false}
         onEndReached={() => queryResult.hasMore && queryResult.loadMore()}
         onEndReachedThreshold={0.5}
-        keyboardShouldPersistTaps="handled"
+        {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={{ paddingBottom }}
         ListHeaderComponent={
           <Page

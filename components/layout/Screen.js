@@ -1,7 +1,10 @@
-import { Platform, RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef } from "react";
+import { Platform, RefreshControl, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useTask from "../../hooks/useTask";
 import theme from "../../styles/theme";
+import FormScrollView from "./FormScrollView";
 import Page from "./Page";
 import ScreenFrame from "./ScreenFrame";
 
@@ -19,11 +22,14 @@ export function useBottomRoom({ home, footer, floating }) {
 function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
   const paddingBottom = useBottomRoom(frame);
   const refresh = useTask(onRefresh);
+  const defaultScrollRef = useRef(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  useScrollToTop(scrollViewRef);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView
+      <FormScrollView
         key={scrollKey}
-        ref={scrollRef}
+        ref={scrollViewRef}
         tabIndex={0}
         refreshControl={
           onRefresh && (
@@ -35,11 +41,10 @@ function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
             />
           )
         }
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
       >
         <Page lead={lead}>{children}</Page>
-      </ScrollView>
+      </FormScrollView>
     </ScreenFrame>
   );
 }

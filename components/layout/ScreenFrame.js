@@ -1,19 +1,35 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useBackInterceptor from "../../hooks/useBackInterceptor";
 import theme from "../../styles/theme";
+import useDiscardGuard from "../modals/useDiscardGuard";
 import Header from "./Header";
 import OfflineBanner from "./OfflineBanner";
 
-/** A header, the offline banner, a body and a footer, kept above the keyboard. */
+/**
+ * A header, the offline banner, a body and a footer, kept above the keyboard. With
+ * `hasUnsavedChanges`, going back asks first, so leave with `popTo` or `replace` after a save.
+ */
 function ScreenFrame({
   banner,
   notice,
   footer,
   floating,
+  hasUnsavedChanges = false,
   children,
   ...header
 }) {
   const insets = useSafeAreaInsets();
+  const { requestClose, discardPrompt } = useDiscardGuard(
+    hasUnsavedChanges,
+    handleDiscard,
+  );
+  const leaveScreen = useBackInterceptor(hasUnsavedChanges, requestClose);
+
+  function handleDiscard() {
+    leaveScreen();
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -29,7 +45,13 @@ function ScreenFrame({
         {floating && <View style={styles.floating}>{floating}</View>}
       </View>
       {notice}
-      {footer}
+      {discardPrompt ? (
+        <View style={[styles.promptBar, { paddingBottom: insets.bottom }]}>
+          <View style={styles.prompt}>{discardPrompt}</View>
+        </View>
+      ) : (
+        footer
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -37,6 +59,11 @@ function ScreenFrame({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.color.page },
   body: { flex: 1 },
+  promptBar: {
+    backgroundColor: theme.color.card,
+    boxShadow: theme.shadow.floating,
+  },
+  prompt: { ...theme.column, padding: theme.space.lg },
   floating: {
     position: "absolute",
     bottom: theme.space.lg,

@@ -20,12 +20,12 @@ const NO_ANIMATION = { type: "timing", duration: 0 };
 
 function Toasts() {
   const isMotionReduced = useReducedMotion();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast
         config={CONFIG}
-        position="bottom"
+        topOffset={top + theme.size.thumb + theme.space.md}
         bottomOffset={bottom + theme.size.mosaic}
         visibilityTime={theme.motion.toast}
         swipeable={false}

@@ -5,12 +5,16 @@ import { Keyboard, Modal } from "react-native";
 /** Holds the enclosing modal's `setHasNestedModal`, or null outside any modal. */
 const ParentModalContext = createContext(null);
 
+/** False inside a modal until the system has presented it. */
+export const IsPresentedContext = createContext(true);
+
 /** An edge-to-edge native modal that belongs to the screen that renders it. */
 function AppModal({ label, transparent, onClose, children }) {
   const isScreenFocused = useIsFocused();
   const setParentHasNestedModal = useContext(ParentModalContext);
   const [hasNestedModal, setHasNestedModal] = useState(false);
   const [canPresent, setCanPresent] = useState(false);
+  const [isPresented, setIsPresented] = useState(false);
 
   useEffect(() => {
     // A KeyboardAvoidingView ignores a keyboard that opened before it mounted.
@@ -36,10 +40,11 @@ function AppModal({ label, transparent, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      onShow={() => setIsPresented(true)}
       onRequestClose={onClose}
     >
       <ParentModalContext value={setHasNestedModal}>
-        {children}
+        <IsPresentedContext value={isPresented}>{children}</IsPresentedContext>
       </ParentModalContext>
     </Modal>
   );

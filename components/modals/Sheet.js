@@ -2,7 +2,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   Pressable,
-  ScrollView,
   StyleSheet,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,25 +10,41 @@ import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
 import { Column, Row } from "../common/Stack";
+import FormScrollView from "../layout/FormScrollView";
 import AppModal from "./AppModal";
+import useDiscardGuard from "./useDiscardGuard";
 
-/** The one bottom sheet, for every choice and confirmation. It is open while it is rendered. */
-function Sheet({ title, scrollKey, footer, onClose, children }) {
+/**
+ * The one bottom sheet, for every choice and confirmation. It is open while it is
+ * rendered. With `hasUnsavedChanges`, it asks before it calls `onClose`.
+ */
+function Sheet({
+  title,
+  scrollKey,
+  footer,
+  hasUnsavedChanges,
+  onClose,
+  children,
+}) {
+  const { requestClose, discardPrompt } = useDiscardGuard(
+    hasUnsavedChanges,
+    onClose,
+  );
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedTo(0, theme.size.tile);
   return (
-    <AppModal transparent label={title} onClose={onClose}>
+    <AppModal transparent label={title} onClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={[styles.backdrop, { paddingTop: insets.top + theme.space.xl }]}
       >
         <Pressable
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={requestClose}
         />
         <Animated.View
           style={[
@@ -47,19 +62,18 @@ function Sheet({ title, scrollKey, footer, onClose, children }) {
             >
               {title}
             </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={requestClose} />
           </Row>
-          <ScrollView
+          <FormScrollView
             key={scrollKey}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
             {children}
-          </ScrollView>
-          {footer && (
+          </FormScrollView>
+          {(discardPrompt ?? footer) && (
             <Column gap="sm" style={styles.footer}>
-              {footer}
+              {discardPrompt ?? footer}
             </Column>
           )}
         </Animated.View>

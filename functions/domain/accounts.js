@@ -1,3 +1,4 @@
+import isEmail from "validator/lib/isEmail.js";
 import { z } from "zod/v3";
 import {
   allDistinct,
@@ -40,12 +41,18 @@ export const isApprovedBuyer = (user) =>
 
 const NOT_AN_EMAIL = "Enter one email address, like you@example.com.";
 
+// A phone's keyboard replaces a typed apostrophe with a curly one.
+const normalizeEmail = (text) =>
+  removeInvisibleCharacters(text).replace(/[‘’ʼ]/g, "'").trim().toLowerCase();
+
+/** Excludes quoted and non-ASCII addresses, which Firebase Auth or an SMTP server may refuse. */
+const isDeliverableEmail = (email) => /^[!#-~]+$/.test(email) && isEmail(email);
+
 export const emailSchema = z.strictObject({
   email: z
     .string()
-    .transform(removeInvisibleCharacters)
-    .pipe(z.string().trim().toLowerCase().max(254, NOT_AN_EMAIL))
-    .pipe(z.string().email(NOT_AN_EMAIL)),
+    .transform(normalizeEmail)
+    .refine(isDeliverableEmail, NOT_AN_EMAIL),
 });
 
 export const codeSchema = emailSchema.extend({
@@ -53,7 +60,10 @@ export const codeSchema = emailSchema.extend({
 });
 
 export const contactSchema = z.strictObject({
-  name: lineField(80, "Enter your name."),
+  name: lineField(80, "Enter your name.").refine(
+    (name) => /\p{L}/u.test(name),
+    "Enter your name.",
+  ),
   phone: typed(readPhone, z.string({ message: "Enter your phone number." })),
 });
 

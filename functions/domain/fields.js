@@ -53,8 +53,9 @@ export const typed = (read, field) =>
     .string()
     .transform((text, context) => {
       if (text.trim() === "") return null;
-      const { value, problem } = read(text);
-      if (problem) context.addIssue({ code: "custom", message: problem });
+      const { value, validationError } = read(text);
+      if (validationError)
+        context.addIssue({ code: "custom", message: validationError });
       return value;
     })
     .pipe(field);

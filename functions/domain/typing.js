@@ -1,18 +1,35 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
+import numberToWords from "number-to-words";
 import { groupDigits, removeInvisibleCharacters } from "./words.js";
 
 // Each reader takes text as a person typed it and returns { value } or
-// { problem }. None guesses: ambiguous text is a problem that names its cause.
+// { validationError }. None guesses: ambiguous text gets a message that names its cause.
 
-const LONGEST = 40;
-const ZEROS = { k: 3, thousand: 3, m: 6, mm: 6, mil: 6, million: 6 };
+export const SQUARE_FEET_PER_ACRE = 43_560;
+
+const MAX_TEXT_LENGTH = 40;
+const EXPONENTS = { k: 3, thousand: 3, m: 6, mm: 6, mil: 6, million: 6 };
 const FIGURE = /^([\d., ]*\d[.,]?) ?(k|thousand|m|mm|mil|million)?$/;
-const WHOLE = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+)$/;
+const INTEGER = /^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+)$/;
 
 const NEGATIVE = /^[-\u2212] ?\$?\d/;
-const RANGE = /^[\d.,]+ ?k? ?([-\u2013\u2014]|to) ?\$?[\d.,]+ ?k?$/;
+const RANGE = /^[\d.,]+ ?[km]? ?([-~\u2013\u2014]|to) ?\$?[\d.,]+ ?[km]?$/;
+
+const APPROXIMATION_PREFIX =
+  /^([~≈±]|\+\/-|about|around|approx(imately|\.)?|est\.?) ?/;
+const APPROXIMATION_SUFFIX = / ?(\+|±|\+\/-|-?ish|obo)$/;
+
+const ONE_HALF = /(\s?½|(^|[\s-])1\/2| and a half)(?!\d)/;
+const NUMBER_WORDS = new Map(
+  Array.from({ length: 51 }, (_, number) => [
+    numberToWords.toWords(number),
+    number,
+  ]),
+);
 
 const DOLLARS = {
-  labels: /^(usd? ?\$|usd|\$)|(\$|usd|dollars?|(\/ ?|per |a )mo(nth|\.)?)$/g,
+  labels:
+    /^(usd? ?\$|usd|\$)|(\$|usd|dollars?|monthly|(\/ ?|per |a )mo(nth|\.)?)$/g,
   hasThousands: true,
 };
 
@@ -23,6 +40,7 @@ const UNITS = {
     labels: /(sq\.? ?f(ee)?t\.?|square f(ee|oo)t|s\.?f\.?|ft[2²])$/,
     hasThousands: true,
   },
+  acres: { labels: /ac(res?|\.)?$/ },
   beds: { labels: /(bed(room)?s?|bds?|br)$/ },
   baths: { labels: /(bath(room)?s?|ba)$/ },
   miles: { labels: /mi(les?|\.)?$/ },
@@ -40,106 +58,138 @@ const normalizeText = (text) =>
     .trim()
     .toLowerCase();
 
+const removeApproximation = (text) =>
+  text.replace(APPROXIMATION_PREFIX, "").replace(APPROXIMATION_SUFFIX, "");
+
 function describeUnreadableNumber(text, example) {
   if (NEGATIVE.test(text)) return "This can’t be negative.";
   if (RANGE.test(text)) return "Enter one number, not a range.";
   return `Enter a number, like ${example}.`;
 }
 
-function readFigure(text, { labels, hasThousands, example }) {
-  const typed = normalizeText(text);
-  if (typed.length > LONGEST)
-    return { problem: `That’s too long. Enter a number, like ${example}.` };
-
-  const unlabeled = typed.replace(labels, "").trim();
-  const match = FIGURE.exec(unlabeled);
-  if (!match) return { problem: describeUnreadableNumber(unlabeled, example) };
-
-  const [whole, fraction = "", ...more] = match[1].split(".");
-  const zeros = ZEROS[match[2]] ?? 0;
-  const periodMayGroup =
-    hasThousands && !zeros && fraction.length === 3 && /^[1-9]/.test(whole);
-  if (more.length > 0 || /\D/.test(fraction) || periodMayGroup) {
+function readFigure(rawText, { labels, hasThousands, example }) {
+  const text = normalizeText(rawText);
+  if (text.length > MAX_TEXT_LENGTH)
     return {
-      problem: `The period in “${typed}” could mean thousands or a decimal. Write it like ${example}.`,
+      validationError: `That’s too long. Enter a number, like ${example}.`,
+    };
+
+  // An approximation can stand on either side of the unit: "~$1,000+/mo".
+  const unlabeledText = removeApproximation(
+    removeApproximation(text).replace(labels, "").trim(),
+  );
+  const match = FIGURE.exec(unlabeledText);
+  if (!match)
+    return {
+      validationError: describeUnreadableNumber(unlabeledText, example),
+    };
+
+  const [integerPart, fraction = "", ...extraParts] = match[1].split(".");
+  const exponent = EXPONENTS[match[2]] ?? 0;
+  const isPeriodAmbiguous =
+    hasThousands &&
+    !exponent &&
+    fraction.length === 3 &&
+    /^[1-9]/.test(integerPart);
+  if (extraParts.length > 0 || /\D/.test(fraction) || isPeriodAmbiguous) {
+    return {
+      validationError: `The period in “${text}” could mean thousands or a decimal. Write it like ${example}.`,
     };
   }
-  if (!WHOLE.test(whole)) {
-    const mark = whole.includes(",") ? "comma" : "space";
+  if (!INTEGER.test(integerPart)) {
+    const separator = integerPart.includes(",") ? "comma" : "space";
     return {
-      problem: `The ${mark} in “${typed}” isn’t before a group of three digits. Write it like ${example}.`,
+      validationError: `The ${separator} in “${text}” isn’t before a group of three digits. Write it like ${example}.`,
     };
   }
   const value = Number(
-    `${whole.replace(/\D/g, "") || 0}.${fraction || 0}e${zeros}`,
+    `${integerPart.replace(/\D/g, "") || 0}.${fraction || 0}e${exponent}`,
   );
   return value > Number.MAX_SAFE_INTEGER
-    ? { problem: "That number is too large." }
+    ? { validationError: "That number is too large." }
     : { value };
 }
 
-export function readDollars(text) {
-  const read = readFigure(text, { ...DOLLARS, example: "125,000 or 125k" });
-  return read.problem || Number.isInteger(read.value)
-    ? read
-    : { problem: "Use whole dollars, without cents." };
-}
+const createDollarsReader = (example) => (text) => {
+  const result = readFigure(text, { ...DOLLARS, example });
+  return result.validationError || Number.isInteger(result.value)
+    ? result
+    : { validationError: "Use whole dollars, without cents." };
+};
+
+export const readDollars = createDollarsReader("125,000");
+export const readMonthlyRent = createDollarsReader("1,200");
 
 export const parseDollars = (text) => readDollars(String(text)).value ?? null;
-
-const ONE_HALF = /(\s?½|(^|[\s-])1\/2)(?!\d)/;
 
 /** Returns a reader for a number in `unit`, a key of UNITS. Its messages quote `example`. */
 export const readQuantity =
   (example, unit = "unspecified") =>
   (text) =>
-    readFigure(text.replace(ONE_HALF, ".5"), { ...UNITS[unit], example });
+    readFigure(
+      normalizeText(text)
+        .replace(/^[a-z-]+/, (word) => NUMBER_WORDS.get(word) ?? word)
+        .replace(ONE_HALF, ".5"),
+      { ...UNITS[unit], example },
+    );
+
+const isInAcres = (text) => /\bacres?\b|\d ?ac/.test(normalizeText(text));
 
 export const readSquareFeet = (text) =>
-  /\bacres?\b|\d ?ac/.test(normalizeText(text))
-    ? { problem: "Enter square feet, not acres. One acre is 43,560 sq ft." }
+  isInAcres(text)
+    ? {
+        validationError:
+          "Enter square feet, not acres. One acre is 43,560 sq ft.",
+      }
     : readQuantity("1,420", "sqft")(text);
 
-export function readPhone(text) {
-  const typed = normalizeText(text).replace(/^tel:/, "");
-  if (/\d.?.?(x|ext\.?|extension|#) ?\d+$/.test(typed)) {
-    return { problem: "Leave off the extension and give a direct number." };
-  }
-  const match = /^(?:\+?1|001)?([2-9]\d{9})$/.exec(
-    typed.replace(/[\s()./\u2010-\u2015\u2212-]/g, ""),
-  );
-  return match
-    ? { value: `+1${match[1]}` }
-    : { problem: "Enter a 10-digit US phone number, like (614) 555-0142." };
+/** Reads acres if the text names them, or else square feet. The value is in square feet. */
+export function readLotSize(text) {
+  if (!isInAcres(text)) return readQuantity("7,500", "sqft")(text);
+  const result = readQuantity("0.25", "acres")(text);
+  return result.validationError
+    ? result
+    : { value: Math.round(result.value * SQUARE_FEET_PER_ACRE) };
+}
+
+// In "3/2/2", the last number is the garage.
+const BEDS_AND_BATHS =
+  /^(\d{1,2}) ?(?:(?:bed(?:room)?s?|bds?|br) ?[/,]?|\/) ?(\d{1,2}(?:\.\d+)?) ?(?:bath(?:room)?s?|ba)?(?: ?\/ ?\d)?$/;
+
+/** Returns the texts { beds, baths } of "3/2" or "3 bd, 2 ba", or null for any other text. */
+export function splitBedsAndBaths(text) {
+  const match = BEDS_AND_BATHS.exec(normalizeText(text));
+  return match && { beds: match[1], baths: match[2] };
+}
+
+export function readPhone(rawText) {
+  const text = normalizeText(rawText).replace(/^tel:/, "");
+  if (/\d.?.?(x|ext\.?|extension|#) ?\d+$/.test(text))
+    return {
+      validationError: "Leave off the extension and give a direct number.",
+    };
+
+  const phone = parsePhoneNumberFromString(text.replace(/^00/, "+"), {
+    defaultCountry: "US",
+    extract: false,
+  });
+  if (!phone || !/^\+1\d{10}$/.test(phone.number))
+    return {
+      validationError: "Enter a 10-digit US phone number, like (614) 555-0142.",
+    };
+  return phone.isValid()
+    ? { value: phone.number }
+    : {
+        validationError:
+          "No US phone number starts that way. Check the first six digits.",
+      };
 }
 
 export function readZip(text) {
   const match = /^(\d{5})(?: ?-? ?\d{4})?$/.exec(normalizeText(text));
   return match
     ? { value: match[1] }
-    : { problem: "Enter a five-digit ZIP code." };
-}
-
-function differsByOneDigit(first, second) {
-  const [short, long] =
-    first.length < second.length ? [first, second] : [second, first];
-  return [...long].some(
-    (character, at) =>
-      character !== "," && long.slice(0, at) + long.slice(at + 1) === short,
-  );
-}
-
-/**
- * Adds thousands separators while someone types. It moves only commas that it
- * could have put there itself, so "12,50" stays as typed and gets its message.
- */
-export function withLiveSeparators(previous, next) {
-  const digits = next.replace(/,/g, "");
-  if (!/^[1-9]\d*$/.test(digits) || next.length > LONGEST) return next;
-  const wasGrouped = previous === groupDigits(previous.replace(/,/g, ""));
-  const isOurs =
-    next === digits || (wasGrouped && differsByOneDigit(previous, next));
-  return isOurs ? groupDigits(digits) : next;
+    : { validationError: "Enter a five-digit ZIP code." };
 }
 
 /** A stored number as the text of a field. */

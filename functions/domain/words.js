@@ -19,8 +19,14 @@ export const joinSentences = (...parts) => parts.filter(Boolean).join(" ");
 /** Removes the zero-width and direction marks that pasted text often carries. */
 export const removeInvisibleCharacters = (text) => text.replace(/\p{Cf}/gu, "");
 
-export const tidyLine = (text) =>
-  text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, " ").trim();
+/** Excludes the Hangul fillers and the blank Braille pattern, which draw nothing. */
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]/u;
+
+/** Collapses whitespace. Text with no visible character becomes empty. */
+export function tidyLine(text) {
+  const line = text.replace(/[\s\p{Cc}\p{Cs}\u200b]+/gu, " ").trim();
+  return VISIBLE_CHARACTER.test(line) ? line : "";
+}
 
 export const tidyParagraphs = (text) =>
   text

@@ -28,11 +28,16 @@ describe("readPhone", () => {
     ["614 555 01423", /10-digit/],
     ["+44 20 7946 0958", /US phone/],
     ["+61 4555 0142", /US phone/],
+    ["614-055-0142", /first six digits/],
+    ["614-155-0142", /first six digits/],
+    ["999-555-0142", /first six digits/],
     ["614-555-0142 x12", /extension/],
     ["614-555-0142, ext. 12", /extension/],
     ["614-555-0142 extension 12", /extension/],
   ])("%j gives a message matching %p", (text, cause) => {
-    expect(readPhone(text)).toEqual({ problem: expect.stringMatching(cause) });
+    expect(readPhone(text)).toEqual({
+      validationError: expect.stringMatching(cause),
+    });
   });
 });
 
@@ -46,15 +51,27 @@ describe("emailSchema", () => {
     expect(emailSchema.parse({ email })).toEqual({ email: "pat@example.com" });
   });
 
-  test("keeps a plus tag and an apostrophe", () => {
-    const email = "o'neil+deals@example.com";
+  test.each([
+    "o'neil+deals@example.com",
+    "j&m.homes@example.com",
+    "deals=ohio@example.com",
+    "cash$buyer#1@example.com",
+  ])("accepts %j", (email) => {
     expect(emailSchema.parse({ email })).toEqual({ email });
+  });
+
+  test("straightens a curly apostrophe", () => {
+    expect(emailSchema.parse({ email: "O’Neil@example.com" })).toEqual({
+      email: "o'neil@example.com",
+    });
   });
 
   test.each([
     ["blank text", ""],
     ["no top-level domain", "pat@example"],
     ["an inner space", "pat lee@example.com"],
+    ["a quoted name", '"pat,sam"@example.com'],
+    ["two periods in a row", "pat..lee@example.com"],
     ["two addresses", "pat@example.com, sam@example.com"],
     ["a line break", "pat@example.com\r\nBcc: sam@example.com"],
     ["255 characters", `${"a".repeat(243)}@example.com`],
@@ -95,6 +112,10 @@ describe("registrationSchema", () => {
   test.each([
     ["role", "reviewer"],
     ["name", " "],
+    ["name", "\u200d"],
+    ["name", "\u3164"],
+    ["name", "\u2800"],
+    ["name", "."],
     ["phone", ""],
   ])("refuses %s %j", (field, value) => {
     expect(
