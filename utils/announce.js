@@ -1,11 +1,15 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
 import { describeError, reportError } from "./errors";
 
 /** A short confirmation that shows over any screen and is read aloud. */
 export function announce(text) {
-  Toast.show({ text1: text });
+  // The library avoids the keyboard only on iOS.
+  Toast.show({
+    text1: text,
+    position: Keyboard.isVisible() ? "top" : "bottom",
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -14,6 +14,7 @@ export * from "./comps.js";
 export * from "./dealContent.js";
 export * from "./dealFieldRules.js";
 export * from "./dealForm.js";
+export * from "./digitGrouping.js";
 export * from "./errorReports.js";
 export * from "./fields.js";
 export * from "./geo.js";
