@@ -1,4 +1,3 @@
-import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
@@ -9,6 +8,7 @@ import { ActionError } from "@gablemark/domain";
 import { ACTIONS } from "./actions.js";
 import { followUpDealEvent } from "./deals/followUp.js";
 import { runScheduledJobs } from "./housekeeping.js";
+import { firebaseApp } from "./lib/firebaseApp.js";
 import { runAction } from "./lib/runAction.js";
 import { deliverNotification } from "./notifications/deliver.js";
 
@@ -17,11 +17,10 @@ const toHttpsError = ({ code, message, details, reason }) =>
 
 /** Returns every deployed function. `secrets` are bound to those that call one of the `adapters`. */
 export function createFunctions({ secrets = [], ...adapters }) {
-  const app = initializeApp();
   const createServer = () => ({
     ...adapters,
-    db: getFirestore(app),
-    auth: getAuth(app),
+    db: getFirestore(firebaseApp),
+    auth: getAuth(firebaseApp),
     now: Date.now(),
   });
 

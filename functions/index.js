@@ -4,8 +4,9 @@ import {
   defineString,
 } from "firebase-functions/params";
 import { createFunctions } from "./createFunctions.js";
+import { firebaseApp } from "./lib/firebaseApp.js";
 import { createMailer } from "./lib/mailer.js";
-import { mediaStore, pushSender } from "./operatorAdapters.js";
+import { createMediaStore, createPushSender } from "./operatorAdapters.js";
 
 const smtpHost = defineString("SMTP_HOST");
 const smtpPort = defineInt("SMTP_PORT", { default: 587 });
@@ -36,8 +37,8 @@ export const {
   housekeeping,
 } = createFunctions({
   mailer: { send: sendMail },
-  mediaStore,
-  pushSender,
+  mediaStore: createMediaStore(firebaseApp),
+  pushSender: createPushSender(firebaseApp),
   codeSecret: () => codeSecret.value(),
   secrets: [smtpPassword, codeSecret],
 });

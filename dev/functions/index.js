@@ -2,6 +2,7 @@ import "./stayLocal.js";
 import { getFirestore } from "firebase-admin/firestore";
 import { onCall } from "firebase-functions/v2/https";
 import { createFunctions } from "../../functions/createFunctions.js";
+import { firebaseApp } from "../../functions/lib/firebaseApp.js";
 import { createMailer } from "../../functions/lib/mailer.js";
 import { DEV_STACK, LOOPBACK, originOf, TEST_STACK } from "../stacks.js";
 import { createServerClient } from "../standInClient.js";
@@ -29,7 +30,7 @@ export const {
     from: "Gablemark <no-reply@example.com>",
   }),
   mediaStore: { remove: standIns.removeFile },
-  pushSender: createRelayPushSender({ getDb: getFirestore, standIns }),
+  pushSender: createRelayPushSender(firebaseApp, standIns),
   codeSecret: () => "for-the-emulators-only",
 });
 

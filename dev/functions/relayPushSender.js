@@ -1,10 +1,13 @@
-/** The server's half of PushSender. */
-export function createRelayPushSender({ getDb, standIns }) {
+import { getFirestore } from "firebase-admin/firestore";
+
+/** The server's half of PushSender. `app` is the initialized Firebase app. */
+export function createRelayPushSender(app, standIns) {
+  const db = getFirestore(app);
   return {
-    async send(userId, kind, dealId) {
-      const user = await getDb().collection("users").doc(userId).get();
-      const token = user.get("pushToken");
-      if (token) await standIns.push({ token, kind, dealId });
+    async send(userId, kind, dealId, { notificationId, title }) {
+      const token = (await db.doc(`users/${userId}`).get()).get("pushToken");
+      if (token)
+        await standIns.push({ token, kind, dealId, notificationId, title });
     },
   };
 }

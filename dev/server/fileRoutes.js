@@ -7,6 +7,13 @@ import { parseKey } from "./fileStore.js";
 
 const LINK_LIFE = "5m";
 
+/** Who may open a private file, besides its owner. */
+const READER_ROLES = {
+  paper: ["reviewer"],
+  funds: ["reviewer"],
+  attachment: ["reviewer", "wholesaler"],
+};
+
 const readBytes = express.raw({ type: () => true, limit: MOST_FILE_BYTES });
 const fileOf = (req) => parseKey(req.params.key.join("/"));
 
@@ -53,9 +60,9 @@ export function deviceFileRoutes({ files, auth }) {
     })
     .post("/signatures/*key", async (req, res) => {
       const { uid, role } = await callerOf(req);
-      const { key, owner } = fileOf(req);
-      if (uid !== owner && role !== "reviewer") {
-        throw createError(403, "Only its owner and reviewers can open it.");
+      const { key, kind, owner } = fileOf(req);
+      if (uid !== owner && !READER_ROLES[kind]?.includes(role)) {
+        throw createError(403, `The role ${role} cannot open a ${kind} key.`);
       }
       const options = { subject: key, expiresIn: LINK_LIFE };
       res.json({ signature: jwt.sign({}, secret, options) });

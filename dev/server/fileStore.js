@@ -3,7 +3,7 @@ import path from "node:path";
 import createError from "http-errors";
 
 const KEY =
-  /^(?<kind>photo|paper|funds)\/(?<owner>[\w-]+)\/[\w-]+(\.thumb)?\.(jpg|png|pdf)$/;
+  /^(?<kind>photo|paper|funds|attachment)\/(?<owner>[\w-]+)\/[\w-]+(\.thumb)?\.(jpg|png|pdf)$/;
 
 export function parseKey(key) {
   const match = KEY.exec(key);

@@ -9,14 +9,14 @@ export function createPushRelay(server) {
   const tokens = new WeakMap();
   const held = new Map();
 
-  function deliver({ token, kind, dealId = null }) {
+  function deliver({ token, ...push }) {
     const sockets = [...relay.clients].filter(
       (socket) =>
         tokens.get(socket) === token && socket.readyState === WebSocket.OPEN,
     );
     held.delete(token);
-    if (sockets.length === 0) held.set(token, { token, kind, dealId });
-    for (const socket of sockets) socket.send(JSON.stringify({ kind, dealId }));
+    if (sockets.length === 0) held.set(token, { token, ...push });
+    for (const socket of sockets) socket.send(JSON.stringify(push));
   }
 
   relay.on("connection", (socket, req) => {

@@ -14,8 +14,12 @@ const isRecipientRejected = (error) =>
   error.command === "RCPT TO" && error.responseCode >= 500;
 
 const CHANNELS = {
-  async push({ pushSender }, user, { kind, dealId }) {
-    if (user.pushToken) await pushSender?.send(user.id, kind, dealId);
+  async push({ pushSender }, user, { id, kind, dealId, title }) {
+    if (user.pushToken)
+      await pushSender?.send(user.id, kind, dealId, {
+        notificationId: id,
+        title,
+      });
   },
   async email(server, user, notification) {
     const { dealId, adviceVersion } = notification;

@@ -5,9 +5,12 @@ import { randomUUID } from "node:crypto";
  * runs before each test and returns:
  *
  * - `store`: the implementation.
+ * - `firebaseApp`: an Admin SDK app for the emulators. It is not the default app.
+ * - `createServer(firebaseApp)`: returns the server's half, `{ remove }`.
  * - `signInAs(role)`: makes a new user the store's user; returns their uid.
  * - `pick(text)`: the URI of a file on the device that holds `text`.
  * - `read(url)`: the text at a URL, with no credentials; rejects if there is none.
+ * - `expireUrls()`, if the store's URLs expire: invalidates those issued so far.
  */
 export function mediaStoreContract(setUp) {
   let kit;
@@ -89,9 +92,35 @@ export function mediaStoreContract(setUp) {
     expect(seen.at(-1)).toBe(1);
   });
 
-  test("a photo keeps its URL, so that it can be cached", async () => {
+  test.each([
+    ["wholesaler", "first"],
+    ["buyer", "refused"],
+  ])(
+    "a %s who opens a reviewer's attachment gets %j",
+    async (role, expected) => {
+      owner = await kit.signInAs("reviewer");
+      const key = newKey("attachment", "pdf");
+      await put(key, "first");
+      await kit.signInAs(role);
+      expect(await open(key).catch(() => "refused")).toBe(expected);
+    },
+  );
+
+  // The app caches a photo by its key, and calls getUrl again when a URL fails.
+  test("getUrl gives a working URL after the earlier ones expired", async () => {
     const key = newKey("photo", "jpg");
     await put(key, "first");
-    expect(await kit.store.getUrl(key)).toBe(await kit.store.getUrl(key));
+    await kit.store.getUrl(key);
+    await kit.expireUrls?.();
+    expect(await open(key)).toBe("first");
+  });
+
+  test("the server's half removes any user's file, also a second time", async () => {
+    const key = newKey("paper", "pdf");
+    await put(key, "first");
+    const server = kit.createServer(kit.firebaseApp);
+    await server.remove(key);
+    await server.remove(key);
+    await expect(open(key)).rejects.toThrow();
   });
 }

@@ -1,4 +1,3 @@
-import { NOTIFICATION_KINDS } from "@gablemark/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import * as Notifications from "expo-notifications";
@@ -8,9 +7,9 @@ import { createRelayLine } from "./pushRelay";
 const TOKEN_KEY = "dev.pushToken";
 const CHANNEL_ID = "updates";
 
-const show = (push) =>
+const showPush = ({ title, ...push }) =>
   Notifications.scheduleNotificationAsync({
-    content: { title: NOTIFICATION_KINDS[push.kind].title, data: push },
+    content: { title, data: push },
     trigger: { channelId: CHANNEL_ID },
   });
 
@@ -27,7 +26,7 @@ async function askPermission() {
 
 /** Shows what the relay sends as local notifications, while the app runs. */
 export function createPhonePushSender({ origin }) {
-  const line = createRelayLine(origin, show);
+  const line = createRelayLine(origin, showPush);
 
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -39,6 +38,8 @@ export function createPhonePushSender({ origin }) {
   });
 
   return {
+    getPermission: async () =>
+      (await Notifications.getPermissionsAsync()).status,
     async register() {
       if (!(await askPermission())) return null;
       const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
@@ -46,11 +47,22 @@ export function createPhonePushSender({ origin }) {
       line.open(token);
       return token;
     },
+    async unregister() {
+      line.close();
+      await AsyncStorage.removeItem(TOKEN_KEY);
+      await Notifications.dismissAllNotificationsAsync();
+    },
     onOpen(listener) {
+      function handleResponse({ notification }) {
+        // Otherwise the next listener would receive it again.
+        Notifications.clearLastNotificationResponse();
+        listener(notification.request.content.data);
+      }
       const subscription =
-        Notifications.addNotificationResponseReceivedListener(
-          ({ notification }) => listener(notification.request.content.data),
-        );
+        Notifications.addNotificationResponseReceivedListener(handleResponse);
+      // A push that launched the app was tapped before any listener existed.
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
       return () => subscription.remove();
     },
     close: line.close,

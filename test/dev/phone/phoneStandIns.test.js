@@ -1,4 +1,3 @@
-import { NOTIFICATION_KINDS } from "@gablemark/domain";
 import { randomUUID } from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 import * as Notifications from "expo-notifications";
@@ -19,6 +18,10 @@ jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -37,10 +40,10 @@ function pick(text) {
 
 describe("the phone's MediaStore", () => {
   function setUp() {
-    const { server, signInAs } = connectFileServer();
+    const { server, ...kit } = connectFileServer();
     return {
       store: createPhoneMediaStore(server),
-      signInAs,
+      ...kit,
       pick,
       read: (url) =>
         url.startsWith("file:") ? new File(url).text() : download(url),
@@ -72,6 +75,13 @@ describe("the phone's PushSender", () => {
   pushSenderContract(() => {
     const relay = connectRelay();
     const listeners = new Set();
+    let lastResponse = null;
+    Notifications.getLastNotificationResponse.mockImplementation(
+      () => lastResponse,
+    );
+    Notifications.clearLastNotificationResponse.mockImplementation(() => {
+      lastResponse = null;
+    });
     Notifications.addNotificationResponseReceivedListener.mockImplementation(
       (listener) => {
         listeners.add(listener);
@@ -79,12 +89,10 @@ describe("the phone's PushSender", () => {
       },
     );
     Notifications.scheduleNotificationAsync.mockImplementation((request) =>
-      relay.shown(() => {
-        const { title, data } = request.content;
-        expect(title).toBe(NOTIFICATION_KINDS[data.kind].title);
-        listeners.forEach((listener) =>
-          listener({ notification: { request } }),
-        );
+      relay.onShow(request.content.title, () => {
+        const response = { notification: { request } };
+        lastResponse = response;
+        listeners.forEach((listener) => listener(response));
       }),
     );
     app = createPhonePushSender({ origin });

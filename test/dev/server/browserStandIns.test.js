@@ -14,10 +14,10 @@ globalThis.WebSocket = DeviceSocket;
 
 describe("the browser's MediaStore", () => {
   mediaStoreContract(() => {
-    const { server, signInAs } = connectFileServer();
+    const { server, ...kit } = connectFileServer();
     return {
       store: createBrowserMediaStore(server),
-      signInAs,
+      ...kit,
       pick: (text) => URL.createObjectURL(new Blob([text])),
       read: download,
     };
@@ -36,8 +36,9 @@ describe("the browser's PushSender", () => {
       tabStorage: {
         getItem: (key) => items.get(key),
         setItem: (key, value) => items.set(key, value),
+        removeItem: (key) => items.delete(key),
       },
-      show: (push, open) => relay.shown(open),
+      show: ({ title }, tap) => relay.onShow(title, tap),
     });
     return { ...relay, app };
   });

@@ -1,0 +1,62 @@
+import { error as logError } from "firebase-functions/logger";
+import { mediaOwner, storedKeys } from "@gablemark/domain";
+import { forEachPage } from "../lib/paging.js";
+import { settleAll } from "../lib/settleAll.js";
+import { countOf } from "../lib/store.js";
+
+// Each file that is left to remove has a document, which is deleted once the
+// MediaStore has removed it. An interrupted run therefore loses no progress.
+
+const CONCURRENT_REMOVAL_COUNT = 20;
+
+const getRemovalRef = ({ db }, key) =>
+  db.doc(`fileRemovals/${encodeURIComponent(key)}`);
+
+/** Without `ownerId`, the query covers every account. */
+function buildRemovalsQuery({ db }, ownerId) {
+  const removals = db.collection("fileRemovals");
+  return ownerId ? removals.where("ownerId", "==", ownerId) : removals;
+}
+
+/** Call this before deleting the documents that hold `keys`. A photo's thumbnail is included. */
+export async function scheduleFileRemoval(server, keys) {
+  const writer = server.db.bulkWriter();
+  const writes = [...new Set(keys)]
+    .flatMap(storedKeys)
+    .map((key) =>
+      writer.set(getRemovalRef(server, key), { key, ownerId: mediaOwner(key) }),
+    );
+  await settleAll([...writes, writer.close()]);
+}
+
+export const countScheduledFiles = (server, ownerId) =>
+  countOf(buildRemovalsQuery(server, ownerId));
+
+/** Removes the scheduled files of one account or of all, and logs an error if any remains. */
+export async function removeScheduledFiles(server, ownerId) {
+  let fileCount = 0;
+  let cause = "The server has no MediaStore";
+
+  async function removeFile({ key }) {
+    try {
+      await server.mediaStore.remove(key);
+    } catch (error) {
+      fileCount++;
+      cause = error.code ?? error.name;
+      return;
+    }
+    await getRemovalRef(server, key).delete();
+  }
+
+  if (server.mediaStore) {
+    await forEachPage(
+      buildRemovalsQuery(server, ownerId),
+      CONCURRENT_REMOVAL_COUNT,
+      (removals) => settleAll(removals.map(removeFile)),
+    );
+  } else {
+    fileCount = await countScheduledFiles(server, ownerId);
+  }
+  if (fileCount > 0)
+    logError("Files of deleted accounts remain", { fileCount, cause });
+}
