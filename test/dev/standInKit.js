@@ -6,8 +6,8 @@ import { createRelayPushSender } from "../../dev/functions/relayPushSender.js";
 import { request } from "../../dev/request.js";
 import { createServerClient } from "../../dev/standInClient.js";
 import {
+  adminApp,
   adminAuth,
-  adminDb,
   sessionFor,
   urlOf,
 } from "../support/stack/index.js";
@@ -35,6 +35,8 @@ export function connectFileServer() {
   let session;
   return {
     server: createFileServer({ origin, getIdToken: () => session.idToken }),
+    firebaseApp: adminApp(),
+    createServer: () => ({ remove: createServerClient(origin).removeFile }),
     async signInAs(role) {
       session = await newSession(role);
       return session.uid;
@@ -42,21 +44,19 @@ export function connectFileServer() {
   };
 }
 
-/** A PushSender kit without its `app`, which calls `shown(tap)` for each push. */
+/** A PushSender kit without its `app`, which calls `onShow(title, tap)` for each push. */
 export function connectRelay() {
   const screen = new EventEmitter();
   const pushes = on(screen, "push");
   return {
-    server: createRelayPushSender({
-      getDb: adminDb,
-      standIns: createServerClient(origin),
-    }),
-    saveToken: (userId, pushToken) =>
-      adminDb().doc(`users/${userId}`).set({ pushToken }),
-    shown: (tap) => screen.emit("push", tap),
+    firebaseApp: adminApp(),
+    createServer: (firebaseApp) =>
+      createRelayPushSender(firebaseApp, createServerClient(origin)),
+    onShow: (title, tap) => screen.emit("push", title, tap),
     async tapNext() {
-      const [tap] = (await pushes.next()).value;
+      const [title, tap] = (await pushes.next()).value;
       tap();
+      return title;
     },
   };
 }

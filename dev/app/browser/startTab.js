@@ -1,4 +1,3 @@
-import { NOTIFICATION_KINDS } from "@gablemark/domain";
 import {
   browserSessionPersistence,
   signInWithCustomToken,
@@ -41,11 +40,11 @@ export async function startTab(stack) {
     pushSender: createBrowserPushSender({
       origin,
       tabStorage: sessionStorage,
-      show: ({ kind }, onPress) =>
+      show: ({ title }, onPress) =>
         showBanner({
           testID: "push-banner",
           icon: "notifications",
-          title: NOTIFICATION_KINDS[kind].title,
+          title,
           detail: "Gablemark · Tap to open",
           onPress,
         }),

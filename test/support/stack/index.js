@@ -26,7 +26,7 @@ export const urlOf = (service) => originOf(TEST_STACK, service);
 
 const standIns = createServerClient(urlOf("standIns"));
 
-const adminApp = () =>
+export const adminApp = () =>
   getApps().find(({ name }) => name === APP_NAME) ??
   initializeApp({ projectId: PROJECT_ID }, APP_NAME);
 
