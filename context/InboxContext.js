@@ -1,52 +1,38 @@
 import { useEffect, useMemo, useState } from "react";
-import {
-  MOST_UNREAD_COUNTED,
-  buildUnreadQuery,
-} from "../services/InboxService";
+import { buildUnreadQuery, MAX_UNREAD_COUNT } from "../services/InboxService";
 import { reportError } from "../utils/errors";
 import { useAdapters } from "./AdaptersContext";
-import { useConnectivity } from "./ConnectivityContext";
 import createRequiredContext from "./createRequiredContext";
 import { useSession } from "./SessionContext";
 
 const [InboxContext, useInbox] = createRequiredContext("Inbox");
 
+/** `unread` is the count to show on the bell, and `confirmed` is true while it is the server's current one. */
 function InboxProvider({ children }) {
-  const { backend, pushSender } = useAdapters();
+  const { backend } = useAdapters();
   const { uid } = useSession();
-  const { isOnline } = useConnectivity();
-  const [unread, setUnread] = useState(0);
-  const [pushToken, setPushToken] = useState(null);
+  const [count, setCount] = useState(0);
+  const [confirmed, setConfirmed] = useState(false);
 
   useEffect(
     () =>
       backend.watch(
-        { ...buildUnreadQuery(uid), limit: MOST_UNREAD_COUNTED + 1 },
-        ({ data }) => setUnread(data.length),
+        { ...buildUnreadQuery(uid), limit: MAX_UNREAD_COUNT + 1 },
+        (snapshot) => {
+          setCount(snapshot.data.length);
+          setConfirmed(snapshot.confirmed);
+        },
         (error) => reportError(error, "watchUnread"),
       ),
     [backend, uid],
   );
 
-  useEffect(() => {
-    pushSender
-      ?.register()
-      .then(setPushToken, (error) => reportError(error, "registerPush"));
-  }, [pushSender]);
-
-  useEffect(() => {
-    if (pushToken && isOnline)
-      backend
-        .call("accounts.attachPushToken", { pushToken })
-        .catch((error) => reportError(error, "attachPushToken"));
-  }, [backend, pushToken, isOnline]);
-
   const value = useMemo(
     () => ({
-      pushToken,
-      unread: unread > MOST_UNREAD_COUNTED ? `${MOST_UNREAD_COUNTED}+` : unread,
+      unread: count > MAX_UNREAD_COUNT ? `${MAX_UNREAD_COUNT}+` : count,
+      confirmed,
     }),
-    [unread, pushToken],
+    [count, confirmed],
   );
   return <InboxContext value={value}>{children}</InboxContext>;
 }

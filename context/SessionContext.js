@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { buildUserQuery } from "../services/AccountService";
+import eraseUserData from "../services/eraseUserData";
 import {
   clearCachedData,
   createUserStorage,
   readStoredProfile,
 } from "../services/StorageService";
-import { dropWaitingFiles } from "../services/UploadService";
 import { reportError, settleAndReport } from "../utils/errors";
 import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
@@ -127,15 +127,7 @@ function SessionProvider({ children }) {
 
   /** Erases the user's data from the device and signs out, even if a cleanup step fails. */
   const leaveDevice = useCallback(async () => {
-    // Runs first, because the list of waiting files is in `storage`.
-    await settleAndReport(
-      [dropWaitingFiles({ device, storage })],
-      "dropWaitingFiles",
-    );
-    await settleAndReport(
-      [storage.erase(), device.deleteSharedFiles()],
-      "eraseDeviceData",
-    );
+    await eraseUserData({ device, storage });
     await backend.signOut();
   }, [backend, device, storage]);
 

@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import {
@@ -11,12 +12,15 @@ import usePaged from "./usePaged";
 export const useNotifications = () =>
   usePaged(buildInboxQuery(useSession().uid));
 
+const handleMarkError = (error) => announceFailure(error, "markRead");
+
 export function useMarkRead() {
   const { backend } = useAdapters();
-  const { uid } = useSession();
-  const handleError = (error) => announceFailure(error, "markRead");
-  return {
-    markRead: (id) => markRead(backend, id).catch(handleError),
-    markAllRead: () => markAllRead(backend, uid).catch(handleError),
-  };
+  return useMemo(
+    () => ({
+      markRead: (id) => markRead(backend, id).catch(handleMarkError),
+      markAllRead: () => markAllRead(backend).catch(handleMarkError),
+    }),
+    [backend],
+  );
 }

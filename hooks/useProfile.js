@@ -1,7 +1,9 @@
 import { useAdapters } from "../context/AdaptersContext";
+import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import { updateProfile } from "../services/AccountService";
-import { announceFailure } from "../utils/announce";
+import { setKindsEnabled } from "../services/InboxService";
+import { announce, announceFailure } from "../utils/announce";
 import useServerAction from "./useServerAction";
 import useTask from "./useTask";
 
@@ -14,14 +16,20 @@ export function useUpdateContact() {
   );
 }
 
-/** Returns a function that saves the notification kinds muted on a channel. */
-export function useSaveMutedKinds() {
+/** A task that turns the notification `kinds` on or off for a channel. It announces a failure itself. */
+export function useSetNotificationsEnabled(channel, kinds) {
   const { backend } = useAdapters();
+  const { isOnline } = useConnectivity();
   const { uid } = useSession();
-  return (channel, kinds) =>
-    updateProfile(backend, uid, {
-      [`notificationSettings.muted.${channel}`]: kinds,
-    }).catch((error) => announceFailure(error, "saveMutedKinds"));
+  return useTask(async (isEnabled) => {
+    if (!isOnline) {
+      announce("You’re offline. Changing this needs a connection.");
+      return;
+    }
+    await setKindsEnabled(backend, uid, { channel, kinds, isEnabled }).catch(
+      (error) => announceFailure(error, "setKindsEnabled"),
+    );
+  });
 }
 
 export const useRegister = () => useServerAction("accounts.register");

@@ -7,6 +7,9 @@ import { describeError, reportError } from "../utils/errors";
 const LOADING = { status: "loading", data: undefined, confirmed: false };
 const MAX_CACHED_ROWS = 60;
 
+/** A denial ends a listener, and nothing announces that access is back, as when a deal goes live again. */
+const RESUBSCRIBE_DELAY_MS = 4000;
+
 /** An earlier release may have written the cached `data`. */
 function fillCachedDefaults(query, data) {
   if (query.doc) return fillDocumentDefaults(query.doc.split("/").at(-2), data);
@@ -32,6 +35,9 @@ export default function useSubscription(query, { cacheKey } = {}) {
   const subscribe = useEffectEvent(() => {
     if (!query) return undefined;
     let isSettled = false;
+    let isDenied = false;
+    let unsubscribe;
+    let resubscribeTimer;
     const setResult = (result) =>
       setState({ ...LOADING, ...result, identity, limit });
 
@@ -43,8 +49,10 @@ export default function useSubscription(query, { cacheKey } = {}) {
 
     function handleSnapshot({ data, confirmed }) {
       const isCachedDocument = query.doc && data;
-      if (!confirmed && !isSettled && !isCachedDocument) return;
+      const canShowUnconfirmed = !isDenied && (isSettled || isCachedDocument);
+      if (!confirmed && !canShowUnconfirmed) return;
       isSettled = true;
+      isDenied = false;
       setResult({ status: "ready", data, confirmed });
       if (cacheKey && confirmed)
         storage.writeCache(
@@ -53,21 +61,33 @@ export default function useSubscription(query, { cacheKey } = {}) {
         );
     }
 
+    function handleDenial() {
+      resubscribeTimer = setTimeout(startListener, RESUBSCRIBE_DELAY_MS);
+      if (isDenied) return;
+      isDenied = true;
+      if (cacheKey) storage.clearCache(cacheKey);
+      setResult({ status: "denied" });
+    }
+
     function handleError(error) {
       isSettled = true;
       if (error.code === "permission-denied") {
-        if (cacheKey) storage.clearCache(cacheKey);
-        setResult({ status: "denied" });
+        handleDenial();
       } else {
         reportError(error, "subscribe");
         setResult({ status: "failed", error: describeError(error) });
       }
     }
 
+    function startListener() {
+      unsubscribe = backend.watch(query, handleSnapshot, handleError);
+    }
+
     if (cacheKey && state.identity !== identity) loadCache();
-    const unsubscribe = backend.watch(query, handleSnapshot, handleError);
+    startListener();
     return () => {
       isSettled = true;
+      clearTimeout(resubscribeTimer);
       unsubscribe();
     };
   });

@@ -1,5 +1,5 @@
 /** The bell counts this far and then says "9+". */
-export const MOST_UNREAD_COUNTED = 9;
+export const MAX_UNREAD_COUNT = 9;
 
 export const buildInboxQuery = (uid) => ({
   collection: "notifications",
@@ -18,7 +18,25 @@ export const buildUnreadQuery = (uid) => ({
 export const markRead = (backend, id) =>
   backend.update(`notifications/${id}`, { read: true });
 
-export async function markAllRead(backend, uid) {
-  const unread = await backend.list(buildUnreadQuery(uid));
-  await Promise.all(unread.map(({ id }) => markRead(backend, id)));
+/** Runs on the server: thousands of pending writes would block the app's thread. */
+export async function markAllRead(backend) {
+  let page;
+  do {
+    page = await backend.call("accounts.markInboxRead");
+  } while (page.hasMore);
 }
+
+/** Reads the current list first, so that a change from another switch or device stays. */
+export const setKindsEnabled = (backend, uid, { channel, kinds, isEnabled }) =>
+  backend.transact(async (transaction) => {
+    const path = `users/${uid}`;
+    const { notificationSettings } = await transaction.read(path);
+    const otherKinds = notificationSettings.muted[channel].filter(
+      (kind) => !kinds.includes(kind),
+    );
+    transaction.update(path, {
+      [`notificationSettings.muted.${channel}`]: isEnabled
+        ? otherKinds
+        : [...otherKinds, ...kinds],
+    });
+  });

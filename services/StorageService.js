@@ -6,6 +6,7 @@ import { reportError } from "../utils/errors";
 export const CACHE_BUDGET_CHARACTERS = 1_000_000;
 const CACHE_INDEX = "copy-sizes";
 const CACHED_DATA_KEY = /^gablemark\/[^/]+\/(profile$|copy)/;
+const USER_KEY = /^gablemark\/(?<uid>[^/]+)\//;
 const PROFILE_KEY = /^gablemark\/[^/]+\/profile$/;
 
 /** The stored profile of the user who is signed in, or null unless there is exactly one. */
@@ -16,6 +17,13 @@ export async function readStoredProfile() {
   return keys.length === 1
     ? JSON.parse(await AsyncStorage.getItem(keys[0]))
     : null;
+}
+
+/** The uid of each user who has data on this device. */
+export async function listStoredUids() {
+  const keys = await AsyncStorage.getAllKeys();
+  const uids = keys.map((key) => key.match(USER_KEY)?.groups.uid);
+  return [...new Set(uids.filter(Boolean))];
 }
 
 /** Removes every user's cached server data. Drafts and uploads, which may exist nowhere else, stay. */

@@ -1,72 +1,90 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { NOTIFICATION_KINDS, wantsNotice } from "@gablemark/domain";
-import { useAdapters } from "../../context/AdaptersContext";
-import { useConnectivity } from "../../context/ConnectivityContext";
+import { usePush } from "../../context/PushContext";
 import { useSession } from "../../context/SessionContext";
-import { useSaveMutedKinds } from "../../hooks/useProfile";
+import { useSetNotificationsEnabled } from "../../hooks/useProfile";
 import theme from "../../styles/theme";
-import { announce } from "../../utils/announce";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
-import { toggled } from "../common/PillGroup";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import { Row } from "../common/Stack";
 import Toggle from "../common/Toggle";
+import PushPermissionNotice from "./PushPermissionNotice";
+
+const CHANNEL_NAMES = { push: "Push", email: "Email" };
+
+/** Returns [setting, kinds] entries. Kinds with the same `setting` share one row. */
+function groupKindsBySetting(role) {
+  const kindsBySetting = {};
+  for (const [kind, { setting, roles }] of Object.entries(NOTIFICATION_KINDS)) {
+    if (!roles.includes(role)) continue;
+    kindsBySetting[setting] ??= [];
+    kindsBySetting[setting].push(kind);
+  }
+  return Object.entries(kindsBySetting);
+}
+
+/** Moves only once the server has saved the change. */
+function ChannelToggle({ setting, channel, kinds }) {
+  const { profile } = useSession();
+  const setEnabled = useSetNotificationsEnabled(channel, kinds);
+  return (
+    <View>
+      <View style={setEnabled.busy && styles.saving}>
+        <Toggle
+          label={`${setting}: ${CHANNEL_NAMES[channel]}`}
+          value={kinds.some((kind) => wantsNotice(profile, channel, kind))}
+          onChange={setEnabled.run}
+        />
+      </View>
+      {setEnabled.busy && (
+        <ActivityIndicator
+          aria-label="Saving"
+          color={theme.color.ink}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
 
 function NoticeSettings() {
-  const { pushSender } = useAdapters();
   const { profile } = useSession();
-  const saveMutedKinds = useSaveMutedKinds();
-  const { isOnline } = useConnectivity();
-  const channels = Object.entries({
-    ...(pushSender && { push: "Push" }),
-    email: "Email",
-  });
-  const kinds = Object.entries(NOTIFICATION_KINDS).filter(([, { roles }]) =>
-    roles.includes(profile.role),
-  );
-
-  function handleToggle(channel, kind) {
-    if (!isOnline)
-      return announce(
-        "You’re offline. Settings change once you’re back online.",
-      );
-    const muted = toggled(profile.notificationSettings.muted[channel], kind);
-    return saveMutedKinds(channel, muted);
-  }
+  const { permission } = usePush();
+  const channels = permission === "granted" ? ["push", "email"] : ["email"];
 
   return (
     <Section
       title="Notifications"
       action={
         <Row gap="md" aria-hidden style={styles.columnNames}>
-          {channels.map(([channel, name]) => (
+          {channels.map((channel) => (
             <AppText
               key={channel}
               variant="caption"
               align="center"
               style={styles.columnName}
             >
-              {name}
+              {CHANNEL_NAMES[channel]}
             </AppText>
           ))}
         </Row>
       }
     >
       <RowGroup>
-        {kinds.map(([kind, { setting }]) => (
+        {groupKindsBySetting(profile.role).map(([setting, kinds]) => (
           <ListRow
-            key={kind}
+            key={setting}
             title={setting}
             control={
               <Row gap="md">
-                {channels.map(([channel, name]) => (
-                  <Toggle
+                {channels.map((channel) => (
+                  <ChannelToggle
                     key={channel}
-                    label={`${setting}: ${name}`}
-                    value={wantsNotice(profile, channel, kind)}
-                    onChange={() => handleToggle(channel, kind)}
+                    setting={setting}
+                    channel={channel}
+                    kinds={kinds}
                   />
                 ))}
               </Row>
@@ -77,6 +95,7 @@ function NoticeSettings() {
       <AppText variant="caption">
         Everything reaches your inbox, whatever you turn off here.
       </AppText>
+      <PushPermissionNotice />
     </Section>
   );
 }
@@ -84,6 +103,7 @@ function NoticeSettings() {
 const styles = StyleSheet.create({
   columnNames: { paddingRight: theme.space.lg },
   columnName: { minWidth: theme.size.target },
+  saving: { opacity: theme.opacity.disabled },
 });
 
 export default NoticeSettings;

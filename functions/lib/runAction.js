@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { GrpcStatus } from "firebase-admin/firestore";
 import { z } from "zod/v3";
 import {
@@ -62,17 +63,30 @@ async function loadAuthorizedDocs(context, action, extraPaths) {
   return docs;
 }
 
+const hashInput = (input) =>
+  createHash("sha256").update(JSON.stringify(input)).digest("base64url");
+
 async function applyChangeOnce(context, action, idempotencyPath) {
   const docs = await loadAuthorizedDocs(
     context,
     action,
     idempotencyPath && { idempotencyRecord: idempotencyPath },
   );
-  if (docs.idempotencyRecord) return docs.idempotencyRecord.result;
+  const inputHash = hashInput(context.input);
+  const record = docs.idempotencyRecord;
+  if (record) {
+    // A record in format 1 has no inputHash.
+    throwIf(
+      record.inputHash && record.inputHash !== inputHash,
+      "request_reused",
+    );
+    return record.result;
+  }
   const result = (await action.change(context, docs)) ?? {};
   if (idempotencyPath) {
     context.tx.set(context.db.doc(idempotencyPath), {
       result,
+      inputHash,
       expiresAt: new Date(context.now + IDEMPOTENCY_TTL_MS),
     });
   }
@@ -90,7 +104,12 @@ export async function runAction(server, actions, { uid, data }) {
   });
   const action = actions[name];
   throwIf(!uid && action.allowedRoles !== "anyone", "signed_out");
-  const context = { ...server, uid, input: parseInput(action.input, input) };
+  const context = {
+    ...server,
+    uid,
+    requestId,
+    input: parseInput(action.input, input),
+  };
 
   try {
     if (action.change) {

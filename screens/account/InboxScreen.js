@@ -3,11 +3,11 @@ import EmptyState from "../../components/common/EmptyState";
 import IconButton from "../../components/common/IconButton";
 import InboxRow from "../../components/inbox/InboxRow";
 import ListScreen from "../../components/layout/ListScreen";
+import { useConnectivity } from "../../context/ConnectivityContext";
 import { useInbox } from "../../context/InboxContext";
 import { useSession } from "../../context/SessionContext";
 import { useMarkRead, useNotifications } from "../../hooks/useNotifications";
 import useNow from "../../hooks/useNow";
-
 import { getDestination } from "../../utils/destinations";
 import { sectionsBy } from "../../utils/sections";
 
@@ -24,10 +24,16 @@ function ageOf(sentAt, now) {
   return days < 7 ? "Last 7 days" : "Earlier";
 }
 
+function describeUnread(unread, isCurrent) {
+  if (unread) return `${unread} unread`;
+  return isCurrent ? "All caught up" : null;
+}
+
 function InboxScreen({ navigation }) {
   const { markRead, markAllRead } = useMarkRead();
   const { profile } = useSession();
-  const { unread } = useInbox();
+  const { unread, confirmed } = useInbox();
+  const { isOnline } = useConnectivity();
   const now = useNow();
   const inbox = useNotifications();
 
@@ -39,13 +45,14 @@ function InboxScreen({ navigation }) {
   return (
     <ListScreen
       title="Inbox"
-      subtitle={unread ? `${unread} unread` : "All caught up"}
+      subtitle={describeUnread(unread, confirmed && isOnline)}
       action={
         Boolean(unread) && (
           <IconButton
             icon="checkmark-done"
             label="Mark all as read"
             color="card"
+            disabled={!isOnline}
             onPress={markAllRead}
           />
         )

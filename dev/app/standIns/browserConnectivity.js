@@ -12,8 +12,13 @@ export function createConnectivityWatcher(origin) {
     );
 
   return function watchConnectivity(listener) {
-    const reportStatus = async () =>
-      listener(navigator.onLine || (await probeOrigin()));
+    let hadNetwork;
+    async function reportStatus() {
+      const hasNetwork = navigator.onLine || (await probeOrigin());
+      if (hasNetwork === hadNetwork) return;
+      hadNetwork = hasNetwork;
+      listener(hasNetwork);
+    }
     const timer = setInterval(reportStatus, PROBE_INTERVAL_MS);
     reportStatus();
     return () => clearInterval(timer);

@@ -67,3 +67,9 @@ test("another user's sign-out keeps it", async () => {
   await signOut(await createUser(server, "wholesaler"), pushToken);
   expect(await listHolderIds()).toEqual([user.uid]);
 });
+
+test("a signed-out device can detach its token", async () => {
+  await attachToken(user);
+  await server.callAction(null, "accounts.detachPushToken", { pushToken });
+  expect(await listHolderIds()).toEqual([]);
+});

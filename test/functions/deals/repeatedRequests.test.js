@@ -85,6 +85,16 @@ test("a refused request succeeds under the same id once its cause is gone", asyn
   expect(await sendBooking()).toEqual({ showingId: expect.any(String) });
 });
 
+test("a request id that is reused with other input is refused", async () => {
+  const reviewer = await createUser(server, "reviewer");
+  const { id: dealId } = await submitDeal(server);
+  const addNote = (text) =>
+    callWithFixedId(reviewer, "reviews.addNote", { dealId, text });
+  await addNote("Called the seller.");
+
+  await expectRefusal(addNote("Called the title company."), "request_reused");
+});
+
 test("two users may use the same request id", async () => {
   const first = await submitDeal(server);
   const second = await submitDeal(server);

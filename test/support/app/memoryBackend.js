@@ -13,16 +13,16 @@ export function createMemoryBackend({ db, user }) {
   const calls = [];
   let identityListener;
 
-  async function readSource(source) {
-    if (source.doc) return copyAsJson(await getDocument({ db }, source.doc));
-    return copyAsJson(await runQuery({ db }, source));
+  async function readQuery(query) {
+    if (query.doc) return copyAsJson(await getDocument({ db }, query.doc));
+    return copyAsJson(await runQuery({ db }, query));
   }
 
-  function watchSource(source, onData) {
+  function watchQuery(query, onData) {
     let isActive = true;
     let lastJson;
     async function emitIfChanged() {
-      const data = await readSource(source);
+      const data = await readQuery(query);
       if (!isActive || JSON.stringify(data) === lastJson) return;
       lastJson = JSON.stringify(data);
       onData({ data, confirmed: true });
@@ -51,20 +51,28 @@ export function createMemoryBackend({ db, user }) {
     }
   }
 
-  return {
-    calls,
-    call: callAction,
-    watch: watchSource,
-    read: (path) => readSource({ doc: path }),
-    list: readSource,
-    count: async (source) => (await readSource(source)).length,
+  const documentMethods = {
+    read: (path) => readQuery({ doc: path }),
     set: (path, fields, { stamp } = {}) =>
       db.doc(path).set(stamp ? { ...fields, [stamp]: Date.now() } : fields),
     update: (path, fields) => db.doc(path).update(fields),
     remove: (path) => db.doc(path).delete(),
+  };
+
+  return {
+    ...documentMethods,
+    calls,
+    call: callAction,
+    watch: watchQuery,
+    list: readQuery,
+    count: async (query) => (await readQuery(query)).length,
+    transact: async (callback) => callback(documentMethods),
+    ping: async () => {},
+    disconnect: async () => {},
+    reconnect: async () => {},
     watchIdentity(listener) {
       const readRole = async () =>
-        (await readSource({ doc: `users/${user.uid}` }))?.role;
+        (await readQuery({ doc: `users/${user.uid}` }))?.role;
       identityListener = listener;
       listener(user && { ...user, readRole });
       return () => {};

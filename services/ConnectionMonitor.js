@@ -1,0 +1,92 @@
+import pTimeout from "p-timeout";
+import { isConnectionError, reportError } from "../utils/errors";
+
+const PING_INTERVAL_MS = 4000;
+const OFFLINE_PING_INTERVAL_MS = 1000;
+const PING_TIMEOUT_MS = 7000;
+
+async function isServerReachable(backend) {
+  try {
+    await pTimeout(backend.ping(), { milliseconds: PING_TIMEOUT_MS });
+    return true;
+  } catch (error) {
+    if (isConnectionError(error)) return false;
+    // Any other error is still a response.
+    reportError(error, "pingServer");
+    return true;
+  }
+}
+
+/**
+ * Calls `onChange(isOnline)` for each change from the initial true, and returns the stop function.
+ * Online means that the device has a network and the server answers.
+ *
+ * It also restarts Firestore's streams. The SDK's React Native build is not told of
+ * network changes, and would back off for up to 90 seconds.
+ */
+export function monitorConnection(
+  { backend, watchConnectivity, watchForeground },
+  onChange,
+) {
+  let isOnline = true;
+  let isForeground = true;
+  // Null until the first report.
+  let hasNetwork = null;
+  let pingTimer;
+  let latestPing = null;
+
+  function setOnline(value) {
+    if (value === isOnline) return;
+    isOnline = value;
+    if (isOnline) backend.reconnect();
+    else backend.disconnect();
+    onChange(isOnline);
+  }
+
+  async function pingServer() {
+    const ping = isServerReachable(backend);
+    latestPing = ping;
+    const isReachable = await ping;
+    if (ping !== latestPing) return;
+    setOnline(isReachable);
+    pingTimer = setTimeout(
+      pingServer,
+      isReachable ? PING_INTERVAL_MS : OFFLINE_PING_INTERVAL_MS,
+    );
+  }
+
+  function stopPinging() {
+    clearTimeout(pingTimer);
+    latestPing = null;
+  }
+
+  function restartConnection() {
+    stopPinging();
+    if (hasNetwork === false || !isForeground) return;
+    if (isOnline) backend.reconnect();
+    pingServer();
+  }
+
+  function handleNetworkChange(value) {
+    const isInitialNetwork = hasNetwork === null && value;
+    hasNetwork = value;
+    if (!hasNetwork) setOnline(false);
+    if (!isInitialNetwork) restartConnection();
+  }
+
+  function handleForegroundChange(value) {
+    isForeground = value;
+    restartConnection();
+  }
+
+  pingServer();
+  const unsubscribeNetwork = watchConnectivity(handleNetworkChange);
+  const unsubscribeForeground = watchForeground(handleForegroundChange);
+  return () => {
+    stopPinging();
+    unsubscribeNetwork();
+    unsubscribeForeground();
+    // The next monitor starts online.
+    if (!isOnline) backend.reconnect();
+  };
+}

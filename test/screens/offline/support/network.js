@@ -1,0 +1,35 @@
+import { act } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { createConnectionError } from "../../../support/app/errors";
+
+export const neverSettle = () => new Promise(() => {});
+
+export const advanceSeconds = (seconds) =>
+  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+
+/** Call it before subscribing. Returns a function that changes the app's state. */
+export function mockAppState() {
+  const listeners = new Set();
+  AppState.addEventListener.mockImplementation((eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (...states) =>
+    act(async () => {
+      for (const state of states)
+        [...listeners].forEach((listener) => listener(state));
+    });
+}
+
+/** For renderApp's `backendOverrides`: the server runs the first call of `actionName`, and its response is lost. */
+export const dropFirstResponse = (actionName) => (backend) => {
+  let isDropped = false;
+  return {
+    async call(name, ...args) {
+      const result = await backend.call(name, ...args);
+      if (name !== actionName || isDropped) return result;
+      isDropped = true;
+      throw createConnectionError();
+    },
+  };
+};
