@@ -9,6 +9,7 @@ import ErrorBoundary from "./components/layout/ErrorBoundary";
 import Toasts from "./components/layout/Toasts";
 import { AdaptersProvider } from "./context/AdaptersContext";
 import { ConnectivityProvider } from "./context/ConnectivityContext";
+import { PushProvider } from "./context/PushContext";
 import { SessionProvider } from "./context/SessionContext";
 import RootNavigator from "./navigation/RootNavigator";
 import MissingSettingsScreen from "./screens/entry/MissingSettingsScreen";
@@ -32,7 +33,9 @@ function App({ adapters, missingSettings = [] }) {
             <AdaptersProvider adapters={adapters}>
               <ConnectivityProvider>
                 <SessionProvider>
-                  <RootNavigator />
+                  <PushProvider>
+                    <RootNavigator />
+                  </PushProvider>
                 </SessionProvider>
               </ConnectivityProvider>
             </AdaptersProvider>

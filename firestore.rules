@@ -177,6 +177,11 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    // Always empty. The app counts it to learn whether the server answers.
+    match /heartbeat/{id} {
+      allow list: if true;
+    }
+
     match /settings/review {
       allow get: if isActive();
     }

@@ -4,6 +4,7 @@ import {
   buildSavedSearchesQuery,
   deleteSavedSearch,
 } from "../services/FeedService";
+import { removeStoredRequest } from "../services/RequestService";
 import useServerAction from "./useServerAction";
 import useSubscription from "./useSubscription";
 import useTask from "./useTask";
@@ -17,8 +18,9 @@ export const useSaveSearch = () => useServerAction("searches.save");
 
 export function useDeleteSearch() {
   const { backend } = useAdapters();
-  return useTask(
-    (searchId) => deleteSavedSearch(backend, searchId),
-    "deleteSavedSearch",
-  );
+  const { storage } = useSession();
+  return useTask(async (searchId) => {
+    await removeStoredRequest(storage, "searches.save");
+    await deleteSavedSearch(backend, searchId);
+  }, "deleteSavedSearch");
 }

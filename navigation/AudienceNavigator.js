@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useMemo, useState } from "react";
 import ErrorBoundary from "../components/layout/ErrorBoundary";
 import { useAdapters } from "../context/AdaptersContext";
+import { useMarkRead } from "../hooks/useNotifications";
 import useReducedMotion from "../hooks/useReducedMotion";
 import { getDestination } from "../utils/destinations";
 import ROUTES from "./routes";
@@ -50,6 +51,7 @@ const guarded = ({ children, navigation, route: { params } }) => (
 function AudienceNavigator({ audience }) {
   const { tabs, stack } = ROUTES[audience];
   const { pushSender } = useAdapters();
+  const { markRead } = useMarkRead();
   const container = useNavigationContainerRef();
   const linking = useMemo(() => linksFor(ROUTES[audience]), [audience]);
   const animation = useReducedMotion() ? "none" : "default";
@@ -58,10 +60,11 @@ function AudienceNavigator({ audience }) {
   useEffect(() => {
     // The push that launched the app can arrive on subscription, so wait for the navigator.
     if (!tabs || !isReady) return undefined;
-    return pushSender?.onOpen((push) =>
-      container.navigate(...getDestination(push, audience)),
-    );
-  }, [tabs, isReady, pushSender, container, audience]);
+    return pushSender?.onOpen((push) => {
+      if (push.notificationId) markRead(push.notificationId);
+      container.navigate(...getDestination(push, audience));
+    });
+  }, [tabs, isReady, pushSender, container, audience, markRead]);
 
   return (
     <NavigationContainer

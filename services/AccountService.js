@@ -11,4 +11,6 @@ export const buildApplicantsQuery = () => ({
 });
 
 export const updateProfile = (backend, uid, fields) =>
-  backend.update(buildUserQuery(uid).doc, fields);
+  backend.transact((transaction) =>
+    transaction.update(buildUserQuery(uid).doc, fields),
+  );

@@ -35,7 +35,9 @@ export const buildSavedSearchesQuery = (uid) => ({
 });
 
 export const deleteSavedSearch = (backend, searchId) =>
-  backend.remove(`savedCriteria/${searchId}`);
+  backend.transact((transaction) =>
+    transaction.remove(`savedCriteria/${searchId}`),
+  );
 
 export const buildReportQuery = (dealId) => ({
   doc: `damageReports/${dealId}`,

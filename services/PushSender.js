@@ -11,4 +11,9 @@
  * @typedef {{ kind: string, dealId: string | null, notificationId: string }} Push
  */
 
-export const PUSH_SENDER_METHODS = ["register", "onOpen"];
+export const PUSH_SENDER_METHODS = [
+  "getPermission",
+  "register",
+  "unregister",
+  "onOpen",
+];

@@ -18,9 +18,10 @@ export function setErrorReporter(reporter) {
   errorReporter = reporter;
 }
 
-const isConnectionError = (error) =>
-  CONNECTION_ERROR_CODES.includes(error?.code) &&
-  !HTTP_STATUS_SUFFIX.test(error.message);
+export const isConnectionError = (error) =>
+  error?.name === "TimeoutError" ||
+  (CONNECTION_ERROR_CODES.includes(error?.code) &&
+    !HTTP_STATUS_SUFFIX.test(error.message));
 
 /** Returns a key of ACTION_ERRORS, "unreachable" or "unexpected". */
 function getErrorReason(error) {

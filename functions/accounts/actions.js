@@ -1,6 +1,12 @@
 export { deleteAccount } from "./closing.js";
-export { attachPushToken, signOut } from "./devices.js";
+export {
+  attachPushToken,
+  detachPushToken,
+  getTime,
+  signOut,
+} from "./devices.js";
 export { reportError } from "./errorReports.js";
+export { markInboxRead } from "./inbox.js";
 export { apply, decideBuyer } from "./qualification.js";
 export { register } from "./registration.js";
 export { requestCode, verifyCode } from "./signIn.js";

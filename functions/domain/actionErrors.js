@@ -12,6 +12,14 @@ export const ACTION_ERRORS = {
     "This account is suspended. Contact support to reopen it.",
   ],
   busy: ["aborted", "Too much is happening at once. Try again."],
+  request_reused: [
+    "invalid-argument",
+    "That wasn’t saved. Close this screen and try again.",
+  ],
+  draft_changed: [
+    "aborted",
+    "This draft changed on your other device. Check it, then send it again.",
+  ],
   server_error: [
     "internal",
     "Something went wrong on our side. Try again in a moment.",

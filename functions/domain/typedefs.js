@@ -112,6 +112,7 @@
  * @property {object} [tx] The transaction, inside `change` and `transact`.
  * @property {number} now
  * @property {string} [uid] The caller; undefined when signed out.
+ * @property {string} [requestId] The same for each retry of a request.
  * @property {object} input Parsed by the action's schema.
  * @property {object} mailer
  * @property {?object} mediaStore

@@ -148,6 +148,13 @@ export const ACCESS_TABLE = [
       get: ["wholesaler", "deniedBuyer", "buyer", "reviewer"],
     },
   },
+  {
+    path: "heartbeat/1",
+    allowed: { list: ["signedOut", "noRole", ...Object.keys(USERS)] },
+    allowedWhenInactive: {
+      list: ["wholesaler", "deniedBuyer", "buyer", "reviewer"],
+    },
+  },
   { path: "settings/review", allowed: { get: Object.keys(USERS) } },
   ...SERVER_ONLY_PATHS.map((path) => ({ path })),
 ].map((row) => ({

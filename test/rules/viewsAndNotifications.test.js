@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { serverTimestamp } from "firebase/firestore";
 import { recordReportView } from "../../services/FeedService.js";
-import { markAllRead } from "../../services/InboxService.js";
+import { markRead } from "../../services/InboxService.js";
 import { buildDeal, buildProfiles, USERS } from "./fixtures.js";
 import { setUpRulesProject } from "./rulesProject.js";
 
@@ -74,9 +74,9 @@ describe("report views", () => {
 });
 
 describe("notifications", () => {
-  test("the recipient marks all as read", async () => {
+  test("the recipient marks one as read", async () => {
     const backend = getBackend(USERS.buyer);
-    await markAllRead(backend, "buyer");
+    await markRead(backend, "1");
     expect(await backend.read("notifications/1")).toMatchObject({ read: true });
   });
 

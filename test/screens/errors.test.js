@@ -44,7 +44,12 @@ describe.each([
     beforeEach(async () => {
       await renderApp({
         adapters: { errorReporter: errorReporter.mockClear() },
-        backendOverrides: () => ({ call: () => Promise.reject(error) }),
+        backendOverrides: (backend) => ({
+          call: (name) =>
+            name === "accounts.requestCode"
+              ? Promise.reject(error)
+              : backend.call(name),
+        }),
       });
       await fillFields({ Email: "noah@example.com" });
       await tapControl("Send code");

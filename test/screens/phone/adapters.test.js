@@ -43,7 +43,14 @@ describe("opening a push", () => {
     }
     await renderApp({
       user: "Dana",
-      adapters: { pushSender: { register: async () => null, onOpen } },
+      adapters: {
+        pushSender: {
+          getPermission: async () => "denied",
+          register: async () => null,
+          unregister: async () => {},
+          onOpen,
+        },
+      },
     });
 
     expect(screen.getByText("Reviewer’s advice")).toBeOnTheScreen();

@@ -67,7 +67,12 @@ const createAdapters = () => ({
     getUrl: async (key) => `file:///media/${key}`,
     remove: jest.fn(async () => {}),
   },
-  pushSender: { register: async () => null, onOpen: jest.fn(() => () => {}) },
+  pushSender: {
+    getPermission: async () => "granted",
+    register: async () => null,
+    unregister: async () => {},
+    onOpen: jest.fn(() => () => {}),
+  },
   device: {
     keepFile: async () => {},
     fileUri: async (name) => `file:///uploads/${name}`,
