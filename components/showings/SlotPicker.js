@@ -10,25 +10,25 @@ import DayTile from "./DayTile";
 import Grid from "./Grid";
 import TimePill from "./TimePill";
 
-const isOpen = ({ refusal }) => !refusal;
+const isOpen = ({ errorReason }) => !errorReason;
 
 function describeDay(slots) {
   const open = slots.filter(isOpen).length;
   if (open > 0) return `${open} open`;
   if (slots.length === 0) return "None";
-  return slots.every(({ refusal }) => refusal === "slot_taken")
+  return slots.every(({ errorReason }) => errorReason === "slot_taken")
     ? "Full"
     : "Too soon";
 }
 
-function getSlotLabels({ start, refusal }, ownStarts) {
+function getSlotLabels({ start, errorReason }, ownStarts) {
   const clock = displayClock(start);
   const shortClock = format(start, "h:mm");
   if (ownStarts.includes(start))
     return { label: `${shortClock} · Yours`, spokenLabel: `${clock}, yours` };
-  if (refusal === "slot_taken")
+  if (errorReason === "slot_taken")
     return { label: `${shortClock} · Taken`, spokenLabel: `${clock}, taken` };
-  if (refusal === "slot_needs_notice")
+  if (errorReason === "slot_needs_notice")
     return { label: clock, spokenLabel: `${clock}, under 48 hours away` };
   return { label: clock };
 }

@@ -11,6 +11,25 @@ export const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(
 
 export const utcDay = (time) => new Date(time).toISOString().slice(0, 10);
 
+const dayFormatters = new Map();
+
+/** The day that a zone's calendars show at `time`. */
+export function getZonedDay(timeZone, time) {
+  // Constructing a formatter is far slower than using one.
+  if (!dayFormatters.has(timeZone)) {
+    const options = { year: "numeric", month: "2-digit", day: "2-digit" };
+    dayFormatters.set(
+      timeZone,
+      new Intl.DateTimeFormat("en-US", { timeZone, ...options }),
+    );
+  }
+  const [month, date, year] = dayFormatters
+    .get(timeZone)
+    .format(time)
+    .split("/");
+  return `${year}-${month}-${date}`;
+}
+
 export const plusDays = (day, count) => utcDay(Date.parse(day) + count * DAY);
 
 export const daysBetween = (from, to) =>

@@ -1,13 +1,12 @@
 import { tzOffset } from "@date-fns/tz";
-import { DAY, MINUTE, utcDay } from "@gablemark/domain";
+import { DAY, MINUTE } from "@gablemark/domain";
+
+export { getZonedDay } from "@gablemark/domain";
 
 // Offsets are used directly, because near a daylight-saving change TZDate's
 // results depend on the host's own time zone.
 const getOffset = (timeZone, time) =>
   tzOffset(timeZone, new Date(time)) * MINUTE;
-
-export const getZonedDay = (timeZone, time) =>
-  utcDay(time + getOffset(timeZone, time));
 
 /** The first instant a zone's clocks show this day and minute, or null if they skip it. */
 export function getZonedInstant(timeZone, day, minutes) {
@@ -20,8 +19,8 @@ export function getZonedInstant(timeZone, day, minutes) {
 }
 
 /** "Sat, Jan 9, 10:00 AM EST" */
-export const describeStart = ({ start, timeZone }) =>
-  new Date(start).toLocaleString("en-US", {
+export const formatZonedTime = (timeZone, time) =>
+  new Date(time).toLocaleString("en-US", {
     timeZone,
     weekday: "short",
     month: "short",

@@ -1,98 +1,104 @@
-import { z } from "zod/v3";
 import {
+  findSlotError,
+  getSlotRange,
   hasReadReport,
   idField,
-  MOST_SHOWINGS_PER_DEAL,
-  SLOT,
-  slotRefusal,
+  MAX_SHOWINGS_PER_DEAL,
+  overlaps,
   throwIf,
 } from "@gablemark/domain";
 import { dealInput, readsDeal } from "../deals/moveDeal.js";
-import { notify } from "../notifications/notify.js";
-import { aboutShowing, holdsPath, slotPath } from "./cancelShowing.js";
-import { readsShowing, requireChangeable } from "./outcomes.js";
+import { upsert } from "../lib/store.js";
+import { getSlotPath } from "./cancelShowing.js";
+import { buildHolds, getHoldsPath, listHeldShowings } from "./holds.js";
+import { readsShowing, requireChangeable, startField } from "./inputs.js";
+import { notifyOfShowing, notifyWholesaler } from "./notifications.js";
 
-const slotInput = dealInput({
-  windowId: idField,
-  start: z.number().int().min(0).max(1e14),
-});
+/** A buyer can't read a deal that has left the market, so a showing has its own copy of these. */
+const COPIED_DEAL_FIELDS = [
+  "address",
+  "city",
+  "state",
+  "zip",
+  "lat",
+  "lng",
+  "pinPlaced",
+  "timeZone",
+  "occupancy",
+  "reviewerId",
+  "wholesalerId",
+];
+
+const slotInput = dealInput({ windowId: idField, start: startField });
 
 const readsForSlot = (input, buyerId) => ({
   ...readsDeal(input),
   window: `availabilityWindows/${input.windowId}`,
   view: `reportViews/${input.dealId}_${buyerId}`,
-  holds: holdsPath({ dealId: input.dealId, buyerId }),
+  holds: getHoldsPath(buyerId),
 });
 
-function requireBookable({ input, now }, { deal, window, view }) {
+function requireBookable(
+  { input, now },
+  { deal, window, view },
+  otherShowings,
+) {
   throwIf(deal?.status !== "live", "deal_not_live");
   throwIf(!hasReadReport(view, deal), "report_unread");
-  const refusal = slotRefusal({
+  const errorReason = findSlotError({
+    ...deal,
     start: input.start,
     window: window?.dealId === deal.id ? window : null,
-    occupancy: deal.occupancy,
     now,
   });
-  throwIf(refusal, refusal);
+  throwIf(errorReason, errorReason);
+  const dealShowings = otherShowings.filter(({ dealId }) => dealId === deal.id);
+  throwIf(dealShowings.length >= MAX_SHOWINGS_PER_DEAL, "showing_limit");
+  throwIf(
+    otherShowings.some((other) => overlaps(other, getSlotRange(input.start))),
+    "showing_overlap",
+  );
 }
 
-function takeSlot(call, deal, { id, createdAt }, title) {
-  const { db, tx, uid } = call;
-  const { start } = call.input;
-  const {
-    address,
-    city,
-    state,
-    zip,
-    lat,
-    lng,
-    pinPlaced,
-    timeZone,
-    occupancy,
-    reviewerId,
-  } = deal;
-  const showing = {
-    address,
-    city,
-    state,
-    zip,
-    lat,
-    lng,
-    pinPlaced,
-    timeZone,
-    occupancy,
-    reviewerId,
+/** Books the input's slot as the showing `showingId`, which is created with `initialFields` if it is new. */
+function takeSlot(context, docs, showingId, initialFields) {
+  const { db, tx, uid, now, input } = context;
+  const { deal } = docs;
+  const otherShowings = listHeldShowings(docs.holds, now).filter(
+    ({ id }) => id !== showingId,
+  );
+  requireBookable(context, docs, otherShowings);
+
+  const fields = {
+    ...Object.fromEntries(COPIED_DEAL_FIELDS.map((name) => [name, deal[name]])),
     coverKey: deal.photoKeys[0],
     dealId: deal.id,
     buyerId: uid,
-    start,
+    reminded: false,
   };
+  const showing = { ...fields, ...getSlotRange(input.start), id: showingId };
   // Created without being read: racing buyers then fail at commit instead of queueing on a lock.
-  tx.create(db.doc(slotPath(showing)), {
+  tx.create(db.doc(getSlotPath(showing)), {
     dealId: deal.id,
-    start: new Date(start),
+    start: new Date(showing.start),
   });
   tx.set(
-    db.doc(holdsPath(showing)),
-    { ends: { [id]: start + SLOT } },
-    { merge: true },
+    db.doc(getHoldsPath(uid)),
+    buildHolds([...otherShowings, showing], now),
   );
-  tx.set(db.doc(`showings/${id}`), {
-    ...showing,
-    start: new Date(start),
-    end: new Date(start + SLOT),
-    status: "booked",
-    cancelReason: null,
-    reminded: false,
-    createdAt: new Date(createdAt),
+  upsert(context, `showings/${showingId}`, {
+    ...initialFields,
+    ...fields,
+    start: new Date(showing.start),
+    end: new Date(showing.end),
   });
-  const notice = {
-    ...aboutShowing({ ...showing, id }),
-    kind: "showing_booked",
-    title,
-  };
-  [uid, reviewerId].forEach((userId) => notify(call, { ...notice, userId }));
-  return { showingId: id };
+  return showing;
+}
+
+function notifyOfBooking(context, showing, news) {
+  notifyOfShowing(context, showing.buyerId, showing, news);
+  notifyOfShowing(context, showing.reviewerId, showing, news);
+  notifyWholesaler(context, showing, news);
 }
 
 export const book = {
@@ -100,18 +106,15 @@ export const book = {
   input: slotInput,
   reads: readsForSlot,
   whenTaken: "slot_taken",
-  change(call, docs) {
-    requireBookable(call, docs);
-    const held = Object.values(docs.holds?.ends ?? {}).filter(
-      (end) => end > call.now,
-    );
-    throwIf(held.length >= MOST_SHOWINGS_PER_DEAL, "showing_limit");
-    return takeSlot(
-      call,
-      docs.deal,
-      { id: call.db.collection("showings").doc().id, createdAt: call.now },
-      "Showing booked",
-    );
+  change(context, docs) {
+    const showingId = context.db.collection("showings").doc().id;
+    const showing = takeSlot(context, docs, showingId, {
+      status: "booked",
+      cancelReason: null,
+      createdAt: new Date(context.now),
+    });
+    notifyOfBooking(context, showing, { kind: "showing_booked" });
+    return { showingId };
   },
 };
 
@@ -123,19 +126,19 @@ export const reschedule = {
     ...readsShowing(input),
   }),
   whenTaken: "slot_taken",
-  change(call, docs) {
-    requireChangeable(call, docs);
-    throwIf(docs.showing.dealId !== call.input.dealId, "not_found");
-    if (docs.showing.start === call.input.start)
-      return { showingId: docs.showing.id };
-    requireBookable(call, docs);
-    const result = takeSlot(
-      call,
-      docs.deal,
-      docs.showing,
-      "Showing rescheduled",
-    );
-    call.tx.delete(call.db.doc(slotPath(docs.showing)));
-    return result;
+  change(context, docs) {
+    const { showingId, dealId, start } = context.input;
+    const previous = docs.showing;
+    requireChangeable(context, docs);
+    throwIf(previous.dealId !== dealId, "not_found");
+    if (previous.start === start) return { showingId };
+
+    const showing = takeSlot(context, docs, showingId);
+    context.tx.delete(context.db.doc(getSlotPath(previous)));
+    notifyOfBooking(context, showing, {
+      kind: "showing_moved",
+      previousStart: previous.start,
+    });
+    return { showingId };
   },
 };

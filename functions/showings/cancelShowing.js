@@ -1,49 +1,49 @@
-import { FieldValue } from "firebase-admin/firestore";
-import { describeStart } from "../lib/propertyTime.js";
+import { SLOT } from "@gablemark/domain";
 import { readQuery } from "../lib/store.js";
-import { notify } from "../notifications/notify.js";
+import { releaseHold } from "./holds.js";
+import { notifyOfShowing, notifyWholesaler } from "./notifications.js";
 
-export const slotPath = ({ dealId, start }) => `bookedSlots/${dealId}_${start}`;
+export const getSlotPath = ({ dealId, start }) =>
+  `bookedSlots/${dealId}_${start}`;
 
-/** The end of each showing a buyer holds for a deal, so that the limit takes one read. */
-export const holdsPath = ({ dealId, buyerId }) => `holds/${dealId}_${buyerId}`;
-
-export const futureShowings = ({ db, now }, dealId) =>
+const buildBookedQuery = (db, startsAfter) =>
   db
     .collection("showings")
-    .where("dealId", "==", dealId)
     .where("status", "==", "booked")
-    .where("start", ">", new Date(now));
+    .where("start", ">", new Date(startsAfter))
+    .orderBy("start");
 
-export const readFutureShowings = (call, dealId) =>
-  readQuery(call, futureShowings(call, dealId));
+export const futureShowings = ({ db, now }, dealId) =>
+  buildBookedQuery(db, now).where("dealId", "==", dealId);
 
-export const aboutShowing = (showing, more = "") => ({
-  dealId: showing.dealId,
-  showingId: showing.id,
-  address: showing.address,
-  body: `${showing.address}, ${describeStart(showing)}. ${more}`.trim(),
-});
+export const readFutureShowings = (context, dealId) =>
+  readQuery(context, futureShowings(context, dealId));
 
-export const releaseHold = ({ db, tx }, showing) =>
-  tx.set(
-    db.doc(holdsPath(showing)),
-    { ends: { [showing.id]: FieldValue.delete() } },
-    { merge: true },
+/** Includes a showing that is under way. */
+export const readHeldShowings = (context, dealId) =>
+  readFutureShowings({ ...context, now: context.now - SLOT }, dealId);
+
+export const readBuyerFutureShowings = (context, buyerId) =>
+  readQuery(
+    context,
+    buildBookedQuery(context.db, context.now).where("buyerId", "==", buyerId),
   );
 
-/** Frees the slot and the buyer's hold, and tells one user why. */
-export function cancelShowing(call, showing, { why, tell }) {
-  const { db, tx } = call;
+/** Frees the slot and the buyer's hold. Notifies the buyer, host and wholesaler, except the caller. */
+export function cancelShowing(context, showing, cancelReason) {
+  const { db, tx, uid } = context;
   tx.update(db.doc(`showings/${showing.id}`), {
     status: "cancelled",
-    cancelReason: why,
+    cancelReason,
   });
-  tx.delete(db.doc(slotPath(showing)));
-  releaseHold(call, showing);
-  notify(call, {
-    ...aboutShowing(showing, why),
-    userId: tell,
-    kind: "showing_cancelled",
-  });
+  tx.delete(db.doc(getSlotPath(showing)));
+  releaseHold(context, showing);
+
+  const news = { kind: "showing_cancelled", note: cancelReason };
+  for (const userId of [showing.buyerId, showing.reviewerId]) {
+    if (userId !== uid) notifyOfShowing(context, userId, showing, news);
+  }
+  // A showing from format 1 has no wholesalerId until it is migrated.
+  if (showing.wholesalerId && showing.wholesalerId !== uid)
+    notifyWholesaler(context, showing, news);
 }

@@ -1,64 +1,64 @@
 import { z } from "zod/v3";
-import { explanationSchema, idField, throwIf } from "@gablemark/domain";
-import { cancelShowing, releaseHold } from "./cancelShowing.js";
+import { explanationSchema, throwIf } from "@gablemark/domain";
+import { readPath } from "../lib/store.js";
+import { removeSlot } from "./availability.js";
+import { cancelShowing } from "./cancelShowing.js";
+import { releaseHold } from "./holds.js";
+import {
+  readsShowing,
+  requireChangeable,
+  showingInput,
+  startField,
+} from "./inputs.js";
 
-export const showingInput = (fields) =>
-  z.strictObject({ showingId: idField, ...fields });
+/** `start` is the time that the caller saw, so that a showing that has just moved is not canceled unseen. */
+const cancelInput = showingInput({ start: startField.optional() });
 
-export const readsShowing = ({ showingId }) => ({
-  showing: `showings/${showingId}`,
-});
-
-/** Another buyer's showing answers as if it didn't exist. */
-export function requireBooked({ showing, user }) {
-  throwIf(
-    !showing || (user.role === "buyer" && showing.buyerId !== user.id),
-    "not_found",
-  );
-  throwIf(showing.status !== "booked", "showing_closed");
-}
-
-export function requireChangeable({ now }, docs) {
-  requireBooked(docs);
-  throwIf(docs.showing.start <= now, "showing_started");
+function requireCancelable(context, docs) {
+  const { start } = context.input;
+  requireChangeable(context, docs);
+  throwIf(start !== undefined && start !== docs.showing.start, "showing_moved");
 }
 
 export const cancel = {
   allowedRoles: ["buyer"],
-  input: showingInput(),
+  input: cancelInput,
   reads: readsShowing,
-  change(call, docs) {
-    requireChangeable(call, docs);
-    cancelShowing(call, docs.showing, {
-      why: "Canceled by the buyer.",
-      tell: docs.showing.reviewerId,
-    });
+  change(context, docs) {
+    requireCancelable(context, docs);
+    cancelShowing(context, docs.showing, "Canceled by the buyer.");
   },
 };
 
 export const callOff = {
   allowedRoles: ["reviewer"],
-  input: showingInput(explanationSchema.shape),
+  input: cancelInput.extend({
+    ...explanationSchema.shape,
+    closesSlot: z.boolean().default(false),
+  }),
   reads: readsShowing,
-  change(call, docs) {
-    requireChangeable(call, docs);
-    cancelShowing(call, docs.showing, {
-      why: call.input.explanation,
-      tell: docs.showing.buyerId,
-    });
+  async change(context, docs) {
+    const { showing } = docs;
+    requireCancelable(context, docs);
+    if (context.input.closesSlot) {
+      const deal = await readPath(context, `deals/${showing.dealId}`);
+      await removeSlot(context, deal, showing.start);
+    }
+    cancelShowing(context, showing, context.input.explanation);
   },
 };
 
+/** Records an outcome, or corrects the recorded one. */
 export const recordOutcome = {
   allowedRoles: ["reviewer"],
   input: showingInput({ status: z.enum(["completed", "no_show"]) }),
   reads: readsShowing,
-  change(call, docs) {
-    requireBooked(docs);
-    throwIf(docs.showing.start > call.now, "showing_not_started");
-    call.tx.update(call.db.doc(`showings/${docs.showing.id}`), {
-      status: call.input.status,
-    });
-    releaseHold(call, docs.showing);
+  change(context, { showing }) {
+    const { db, tx, now, input } = context;
+    throwIf(!showing, "not_found");
+    throwIf(showing.status === "cancelled", "showing_closed");
+    throwIf(showing.start > now, "showing_not_started");
+    tx.update(db.doc(`showings/${showing.id}`), { status: input.status });
+    releaseHold(context, showing);
   },
 };

@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import {
   hasReadReport,
   isHeld,
-  MOST_SHOWINGS_PER_DEAL,
-  offeredSlots,
+  MAX_SHOWINGS_PER_DEAL,
+  listOfferedSlots,
   overlaps,
   SLOT,
 } from "@gablemark/domain";
@@ -79,21 +79,21 @@ function Schedule({
   const heldShowings = booked.filter((showing) => isHeld(showing, now));
   const dealShowings = heldShowings.filter(({ dealId }) => dealId === deal.id);
   const rescheduled = dealShowings.find(({ id }) => id === showingId);
-  const atLimit = !showingId && dealShowings.length >= MOST_SHOWINGS_PER_DEAL;
+  const atLimit = !showingId && dealShowings.length >= MAX_SHOWINGS_PER_DEAL;
   const hasRead = hasReadReport(view, deal);
 
   // While their own booking is on its way, the slot it takes isn't "taken".
   const takenStarts = taken
     .map((slot) => slot.start)
     .filter((each) => !(booking.busy && each === start));
-  const slots = offeredSlots({
+  const slots = listOfferedSlots({
     occupancy: deal.occupancy,
     windows,
     takenStarts,
     now,
   });
   const tapped = slots.find((slot) => slot.start === start);
-  const chosen = tapped?.refusal ? null : tapped;
+  const chosen = tapped?.errorReason ? null : tapped;
   const ownStarts = dealShowings
     .map((showing) => showing.start)
     .filter((ownStart) => takenStarts.includes(ownStart));
@@ -111,7 +111,7 @@ function Schedule({
   function getWarning() {
     if (!tapped || booking.busy || booking.error) return null;
     if (isOwnSlot) return "You have this time booked.";
-    if (tapped.refusal) return getActionErrorMessage(tapped.refusal);
+    if (tapped.errorReason) return getActionErrorMessage(tapped.errorReason);
     const clash = heldShowings.find((showing) =>
       overlaps(showing, rangeFrom(start)),
     );

@@ -6,7 +6,7 @@ import {
   formatCount,
   plusDays,
   SLOT_MINUTES,
-  timesFormSchema,
+  TIMES_FORM_SCHEMAS,
 } from "@gablemark/domain";
 import Notice from "../../components/common/Notice";
 import { toggled } from "../../components/common/PillGroup";
@@ -94,7 +94,7 @@ function FixedSlotsField() {
 }
 
 function AddTimes({ deal, events, onDone }) {
-  const form = useSchemaForm(timesFormSchema(deal.occupancy), {
+  const form = useSchemaForm(TIMES_FORM_SCHEMAS[deal.occupancy], {
     days: [],
     starts: [],
     from: 9 * 60,

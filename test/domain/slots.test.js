@@ -1,18 +1,23 @@
 import * as fc from "fast-check";
 import {
-  bookableStarts,
+  listBookableStarts,
   canChangeShowing,
   DAY,
   HOUR,
   isHeld,
   MINUTE,
-  offeredSlots,
+  listOfferedSlots,
   overlaps,
   ACTION_ERRORS,
   SLOT,
-  slotRefusal,
-  timesFormSchema,
-  timesSchema,
+  findSlotError,
+  createTimesSchema,
+  getBookingDeadline,
+  isAccessReleased,
+  isAfterClosing,
+  plusDays,
+  subtractSlot,
+  TIMES_FORM_SCHEMAS,
 } from "../../functions/domain/index.js";
 import { getErrors, PROPERTY_OPTIONS, TODAY } from "./fixtures.js";
 
@@ -31,7 +36,7 @@ const buildFixedSlot = (start) => ({
 });
 
 const getStarts = (windows, overrides) =>
-  bookableStarts({
+  listBookableStarts({
     occupancy: "vacant",
     windows,
     takenStarts: [],
@@ -106,12 +111,85 @@ describe("an occupied property", () => {
 
   test("check 9: a slot 24 hours away is shown with the notice", () => {
     expect(
-      offeredSlots({ occupancy, windows, takenStarts: [], now: START - DAY }),
+      listOfferedSlots({
+        occupancy,
+        windows,
+        takenStarts: [],
+        now: START - DAY,
+      }),
     ).toEqual([
-      { start: START, windowId: "window-1", refusal: "slot_needs_notice" },
+      { start: START, windowId: "window-1", errorReason: "slot_needs_notice" },
     ]);
   });
 });
+
+describe("the closing date", () => {
+  const terms = { closingDate: "2027-01-15", timeZone: "America/Phoenix" };
+
+  test("lasts until midnight at the property", () => {
+    const midnight = Date.parse("2027-01-16T00:00-07:00");
+    expect(isAfterClosing(terms, midnight - 1)).toBe(false);
+    expect(isAfterClosing(terms, midnight)).toBe(true);
+  });
+
+  test("limits nothing when the deal has none", () => {
+    expect(isAfterClosing({ ...terms, closingDate: null }, START + DAY)).toBe(
+      false,
+    );
+  });
+
+  test("leaves later windows unoffered", () => {
+    const windows = [buildWindow(START, SLOT), buildWindow(START + DAY, SLOT)];
+    expect(getStarts(windows, terms)).toEqual([START]);
+  });
+});
+
+test.each([
+  [
+    "a vacant window's last start",
+    { occupancy: "vacant" },
+    buildWindow(START, HOUR),
+    START + SLOT,
+  ],
+  [
+    "48 hours before a fixed slot",
+    { occupancy: "occupied" },
+    buildFixedSlot(START),
+    START - 48 * HOUR,
+  ],
+  [
+    "0 when every window is after closing",
+    {
+      occupancy: "vacant",
+      closingDate: "2027-01-14",
+      timeZone: "America/New_York",
+    },
+    buildWindow(START, HOUR),
+    0,
+  ],
+])("the booking deadline is %s", (_, terms, window, expected) => {
+  expect(getBookingDeadline(terms, [window])).toBe(expected);
+});
+
+test.each([
+  [0, [[1, 3]]],
+  [
+    1,
+    [
+      [0, 1],
+      [2, 3],
+    ],
+  ],
+  [2, [[0, 2]]],
+])(
+  "subtracting slot %i of three leaves the slot ranges %j",
+  (index, expected) => {
+    const ranges = subtractSlot(buildWindow(0, 3 * SLOT), index * SLOT);
+    expect(ranges.map(({ start, end }) => [start / SLOT, end / SLOT])).toEqual(
+      expected,
+    );
+  },
+);
 
 describe("daylight saving", () => {
   const formatTime = (time, timeZone) =>
@@ -183,7 +261,7 @@ describe("daylight saving", () => {
   ])("notice counts elapsed time: %s", (_, nowText, startText, expected) => {
     const start = Date.parse(startText);
     expect(
-      slotRefusal({
+      findSlotError({
         start,
         window: buildFixedSlot(start),
         occupancy: "occupied",
@@ -193,7 +271,7 @@ describe("daylight saving", () => {
   });
 });
 
-describe("slotRefusal", () => {
+describe("findSlotError", () => {
   test.each([
     ["slot_off_grid", START + 15 * MINUTE, buildWindow(START, HOUR)],
     ["slot_off_grid", START + 1, buildWindow(START, HOUR)],
@@ -202,13 +280,13 @@ describe("slotRefusal", () => {
     ["slot_past", NOW, buildWindow(NOW, HOUR)],
     ["slot_too_far", NOW + 14 * DAY + SLOT, buildWindow(NOW + 14 * DAY, HOUR)],
   ])("gives %s, which has wording", (expected, start, window) => {
-    expect(slotRefusal({ start, window, occupancy: "vacant", now: NOW })).toBe(
-      expected,
-    );
+    expect(
+      findSlotError({ start, window, occupancy: "vacant", now: NOW }),
+    ).toBe(expected);
     expect(ACTION_ERRORS).toHaveProperty(expected);
   });
 
-  test("accepts exactly the starts that bookableStarts offers", () => {
+  test("accepts exactly the starts that listBookableStarts offers", () => {
     const quarterHour = 15 * MINUTE;
     const scenario = fc.record({
       occupancy: fc.constantFrom("vacant", "occupied"),
@@ -227,7 +305,7 @@ describe("slotRefusal", () => {
           (_, index) => window.start + (index - 4) * quarterHour,
         );
         const accepted = candidates.filter(
-          (start) => !slotRefusal({ start, window, occupancy, now: NOW }),
+          (start) => !findSlotError({ start, window, occupancy, now: NOW }),
         );
         expect(getStarts([window], { occupancy })).toEqual(accepted);
       }),
@@ -261,20 +339,25 @@ describe("a showing", () => {
     expect(isHeld(showing, showing.end)).toBe(false);
   });
 
+  test("releases its access instructions 24 hours before the start", () => {
+    expect(isAccessReleased(showing, START - DAY - 1)).toBe(false);
+    expect(isAccessReleased(showing, START - DAY)).toBe(true);
+  });
+
   test("stops counting once cancelled", () => {
     expect(isHeld({ ...showing, status: "cancelled" }, NOW)).toBe(false);
   });
 });
 
-describe("timesFormSchema", () => {
+describe("the Add times form", () => {
   const values = { days: [TODAY], from: 540, to: 720, starts: [600] };
 
   test.each([
     ["vacant", { from: 540, to: 720 }],
     ["occupied", { from: 600, to: 630 }],
   ])("%s gives the server the range %j", (occupancy, range) => {
-    const times = timesFormSchema(occupancy).parse(values);
-    expect(timesSchema.parse(times)).toEqual({
+    const times = TIMES_FORM_SCHEMAS[occupancy].parse(values);
+    expect(createTimesSchema().parse(times)).toEqual({
       days: [TODAY],
       ranges: [range],
     });
@@ -287,7 +370,17 @@ describe("timesFormSchema", () => {
     ["occupied", "starts", []],
   ])("%s refuses %s %j", (occupancy, field, value) => {
     expect(
-      getErrors(timesFormSchema(occupancy), { ...values, [field]: value }),
+      getErrors(TIMES_FORM_SCHEMAS[occupancy], { ...values, [field]: value }),
     ).toHaveProperty(field);
+  });
+
+  test("refuses more than 450 times, and names the limit", () => {
+    const days = Array.from({ length: 57 }, (_, index) =>
+      plusDays(TODAY, index),
+    );
+    const starts = Array.from({ length: 8 }, (_, index) => 600 + index * 30);
+    expect(getErrors(TIMES_FORM_SCHEMAS.occupied, { days, starts })).toEqual({
+      days: "Open up to 450 times at once. Choose fewer days or slots.",
+    });
   });
 });

@@ -1,10 +1,11 @@
-import { SLOT } from "@gablemark/domain";
+import { DAY, HOUR, plusDays, SLOT } from "@gablemark/domain";
 import { buildDealsWithoutTimesQuery } from "../../../services/ShowingService.js";
 import {
   addWindow,
   bookShowing,
   createApprovedBuyer,
   createLiveDeal,
+  getOwner,
   getReviewer,
   listDocuments,
   runQuery,
@@ -12,6 +13,7 @@ import {
 import {
   expectRefusal,
   getShowing,
+  getSortedUids,
   listRecipients,
   startServer,
 } from "../helpers.js";
@@ -41,6 +43,10 @@ async function listWindowStarts() {
     .sort();
 }
 
+const needsTimes = async () =>
+  (await runQuery(server, buildDealsWithoutTimesQuery(server.now))).length ===
+  1;
+
 describe("a vacant deal", () => {
   let deal;
 
@@ -53,10 +59,6 @@ describe("a vacant deal", () => {
       windowId: window.id,
       bookings,
     });
-
-  const needsTimes = async () =>
-    (await runQuery(server, buildDealsWithoutTimesQuery(server.now))).length ===
-    1;
 
   test("takes back-to-back windows on several days at once", async () => {
     await addTimes(
@@ -91,6 +93,33 @@ describe("a vacant deal", () => {
     );
 
     expect(await listWindowStarts()).toEqual(["2027-01-13T14:00"]);
+  });
+
+  test("names the first invalid time of a batch, and every invalid day", async () => {
+    await addTimes(deal, ["2027-01-13", "2027-01-15"], [buildRange(11, 12)]);
+
+    await expect(
+      addTimes(
+        deal,
+        ["2027-01-15", "2027-01-14", "2027-01-13"],
+        [buildRange(8, 9), buildRange(10, 14)],
+      ),
+    ).rejects.toMatchObject({
+      details: {
+        invalidTime: { day: "2027-01-13", ...buildRange(10, 14) },
+        invalidDays: ["2027-01-13", "2027-01-15"],
+      },
+    });
+  });
+
+  test("takes every day of a 45-day contract in one batch", async () => {
+    const days = Array.from({ length: 45 }, (_, index) =>
+      plusDays("2027-01-12", index),
+    );
+
+    expect(await addTimes(deal, days, [buildRange(9, 17)])).toEqual({
+      added: 45,
+    });
   });
 
   test.each([
@@ -147,9 +176,9 @@ describe("a vacant deal", () => {
       status: "cancelled",
     });
     expect(await getShowing(server, outside)).toEqual(outside);
-    expect(await listRecipients(server, "showing_cancelled")).toEqual([
-      buyer.uid,
-    ]);
+    expect(await listRecipients(server, "showing_cancelled")).toEqual(
+      getSortedUids([buyer, getOwner(deal)]),
+    );
   });
 
   test("keeps a window with a booking that the reviewer wasn't warned of", async () => {
@@ -157,6 +186,40 @@ describe("a vacant deal", () => {
     await bookShowing(server, await createApprovedBuyer(server), window);
 
     await expectRefusal(removeWindow(window, 0), "times_booked");
+  });
+
+  describe("closing one slot", () => {
+    const closeSlot = (start) =>
+      server.callAction(getReviewer(deal), "showings.closeSlot", {
+        dealId: deal.id,
+        start,
+      });
+
+    test("leaves the rest of its window open", async () => {
+      const window = await addWindow(server, deal, buildRange(10, 12));
+
+      await closeSlot(window.start + SLOT);
+
+      expect(await listWindowStarts()).toEqual([
+        "2027-01-14T15:00",
+        "2027-01-14T16:00",
+      ]);
+    });
+
+    test("is refused once another buyer has booked it", async () => {
+      const window = await addWindow(server, deal);
+      await bookShowing(server, await createApprovedBuyer(server), window);
+
+      await expectRefusal(closeSlot(window.start), "times_booked");
+    });
+
+    test("lists the deal as needing times if it was the last", async () => {
+      const window = await addWindow(server, deal, buildRange(10, 10.5));
+
+      await closeSlot(window.start);
+
+      expect(await needsTimes()).toBe(true);
+    });
   });
 });
 
@@ -171,6 +234,15 @@ describe("an occupied deal", () => {
     const slot = await addWindow(server, deal, buildRange(17, 17.5));
 
     expect(slot).toMatchObject({ fixedSlot: true, end: slot.start + SLOT });
+  });
+
+  test("needs times once its only slot is inside 48 hours", async () => {
+    const slot = await addWindow(server, deal);
+    server.setClock(slot.start - 49 * HOUR);
+    expect(await needsTimes()).toBe(false);
+
+    server.setClock(slot.start - 2 * DAY + 1);
+    expect(await needsTimes()).toBe(true);
   });
 
   test("refuses an open window", async () => {

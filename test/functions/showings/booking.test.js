@@ -73,11 +73,11 @@ describe("a booking", () => {
     ]);
   });
 
-  test("notifies the buyer and the reviewer, in the property's time", async () => {
+  test("notifies the buyer, host and wholesaler, in the property's time", async () => {
     await bookSlot(0);
 
     expect(await listRecipients(server, "showing_booked")).toEqual(
-      getSortedUids([buyer, getReviewer(deal)]),
+      getSortedUids([buyer, getReviewer(deal), getOwner(deal)]),
     );
     const [{ body }] = await listNotifications(server, "showing_booked");
     expect(body).toMatch(/^418 Alder Street, Thu, Jan 14, 10:00\sAM EST\.$/);
@@ -195,6 +195,19 @@ describe("an occupied home", () => {
     });
   });
 
+  test("asks its wholesaler to warn the occupant, without naming the buyer", async () => {
+    const { wholesalerId } = await bookShowing(server, buyer, fixedSlot);
+
+    const notifications = await listDocuments(server, "notifications", {
+      kind: "showing_booked",
+      userId: wholesalerId,
+    });
+    expect(notifications[0].body).toMatch(
+      /Jan 14, 10:00\sAM EST\. Please let the occupant know\.$/,
+    );
+    expect(JSON.stringify(notifications)).not.toContain(buyer.uid);
+  });
+
   test("can't be booked a millisecond later", async () => {
     server.setClock(fixedSlot.start - 48 * HOUR + 1);
 
@@ -228,9 +241,40 @@ describe("a buyer who holds two showings", () => {
   test("can book another deal", async () => {
     const otherWindow = await addWindow(server, await createLiveDeal(server));
 
-    expect(await bookShowing(server, buyer, otherWindow)).toMatchObject({
+    expect(
+      await bookShowing(server, buyer, otherWindow, getSlotStart(2)),
+    ).toMatchObject({
       status: "booked",
     });
+  });
+
+  test("can't book another deal at the same time", async () => {
+    const otherWindow = await addWindow(server, await createLiveDeal(server));
+
+    await expectRefusal(
+      bookShowing(server, buyer, otherWindow),
+      "showing_overlap",
+    );
+  });
+
+  test("can't reschedule one onto the time of a showing of another deal", async () => {
+    const otherWindow = await addWindow(server, await createLiveDeal(server));
+    await bookShowing(server, buyer, otherWindow, getSlotStart(4));
+
+    await expectRefusal(rescheduleTo(4), "showing_overlap");
+  });
+
+  test("is told from when to when a showing moved, like the host and wholesaler", async () => {
+    await rescheduleTo(4);
+
+    const body = expect.stringMatching(
+      /^418 Alder Street moved from Thu, Jan 14, 10:00\sAM EST to Thu, Jan 14, 12:00\sPM EST\.$/,
+    );
+    expect(await listNotifications(server, "showing_moved")).toMatchObject([
+      { body },
+      { body },
+      { body },
+    ]);
   });
 
   test("can book the same slot again after cancelling it", async () => {

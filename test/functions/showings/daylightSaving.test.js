@@ -1,4 +1,4 @@
-import { bookableStarts, DAY, HOUR } from "@gablemark/domain";
+import { listBookableStarts, DAY, HOUR } from "@gablemark/domain";
 import {
   addWindow,
   bookShowing,
@@ -74,7 +74,7 @@ test.each([
     to: 4 * 60,
   });
 
-  const starts = bookableStarts({
+  const starts = listBookableStarts({
     occupancy: "vacant",
     windows: [window],
     takenStarts: [],

@@ -81,7 +81,25 @@ test.each([
     ]);
     expect(await listDocuments(server, "bookedSlots")).toEqual([]);
     expect(await listRecipients(server, "showing_cancelled")).toEqual(
-      getSortedUids(buyers),
+      expect.arrayContaining(getSortedUids(buyers)),
+    );
+  },
+);
+
+test.each(["deals.withdraw", "accounts.deleteAccount"])(
+  "the wholesaler's %s tells the host of a canceled showing",
+  async (action) => {
+    const buyer = await createApprovedBuyer(server);
+    await bookShowing(server, buyer, window);
+
+    await server.callAction(
+      getOwner(deal),
+      action,
+      action === "deals.withdraw" ? { dealId: deal.id } : {},
+    );
+
+    expect(await listRecipients(server, "showing_cancelled")).toEqual(
+      getSortedUids([buyer, getReviewer(deal)]),
     );
   },
 );

@@ -67,6 +67,19 @@ test("one buyer racing for three slots holds two", async () => {
   expect(await listDocuments(server, "bookedSlots")).toHaveLength(2);
 });
 
+test("one buyer racing for the same time at two houses gets one", async () => {
+  const buyer = await createEligibleBuyer();
+  const otherWindow = await addWindow(server, await createLiveDeal(server));
+  await viewReport(server, buyer, otherWindow.dealId);
+
+  const outcomes = await getOutcomes([
+    bookSlot(buyer, 0),
+    server.callAction(buyer, "showings.book", buildSlotInput(otherWindow)),
+  ]);
+
+  expect(outcomes.sort()).toEqual(["ok", "showing_overlap"]);
+});
+
 test("bookings that race a withdrawal are each refused, or cancelled with notice", async () => {
   const buyers = await createMany(6, createEligibleBuyer);
 
@@ -81,7 +94,9 @@ test("bookings that race a withdrawal are each refused, or cancelled with notice
     (_, index) => outcomes[index] !== "deal_not_live",
   );
   expect(await listRecipients(server, "showing_cancelled")).toEqual(
-    getSortedUids(confirmedBuyers),
+    getSortedUids(
+      confirmedBuyers.flatMap((buyer) => [buyer, getReviewer(deal)]),
+    ),
   );
 });
 

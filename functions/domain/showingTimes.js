@@ -1,0 +1,65 @@
+import { z } from "zod/v3";
+import { allDistinct, dayField } from "./fields.js";
+import { SLOT_MINUTES } from "./slots.js";
+
+export const MAX_DAYS_OPEN_AHEAD = 60;
+const MAX_RANGES_PER_DAY = 30;
+const MAX_WINDOWS_PER_CALL = 450;
+
+const minuteOfDayField = z
+  .number()
+  .int()
+  .min(0)
+  .max(24 * 60)
+  .multipleOf(SLOT_MINUTES, "Choose a time on the hour or half hour.");
+
+const ENDS_AFTER_START = [
+  ({ from, to }) => from < to,
+  { path: ["to"], message: "Choose an end after the start." },
+];
+
+const FITS_ONE_CALL = [
+  ({ days, ranges }) => days.length * ranges.length <= MAX_WINDOWS_PER_CALL,
+  {
+    path: ["days"],
+    message: `Open up to ${MAX_WINDOWS_PER_CALL} times at once. Choose fewer days or slots.`,
+  },
+];
+
+const daysField = z
+  .array(dayField)
+  .min(1, "Choose at least one day.")
+  .max(MAX_DAYS_OPEN_AHEAD + 1)
+  .refine(allDistinct);
+
+const rangeSchema = z
+  .strictObject({ from: minuteOfDayField, to: minuteOfDayField })
+  .refine(...ENDS_AFTER_START);
+
+/** The same `ranges`, in minutes since midnight at the property, on each of `days`. */
+export const createTimesSchema = (extraFields) =>
+  z
+    .strictObject({
+      ...extraFields,
+      days: daysField,
+      ranges: z.array(rangeSchema).min(1).max(MAX_RANGES_PER_DAY),
+    })
+    .refine(...FITS_ONE_CALL);
+
+/** By occupancy. Each parses the Add times form to `{ days, ranges }`. */
+export const TIMES_FORM_SCHEMAS = {
+  vacant: z
+    .object({ days: daysField, from: minuteOfDayField, to: minuteOfDayField })
+    .refine(...ENDS_AFTER_START)
+    .transform(({ days, ...range }) => ({ days, ranges: [range] })),
+  occupied: z
+    .object({
+      days: daysField,
+      starts: z.array(minuteOfDayField).min(1, "Choose at least one time."),
+    })
+    .transform(({ days, starts }) => ({
+      days,
+      ranges: starts.map((from) => ({ from, to: from + SLOT_MINUTES })),
+    }))
+    .refine(...FITS_ONE_CALL),
+};
