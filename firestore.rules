@@ -53,7 +53,9 @@ service cloud.firestore {
           'qualification_decided',
           'review_due',
           'showing_booked',
+          'showing_moved',
           'showing_cancelled',
+          'access_changed',
           'showing_reminder'
         ]);
       }
@@ -154,7 +156,8 @@ service cloud.firestore {
     }
 
     match /bookedSlots/{slotId} {
-      allow read: if seesListing(resource.data.dealId);
+      allow read: if seesListing(resource.data.dealId)
+        || isSelf(get(dealPath(resource.data.dealId)).data.wholesalerId);
     }
 
     match /showings/{showingId} {

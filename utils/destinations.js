@@ -7,6 +7,7 @@ const toDealScreen =
 
 function toShowing({ dealId, showingId }, role) {
   if (role === "reviewer") return ["DealCalendar", { dealId }];
+  if (role === "wholesaler") return ["DealDetail", { dealId }];
   // A push carries no showingId.
   return showingId ? ["Showing", { showingId }] : toTab("MyShowings");
 }
@@ -18,7 +19,9 @@ const DESTINATIONS = {
   qualification_decided: () => toTab("Feed"),
   review_due: toDealScreen("ReviewDeal"),
   showing_booked: toShowing,
+  showing_moved: toShowing,
   showing_cancelled: toShowing,
+  access_changed: toShowing,
   showing_reminder: toShowing,
 };
 

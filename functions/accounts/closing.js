@@ -33,10 +33,7 @@ async function cancelShowings(server, uid) {
     await transact(server, async (call) => {
       const showing = await readPath(call, `showings/${id}`);
       if (canChangeShowing(showing, call.now)) {
-        cancelShowing(call, showing, {
-          why: "The buyer’s account was closed.",
-          tell: showing.reviewerId,
-        });
+        cancelShowing(call, showing, "The buyer’s account was closed.");
       }
     });
   }

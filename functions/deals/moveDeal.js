@@ -55,10 +55,7 @@ export async function moveDeal(
   const showings =
     deal.status === "live" ? await readFutureShowings(call, deal.id) : [];
   for (const showing of showings) {
-    cancelShowing(call, showing, {
-      why: WHY_SHOWINGS_END[action],
-      tell: showing.buyerId,
-    });
+    cancelShowing(call, showing, WHY_SHOWINGS_END[action]);
   }
   return recordChange(call, deal, action, {
     changes: { ...changes, status: MOVES[action].to },

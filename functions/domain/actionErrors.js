@@ -124,6 +124,10 @@ export const ACTION_ERRORS = {
     "failed-precondition",
     "This home is occupied, so showings need at least 48 hours’ notice.",
   ],
+  slot_after_closing: [
+    "failed-precondition",
+    "That time is after this deal’s closing date.",
+  ],
   slot_taken: [
     "already-exists",
     "Someone just took that time. Choose another.",
@@ -131,6 +135,14 @@ export const ACTION_ERRORS = {
   showing_limit: [
     "resource-exhausted",
     "You already hold two showings for this deal. Cancel or reschedule one.",
+  ],
+  showing_overlap: [
+    "already-exists",
+    "You have another showing at that time. Choose a different one.",
+  ],
+  showing_moved: [
+    "failed-precondition",
+    "This showing has just moved to another time, so it wasn’t canceled.",
   ],
   showing_started: [
     "failed-precondition",
@@ -141,6 +153,18 @@ export const ACTION_ERRORS = {
     "This showing hasn’t started yet.",
   ],
   showing_closed: ["failed-precondition", "This showing is no longer booked."],
+  access_too_early: [
+    "failed-precondition",
+    "The access instructions appear 24 hours before the showing.",
+  ],
+  access_limit: [
+    "resource-exhausted",
+    "You’ve opened the instructions for ten houses in 24 hours, which is the limit. Try again nearer the start.",
+  ],
+  closing_strands_showings: [
+    "failed-precondition",
+    "Someone has just booked a showing after that date. Check it and try again.",
+  ],
   times_overlap: [
     "already-exists",
     "Those times overlap ones that are already open.",

@@ -32,6 +32,8 @@ export * from "./reportViews.js";
 export * from "./reviewStats.js";
 export * from "./reviewWork.js";
 export * from "./search.js";
+export * from "./showings.js";
+export * from "./showingTimes.js";
 export * from "./slots.js";
 export * from "./stored.js";
 export * from "./time.js";

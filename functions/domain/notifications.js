@@ -18,12 +18,22 @@ export const NOTIFICATION_KINDS = {
   showing_booked: {
     title: "Showing booked",
     setting: "Showing booked",
-    roles: ["buyer", "reviewer"],
+    roles: ["buyer", "reviewer", "wholesaler"],
+  },
+  showing_moved: {
+    title: "Showing moved",
+    setting: "Showings",
+    roles: ["buyer", "reviewer", "wholesaler"],
   },
   showing_cancelled: {
     title: "Showing canceled",
     setting: "Showing canceled",
-    roles: ["buyer", "reviewer"],
+    roles: ["buyer", "reviewer", "wholesaler"],
+  },
+  access_changed: {
+    title: "Access instructions changed",
+    setting: "Access instructions",
+    roles: ["buyer"],
   },
   showing_reminder: {
     title: "Your showing is coming up",

@@ -29,7 +29,14 @@ const DOCUMENT_READERS = {
     }),
   }),
 
+  showings: (showing) => ({
+    accessRevision: 0,
+    accessReadAt: null,
+    ...showing,
+  }),
+
   reviews: (review) => ({
+    accessChangedAt: 0,
     ...review,
     ...(review.carriedReport && {
       carriedReport: fillReportFormDefaults(review.carriedReport),

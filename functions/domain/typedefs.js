@@ -66,7 +66,26 @@
  * @property {?{ arv: ?number, repairs: ?number }} carriedFigures From the latest decision.
  * @property {?object} carriedReport The report form as the latest decision left it.
  * @property {string} accessInstructions
- * @property {number} timesEndAt The end of the last open showing time.
+ * @property {number} accessChangedAt
+ * @property {number} timesEndAt The instant after which no open time can be booked.
+ */
+
+/**
+ * showings/{id}. It also holds the deal's address, position, occupancy and cover,
+ * which its buyer can no longer read once the deal leaves the market.
+ * @typedef {object} Showing
+ * @property {string} id
+ * @property {string} dealId
+ * @property {string} buyerId
+ * @property {string} reviewerId The host: the reviewer who accepted the deal.
+ * @property {string} wholesalerId
+ * @property {string} status A key of SHOWING_STATUSES.
+ * @property {number} start
+ * @property {number} end
+ * @property {string} timeZone
+ * @property {?string} cancelReason
+ * @property {number} accessRevision Increases when the deal's access instructions change.
+ * @property {?number} accessReadAt When the buyer last fetched the instructions.
  */
 
 /**

@@ -1,3 +1,9 @@
+import {
+  bookedShowingsMigration,
+  bookingDeadlinesMigration,
+  dealHoldsMigration,
+} from "./showings.js";
+
 /**
  * @typedef {object} Migration
  * @property {number} number Identifies its progress document, so it never changes after a release.
@@ -13,4 +19,8 @@
  * functions/domain/stored.js; one that a query or rule reads needs a migration.
  * @type {Migration[]}
  */
-export const MIGRATIONS = [];
+export const MIGRATIONS = [
+  { number: 1, ...bookedShowingsMigration },
+  { number: 2, ...dealHoldsMigration },
+  { number: 3, ...bookingDeadlinesMigration },
+];

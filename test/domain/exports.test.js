@@ -13,7 +13,7 @@ const PUBLIC_CALLS = [
   ["addressKey", { address: "1 Elm Street", zip: "02108" }, "02108|1 elm st"],
   ["monthlyPayment", { principal: 300_000, annualRatePercent: 6.5, years: 30 }, 1_896],
   ["flipProfit", { arv: 200_000, price: 100_000, repairs: 30_000, buyingCosts: 2_000, holdingCosts: 3_000, financingCosts: 4_000, sellingPercent: 8 }, 45_000],
-  ["bookableStarts", { occupancy: "vacant", windows: [{ start: START, end: START + domain.SLOT, fixedSlot: false }], takenStarts: [], now: NOW }, [START]],
+  ["listBookableStarts", { occupancy: "vacant", windows: [{ start: START, end: START + domain.SLOT, fixedSlot: false }], takenStarts: [], now: NOW }, [START]],
 ];
 
 test.each(PUBLIC_CALLS)("%s keeps its signature", (name, input, expected) => {

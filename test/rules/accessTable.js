@@ -15,7 +15,8 @@ const HIDDEN_STATUSES = [
 const SERVER_ONLY_PATHS = [
   "demand/live",
   "errorCounters/1",
-  "holds/live_buyer",
+  "holds/buyer",
+  "accessReleases/buyer",
   "mailTallies/1",
   "migrations/1",
   "receipts/buyer_book_1",
@@ -69,12 +70,15 @@ const buildListingRows = (dealId, buyers) => [
     where: [["dealId", "==", dealId]],
     allowed: { get: [...buyers, ...REVIEWERS] },
   },
-  ...["availabilityWindows", "bookedSlots"].map((collection) => ({
+  ...[
+    ["availabilityWindows", buyers],
+    ["bookedSlots", ["wholesaler", ...buyers]],
+  ].map(([collection, readers]) => ({
     path: `${collection}/${dealId}_1`,
     fields: { dealId },
     where: [["dealId", "==", dealId]],
     allowed: {
-      ...allowReads(...buyers, ...REVIEWERS),
+      ...allowReads(...readers, ...REVIEWERS),
       listUnfiltered: REVIEWERS,
     },
   })),

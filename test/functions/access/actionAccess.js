@@ -67,6 +67,7 @@ export const ACTION_ACCESS = {
   "showings.cancel": allowCallers(["buyer"], mapCallers(BUYERS, "not_found")),
   "showings.addTimes": REVIEWER,
   "showings.removeTime": REVIEWER,
+  "showings.closeSlot": REVIEWER,
   "showings.setAccess": REVIEWER,
   "showings.callOff": REVIEWER,
   "showings.recordOutcome": REVIEWER,

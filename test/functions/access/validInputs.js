@@ -80,7 +80,9 @@ async function createWindow(server, users) {
   const deal = await createLiveDeal(server, users);
   await viewReport(server, users.buyer, deal.id);
   await viewReport(server, users.otherBuyer, deal.id);
-  return addWindow(server, deal);
+  // A buyer can't hold two showings at one time.
+  const { size } = await server.db.collection("availabilityWindows").get();
+  return addWindow(server, deal, { from: (10 + size) * 60 });
 }
 
 const prepareDeal = (createDeal, fields) => async (server, users) => ({
@@ -184,7 +186,12 @@ export const VALID_INPUTS = {
     const { id } = await bookShowing(server, users.buyer, window);
     return { ...buildSlotInput(window, window.start + SLOT), showingId: id };
   },
-  "showings.access": prepareShowing(),
+  "showings.access": async (server, users) => {
+    const window = await createWindow(server, users);
+    const showing = await bookShowing(server, users.buyer, window);
+    server.setClock(showing.start);
+    return { showingId: showing.id };
+  },
   "showings.cancel": prepareShowing(),
   "showings.addTimes": async (server, users) => ({
     dealId: (await createLiveDeal(server, users)).id,
@@ -195,6 +202,10 @@ export const VALID_INPUTS = {
     windowId: (await createWindow(server, users)).id,
     bookings: 0,
   }),
+  "showings.closeSlot": async (server, users) => {
+    const { dealId, start } = await createWindow(server, users);
+    return { dealId, start };
+  },
   "showings.setAccess": prepareDeal(createLiveDeal, {
     instructions: "Use the lockbox.",
   }),

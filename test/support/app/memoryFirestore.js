@@ -34,6 +34,7 @@ function applyFields(document, fields, { merge }) {
     else if (isMap(value))
       result[name] = applyFields(merge ? result[name] : {}, value, { merge });
     else result[name] = encodeValue(value);
+    if (result[name] === undefined) delete result[name];
   }
   return result;
 }
