@@ -1,24 +1,28 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { CLAIM_LASTS, claimHolder } from "@gablemark/domain";
+import { CLAIM_DURATION, getClaimHolder } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import { reportError } from "../utils/errors";
+import { useReportProgress } from "./useHandOver";
 import useNow from "./useNow";
 import useServerAction from "./useServerAction";
 
 // A claim that isn't renewed or released expires, so a failure needs no message.
 
-/** Holds the deal while its screen is in view. Returns the colleague who holds it instead, if one does. */
-export function useClaim({ review, isOpen }) {
+/** Holds the deal and shows colleagues its progress while its screen is in view. Returns the colleague who holds it instead, if one does. */
+export function useClaim(reviewCase) {
+  const { review, isOpen } = reviewCase;
   const { backend } = useAdapters();
   const { uid } = useSession();
-  const holder = claimHolder(review, useNow());
+  const holder = getClaimHolder(review, useNow());
   const colleague = isOpen && holder !== uid ? holder : null;
   const { isOnline } = useConnectivity();
-  const shouldClaim = useIsFocused() && isOnline && isOpen && !colleague;
+  const isActive = useIsFocused() && isOnline && isOpen;
+  const shouldClaim = isActive && !colleague;
   const dealId = review.id;
+  useReportProgress(reviewCase, isActive);
 
   useEffect(() => {
     if (!shouldClaim) return undefined;
@@ -27,7 +31,7 @@ export function useClaim({ review, isOpen }) {
         .call("reviews.claim", { dealId })
         .catch((error) => reportError(error, "renewClaim"));
     renewClaim();
-    const timer = setInterval(renewClaim, CLAIM_LASTS / 3);
+    const timer = setInterval(renewClaim, CLAIM_DURATION / 3);
     return () => clearInterval(timer);
   }, [backend, dealId, shouldClaim]);
 
@@ -48,3 +52,5 @@ export function useReleaseOnLeaving(navigation, dealId) {
 }
 
 export const useClaimDeal = () => useServerAction("reviews.claim");
+
+export const useKeepDeal = () => useServerAction("reviews.keep");

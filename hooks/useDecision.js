@@ -1,31 +1,48 @@
 import { useNavigation } from "@react-navigation/native";
+import { MOVES } from "@gablemark/domain";
+import { useSession } from "../context/SessionContext";
+import { useWork } from "../context/WorkContext";
 import useDraftAction from "./useDraftAction";
+import useObservedTask from "./useObservedTask";
 import useReviewDraft from "./useReviewDraft";
 
 /** Sends "accept" or "reject" for the round on screen. */
 export default function useDecision(decision, reviewCase) {
-  const dealId = reviewCase.deal.id;
+  const { deal, round, submission } = reviewCase;
+  const dealId = deal.id;
   const navigation = useNavigation();
+  const { uid } = useSession();
+  const { drafts } = useWork();
   const reviewDraft = useReviewDraft(reviewCase);
-  const action = useDraftAction(`reviews.${decision}`, dealId);
 
-  async function run(fields) {
-    const result = await action.run({
+  function handleDecided() {
+    drafts.discard(dealId);
+    navigation.reset({
+      routes: [
+        navigation.getState().routes[0],
+        { name: "Decided", params: { dealId, decision } },
+      ],
+    });
+  }
+
+  const task = useObservedTask(
+    useDraftAction(`reviews.${decision}`, dealId, { keepsDraft: true }),
+    {
+      isApplied: () =>
+        deal.round === round &&
+        deal.reviewerId === uid &&
+        deal.status === MOVES[decision].to,
+      onApplied: handleDecided,
+    },
+  );
+
+  const run = (fields) =>
+    task.run({
       dealId,
-      version: reviewCase.submission.version,
+      version: submission.version,
       verdicts: reviewDraft.readValues().verdicts,
       ...fields,
     });
-    if (result.status === "succeeded") {
-      navigation.reset({
-        routes: [
-          navigation.getState().routes[0],
-          { name: "Decided", params: { dealId, decision } },
-        ],
-      });
-    }
-    return result;
-  }
 
-  return { ...action, run };
+  return { ...task, run };
 }

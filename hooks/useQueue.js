@@ -2,17 +2,27 @@ import { useSession } from "../context/SessionContext";
 import {
   buildLatestTransitionQuery,
   buildQueueQuery,
+  buildUnansweredQuery,
 } from "../services/ReviewService";
 import useCounts from "./useCounts";
 import usePaged from "./usePaged";
 import useSubscription from "./useSubscription";
+import useToday from "./useToday";
 
+/** `filter` names one of the queue's filters, or is "unanswered" for deals of any status. */
 export function useQueue(filter) {
   const { uid } = useSession();
-  return usePaged(buildQueueQuery(filter, { uid }), {
-    cacheKey: `queue/${filter}`,
-  });
+  const today = useToday();
+  const query =
+    filter === "unanswered"
+      ? buildUnansweredQuery()
+      : buildQueueQuery(filter, { uid, today });
+  return usePaged(query, { cacheKey: `queue/${filter}` });
 }
+
+/** The number of unanswered questions, up to `limit`. */
+export const useUnansweredCount = (limit) =>
+  useSubscription({ ...buildUnansweredQuery(), limit }).data?.length ?? 0;
 
 export const useQueueHead = (limit) =>
   useSubscription({ ...buildQueueQuery("all"), limit });

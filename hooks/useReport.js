@@ -1,6 +1,7 @@
 import { buildReportQuery } from "../services/FeedService";
+import { buildEarlierReportsQuery } from "../services/ReviewService";
+import { combineQueryResults } from "../utils/queryResults";
 import { getDealCacheKey } from "./useDeal";
-import useDraftAction from "./useDraftAction";
 import useSubscription from "./useSubscription";
 
 export const useReport = (dealId) =>
@@ -12,5 +13,17 @@ export const useReport = (dealId) =>
 export const useCurrentReport = (dealId) =>
   useSubscription(buildReportQuery(dealId));
 
-export const useCorrectReport = (dealId) =>
-  useDraftAction("reviews.correctReport", dealId);
+/** Every version of a report, the current one first. For reviewers. */
+export function useReportVersions(dealId) {
+  const queryResult = combineQueryResults({
+    current: useReport(dealId),
+    earlier: useSubscription(buildEarlierReportsQuery(dealId), {
+      cacheKey: getDealCacheKey(dealId, "earlierReports"),
+    }),
+  });
+  if (!queryResult.data) return queryResult;
+  const { current, earlier } = queryResult.data;
+  // The two listeners hear of a correction one after the other.
+  const replaced = earlier.filter(({ version }) => version < current.version);
+  return { ...queryResult, data: [current, ...replaced] };
+}

@@ -4,7 +4,15 @@ import { Row } from "../common/Stack";
 import Photo from "../media/Photo";
 
 /** A deal in a list: its cover, its address and a line of chips. */
-function DealRow({ coverKey, address, detail, remark, children, ...row }) {
+function DealRow({
+  coverKey,
+  address,
+  detail,
+  summary,
+  remark,
+  children,
+  ...row
+}) {
   return (
     <ListRow
       strong
@@ -14,6 +22,7 @@ function DealRow({ coverKey, address, detail, remark, children, ...row }) {
       subtitle={detail}
       {...row}
     >
+      {summary}
       <Row gap="xs" wrap>
         {children}
       </Row>

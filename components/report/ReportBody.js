@@ -1,84 +1,76 @@
-import { StyleSheet } from "react-native";
 import {
-  bigTicketCauses,
+  describeBasis,
   formatCount,
-  formatDay,
   formatDollars,
   formatList,
+  isSoundItem,
+  joinSentences,
   sum,
   summarizeReport,
   SYSTEMS,
 } from "@gablemark/domain";
-import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
+import Collapsible from "../common/Collapsible";
 import Figures from "../common/Figures";
 import Intro from "../common/Intro";
 import Notice from "../common/Notice";
-import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import SegmentBar from "../common/SegmentBar";
 import { Column } from "../common/Stack";
-import PhotoRow, { unlabeled } from "../media/PhotoRow";
-import CostChart from "./CostChart";
-import SystemSummary from "./SystemSummary";
+import SystemList from "./SystemList";
 
-export const describeBasis = ({ basis, assessedOn }) =>
-  `${basis === "visit" ? "Visited" : "From photos,"} ${formatDay(assessedOn)}`;
-
-const nouns = (systems) =>
+const formatSystemList = (systems) =>
   formatList(systems.map((system) => SYSTEMS[system].noun));
 
-function Systems({ title, items }) {
+const formatItemList = (items) =>
+  formatSystemList(items.map(({ system }) => system));
+
+function describeBigTickets(items) {
+  if (items.length === 0) return "No big-ticket items.";
+  const cost = formatDollars(sum(items.map((item) => item.cost)));
+  return `${formatCount(items.length, "big-ticket item makes", "big-ticket items make")} up ${cost} of it.`;
+}
+
+function SystemSection({ title, items }) {
   if (items.length === 0) return null;
   return (
     <Section title={title}>
-      <RowGroup>
-        {items.map((item) => (
-          <Column key={item.system} gap="sm" style={styles.system}>
-            <SystemSummary item={item} />
-            {Boolean(item.notes) && <AppText>{item.notes}</AppText>}
-            <PhotoRow photos={unlabeled(item.photoKeys)} />
-            {item.bigTicket && (
-              <AppText variant="caption">{`Flagged because it ${formatList(bigTicketCauses(item))}.`}</AppText>
-            )}
-          </Column>
-        ))}
-      </RowGroup>
+      <SystemList items={items} />
     </Section>
   );
 }
 
 /** The Damage Report as buyers read it. */
 function ReportBody({ report }) {
-  const { items: unsorted, totalRepairs } = summarizeReport(report.items);
-  const items = unsorted.sort((a, b) => b.cost - a.cost);
-  const big = items.filter(({ bigTicket }) => bigTicket);
-  const rest = items.filter(({ bigTicket }) => !bigTicket);
-  const unseen = items
-    .filter((item) => item.unseen)
-    .map(({ system }) => system);
+  const { items, totalRepairs } = summarizeReport(report.items);
+  const soundItems = items.filter(isSoundItem);
+  const defects = items
+    .filter((item) => !isSoundItem(item))
+    .sort((a, b) => b.cost - a.cost);
+  const bigTickets = defects.filter(({ bigTicket }) => bigTicket);
+  const smallerDefects = defects.filter(({ bigTicket }) => !bigTicket);
+  const unseenItems = defects.filter(({ unseen }) => unseen);
 
   return (
     <>
       <Card>
         <Intro
           title={`${formatDollars(totalRepairs)} in repairs`}
-          text={
-            big.length > 0
-              ? `${formatCount(big.length, "big-ticket item makes", "big-ticket items make")} up ${formatDollars(sum(big.map(({ cost }) => cost)))} of it.`
-              : "No big-ticket items."
-          }
+          text={report.summary}
         />
-        {totalRepairs > 0 && (
-          <SegmentBar
-            label="Big-ticket items’ share of the repairs"
-            segments={[...big, ...rest].map(({ cost, bigTicket }) => ({
-              amount: cost,
-              color: bigTicket ? "danger" : "action",
-            }))}
-          />
-        )}
+        <Column gap="xs">
+          {totalRepairs > 0 && (
+            <SegmentBar
+              label="Big-ticket items’ share of the repairs"
+              segments={[...bigTickets, ...smallerDefects].map((item) => ({
+                amount: item.cost,
+                color: item.bigTicket ? "danger" : "action",
+              }))}
+            />
+          )}
+          <AppText variant="caption">{describeBigTickets(bigTickets)}</AppText>
+        </Column>
         <Figures
           figures={[
             { label: "As-is value", value: formatDollars(report.asIsValue) },
@@ -89,38 +81,38 @@ function ReportBody({ report }) {
           ]}
         />
       </Card>
-      {unseen.length > 0 && (
+      {unseenItems.length > 0 && (
         <Notice
           tone="caution"
           icon="eye-off-outline"
-          text={`Not seen: ${nouns(unseen)}. The cost shown is an allowance, so check it at your showing.`}
+          text={`Not seen: ${formatItemList(unseenItems)}. The cost shown is an allowance, so check it at your showing.`}
         />
       )}
-      <Systems title="Big-ticket items" items={big} />
-      <Systems
-        title={big.length > 0 ? "Everything else" : "Systems"}
-        items={rest}
+      <SystemSection title="Big-ticket items" items={bigTickets} />
+      <SystemSection
+        title={bigTickets.length > 0 ? "Smaller items" : "What needs work"}
+        items={smallerDefects}
       />
-      {totalRepairs > 0 && (
-        <Section title="Cost by system">
-          <CostChart items={items.filter(({ cost }) => cost > 0)} />
-        </Section>
+      {soundItems.length > 0 && (
+        <Collapsible
+          title={formatCount(soundItems.length, "sound system")}
+          summary={soundItems
+            .map(({ system }) => SYSTEMS[system].label)
+            .join(", ")}
+        >
+          <SystemList items={soundItems} />
+        </Collapsible>
       )}
-      <Section title="Reviewer’s summary">
-        <Card>
-          <AppText color="ink">{report.summary}</AppText>
-          {report.notApplicable.length > 0 && (
-            <AppText variant="caption">{`Not applicable: ${nouns(report.notApplicable)}.`}</AppText>
-          )}
-          <AppText variant="caption">{`${describeBasis(report)}. This report is not a licensed inspection, and its values are estimates, not an appraisal.`}</AppText>
-        </Card>
-      </Section>
+      <AppText variant="caption">
+        {joinSentences(
+          report.notApplicable.length > 0 &&
+            `Not applicable: ${formatSystemList(report.notApplicable)}.`,
+          `${describeBasis(report)}.`,
+          "This report is not a licensed inspection, and its values are estimates, not an appraisal.",
+        )}
+      </AppText>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  system: { paddingVertical: theme.space.md },
-});
 
 export default ReportBody;

@@ -1,83 +1,76 @@
 import { useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import {
-  formatList,
   readReportForm,
   REPORT_BASES,
   reportFormSchema,
-  SYSTEMS,
 } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import { useDraftForm } from "../../hooks/useDraft";
 import useToday from "../../hooks/useToday";
+import { useDraftUploads } from "../../hooks/useUploads";
 import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import PillButton from "../common/PillButton";
-import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import ChoiceField from "../fields/ChoiceField";
 import DayField from "../fields/DayField";
 import MoneyField from "../fields/MoneyField";
-import TextField from "../fields/TextField";
 import DraftStatus from "../layout/DraftStatus";
 import Screen from "../layout/Screen";
 import SendFooter from "../layout/SendFooter";
 import Sheet from "../modals/Sheet";
+import PublishSheet from "./PublishSheet";
 import ReportBody from "./ReportBody";
-import ReportProgress from "./ReportProgress";
-import SystemRow from "./SystemRow";
+import { describeReportErrors } from "./reportMessages";
+import ReportProgress, { PriceWarning } from "./ReportProgress";
+import SummaryField from "./SummaryField";
 import SystemSheet from "./SystemSheet";
+import SystemsSection from "./SystemsSection";
 
-const OVERVIEW_NAMES = {
-  summary: "the summary",
-  asIsValue: "the as-is value",
-  assessedArv: "the after-repair value",
-  basis: "what it rests on",
-  assessedOn: "its date",
-};
-
-function describeMissing(values) {
-  const names = readReportForm(values).problems.map(({ system, field }) =>
-    system ? SYSTEMS[system].noun : OVERVIEW_NAMES[field],
-  );
-  return names.length > 0
-    ? `The report still needs: ${formatList([...new Set(names)])}.`
-    : null;
+function PublishFooter({ showErrors, ...footer }) {
+  const error = useDebouncedWatch(describeReportErrors);
+  return <SendFooter error={showErrors ? error : null} {...footer} />;
 }
 
-function PublishFooter({ insists, ...footer }) {
-  const missing = useDebouncedWatch(describeMissing);
-  return <SendFooter error={insists ? missing : null} {...footer} />;
-}
-
-/** The Damage Report form, saved as `part` of a draft. `deal` is the submission's content. */
+/**
+ * The Damage Report form, saved as `part` of a draft. `deal` is the submission's
+ * content. `publish` holds the footer button's props and `confirmation` the
+ * PublishSheet's. A correction passes `publishedForm`. `children` go under the totals, inside the form.
+ */
 function ReportEditor({
   deal,
-  standard,
+  reviewPolicy,
   draft,
   part,
   initial,
+  publishedForm,
   publish,
+  confirmation,
   onPublish,
   onReject,
   notice,
+  children,
 }) {
   const today = useToday();
   const form = useDraftForm(draft, part, { schema: reportFormSchema, initial });
-  const scroller = useRef(null);
-  const [opened, setOpened] = useState(null);
-  const [preview, setPreview] = useState(null);
-  const insists = form.formState.isSubmitted;
+  const { failedKeys } = useDraftUploads(draft.id);
+  const scrollRef = useRef(null);
+  const [systemSheet, setSystemSheet] = useState(null);
+  const [previewedReport, setPreviewedReport] = useState(null);
+  const [reportToConfirm, setReportToConfirm] = useState(null);
+  const showErrors = form.formState.isSubmitted;
+  const openSystem = (system) => setSystemSheet({ system });
 
-  function jumpToMissing() {
+  function showFirstError() {
     const values = form.getValues();
-    const [{ system }] = readReportForm(values).problems;
-    if (system) setOpened({ system, missing: describeMissing(values) });
-    else scroller.current.scrollToEnd();
+    const [{ system }] = readReportForm(values).errors;
+    if (system) setSystemSheet({ system, error: describeReportErrors(values) });
+    else scrollRef.current.scrollToEnd();
   }
 
   const submitReport = (onValid) =>
-    form.handleSubmit((report) => onValid(report), jumpToMissing)();
+    form.handleSubmit((report) => onValid(report), showFirstError)();
 
   return (
     <FormProvider {...form}>
@@ -85,38 +78,33 @@ function ReportEditor({
         lead
         title={`Report on ${deal.address}`}
         subtitle={<DraftStatus id={draft.id} />}
-        scrollRef={scroller}
+        scrollRef={scrollRef}
         notice={notice}
         footer={
           <PublishFooter
             {...publish}
-            insists={insists}
-            onPress={() => submitReport(onPublish)}
+            showErrors={showErrors}
+            onPress={() => submitReport(setReportToConfirm)}
           >
             <PillButton
               label="Preview"
               kind="onInk"
-              onPress={() => submitReport(setPreview)}
+              onPress={() => submitReport(setPreviewedReport)}
             />
           </PublishFooter>
         }
       >
-        <ReportProgress deal={deal} standard={standard} onReject={onReject} />
-        <Section title="Systems">
-          <RowGroup>
-            {Object.keys(SYSTEMS).map((system) => (
-              <SystemRow
-                key={system}
-                system={system}
-                insists={insists}
-                onOpen={() => setOpened({ system })}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+        <ReportProgress deal={deal} reviewPolicy={reviewPolicy} />
+        {children}
+        <SystemsSection
+          sqft={deal.sqft}
+          showErrors={showErrors}
+          failedKeys={failedKeys}
+          onOpenSystem={openSystem}
+        />
         <Section title="Summary and values">
           <Card>
-            <TextField name="summary" label="Summary" multiline tall />
+            <SummaryField />
             <MoneyField name="asIsValue" label="As-is value" />
             <MoneyField name="assessedArv" label="After-repair value" />
             <ChoiceField
@@ -127,20 +115,41 @@ function ReportEditor({
             <DayField name="assessedOn" label="Assessed on" to={today} />
           </Card>
         </Section>
+        <PriceWarning
+          deal={deal}
+          reviewPolicy={reviewPolicy}
+          onReject={onReject}
+        />
 
-        {opened && (
+        {systemSheet && (
           <SystemSheet
-            {...opened}
+            {...systemSheet}
             deal={deal}
             draft={draft}
-            onOpenSystem={(system) => setOpened({ system })}
-            onClose={() => setOpened(null)}
+            onOpenSystem={openSystem}
+            onClose={() => setSystemSheet(null)}
           />
         )}
-        {preview && (
-          <Sheet title="As buyers will see it" onClose={() => setPreview(null)}>
-            <ReportBody report={preview} />
+        {previewedReport && (
+          <Sheet
+            title="As buyers will see it"
+            onClose={() => setPreviewedReport(null)}
+          >
+            <ReportBody report={previewedReport} />
           </Sheet>
+        )}
+        {reportToConfirm && !publish.disabled && (
+          <PublishSheet
+            {...confirmation}
+            report={reportToConfirm}
+            publishedForm={publishedForm}
+            deal={deal}
+            reviewPolicy={reviewPolicy}
+            failedKeys={failedKeys}
+            task={publish.task}
+            onConfirm={() => onPublish(reportToConfirm)}
+            onClose={() => setReportToConfirm(null)}
+          />
         )}
       </Screen>
     </FormProvider>

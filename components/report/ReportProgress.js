@@ -4,7 +4,7 @@ import {
   priceDeal,
   readReportForm,
   joinSentences,
-  SYSTEMS,
+  SYSTEM_COUNT,
 } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import Card from "../common/Card";
@@ -15,30 +15,59 @@ import StepsDone from "../common/StepsDone";
 import TextButton from "../common/TextButton";
 import { describePricing } from "../review/NumbersCard";
 
-const SYSTEM_COUNT = Object.keys(SYSTEMS).length;
-
-function totalsOf(values) {
+function selectTotals(values) {
   const { report, totalRepairs, systemsDone } = readReportForm(values);
   return {
     arv: report.assessedArv,
     repairs: totalRepairs,
     systemsDone,
-    bigTickets: report.items.filter((item) => bigTicketCauses(item).length > 0)
-      .length,
+    bigTicketCount: report.items.filter(
+      (item) => bigTicketCauses(item).length > 0,
+    ).length,
   };
 }
 
-/** The running total, and a warning once the report's figures sink the price. */
-function ReportProgress({ deal, standard, onReject }) {
-  const { arv, repairs, systemsDone, bigTickets } = useDebouncedWatch(totalsOf);
+function useReportTotals(deal, reviewPolicy) {
+  const totals = useDebouncedWatch(selectTotals);
   const pricing = priceDeal({
     askingPrice: deal.askingPrice,
-    arv: arv ?? deal.arvEstimate,
-    repairs,
-    standard,
+    arv: totals.arv ?? deal.arvEstimate,
+    repairs: totals.repairs,
+    standard: reviewPolicy,
   });
-  const { title, text } = describePricing(pricing, deal.askingPrice);
+  return { ...totals, pricing };
+}
 
+/** Shows once the report's figures put the asking price over the target. It goes last, so that appearing moves no control. */
+export function PriceWarning({ deal, reviewPolicy, onReject }) {
+  const { pricing, systemsDone } = useReportTotals(deal, reviewPolicy);
+  if (pricing.gap <= 0) return null;
+  const { title, text } = describePricing(pricing, deal.askingPrice);
+  return (
+    <Notice
+      tone="caution"
+      title={title}
+      text={joinSentences(
+        text,
+        systemsDone < SYSTEM_COUNT &&
+          "This counts only the systems done so far.",
+      )}
+    >
+      {onReject && (
+        <TextButton
+          label="Reject with these figures"
+          color="caution"
+          icon="arrow-redo-outline"
+          onPress={onReject}
+        />
+      )}
+    </Notice>
+  );
+}
+
+function ReportProgress({ deal, reviewPolicy }) {
+  const { arv, repairs, systemsDone, bigTicketCount, pricing } =
+    useReportTotals(deal, reviewPolicy);
   return (
     <Card>
       <Intro title={`${formatDollars(repairs)} in repairs`} />
@@ -51,8 +80,8 @@ function ReportProgress({ deal, standard, onReject }) {
         figures={[
           {
             label: "Big-ticket items",
-            value: bigTickets,
-            color: bigTickets > 0 ? "danger" : "ink",
+            value: bigTicketCount,
+            color: bigTicketCount > 0 ? "danger" : "ink",
           },
           {
             label: arv === null ? "Spread on their ARV" : "Spread",
@@ -61,26 +90,6 @@ function ReportProgress({ deal, standard, onReject }) {
           },
         ]}
       />
-      {pricing.gap > 0 && (
-        <Notice
-          tone="caution"
-          title={title}
-          text={joinSentences(
-            text,
-            systemsDone < SYSTEM_COUNT &&
-              "This counts only the systems done so far.",
-          )}
-        >
-          {onReject && (
-            <TextButton
-              label="Reject with these figures"
-              color="caution"
-              icon="arrow-redo-outline"
-              onPress={onReject}
-            />
-          )}
-        </Notice>
-      )}
     </Card>
   );
 }

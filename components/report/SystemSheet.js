@@ -1,10 +1,5 @@
 import { useFormContext, useWatch } from "react-hook-form";
-import {
-  asTyped,
-  formatDollars,
-  repairPresets,
-  SYSTEMS,
-} from "@gablemark/domain";
+import { listRepairPresets, parseDollars, SYSTEMS } from "@gablemark/domain";
 import OptionPill from "../common/OptionPill";
 import PillButton from "../common/PillButton";
 import Notice from "../common/Notice";
@@ -16,14 +11,27 @@ import ToggleField from "../fields/ToggleField";
 import Sheet from "../modals/Sheet";
 import RatingField from "./RatingField";
 import SystemPhotos from "./SystemPhotos";
+import { applyPreset, getPresetLabel } from "./SystemRow";
 
 const SYSTEM_ORDER = Object.keys(SYSTEMS);
 
-function SystemSheet({ system, deal, draft, missing, onOpenSystem, onClose }) {
+function SystemSheet({ system, deal, draft, error, onOpenSystem, onClose }) {
   const nextSystem = SYSTEM_ORDER[SYSTEM_ORDER.indexOf(system) + 1];
-  const { setValue } = useFormContext();
+  const form = useFormContext();
   const name = `systems.${system}`;
   const applies = !useWatch({ name: `${name}.notApplicable` });
+  const presets = listRepairPresets(system, deal.sqft);
+
+  /** A preset's rating replaces none, or another preset's, but not one that the reviewer chose. */
+  function handlePreset(preset) {
+    const { rating, cost } = form.getValues(name);
+    const isOwnRating =
+      rating !== null &&
+      !presets.some(
+        (each) => each.rating === rating && each.cost === parseDollars(cost),
+      );
+    applyPreset(form, system, isOwnRating ? { ...preset, rating } : preset);
+  }
 
   return (
     <Sheet
@@ -48,25 +56,18 @@ function SystemSheet({ system, deal, draft, missing, onOpenSystem, onClose }) {
       }
       onClose={onClose}
     >
-      <Notice tone="caution" text={missing} />
+      <Notice tone="caution" text={error} />
       {applies && (
         <>
           <RatingField name={`${name}.rating`} label="Condition" />
           <MoneyField name={`${name}.cost`} label="Repair cost" />
           <Row wrap>
-            {[
-              { label: "None", cost: 0 },
-              ...repairPresets(system, deal.sqft),
-            ].map(({ label, cost }) => (
+            {presets.map((preset) => (
               <OptionPill
-                key={label}
+                key={preset.label}
                 role="button"
-                label={`${label} ${formatDollars(cost)}`}
-                onPress={() =>
-                  setValue(`${name}.cost`, asTyped(cost), {
-                    shouldValidate: true,
-                  })
-                }
+                label={preset.cost === 0 ? "None $0" : getPresetLabel(preset)}
+                onPress={() => handlePreset(preset)}
               />
             ))}
           </Row>

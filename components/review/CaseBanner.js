@@ -1,8 +1,10 @@
+import { isKept } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
+import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
 import PinnedNotice from "../layout/PinnedNotice";
 
-function newsOf({ deal, round }, decider, isMine) {
+function describeEndedRound({ deal, round }, deciderName, isOwnDecision) {
   if (deal.status === "withdrawn")
     return {
       title: "The wholesaler withdrew this deal",
@@ -15,34 +17,35 @@ function newsOf({ deal, round }, decider, isMine) {
     };
   }
   const outcome = deal.status === "rejected" ? "rejected" : "accepted";
-  return isMine
-    ? { title: `You ${outcome} this deal` }
-    : {
-        title: `${decider?.name ?? "A colleague"} ${outcome} this deal`,
-        text: "Your draft is kept.",
-      };
+  if (isOwnDecision) return { title: `You ${outcome} this deal` };
+  return {
+    title: `${deciderName} ${outcome} this deal`,
+    text: "Your draft is kept on the deal’s record.",
+  };
 }
 
-/** Says at once when the round on screen can't be decided, or when `colleague` has it open. */
+/** Says at once when the round on screen can't be decided, or when `colleague` holds it. */
 function CaseBanner({ reviewCase, colleague }) {
   const { uid } = useSession();
-  const { deal, isOpen } = reviewCase;
+  const now = useNow();
+  const { deal, review, isOpen } = reviewCase;
   const person = usePerson(isOpen ? colleague : deal.reviewerId);
+  const name = person?.name ?? "A colleague";
   if (!isOpen)
     return (
       <PinnedNotice
         tone="caution"
-        {...newsOf(reviewCase, person, deal.reviewerId === uid)}
+        {...describeEndedRound(reviewCase, name, deal.reviewerId === uid)}
       />
     );
+  if (!colleague) return null;
+  const activity = isKept(review, now) ? "keeping" : "reviewing";
   return (
-    colleague && (
-      <PinnedNotice
-        tone="info"
-        icon="eye-outline"
-        title={`${person?.name ?? "A colleague"} is reviewing this deal`}
-      />
-    )
+    <PinnedNotice
+      tone="info"
+      icon="eye-outline"
+      title={`${name} is ${activity} this deal`}
+    />
   );
 }
 

@@ -1,71 +1,104 @@
 import { useState } from "react";
-import { reviewNoteSchema } from "@gablemark/domain";
+import { StyleSheet } from "react-native";
+import { formatCount, reviewNoteSchema } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
 import { useAddReviewNote, useReviewNotes } from "../../hooks/useReview";
+import theme from "../../styles/theme";
 import { joinWithDots } from "../../utils/deals";
 import { displayMoment } from "../../utils/times";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
-import Section from "../common/Section";
+import { Row } from "../common/Stack";
+import TextButton from "../common/TextButton";
 import TextField from "../fields/TextField";
 import FormSheet from "../modals/FormSheet";
 
-const PRIVATE = "Only reviewers see these.";
+const MAX_COLLAPSED_NOTES = 2;
 
-function Note({ note }) {
+export function NoteRow({ note }) {
   const author = usePerson(note.reviewerId);
+  const now = useNow();
   return (
     <ListRow
+      icon="lock-closed-outline"
+      iconColor="muted"
       title={note.text}
       subtitle={joinWithDots(
         author?.name,
         `Round ${note.round}`,
-        displayMoment(note.at, useNow()),
+        displayMoment(note.at, now),
       )}
     />
   );
 }
 
-function InternalNotes({ dealId }) {
-  const notes = useReviewNotes(dealId).data ?? [];
-  const add = useAddReviewNote();
-  const [writing, setWriting] = useState(false);
+function NoteSheet({ dealId, onClose }) {
+  const addNote = useAddReviewNote();
   return (
-    <Section title="Internal notes">
-      <RowGroup>
-        {notes.map((note) => (
-          <Note key={note.id} note={note} />
-        ))}
-        <ListRow
-          icon="add-circle-outline"
-          title="Add a note"
-          subtitle={PRIVATE}
-          onPress={() => setWriting(true)}
-        />
-      </RowGroup>
-      {writing && (
-        <FormSheet
-          title="Internal note"
-          schema={reviewNoteSchema}
-          values={{ text: "" }}
-          submitLabel="Save note"
-          task={add}
-          onSubmit={(note) => add.run({ dealId, ...note })}
-          onClose={() => setWriting(false)}
-        >
-          <TextField
-            name="text"
-            label="Note"
-            hint={PRIVATE}
-            multiline
-            tall
-            autoFocus
-          />
-        </FormSheet>
-      )}
-    </Section>
+    <FormSheet
+      title="Internal note"
+      schema={reviewNoteSchema}
+      values={{ text: "" }}
+      submitLabel="Save note"
+      task={addNote}
+      onSubmit={(note) => addNote.run({ dealId, ...note })}
+      onClose={onClose}
+    >
+      <TextField
+        name="text"
+        label="Note"
+        hint="Only reviewers see these."
+        multiline
+        tall
+        autoFocus
+      />
+    </FormSheet>
   );
 }
+
+/** A card of the latest internal notes. `children` are further rows, and `action` sits beside Add a note. */
+function InternalNotes({ dealId, action, children }) {
+  const notes = useReviewNotes(dealId).data ?? [];
+  const [isWriting, setIsWriting] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleNotes = isExpanded ? notes : notes.slice(-MAX_COLLAPSED_NOTES);
+  const hiddenCount = notes.length - visibleNotes.length;
+
+  return (
+    <>
+      <RowGroup>
+        {hiddenCount > 0 && (
+          <ListRow
+            icon="ellipsis-horizontal"
+            iconColor="muted"
+            title={`Show ${formatCount(hiddenCount, "earlier note")}`}
+            trailing={null}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {visibleNotes.map((note) => (
+          <NoteRow key={note.id} note={note} />
+        ))}
+        {children}
+        <Row gap="lg" spread wrap style={styles.actions}>
+          <TextButton
+            label="Add a note"
+            icon="add-circle-outline"
+            onPress={() => setIsWriting(true)}
+          />
+          {action}
+        </Row>
+      </RowGroup>
+      {isWriting && (
+        <NoteSheet dealId={dealId} onClose={() => setIsWriting(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingVertical: theme.space.sm },
+});
 
 export default InternalNotes;

@@ -9,7 +9,7 @@ const ROW_COUNT = 3;
 /** The head of the queue. */
 function UpNextSection({ now, onOpen }) {
   const reviews = useQueueHead(ROW_COUNT).data ?? [];
-  const standard = useReviewPolicy().data;
+  const reviewPolicy = useReviewPolicy().data;
   if (reviews.length === 0) return null;
   return (
     <Section title="Up next">
@@ -18,7 +18,7 @@ function UpNextSection({ now, onOpen }) {
           <QueueRow
             key={review.id}
             review={review}
-            standard={standard}
+            reviewPolicy={reviewPolicy}
             now={now}
             onPress={() => onOpen(review.id)}
           />

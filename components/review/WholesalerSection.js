@@ -1,14 +1,27 @@
+import { useNavigation } from "@react-navigation/native";
 import usePerson from "../../hooks/usePerson";
 import { joinWithDots } from "../../utils/deals";
 import ContactRow from "../account/ContactRow";
 import Card from "../common/Card";
 import Section from "../common/Section";
+import TextButton from "../common/TextButton";
 
-function WholesalerSection({ deal, record }) {
-  const person = usePerson(deal.wholesalerId);
+function WholesalerSection({ deal: { wholesalerId }, record }) {
+  const navigation = useNavigation();
+  const person = usePerson(wholesalerId);
   if (!person) return null;
   return (
-    <Section title="Wholesaler">
+    <Section
+      title="Wholesaler"
+      action={
+        <TextButton
+          label="Their deals"
+          onPress={() =>
+            navigation.navigate("WholesalerDeals", { wholesalerId })
+          }
+        />
+      }
+    >
       <Card>
         <ContactRow
           person={person}

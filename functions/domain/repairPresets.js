@@ -1,22 +1,53 @@
-// Midpoints of national ranges: starting points that the reviewer edits.
+// Costs are midpoints of national ranges: starting points that the reviewer edits.
+// `rating` is the condition that usually calls for that repair.
 const PRESETS = {
-  roof: () => ({ Patch: 1_200, Repair: 3_600, Replace: 10_500 }),
-  foundation: () => ({ Repair: 5_000, Rebuild: 15_000 }),
-  hvac: () => ({ Furnace: 5_250, AC: 5_750, Both: 13_000 }),
-  electrical: () => ({ Panel: 2_750, Rewire: 14_000 }),
-  plumbing: () => ({ Repair: 1_500, Repipe: 9_500 }),
-  water_heater: () => ({ Replace: 1_550 }),
-  windows: () => ({ One: 600, Four: 2_400, All: 7_000 }),
-  interior: (sqft) => ({
-    Cosmetic: sqft * 17.5,
-    "With kitchen and baths": sqft * 37.5,
-  }),
-  exterior: () => ({ Paint: 5_500, Siding: 14_000 }),
-  other: () => ({ "Clean-out": 1_500 }),
+  roof: [
+    { label: "Patch", rating: 3, cost: 1_200 },
+    { label: "Repair", rating: 3, cost: 3_600 },
+    { label: "Replace", rating: 2, cost: 10_500 },
+  ],
+  foundation: [
+    { label: "Repair", rating: 3, cost: 5_000 },
+    { label: "Rebuild", rating: 1, cost: 15_000 },
+  ],
+  hvac: [
+    { label: "Furnace", rating: 2, cost: 5_250 },
+    { label: "AC", rating: 2, cost: 5_750 },
+    { label: "Both", rating: 1, cost: 13_000 },
+  ],
+  electrical: [
+    { label: "Panel", rating: 3, cost: 2_750 },
+    { label: "Rewire", rating: 2, cost: 14_000 },
+  ],
+  plumbing: [
+    { label: "Repair", rating: 3, cost: 1_500 },
+    { label: "Repipe", rating: 2, cost: 9_500 },
+  ],
+  water_heater: [{ label: "Replace", rating: 2, cost: 1_550 }],
+  windows: [
+    { label: "One", rating: 3, cost: 600 },
+    { label: "Four", rating: 3, cost: 2_400 },
+    { label: "All", rating: 2, cost: 7_000 },
+  ],
+  interior: [
+    { label: "Cosmetic", rating: 3, costPerSqft: 17.5 },
+    { label: "With kitchen and baths", rating: 2, costPerSqft: 37.5 },
+  ],
+  exterior: [
+    { label: "Paint", rating: 3, cost: 5_500 },
+    { label: "Siding", rating: 2, cost: 14_000 },
+  ],
+  other: [{ label: "Clean-out", rating: 3, cost: 1_500 }],
 };
 
-export const repairPresets = (system, sqft) =>
-  Object.entries(PRESETS[system](sqft)).map(([label, cost]) => ({
+export const SOUND_PRESET = { label: "Sound", rating: 4, cost: 0 };
+
+/** SOUND_PRESET, then the system's usual repairs. */
+export const listRepairPresets = (system, sqft) => [
+  SOUND_PRESET,
+  ...PRESETS[system].map(({ label, rating, cost, costPerSqft }) => ({
     label,
-    cost: Math.round(cost / 50) * 50,
-  }));
+    rating,
+    cost: cost ?? Math.round((costPerSqft * sqft) / 50) * 50,
+  })),
+];

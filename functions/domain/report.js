@@ -10,16 +10,25 @@ import {
 } from "./fields.js";
 import { mediaKeyField } from "./media.js";
 import { formatDollars, sum } from "./money.js";
+import { SOUND_PRESET } from "./repairPresets.js";
+import { formatDay } from "./time.js";
 import { RATINGS, SYSTEMS } from "./vocabulary.js";
 
 const BIG_TICKET_COST = 5_000;
 const BIG_TICKET_RATING = 2;
-export const MOST_SYSTEM_PHOTOS = 6;
+export const MAX_SYSTEM_PHOTOS = 6;
 
 export const REPORT_BASES = {
   visit: { label: "A visit" },
   photos: { label: "Photos only" },
 };
+
+export const describeBasis = ({ basis, assessedOn }) =>
+  `${basis === "visit" ? "Visited" : "From photos,"} ${formatDay(assessedOn)}`;
+
+/** True for a system that was seen and needs nothing. */
+export const isSoundItem = ({ rating, cost, unseen }) =>
+  rating >= SOUND_PRESET.rating && cost === 0 && !unseen;
 
 /** Why an item is big-ticket. Empty when it isn't. */
 export const bigTicketCauses = ({ cost, rating }) =>
@@ -46,7 +55,7 @@ export const reportItemSchema = z.strictObject({
   notes: paragraphsField(1000).default(""),
   photoKeys: z
     .array(mediaKeyField("photo"))
-    .max(MOST_SYSTEM_PHOTOS)
+    .max(MAX_SYSTEM_PHOTOS)
     .refine(allDistinct)
     .default([]),
   unseen: z.boolean().default(false),

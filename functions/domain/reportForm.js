@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 import { dayField, readLeniently, typedDollars } from "./fields.js";
 import { REPORT_FIELDS, reportItemSchema, summarizeReport } from "./report.js";
+import { draftReportSummary } from "./reportSummary.js";
 import { asTyped } from "./typing.js";
 import { SYSTEMS } from "./vocabulary.js";
 
@@ -20,9 +21,12 @@ const overviewFormSchema = z.object({
   assessedArv: typedDollars(REPORT_FIELDS.assessedArv),
 });
 
-const eachSystem = (make) =>
+export const SYSTEM_COUNT = Object.keys(SYSTEMS).length;
+
+/** Builds a form's `systems`. */
+export const mapSystems = (getValues) =>
   Object.fromEntries(
-    Object.keys(SYSTEMS).map((system) => [system, make(system)]),
+    Object.keys(SYSTEMS).map((system) => [system, getValues(system)]),
   );
 
 const BLANK_SYSTEM = {
@@ -41,9 +45,10 @@ export const SOUND_SYSTEM = {
   notApplicable: false,
 };
 
+/** A null `summary` is drafted from the systems, and follows them. */
 export const BLANK_REPORT_FORM = {
-  systems: eachSystem(() => BLANK_SYSTEM),
-  summary: "",
+  systems: mapSystems(() => BLANK_SYSTEM),
+  summary: null,
   asIsValue: "",
   assessedArv: "",
   basis: null,
@@ -59,7 +64,7 @@ const unfinishedText = z
 /** An unfinished report, as it is handed on to the next round's reviewer. */
 export const reportDraftSchema = z.strictObject({
   systems: z.strictObject(
-    eachSystem(() =>
+    mapSystems(() =>
       z.strictObject({
         rating: rating.nullable(),
         cost: unfinishedText,
@@ -70,7 +75,7 @@ export const reportDraftSchema = z.strictObject({
       }),
     ),
   ),
-  summary: unfinishedText,
+  summary: unfinishedText.nullable(),
   asIsValue: unfinishedText,
   assessedArv: unfinishedText,
   basis: REPORT_FIELDS.basis.nullable(),
@@ -78,74 +83,109 @@ export const reportDraftSchema = z.strictObject({
 });
 
 export const reportToForm = (report) => ({
-  systems: eachSystem((name) => {
+  systems: mapSystems((name) => {
     const item = report.items.find(({ system }) => system === name);
     if (!item) return { ...BLANK_SYSTEM, notApplicable: true };
     const { system, bigTicket, ...entered } = item;
     return { ...BLANK_SYSTEM, ...entered, cost: asTyped(item.cost) };
   }),
-  summary: report.summary,
+  summary:
+    report.summary === draftReportSummary(report.items) ? null : report.summary,
   asIsValue: asTyped(report.asIsValue),
   assessedArv: asTyped(report.assessedArv),
   basis: report.basis,
   assessedOn: report.assessedOn,
 });
 
-const problemsOf = ({ error }) =>
+/** `form` without the notes, photos and summary, which can describe one wholesaler's submission. */
+export const pickReportFigures = (form) => ({
+  ...BLANK_REPORT_FORM,
+  systems: mapSystems((system) => ({
+    ...form.systems[system],
+    notes: "",
+    photoKeys: [],
+  })),
+  asIsValue: form.asIsValue,
+  assessedArv: form.assessedArv,
+});
+
+export const isSystemBlank = ({ rating, cost, notApplicable }) =>
+  rating === null && cost === "" && !notApplicable;
+
+const listValidationErrors = ({ error }) =>
   (error?.issues ?? []).map(({ path, message }) => ({
     field: path[0],
     message,
   }));
 
-/** One system of the form: its `item` once complete, and its `problems` until then. */
+/** One system of the form: its `item` once complete, and its `errors` until then. */
 export function readSystemForm(system, values) {
-  if (values.notApplicable) return { item: null, problems: [] };
+  if (values.notApplicable) return { item: null, errors: [] };
   const parsed = systemFormSchema.safeParse(values);
   return {
     item: parsed.success ? { system, ...parsed.data } : null,
-    problems: problemsOf(parsed).map((problem) => ({ system, ...problem })),
+    errors: listValidationErrors(parsed).map((error) => ({ system, ...error })),
   };
 }
 
-/** The report so far. It can be published once there are no `problems`. */
-export function readReportForm(values) {
-  const names = Object.keys(SYSTEMS);
-  const systems = names.map((system) =>
+const readSystemForms = (values) =>
+  Object.keys(SYSTEMS).map((system) =>
     readSystemForm(system, values.systems[system]),
   );
-  const items = systems.flatMap(({ item }) => item ?? []);
-  const notApplicable = names.filter(
+
+const listItems = (systems) => systems.flatMap(({ item }) => item ?? []);
+
+export const getSummaryText = (values) =>
+  values.summary ?? draftReportSummary(listItems(readSystemForms(values)));
+
+const NO_SYSTEM_ERROR = {
+  system: "other",
+  field: "notApplicable",
+  message: "At least one system has to apply.",
+};
+
+/** The report so far. It can be published once there are no `errors`. */
+export function readReportForm(values) {
+  const systems = readSystemForms(values);
+  const items = listItems(systems);
+  const notApplicable = Object.keys(SYSTEMS).filter(
     (system) => values.systems[system].notApplicable,
   );
-  const problems = [
-    ...systems.flatMap((system) => system.problems),
-    ...(notApplicable.length === names.length
-      ? [
-          {
-            system: "other",
-            field: "notApplicable",
-            message: "At least one system has to apply.",
-          },
-        ]
-      : []),
-    ...problemsOf(overviewFormSchema.safeParse(values)),
-  ];
+  const overview = {
+    ...values,
+    summary: values.summary ?? draftReportSummary(items),
+  };
+  // A drafted summary is empty only until a system is done.
+  const overviewErrors = listValidationErrors(
+    overviewFormSchema.safeParse(overview),
+  ).filter(({ field }) => field !== "summary" || values.summary !== null);
   return {
     report: {
-      ...readLeniently(overviewFormSchema.shape, values),
+      ...readLeniently(overviewFormSchema.shape, overview),
       items,
       notApplicable,
     },
     totalRepairs: summarizeReport(items).totalRepairs,
     systemsDone: items.length + notApplicable.length,
-    problems,
+    errors: [
+      ...systems.flatMap(({ errors }) => errors),
+      ...(notApplicable.length === SYSTEM_COUNT ? [NO_SYSTEM_ERROR] : []),
+      ...overviewErrors,
+    ],
   };
 }
 
-export const reportFormSchema = z.any().transform((values, check) => {
-  const { report, problems } = readReportForm(values);
-  for (const { system, field, message } of problems) {
-    check.addIssue({
+/** The label of the button that opens the editor on the form `values`. */
+export function getReportButtonLabel(values) {
+  const { systemsDone } = readReportForm(values);
+  if (systemsDone === 0) return "Start report";
+  return systemsDone < SYSTEM_COUNT ? "Continue report" : "Review report";
+}
+
+export const reportFormSchema = z.any().transform((values, context) => {
+  const { report, errors } = readReportForm(values);
+  for (const { system, field, message } of errors) {
+    context.addIssue({
       code: "custom",
       path: system ? ["systems", system, field] : [field],
       message,

@@ -1,5 +1,7 @@
 import {
   formatDollars,
+  joinSentences,
+  listReportChanges,
   MOVES,
   throwIf,
   reportSchema,
@@ -17,6 +19,8 @@ import {
   requireVisible,
 } from "../deals/moveDeal.js";
 import { notify } from "../notifications/notify.js";
+import { readFutureShowings } from "../showings/cancelShowing.js";
+import { NO_CLAIM } from "./claims.js";
 import {
   aboutDeal,
   decidedBy,
@@ -26,16 +30,20 @@ import {
 } from "./decisions.js";
 import { tallyDecision } from "./tally.js";
 
-/** Works out a report's totals. Returns what it changes on the deal, and the write that publishes it. */
-function assessReport(call, { deal, review }) {
-  const { report } = call.input;
-  throwIf(report.assessedOn > getLatestToday(call.now), "invalid_input", {
+const readsCaseAndReport = (input) => ({
+  ...readsCase(input),
+  publishedReport: `damageReports/${input.dealId}`,
+});
+
+/** Validates the input's report. Returns the fields that it sets on the deal, its event and its queue row. */
+function assessReport(context, { deal, review }) {
+  const { report } = context.input;
+  throwIf(report.assessedOn > getLatestToday(context.now), "invalid_input", {
     field: "report.assessedOn",
   });
-  requireUsablePhotos(call, review, report.items);
+  requireUsablePhotos(context, review, report.items);
   const { items, totalRepairs } = summarizeReport(report.items);
   const { assessedArv, asIsValue } = report;
-  const reportVersion = deal.reportVersion + 1;
   const figures = {
     assessedArv,
     totalRepairs,
@@ -49,24 +57,35 @@ function assessReport(call, { deal, review }) {
     changes: {
       ...figures,
       asIsValue,
-      reportVersion,
+      reportVersion: deal.reportVersion + 1,
       bigTicketCount: items.filter(({ bigTicket }) => bigTicket).length,
     },
-    event: figures,
+    event: { ...figures, reviewerId: context.uid },
     review: {
       carriedReport: reportToForm(report),
       carriedFigures: { arv: assessedArv, repairs: totalRepairs },
     },
-    publish: () =>
-      call.tx.set(call.db.doc(`damageReports/${deal.id}`), {
-        ...report,
-        dealId: deal.id,
-        items,
-        totalRepairs,
-        version: reportVersion,
-        publishedAt: new Date(call.now),
-      }),
   };
+}
+
+/** Writes the input's report, and moves the version that it replaces to where only reviewers read. */
+function publishReport({ db, tx, uid, now, input }, { deal, publishedReport }) {
+  const path = `damageReports/${deal.id}`;
+  if (publishedReport) {
+    const { id, publishedAt, ...fields } = publishedReport;
+    tx.set(db.doc(`${path}/earlierVersions/${fields.version}`), {
+      ...fields,
+      publishedAt: new Date(publishedAt),
+    });
+  }
+  tx.set(db.doc(path), {
+    ...input.report,
+    ...summarizeReport(input.report.items),
+    dealId: deal.id,
+    version: deal.reportVersion + 1,
+    reviewerId: uid,
+    publishedAt: new Date(now),
+  });
 }
 
 export const accept = {
@@ -76,19 +95,23 @@ export const accept = {
     report: reportSchema,
     verdicts: verdictsSchema,
   }),
-  reads: readsCase,
-  async change(call, docs) {
-    requireUndecided(call, docs);
+  reads: readsCaseAndReport,
+  async change(context, docs) {
+    requireUndecided(context, docs);
     const { deal } = docs;
-    const { changes, event, review, publish } = assessReport(call, docs);
-    const result = await moveDeal(call, deal, "accept", {
-      changes: { ...changes, ...decidedBy(call), liveAt: new Date(call.now) },
-      event: { ...event, verdicts: call.input.verdicts },
-      review: { ...review, claimedUntil: null, reasonsRaisedOn: {} },
+    const { changes, event, review } = assessReport(context, docs);
+    const result = await moveDeal(context, deal, "accept", {
+      changes: {
+        ...changes,
+        ...decidedBy(context),
+        liveAt: new Date(context.now),
+      },
+      event: { ...event, verdicts: context.input.verdicts },
+      review: { ...review, ...NO_CLAIM, reasonsRaisedOn: {} },
     });
-    publish();
-    tallyDecision(call, docs, { accepted: true });
-    notify(call, {
+    publishReport(context, docs);
+    tallyDecision(context, docs, { accepted: true });
+    notify(context, {
       ...aboutDeal(deal),
       kind: "deal_accepted",
       body: `${deal.address} is in front of our buyers at ${formatDollars(deal.askingPrice)}.`,
@@ -97,19 +120,44 @@ export const accept = {
   },
 };
 
+function describeCorrection(deal, reportChanges, totalRepairs) {
+  return joinSentences(
+    `We corrected the report on ${deal.address}.`,
+    ...reportChanges.map(({ label, text }) => `${label}: ${text}.`),
+    totalRepairs !== deal.totalRepairs &&
+      `Repairs now total ${formatDollars(totalRepairs)}.`,
+  );
+}
+
 export const correctReport = {
   allowedRoles: ["reviewer"],
   input: dealInput({ reportVersion: versionField, report: reportSchema }),
-  reads: readsCase,
-  change(call, docs) {
+  reads: readsCaseAndReport,
+  async change(context, docs) {
     requireVisible(docs);
-    throwIf(docs.deal.status !== "live", "wrong_status");
-    throwIf(
-      docs.deal.reportVersion !== call.input.reportVersion,
-      "report_changed",
+    const { deal, publishedReport } = docs;
+    const { report, reportVersion } = context.input;
+    throwIf(deal.status !== "live", "wrong_status");
+    throwIf(deal.reportVersion !== reportVersion, "report_changed");
+    const assessment = assessReport(context, docs);
+    const reportChanges = listReportChanges(
+      reportToForm(publishedReport),
+      reportToForm(report),
     );
-    const { publish, ...change } = assessReport(call, docs);
-    publish();
-    return recordChange(call, docs.deal, "correctReport", change);
+    throwIf(reportChanges.length === 0, "report_unchanged");
+    const showings = await readFutureShowings(context, deal.id);
+
+    publishReport(context, docs);
+    const { totalRepairs } = assessment.changes;
+    const buyerIds = showings.map(({ buyerId }) => buyerId);
+    for (const userId of new Set([deal.wholesalerId, ...buyerIds])) {
+      notify(context, {
+        ...aboutDeal(deal),
+        userId,
+        kind: "report_corrected",
+        body: describeCorrection(deal, reportChanges, totalRepairs),
+      });
+    }
+    return recordChange(context, deal, "correctReport", assessment);
   },
 };

@@ -1,8 +1,8 @@
-import { hasReadReport } from "@gablemark/domain";
+import { describeBasis, hasReadReport } from "@gablemark/domain";
 import ListingScreen from "../../components/feed/ListingScreen";
 import ScheduleFooter from "../../components/feed/ScheduleFooter";
 import Screen from "../../components/layout/Screen";
-import ReportBody, { describeBasis } from "../../components/report/ReportBody";
+import ReportBody from "../../components/report/ReportBody";
 import { useDeal } from "../../hooks/useDeal";
 import { useReport } from "../../hooks/useReport";
 import { useRecordedReportView } from "../../hooks/useReportView";

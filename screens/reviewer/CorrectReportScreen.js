@@ -1,48 +1,108 @@
 import { useState } from "react";
-import { photosOf, reportToForm } from "@gablemark/domain";
+import { photosOf } from "@gablemark/domain";
+import TextButton from "../../components/common/TextButton";
 import LoadedScreen from "../../components/layout/LoadedScreen";
+import PinnedNotice from "../../components/layout/PinnedNotice";
 import ReportEditor from "../../components/report/ReportEditor";
-
+import UnpublishedChanges from "../../components/report/UnpublishedChanges";
+import {
+  useCorrectionDraft,
+  usePublishCorrection,
+} from "../../hooks/useCorrection";
 import { useDeal } from "../../hooks/useDeal";
 import { useDraftLoading } from "../../hooks/useDraft";
-import { useCorrectReport, useCurrentReport } from "../../hooks/useReport";
+import usePerson from "../../hooks/usePerson";
+import { useCurrentReport } from "../../hooks/useReport";
 import useReviewPolicy from "../../hooks/useReviewPolicy";
-
 import { announce } from "../../utils/announce";
 import { combineQueryResults } from "../../utils/queryResults";
 
-function Correction({ deal, report, standard, onDone }) {
-  // The version that was opened, so that a colleague's correction is never overwritten unseen.
-  const [reportVersion] = useState(report.version);
-  const correct = useCorrectReport(deal.id);
+/** Says what happened to the deal or its report since `openedVersion` was opened. */
+function CorrectionNotice({ deal, report, openedVersion, navigation }) {
+  const isReplaced = report.version > openedVersion;
+  const author = usePerson(isReplaced && report.reviewerId);
+  if (deal.status === "submitted")
+    return (
+      <PinnedNotice
+        tone="caution"
+        title="This deal is back in review"
+        text="Your changes carry into the report for the new round."
+      >
+        <TextButton
+          label="Review this deal"
+          color="caution"
+          onPress={() => navigation.replace("ReviewDeal", { dealId: deal.id })}
+        />
+      </PinnedNotice>
+    );
+  if (deal.status !== "live")
+    return (
+      <PinnedNotice
+        tone="caution"
+        title="This deal is no longer live"
+        text="Its report can’t be corrected."
+      />
+    );
+  if (!isReplaced) return null;
+  return (
+    <PinnedNotice
+      tone="info"
+      title={`${author?.name ?? "A colleague"} published a new version`}
+      text="Your changes are carried over onto it."
+    />
+  );
+}
 
-  async function handlePublish(corrected) {
-    const { status } = await correct.run({
-      dealId: deal.id,
-      reportVersion,
-      report: corrected,
-    });
-    if (status !== "succeeded") return;
+function Correction({ deal, report, reviewPolicy, navigation }) {
+  const correction = useCorrectionDraft(deal, report);
+  const [openedVersion] = useState(report.version);
+  const [discardCount, setDiscardCount] = useState(0);
+  const publishTask = usePublishCorrection(report, handlePublished);
 
+  function handlePublished() {
+    correction.discard();
     announce("Buyers now see the corrected report.");
-    onDone();
+    navigation.popTo("DealRecord", { dealId: deal.id });
+  }
+
+  function handleDiscard() {
+    correction.discard();
+    setDiscardCount(discardCount + 1);
   }
 
   return (
     <ReportEditor
+      key={`${report.version}/${discardCount}`}
       deal={{ ...deal, photos: photosOf(deal) }}
-      standard={standard}
-      draft={{ id: deal.id, round: deal.round }}
-      part={`correction${reportVersion}`}
-      initial={reportToForm(report)}
+      reviewPolicy={reviewPolicy}
+      draft={correction.draft}
+      part={correction.part}
+      initial={correction.readForm()}
+      publishedForm={correction.publishedForm}
+      notice={
+        <CorrectionNotice
+          deal={deal}
+          report={report}
+          openedVersion={openedVersion}
+          navigation={navigation}
+        />
+      }
       publish={{
-        task: correct,
+        task: publishTask,
         label: "Publish correction",
-        caption:
-          "Booked showings stand. Buyers must read the corrected report before they book again.",
+        disabled: deal.status !== "live",
       }}
-      onPublish={handlePublish}
-    />
+      confirmation={{
+        title: "Publish this correction?",
+        text: "The wholesaler and booked buyers are told what changed. Their showings stand.",
+      }}
+      onPublish={publishTask.run}
+    >
+      <UnpublishedChanges
+        publishedForm={correction.publishedForm}
+        onDiscard={handleDiscard}
+      />
+    </ReportEditor>
   );
 }
 
@@ -51,12 +111,12 @@ function CorrectReportScreen({ navigation, route }) {
   const queryResult = combineQueryResults({
     deal: useDeal(dealId),
     report: useCurrentReport(dealId),
-    standard: useReviewPolicy(),
+    reviewPolicy: useReviewPolicy(),
     draftKnown: useDraftLoading(dealId),
   });
   return (
     <LoadedScreen queryResult={queryResult} title="Damage Report">
-      {(loaded) => <Correction {...loaded} onDone={navigation.goBack} />}
+      {(loaded) => <Correction {...loaded} navigation={navigation} />}
     </LoadedScreen>
   );
 }

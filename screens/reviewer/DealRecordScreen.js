@@ -6,10 +6,7 @@ import {
 } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Intro from "../../components/common/Intro";
-import ListRow from "../../components/common/ListRow";
-import Loaded from "../../components/common/Loaded";
 import PillButton from "../../components/common/PillButton";
-import RowGroup from "../../components/common/RowGroup";
 import {
   ActivityFigures,
   StatusLine,
@@ -20,24 +17,12 @@ import Timeline from "../../components/deals/Timeline";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
-import Sheet from "../../components/modals/Sheet";
-import ReportBody from "../../components/report/ReportBody";
 import InternalNotes from "../../components/review/InternalNotes";
+import RecordLinks from "../../components/review/RecordLinks";
 import WholesalerSection from "../../components/review/WholesalerSection";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import useDealHistory from "../../hooks/useDealHistory";
-import { useReport } from "../../hooks/useReport";
 import { displayPlace, displaySize } from "../../utils/deals";
-
-function ReportSheet({ dealId, onClose }) {
-  return (
-    <Sheet title="Damage Report" onClose={onClose}>
-      <Loaded queryResult={useReport(dealId)}>
-        {(report) => <ReportBody report={report} />}
-      </Loaded>
-    </Sheet>
-  );
-}
 
 function Record({ deal, events, navigation }) {
   const activity = useDealActivity(deal);
@@ -76,40 +61,15 @@ function Record({ deal, events, navigation }) {
         />
         {isLive && <ActivityFigures activity={activity.data} />}
       </Card>
-      <RowGroup>
-        {deal.reportVersion > 0 && (
-          <ListRow
-            icon="document-text-outline"
-            title="Read the Damage Report"
-            onPress={() => setSheet("report")}
-          />
-        )}
-        {isLive && (
-          <ListRow
-            icon="create-outline"
-            title="Correct the report"
-            onPress={open("CorrectReport")}
-          />
-        )}
-        {deal.reportVersion > 0 && (
-          <ListRow
-            icon="calendar-outline"
-            title="Showing Calendar"
-            onPress={open("DealCalendar")}
-          />
-        )}
-      </RowGroup>
+      <InternalNotes dealId={deal.id} />
+      <RecordLinks deal={deal} />
       <Timeline events={events} />
       <SubmissionSections
         deal={deal}
         content={findLatestSubmission(events).content}
       />
       <WholesalerSection deal={deal} />
-      <InternalNotes dealId={deal.id} />
 
-      {sheet === "report" && (
-        <ReportSheet dealId={deal.id} onClose={() => setSheet(null)} />
-      )}
       {sheet in PLAIN_MOVES && (
         <MoveSheet deal={deal} action={sheet} onClose={() => setSheet(null)} />
       )}

@@ -1,20 +1,16 @@
 import { useState } from "react";
-import { DEAL_STATUSES, formatDollars } from "@gablemark/domain";
-import AppText from "../../components/common/AppText";
+import { DEAL_STATUSES } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
-import Intro from "../../components/common/Intro";
 import PillGroup from "../../components/common/PillGroup";
 import TextButton from "../../components/common/TextButton";
-import DealRow from "../../components/deals/DealRow";
-import StatusChip from "../../components/deals/StatusChip";
 import ListScreen from "../../components/layout/ListScreen";
+import RecordRow from "../../components/review/RecordRow";
+import SearchButton from "../../components/review/SearchButton";
 import StatsFigures from "../../components/review/StatsFigures";
 import useDealsByStatus from "../../hooks/useDealsByStatus";
 import useNow from "../../hooks/useNow";
 import useReviewStats from "../../hooks/useReviewStats";
-import { displayCity, joinWithDots } from "../../utils/deals";
-import { displayAgo } from "../../utils/times";
 
 const HOW_DEALS_GET_THERE = {
   live: "Deals you accept from the queue appear here.",
@@ -41,20 +37,7 @@ function DealsByStatusScreen({ navigation }) {
       title="Deals"
       queryResult={deals}
       sections={[{ title: "Latest first", rows: deals.data ?? [] }]}
-      renderRow={(deal) => (
-        <DealRow
-          coverKey={deal.photoKeys[0]}
-          address={deal.address}
-          detail={joinWithDots(
-            displayCity(deal),
-            formatDollars(deal.askingPrice),
-          )}
-          onPress={() => navigation.navigate("DealRecord", { dealId: deal.id })}
-        >
-          <StatusChip status={deal.status} />
-          <AppText variant="caption">{displayAgo(deal.updatedAt, now)}</AppText>
-        </DealRow>
-      )}
+      renderRow={(deal) => <RecordRow deal={deal} now={now} />}
       empty={
         <EmptyState
           icon="home-outline"
@@ -64,14 +47,14 @@ function DealsByStatusScreen({ navigation }) {
       }
     >
       <Card>
-        <Intro title="Last 30 days" />
         <StatsFigures stats={stats} />
         <TextButton
-          label="Rounds and reasons"
+          label="Reviewers and reasons"
           icon="stats-chart"
           onPress={() => navigation.navigate("ReviewStats")}
         />
       </Card>
+      <SearchButton />
       <PillGroup
         label="Status"
         scrolls

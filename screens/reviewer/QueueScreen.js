@@ -1,10 +1,12 @@
 import { useState } from "react";
-import { isOverdue, MINUTE } from "@gablemark/domain";
+import { CLOSING_SOON_DAYS, isOverdue, MINUTE } from "@gablemark/domain";
 import EmptyState from "../../components/common/EmptyState";
 import PillGroup from "../../components/common/PillGroup";
 import ListScreen from "../../components/layout/ListScreen";
+import QuestionRow from "../../components/review/QuestionRow";
 import QueueLead from "../../components/review/QueueLead";
 import QueueRow from "../../components/review/QueueRow";
+import SearchButton from "../../components/review/SearchButton";
 import useNow from "../../hooks/useNow";
 import { useQueue } from "../../hooks/useQueue";
 import useReviewPolicy from "../../hooks/useReviewPolicy";
@@ -25,6 +27,20 @@ const FILTERS = {
       text: "Every waiting deal is inside its 24 hours.",
     },
   },
+  closingSoon: {
+    label: "Closing soon",
+    empty: {
+      title: "Nothing closes soon",
+      text: `Waiting deals whose contract closes within ${CLOSING_SOON_DAYS} days appear here.`,
+    },
+  },
+  unanswered: {
+    label: "Questions",
+    empty: {
+      title: "Every question is answered",
+      text: "A deal appears here while its last message is the wholesaler’s.",
+    },
+  },
   resubmitted: {
     label: "Resubmitted",
     empty: {
@@ -36,7 +52,7 @@ const FILTERS = {
     label: "Mine",
     empty: {
       title: "Nothing of yours is waiting",
-      text: "A deal you opened last and haven’t decided appears here.",
+      text: "A deal that you keep, or opened last, appears here.",
     },
   },
 };
@@ -52,6 +68,27 @@ function QueueScreen({ navigation }) {
   );
   const handleOpen = (dealId) => navigation.navigate("ReviewDeal", { dealId });
 
+  function renderRow(review) {
+    if (filter === "unanswered")
+      return (
+        <QuestionRow
+          review={review}
+          now={now}
+          onPress={() =>
+            navigation.navigate("Conversation", { dealId: review.id })
+          }
+        />
+      );
+    return (
+      <QueueRow
+        review={review}
+        reviewPolicy={reviewPolicy}
+        now={now}
+        onPress={() => handleOpen(review.id)}
+      />
+    );
+  }
+
   return (
     <ListScreen
       home
@@ -61,17 +98,15 @@ function QueueScreen({ navigation }) {
         hasMore: queue.hasMore && rows.length === queue.data.length,
       }}
       sections={[{ title: "Oldest first", rows }]}
-      renderRow={(review) => (
-        <QueueRow
-          review={review}
-          standard={reviewPolicy}
-          now={now}
-          onPress={() => handleOpen(review.id)}
-        />
-      )}
+      renderRow={renderRow}
       empty={<EmptyState icon="checkmark-done" {...FILTERS[filter].empty} />}
     >
-      <QueueLead now={now - (now % MINUTE)} onOpen={handleOpen} />
+      <QueueLead
+        now={now - (now % MINUTE)}
+        onOpen={handleOpen}
+        onShowQuestions={() => setFilter("unanswered")}
+      />
+      <SearchButton />
       <PillGroup
         label="Show"
         scrolls

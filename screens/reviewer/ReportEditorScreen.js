@@ -45,7 +45,7 @@ function Acceptance({ reviewCase, navigation }) {
   return (
     <ReportEditor
       deal={submission.content}
-      standard={reviewCase.reviewPolicy}
+      reviewPolicy={reviewCase.reviewPolicy}
       draft={reviewDraft.draft}
       part={reviewDraft.getPartName("report")}
       initial={prefillReport(reviewDraft.readValues(), {
@@ -54,6 +54,10 @@ function Acceptance({ reviewCase, navigation }) {
       })}
       notice={<CaseBanner reviewCase={reviewCase} colleague={colleague} />}
       publish={{ task: accept, label: "Accept and publish", disabled: !isOpen }}
+      confirmation={{
+        title: `Publish ${submission.content.address}?`,
+        text: "Buyers see it and are alerted at once. This can’t be undone.",
+      }}
       onPublish={(finished) => accept.run({ report: finished })}
       onReject={isOpen && handleReject}
     />

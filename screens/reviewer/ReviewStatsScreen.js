@@ -1,26 +1,67 @@
-import { LAST_COUNTED_ROUND, REASONS } from "@gablemark/domain";
+import { formatCount, REASONS } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
+import Avatar from "../../components/common/Avatar";
 import BarList from "../../components/common/BarList";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
-import Intro from "../../components/common/Intro";
+import ListRow from "../../components/common/ListRow";
 import Loaded from "../../components/common/Loaded";
+import RowGroup from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
 import Screen from "../../components/layout/Screen";
 import StatsFigures from "../../components/review/StatsFigures";
+import usePerson from "../../hooks/usePerson";
 import useReviewStats from "../../hooks/useReviewStats";
-import { displayShare } from "../../utils/deals";
+import { displayShare, joinWithDots } from "../../utils/deals";
 
-const acceptance = (label, { count, accepted }) => ({
-  label,
-  value: `${accepted} of ${count} accepted · ${displayShare(accepted, count)}`,
-  share: accepted / count,
-});
+const SUBMISSION_LABELS = {
+  firstTries: "First submissions",
+  nextTries: "After advice",
+  revisions: "Changes to live deals",
+};
 
-const roundName = (round) =>
-  Number(round) === LAST_COUNTED_ROUND
-    ? `Round ${round} or later`
-    : `Round ${round}`;
+const buildAcceptanceBars = (stats) =>
+  Object.entries(SUBMISSION_LABELS)
+    .map(([kind, label]) => ({ label, ...stats[kind] }))
+    .filter(({ count }) => count > 0)
+    .map(({ label, count, accepted }) => ({
+      label,
+      value: `${accepted} of ${count} · ${displayShare(accepted, count)}`,
+      share: accepted / count,
+    }));
+
+/** `reasons` are sorted, the most common first. */
+const buildReasonBars = (reasons) =>
+  reasons.map(({ key, count, accepted }) => ({
+    label: REASONS[key].label,
+    value: `${formatCount(count, "deal")} · ${accepted} since accepted`,
+    share: count / reasons[0].count,
+  }));
+
+function ReviewerRow({ counts }) {
+  const { key, count, accepted, inTime, nextTries, nextTriesAccepted } = counts;
+  const name = usePerson(key)?.name ?? "Reviewer";
+  const decisions = formatCount(count, "decision");
+  return (
+    <ListRow
+      testID="reviewer-row"
+      strong
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={joinWithDots(
+        decisions,
+        count > 0 && `${displayShare(accepted, count)} accepted`,
+        count > 0 && `${displayShare(inTime, count)} on time`,
+      )}
+    >
+      {nextTries > 0 && (
+        <AppText variant="caption" color="ink">
+          {`After their advice: ${nextTriesAccepted} of ${nextTries} accepted`}
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
 
 function Stats({ stats }) {
   if (!stats)
@@ -34,27 +75,23 @@ function Stats({ stats }) {
   return (
     <>
       <Card>
-        <Intro title="How fast we answer" />
         <StatsFigures stats={stats} />
       </Card>
-      <Section title="Acceptance by round">
-        <BarList
-          bars={stats.rounds.map((tally) =>
-            acceptance(roundName(tally.key), tally),
-          )}
-        />
+      <Section title="Share accepted">
+        <BarList bars={buildAcceptanceBars(stats)} />
       </Section>
+      {stats.reviewers.length > 0 && (
+        <Section title="By reviewer">
+          <RowGroup>
+            {stats.reviewers.map((counts) => (
+              <ReviewerRow key={counts.key} counts={counts} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       {stats.reasons.length > 0 && (
         <Section title="Most common reasons">
-          <BarList
-            bars={stats.reasons.map((tally) =>
-              acceptance(REASONS[tally.key].label, tally),
-            )}
-          />
-          <AppText variant="caption">
-            Of the deals given each piece of advice, how many have since been
-            accepted.
-          </AppText>
+          <BarList bars={buildReasonBars(stats.reasons)} />
         </Section>
       )}
     </>

@@ -1,10 +1,13 @@
 import {
-  claimHolder,
+  getClaimHolder,
+  getQueueRowPricing,
+  getTopFlagReason,
+  standardFrom,
   HOUR,
   isOverdue,
   MINUTE,
   summarizeStats,
-  waitStep,
+  getWaitBucket,
 } from "../../functions/domain/index.js";
 
 const NOW = Date.parse("2027-01-12T15:00Z");
@@ -23,15 +26,44 @@ test.each([
   ["current", NOW + 1, "reviewer-1"],
   ["expired", NOW, null],
   ["released", null, null],
-])("claimHolder of a %s claim", (_, claimedUntil, expected) => {
-  expect(claimHolder({ claimedBy: "reviewer-1", claimedUntil }, NOW)).toBe(
+])("getClaimHolder of a %s claim", (_, claimedUntil, expected) => {
+  expect(getClaimHolder({ claimedBy: "reviewer-1", claimedUntil }, NOW)).toBe(
     expected,
   );
 });
 
+describe("a queue row's price gap", () => {
+  const getGap = (carriedFigures) =>
+    getQueueRowPricing(
+      {
+        askingPrice: 135_000,
+        arvEstimate: 230_000,
+        repairEstimate: 25_000,
+        carriedFigures,
+      },
+      standardFrom(null),
+    ).gap;
+
+  test("starts from the wholesaler's figures", () => {
+    expect(getGap(null)).toBe(-12_500);
+  });
+
+  test("uses the figures of the latest decision", () => {
+    expect(getGap({ arv: 205_000, repairs: 44_000 })).toBe(25_250);
+  });
+});
+
+test.each([
+  [{ flagReasons: ["price", "time", "contract", "photos"] }, "contract"],
+  [{ flagReasons: ["contract"], isDuplicate: true }, "duplicate"],
+  [{ flagReasons: ["price"] }, undefined],
+])("the top flag of %j is %s", (review, expected) => {
+  expect(getTopFlagReason(review)).toBe(expected);
+});
+
 describe("summarizeStats", () => {
   const buildTally = (waitDuration, overrides) => ({
-    waits: { [waitStep(waitDuration)]: 1 },
+    waits: { [getWaitBucket(waitDuration)]: 1 },
     inTime: 1,
     rounds: { 1: { count: 1, accepted: 0 } },
     ...overrides,
@@ -53,7 +85,7 @@ describe("summarizeStats", () => {
 
   test("the median weights each wait by its count", () => {
     const tally = {
-      waits: { [waitStep(HOUR)]: 3, [waitStep(9 * HOUR)]: 1 },
+      waits: { [getWaitBucket(HOUR)]: 3, [getWaitBucket(9 * HOUR)]: 1 },
       rounds: { 1: { count: 4 } },
     };
     expect(summarizeStats([tally]).medianWait).toBe(HOUR);
@@ -65,7 +97,7 @@ describe("summarizeStats", () => {
     );
   });
 
-  test("sums decisions by round across days", () => {
+  test("sums decisions across days", () => {
     const tallies = [
       buildTally(HOUR),
       buildTally(30 * HOUR, { inTime: 0 }),
@@ -74,10 +106,8 @@ describe("summarizeStats", () => {
     expect(summarizeStats(tallies)).toMatchObject({
       decided: 3,
       inTime: 2,
-      rounds: [
-        { key: "1", count: 2, accepted: 0 },
-        { key: "2", count: 1, accepted: 1 },
-      ],
+      firstTries: { count: 2, accepted: 0 },
+      nextTries: { count: 1, accepted: 1 },
     });
   });
 

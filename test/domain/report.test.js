@@ -2,7 +2,7 @@ import {
   bigTicketCauses,
   BLANK_REPORT_FORM,
   readReportForm,
-  repairPresets,
+  listRepairPresets,
   reportDraftSchema,
   reportFormSchema,
   reportItemSchema,
@@ -90,7 +90,6 @@ describe("the report form", () => {
           `systems.${name}.rating`,
           `systems.${name}.cost`,
         ]),
-        "summary",
         "asIsValue",
         "assessedArv",
         "basis",
@@ -99,7 +98,7 @@ describe("the report form", () => {
     );
   });
 
-  test("an ambiguous cost is a problem and stays out of the total", () => {
+  test("an ambiguous cost is an error and stays out of the total", () => {
     expect(
       readReportForm(
         buildForm({ roof: { cost: "10.500" }, hvac: { cost: "5,250" } }),
@@ -107,7 +106,7 @@ describe("the report form", () => {
     ).toMatchObject({
       totalRepairs: 5_250,
       systemsDone: 9,
-      problems: [
+      errors: [
         {
           system: "roof",
           field: "cost",
@@ -122,7 +121,7 @@ describe("the report form", () => {
       readReportForm(
         buildForm({ roof: { cost: "9,000", notApplicable: true } }),
       ),
-    ).toMatchObject({ totalRepairs: 0, systemsDone: 10, problems: [] });
+    ).toMatchObject({ totalRepairs: 0, systemsDone: 10, errors: [] });
   });
 
   test("an unseen system still needs an estimate", () => {
@@ -187,18 +186,18 @@ describe("reportSchema", () => {
   });
 });
 
-describe("repairPresets", () => {
+describe("listRepairPresets", () => {
   test("interior costs scale with area, to the nearest $50", () => {
-    expect(repairPresets("interior", 1_421).map(({ cost }) => cost)).toEqual([
-      24_850, 53_300,
-    ]);
+    expect(
+      listRepairPresets("interior", 1_421).map(({ cost }) => cost),
+    ).toEqual([0, 24_850, 53_300]);
   });
 
   test.each([100, 100_000])(
     "every preset at %i sq ft is a valid cost",
     (sqft) => {
       const invalidPresets = SYSTEM_NAMES.flatMap((name) =>
-        repairPresets(name, sqft),
+        listRepairPresets(name, sqft),
       ).filter(
         ({ cost }) => !reportItemSchema.shape.cost.safeParse(cost).success,
       );

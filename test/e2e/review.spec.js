@@ -51,7 +51,7 @@ test("the queue is oldest first, marks an overdue deal and filters", async ({
   const rows = getByTestId(page, "queue-row");
 
   await expect(rows).toHaveText([
-    /1 Overdue St26 h · Overdue/,
+    /1 Overdue St.*26 h · Overdue/,
     /2 Second Round St.*Round 2/,
   ]);
   await expect(getText(page, "2 deals waiting")).toBeVisible();
@@ -271,6 +271,7 @@ test("correcting a published report updates the spread", async ({
   await tapControl(page, /^Correct the report/);
   await rateSystem(page, "roof", { rating: 1, cost: "15,000" });
   await tapControl(page, "Publish correction");
+  await tapControl(page, "Publish to buyers");
 
   await expect(getByTestId(page, "timeline")).toContainText(
     "Damage Report corrected",

@@ -1,11 +1,19 @@
-import { claimHolder, MINUTE } from "@gablemark/domain";
+import { getClaimHolder, HOUR, MINUTE } from "@gablemark/domain";
+import { suspendUser } from "../../../functions/accounts/closing.js";
 import {
   createUser,
   listDocuments,
   rejectDeal,
+  resubmitDeal,
   submitDeal,
 } from "../../support/server/index.js";
-import { getReview, NOW, startServer } from "../helpers.js";
+import {
+  createMany,
+  expectRefusal,
+  getReview,
+  NOW,
+  startServer,
+} from "../helpers.js";
 
 let server, reviewer, colleague, deal;
 
@@ -23,7 +31,7 @@ const releaseDeal = (user) =>
 const claimNext = async (user) =>
   (await server.callAction(user, "reviews.claimNext")).dealId;
 const getHolder = async () =>
-  claimHolder(await getReview(server, deal), server.now);
+  getClaimHolder(await getReview(server, deal), server.now);
 
 function submitNewerDeal() {
   server.advanceClock(1_000);
@@ -78,6 +86,72 @@ describe("a claimed deal", () => {
   });
 });
 
+describe("a kept deal", () => {
+  const keepDeal = (user, isKept = true) =>
+    server.callAction(user, "reviews.keep", { dealId: deal.id, isKept });
+
+  beforeEach(async () => {
+    await keepDeal(reviewer);
+    await claimDeal(reviewer);
+    await releaseDeal(reviewer);
+  });
+
+  test("stays held for hours after its screen is closed", async () => {
+    server.advanceClock(19 * HOUR);
+
+    expect(await claimDeal(colleague)).toEqual({ claimed: false });
+  });
+
+  test("is skipped by Review next, for its keeper too", async () => {
+    expect(await claimNext(colleague)).toBeNull();
+    expect(await claimNext(reviewer)).toBeNull();
+  });
+
+  test("is free once it has waited 20 hours", async () => {
+    server.advanceClock(20 * HOUR);
+
+    expect(await getHolder()).toBeNull();
+  });
+
+  test("can't be kept again after 20 hours", async () => {
+    server.advanceClock(20 * HOUR);
+
+    await expectRefusal(keepDeal(reviewer), "keep_expired");
+  });
+
+  test("is free once its keeper stops keeping it and leaves", async () => {
+    await keepDeal(reviewer, false);
+    await releaseDeal(reviewer);
+
+    expect(await getHolder()).toBeNull();
+  });
+
+  test("can't be released by a colleague", async () => {
+    await expectRefusal(keepDeal(colleague, false), "claim_held");
+  });
+
+  test("is no longer kept after a takeover", async () => {
+    await claimDeal(colleague, { takeOver: true });
+    await releaseDeal(colleague);
+
+    expect(await getHolder()).toBeNull();
+  });
+
+  test("is free once its keeper's account is closed", async () => {
+    await suspendUser(server, reviewer.uid);
+
+    expect(await getHolder()).toBeNull();
+  });
+
+  test("is free in its next round", async () => {
+    await resubmitDeal(server, await rejectDeal(server, deal, { reviewer }), {
+      content: { askingPrice: 120_000 },
+    });
+
+    expect(await getHolder()).toBeNull();
+  });
+});
+
 describe("Review next", () => {
   test("claims the oldest deal", async () => {
     await submitNewerDeal();
@@ -102,15 +176,15 @@ describe("Review next", () => {
     expect(await claimNext(reviewer)).toBeNull();
   });
 
-  test("gives two reviewers who tap at once different deals", async () => {
-    const newerDeal = await submitNewerDeal();
+  test("gives 20 reviewers who tap at once a deal each", async () => {
+    await createMany(19, () => submitDeal(server));
+    const reviewers = await createMany(20, () =>
+      createUser(server, "reviewer"),
+    );
 
-    const dealIds = await Promise.all([
-      claimNext(reviewer),
-      claimNext(colleague),
-    ]);
+    const dealIds = await Promise.all(reviewers.map(claimNext));
 
-    expect(dealIds.sort()).toEqual([deal.id, newerDeal.id].sort());
+    expect(new Set(dealIds.filter(Boolean)).size).toBe(20);
   });
 });
 

@@ -2,6 +2,10 @@ import { DAY, HOUR, summarizeStats } from "@gablemark/domain";
 import { buildReviewCountersQuery } from "../../../services/ReviewService.js";
 import {
   acceptDeal,
+  createLiveDeal,
+  createUser,
+  getDeal,
+  getOwner,
   rejectDeal,
   resubmitDeal,
   runQuery,
@@ -38,15 +42,58 @@ test("the figures give the median wait and the count answered within 24 hours", 
   });
 });
 
-test("acceptance is counted by round", async () => {
+test("first submissions and next tries are counted separately", async () => {
   await acceptDeal(server, await submitDeal(server));
   const rejected = await rejectDeal(server, await submitDeal(server));
   await acceptDeal(server, await resubmitAt(rejected, 109_750));
 
-  expect((await getStats()).rounds).toEqual([
-    { key: "1", count: 2, accepted: 1 },
-    { key: "2", count: 1, accepted: 1 },
-  ]);
+  expect(await getStats()).toMatchObject({
+    firstTries: { count: 2, accepted: 1 },
+    nextTries: { count: 1, accepted: 1 },
+  });
+});
+
+test("a live deal's price change is not a next try", async () => {
+  const deal = await createLiveDeal(server);
+  await server.callAction(getOwner(deal), "deals.revise", {
+    dealId: deal.id,
+    askingPrice: 130_000,
+    occupancy: deal.occupancy,
+  });
+  await acceptDeal(server, await getDeal(server, deal));
+
+  expect(await getStats()).toMatchObject({
+    nextTries: { count: 0, accepted: 0 },
+    revisions: { count: 1, accepted: 1 },
+  });
+});
+
+test("a next try counts for the reviewer who gave the advice", async () => {
+  const adviser = await createUser(server, "reviewer");
+  const rejected = await rejectDeal(server, await submitDeal(server), {
+    reviewer: adviser,
+  });
+  const live = await acceptDeal(server, await resubmitAt(rejected, 109_750));
+
+  const counts = { count: 1, inTime: 1 };
+  expect((await getStats()).reviewers).toEqual(
+    expect.arrayContaining([
+      {
+        key: adviser.uid,
+        ...counts,
+        accepted: 0,
+        nextTries: 1,
+        nextTriesAccepted: 1,
+      },
+      {
+        key: live.reviewerId,
+        ...counts,
+        accepted: 1,
+        nextTries: 0,
+        nextTriesAccepted: 0,
+      },
+    ]),
+  );
 });
 
 test("a reason counts once per deal, with how many of those deals were later accepted", async () => {

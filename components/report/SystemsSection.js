@@ -1,0 +1,49 @@
+import { useFormContext } from "react-hook-form";
+import { isSystemBlank, SOUND_PRESET, SYSTEMS } from "@gablemark/domain";
+import useDebouncedWatch from "../../hooks/useDebouncedWatch";
+import PillButton from "../common/PillButton";
+import RowGroup from "../common/RowGroup";
+import Section from "../common/Section";
+import SystemRow, { applyPreset } from "./SystemRow";
+
+const listBlankSystems = ({ systems }) =>
+  Object.keys(SYSTEMS).filter((system) => isSystemBlank(systems[system]));
+
+function RestAreSoundButton() {
+  const form = useFormContext();
+  const blankSystems = useDebouncedWatch(listBlankSystems);
+
+  function handlePress() {
+    for (const system of listBlankSystems(form.getValues()))
+      applyPreset(form, system, SOUND_PRESET);
+  }
+
+  if (blankSystems.length === 0) return null;
+  return (
+    <PillButton
+      label="The rest are sound"
+      kind="outline"
+      onPress={handlePress}
+    />
+  );
+}
+
+function SystemsSection({ onOpenSystem, ...rowProps }) {
+  return (
+    <Section title="Systems">
+      <RowGroup>
+        {Object.keys(SYSTEMS).map((system) => (
+          <SystemRow
+            key={system}
+            system={system}
+            onOpen={() => onOpenSystem(system)}
+            {...rowProps}
+          />
+        ))}
+      </RowGroup>
+      <RestAreSoundButton />
+    </Section>
+  );
+}
+
+export default SystemsSection;

@@ -1,0 +1,167 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import {
+  applyReportChanges,
+  listReportChanges,
+  listRoundPartNames,
+  mergeCarriedReport,
+  readReportForm,
+} from "@gablemark/domain";
+import {
+  useCorrectionDraft,
+  useRemoveDraftParts,
+} from "../../hooks/useCorrection";
+import { useDraftValues } from "../../hooks/useDraft";
+import { useCurrentReport } from "../../hooks/useReport";
+import useReviewCase from "../../hooks/useReviewCase";
+import useReviewDraft from "../../hooks/useReviewDraft";
+import AppText from "../common/AppText";
+import FactList from "../common/FactList";
+import Loaded from "../common/Loaded";
+import Notice from "../common/Notice";
+import PillButton from "../common/PillButton";
+import { toggled } from "../common/PillGroup";
+import Section from "../common/Section";
+import { Row } from "../common/Stack";
+import TextButton from "../common/TextButton";
+import Toggle from "../common/Toggle";
+import Sheet from "../modals/Sheet";
+import ReportChangeList from "../report/ReportChangeList";
+import SystemList from "../report/SystemList";
+
+/** Lets the reviewer take any of `unsentForm`'s differences from the published `report` into a correction. */
+function CorrectionPicker({ deal, report, unsentForm, onClose }) {
+  const navigation = useNavigation();
+  const correction = useCorrectionDraft(deal, report);
+  const [skippedLabels, setSkippedLabels] = useState([]);
+  const currentForm = correction.readForm();
+  const proposedForm = mergeCarriedReport({
+    carried: unsentForm,
+    unsent: currentForm,
+  });
+  const changes = listReportChanges(currentForm, proposedForm);
+  const isChosen = ({ label }) => !skippedLabels.includes(label);
+
+  function handleUse() {
+    correction.saveForm(
+      applyReportChanges(currentForm, proposedForm, changes.filter(isChosen)),
+    );
+    onClose();
+    navigation.navigate("CorrectReport", { dealId: deal.id });
+  }
+
+  if (changes.length === 0) return null;
+  return (
+    <Section title="Where yours differs from the published report">
+      <ReportChangeList
+        changes={changes}
+        renderControl={(change) => (
+          <Toggle
+            label={`Use ${change.label}`}
+            value={isChosen(change)}
+            onChange={() =>
+              setSkippedLabels(toggled(skippedLabels, change.label))
+            }
+          />
+        )}
+      />
+      <PillButton
+        label="Use in a correction"
+        disabled={!changes.some(isChosen)}
+        onPress={handleUse}
+      />
+    </Section>
+  );
+}
+
+function DraftContents({ reviewCase, onClose }) {
+  const { deal } = reviewCase;
+  const { figures, report } = useReviewDraft(reviewCase).readValues();
+  const publishedReport = useCurrentReport(deal.id).data;
+  const { items } = readReportForm(report).report;
+  const facts = [
+    ["After-repair value", report.assessedArv || figures.arv],
+    ["Repairs", figures.repairs],
+    ["As-is value", report.asIsValue],
+  ].map(([label, amount]) => amount && { label, value: `$${amount}` });
+
+  return (
+    <>
+      <FactList facts={facts} />
+      {deal.status === "live" && publishedReport && (
+        <CorrectionPicker
+          deal={deal}
+          report={publishedReport}
+          unsentForm={report}
+          onClose={onClose}
+        />
+      )}
+      {(items.length > 0 || Boolean(report.summary)) && (
+        <Section title="Your report">
+          {Boolean(report.summary) && <AppText>{report.summary}</AppText>}
+          <SystemList items={items} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** Asks in place. A second sheet would have to close with this one, which iOS cannot do. */
+function DiscardButton({ onDiscard }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!isConfirming)
+    return (
+      <TextButton
+        label="Discard this draft"
+        icon="trash-outline"
+        color="danger"
+        onPress={() => setIsConfirming(true)}
+      />
+    );
+  return (
+    <>
+      <Notice tone="danger" text="Discard it for good?" />
+      <Row>
+        <PillButton
+          label="Keep it"
+          grow
+          onPress={() => setIsConfirming(false)}
+        />
+        <PillButton
+          label="Discard"
+          kind="dangerOutline"
+          grow
+          onPress={onDiscard}
+        />
+      </Row>
+    </>
+  );
+}
+
+/** The reviewer's own draft of a `round` that ended without their decision. */
+function UnsentDraftSheet({ dealId, round, onClose }) {
+  const draft = { id: dealId, round };
+  const parts = useDraftValues(draft);
+  const removeParts = useRemoveDraftParts(draft);
+
+  function handleDiscard() {
+    onClose();
+    removeParts(listRoundPartNames(parts, round));
+  }
+
+  return (
+    <Sheet
+      title="Your unsent draft"
+      footer={<DiscardButton onDiscard={handleDiscard} />}
+      onClose={onClose}
+    >
+      <Loaded queryResult={useReviewCase(dealId, round)}>
+        {(reviewCase) => (
+          <DraftContents reviewCase={reviewCase} onClose={onClose} />
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
+
+export default UnsentDraftSheet;

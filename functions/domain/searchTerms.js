@@ -1,0 +1,51 @@
+// Firestore has no text search. A searchable document holds a map with a key for
+// every prefix of its words, and a query has one equality filter for each typed word.
+
+export const MIN_SEARCH_LENGTH = 2;
+export const MAX_SEARCH_LENGTH = 200;
+
+const MAX_TERM_LENGTH = 12;
+const MAX_QUERY_TERMS = 8;
+
+/** "+1 614", "1-614" or "16145550142" */
+const PHONE_COUNTRY_CODE = /^\s*(?:\+1|1(?=\D+\d{3}|\d{10}\s*$))/;
+
+function splitWords(text) {
+  const plainText = text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}'’`]/gu, "");
+  return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Counts code points, since Firestore rejects half of a surrogate pair. */
+function listPrefixes(word) {
+  const characters = [...word].slice(0, MAX_TERM_LENGTH);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(""));
+}
+
+const buildTermMap = (words) =>
+  Object.fromEntries(words.flatMap(listPrefixes).map((term) => [term, true]));
+
+export const buildDealSearchTerms = ({ address, city, state, zip }) =>
+  buildTermMap(splitWords(`${address} ${city} ${state} ${zip}`));
+
+/** A phone number matches from its area code, its exchange or its last four digits. */
+export function buildPersonSearchTerms({ name, phone }) {
+  const digits = phone.replace(PHONE_COUNTRY_CODE, "");
+  return buildTermMap([
+    ...splitWords(name),
+    digits,
+    digits.slice(3),
+    digits.slice(6),
+  ]);
+}
+
+/** The terms that a deal must all have to match `text`. */
+export function listDealQueryTerms(text) {
+  const terms = splitWords(text).map((word) => listPrefixes(word).at(-1));
+  return [...new Set(terms)].slice(0, MAX_QUERY_TERMS);
+}
+
+export const listPersonQueryTerms = (text) =>
+  listDealQueryTerms(text.replace(PHONE_COUNTRY_CODE, ""));

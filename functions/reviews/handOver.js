@@ -1,0 +1,104 @@
+import { FieldValue } from "firebase-admin/firestore";
+import { z } from "zod/v3";
+import {
+  asTyped,
+  idField,
+  mapSystems,
+  pickReportFigures,
+  reportDraftSchema,
+  SYSTEM_COUNT,
+  throwIf,
+  versionField,
+} from "@gablemark/domain";
+import { dealInput, requireVisible } from "../deals/moveDeal.js";
+import { readsReview } from "./claims.js";
+import { readsCase } from "./decisions.js";
+
+// Only its owner reads or writes a draft. A colleague gets a copy from these
+// actions, as { figures, report } in the form's text, and saves it as their own.
+
+/** Shows colleagues how far the caller's report has got. */
+export const recordProgress = {
+  allowedRoles: ["reviewer"],
+  input: dealInput({
+    round: versionField,
+    systemsDone: z.number().int().min(0).max(SYSTEM_COUNT),
+  }),
+  reads: readsReview,
+  change({ db, tx, uid, input }, { review }) {
+    throwIf(!review, "not_found");
+    if (review.status !== "submitted" || review.round !== input.round) return;
+    tx.update(db.doc(`reviews/${review.id}`), {
+      startedReports: { ...review.startedReports, [uid]: input.systemsDone },
+    });
+  },
+};
+
+/** Lets any reviewer publish the photos of a copied `report` on this deal. */
+function allowReportPhotos({ db, tx, input }, report) {
+  const photoKeys = Object.values(report.systems).flatMap(
+    (values) => values.photoKeys,
+  );
+  if (photoKeys.length === 0) return;
+  tx.update(db.doc(`reviews/${input.dealId}`), {
+    photoKeysSeen: FieldValue.arrayUnion(...photoKeys),
+  });
+}
+
+const omitPendingPhotos = (report, files = {}) => ({
+  ...report,
+  systems: mapSystems((system) => ({
+    ...report.systems[system],
+    photoKeys: report.systems[system].photoKeys.filter(
+      (key) => files[key] !== false,
+    ),
+  })),
+});
+
+/** A colleague's figures and report for the current round. Their unsent advice is not copied. */
+export const copyColleagueReport = {
+  allowedRoles: ["reviewer"],
+  input: dealInput({ reviewerId: idField }),
+  reads: (input) => ({
+    ...readsReview(input),
+    draft: `users/${input.reviewerId}/reviewDrafts/${input.dealId}`,
+  }),
+  change(context, { review, draft }) {
+    throwIf(!review, "not_found");
+    const parts = JSON.parse(draft?.values ?? "{}");
+    const parsed = reportDraftSchema.safeParse(parts[`report${review.round}`]);
+    throwIf(!parsed.success, "report_unavailable");
+    const report = omitPendingPhotos(parsed.data, parts.files);
+    allowReportPhotos(context, report);
+    const repairs =
+      parts[`figures${review.round}`]?.repairs ??
+      asTyped(review.carriedFigures?.repairs);
+    return { figures: { arv: report.assessedArv, repairs }, report };
+  },
+};
+
+/** The figures and report that the latest decision left on another deal at the same address. `report` can be null. */
+export const copyEarlierReport = {
+  allowedRoles: ["reviewer"],
+  input: dealInput({ sourceDealId: idField }),
+  reads: (input) => ({
+    ...readsCase(input),
+    sourceDeal: `deals/${input.sourceDealId}`,
+    sourceReview: `reviews/${input.sourceDealId}`,
+  }),
+  change(context, docs) {
+    requireVisible(docs);
+    const { deal, sourceDeal, sourceReview } = docs;
+    throwIf(sourceDeal?.addressKey !== deal.addressKey, "not_found");
+    const { carriedFigures, carriedReport } = sourceReview;
+    const figures = {
+      arv: asTyped(carriedFigures?.arv) || (carriedReport?.assessedArv ?? ""),
+      repairs: asTyped(carriedFigures?.repairs),
+    };
+    if (!carriedReport) return { figures, report: null };
+    if (sourceDeal.wholesalerId !== deal.wholesalerId)
+      return { figures, report: pickReportFigures(carriedReport) };
+    allowReportPhotos(context, carriedReport);
+    return { figures, report: carriedReport };
+  },
+};

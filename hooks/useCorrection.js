@@ -1,0 +1,62 @@
+import {
+  getCorrectionPartName,
+  listCorrectionPartNames,
+  rebaseCorrection,
+  reportToForm,
+} from "@gablemark/domain";
+import { useSession } from "../context/SessionContext";
+import { useWork } from "../context/WorkContext";
+import useDraftAction from "./useDraftAction";
+import useObservedTask from "./useObservedTask";
+
+/** Returns a function that removes the named parts of a draft, and the draft once it holds no other form. */
+export function useRemoveDraftParts(draft) {
+  const { drafts } = useWork();
+  return (partNames) => {
+    const hasOtherParts = Object.entries(drafts.partsOf(draft)).some(
+      ([name, part]) => part && name !== "files" && !partNames.includes(name),
+    );
+    if (!hasOtherParts) return drafts.discard(draft.id);
+    const removedParts = partNames.map((name) => [name, undefined]);
+    return drafts.save(draft, Object.fromEntries(removedParts));
+  };
+}
+
+/** The reviewer's correction of the published `report`. It shares a draft with their unsent reviews of the deal. */
+export function useCorrectionDraft(deal, report) {
+  const { drafts } = useWork();
+  const draft = { id: deal.id, round: deal.round };
+  const part = getCorrectionPartName(report.version);
+  const removeParts = useRemoveDraftParts(draft);
+  const publishedForm = reportToForm(report);
+
+  return {
+    draft,
+    part,
+    publishedForm,
+    readForm: (parts = drafts.partsOf(draft)) => ({
+      ...rebaseCorrection(parts, publishedForm),
+      base: publishedForm,
+    }),
+    saveForm: (form) => drafts.save(draft, { [part]: form }),
+    discard: () => removeParts(listCorrectionPartNames(drafts.partsOf(draft))),
+  };
+}
+
+/** A task that replaces the published `report` with the one that `run` is given. */
+export function usePublishCorrection(report, onPublished) {
+  const { dealId, version, reviewerId } = report;
+  const { uid } = useSession();
+  const task = useObservedTask(
+    useDraftAction("reviews.correctReport", dealId, { keepsDraft: true }),
+    {
+      isApplied: (input) => version > input.reportVersion && reviewerId === uid,
+      onApplied: onPublished,
+    },
+  );
+  return {
+    ...task,
+    run: (corrected) =>
+      task.run({ dealId, reportVersion: version, report: corrected }),
+  };
+}
