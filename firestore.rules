@@ -51,6 +51,7 @@ service cloud.firestore {
           'deal_rejected',
           'new_match',
           'qualification_decided',
+          'report_corrected',
           'review_due',
           'showing_booked',
           'showing_moved',
@@ -63,7 +64,9 @@ service cloud.firestore {
       // Open to a closed account's own token too, so that the app can say why it is shut out.
       allow get: if request.auth.uid == uid || hasRole('reviewer');
       allow update: if isSelf(uid)
-        && changesOnly(['name', 'phone', 'notificationSettings'])
+        && changesOnly(['name', 'phone', 'searchTerms', 'notificationSettings'])
+        && incoming().get('searchTerms', {}).keys().size() <= 300
+        && incoming().get('searchTerms', {}).values().hasOnly([true])
         && incoming().name.matches('\\S.{0,79}')
         && incoming().phone.matches('[+]1[2-9][0-9]{9}')
         && incoming().notificationSettings.keys().hasOnly(['muted'])
@@ -137,6 +140,10 @@ service cloud.firestore {
 
     match /damageReports/{dealId} {
       allow get: if seesListing(dealId);
+
+      match /earlierVersions/{version} {
+        allow read: if hasRole('reviewer');
+      }
     }
 
     match /reportViews/{viewId} {

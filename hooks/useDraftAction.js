@@ -3,8 +3,8 @@ import { useWork } from "../context/WorkContext";
 import useServerAction from "./useServerAction";
 import { usePendingUploads } from "./useUploads";
 
-/** A server action that sends a draft: only once its files have arrived, and the draft goes only if it succeeds. */
-export default function useDraftAction(name, draftId) {
+/** A server action that sends a draft: only once its files have arrived, and the draft goes only if it succeeds. With `keepsDraft`, the caller removes it. */
+export default function useDraftAction(name, draftId, { keepsDraft } = {}) {
   const { drafts } = useWork();
   const action = useServerAction(name);
   const pendingUploads = usePendingUploads(draftId);
@@ -12,7 +12,7 @@ export default function useDraftAction(name, draftId) {
   async function run(input) {
     if (pendingUploads.check(mediaKeysIn(input))) return { status: "failed" };
     const result = await action.run(input);
-    if (result.status === "succeeded") drafts.discard(draftId);
+    if (result.status === "succeeded" && !keepsDraft) drafts.discard(draftId);
     return result;
   }
 

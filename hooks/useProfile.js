@@ -1,3 +1,4 @@
+import { buildPersonSearchTerms } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
@@ -11,7 +12,11 @@ export function useUpdateContact() {
   const { backend } = useAdapters();
   const { uid } = useSession();
   return useTask(
-    (contact) => updateProfile(backend, uid, contact),
+    (contact) =>
+      updateProfile(backend, uid, {
+        ...contact,
+        searchTerms: buildPersonSearchTerms(contact),
+      }),
     "updateContact",
   );
 }

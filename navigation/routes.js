@@ -23,11 +23,13 @@ import CorrectReportScreen from "../screens/reviewer/CorrectReportScreen";
 import DealCalendarScreen from "../screens/reviewer/DealCalendarScreen";
 import DealRecordScreen from "../screens/reviewer/DealRecordScreen";
 import DealsByStatusScreen from "../screens/reviewer/DealsByStatusScreen";
+import DealSearchScreen from "../screens/reviewer/DealSearchScreen";
 import DecidedScreen from "../screens/reviewer/DecidedScreen";
 import QueueScreen from "../screens/reviewer/QueueScreen";
 import ReportEditorScreen from "../screens/reviewer/ReportEditorScreen";
 import ReviewDealScreen from "../screens/reviewer/ReviewDealScreen";
 import ReviewStatsScreen from "../screens/reviewer/ReviewStatsScreen";
+import WholesalerDealsScreen from "../screens/reviewer/WholesalerDealsScreen";
 import DealDetailScreen from "../screens/wholesaler/DealDetailScreen";
 import FixDealScreen from "../screens/wholesaler/FixDealScreen";
 import MyDealsScreen from "../screens/wholesaler/MyDealsScreen";
@@ -94,6 +96,12 @@ const ROUTES = {
         "records/:dealId/report",
         CorrectReportScreen,
         "Correct the report",
+      ),
+      DealSearch: route("search", DealSearchScreen, "Search"),
+      WholesalerDeals: route(
+        "wholesalers/:wholesalerId",
+        WholesalerDealsScreen,
+        "Wholesaler",
       ),
       ReviewStats: route("last-30-days", ReviewStatsScreen, "Last 30 days"),
       DealCalendar: route(

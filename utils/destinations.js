@@ -17,6 +17,10 @@ const DESTINATIONS = {
   deal_rejected: toDealScreen("DealDetail"),
   new_match: toDealScreen("DealView"),
   qualification_decided: () => toTab("Feed"),
+  report_corrected: ({ dealId }, role) => [
+    role === "buyer" ? "DamageReport" : "DealDetail",
+    { dealId },
+  ],
   review_due: toDealScreen("ReviewDeal"),
   showing_booked: toShowing,
   showing_moved: toShowing,

@@ -8,6 +8,7 @@ import { Row } from "../common/Stack";
 const LOOKS = {
   deal_accepted: { icon: "checkmark-circle" },
   deal_rejected: { icon: "construct", iconColor: "danger" },
+  report_corrected: { icon: "document-text", iconColor: "caution" },
   new_match: { icon: "home" },
   showing_booked: { icon: "calendar" },
   showing_cancelled: { icon: "close-circle", iconColor: "danger" },

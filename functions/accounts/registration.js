@@ -1,4 +1,10 @@
-import { keyOf, throwIf, registrationSchema, ROLES } from "@gablemark/domain";
+import {
+  buildPersonSearchTerms,
+  keyOf,
+  throwIf,
+  registrationSchema,
+  ROLES,
+} from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
 import { nullOn } from "./authUsers.js";
 
@@ -13,6 +19,7 @@ export async function enroll(server, { uid, email }, { role, name, phone }) {
       name,
       phone,
       email,
+      searchTerms: buildPersonSearchTerms({ name, phone }),
       pushToken: null,
       buyerStatus: null,
       notificationSettings: { muted: { push: [], email: [] } },

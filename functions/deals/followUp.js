@@ -1,5 +1,5 @@
 import { readPath } from "../lib/store.js";
-import { findDuplicates } from "../reviews/evidence.js";
+import { markRepeatedAddress } from "../reviews/sameAddress.js";
 import { alertMatchingBuyers } from "../searches/alerts.js";
 
 /** Work that follows an event but shouldn't slow the tap that caused it. Safe to repeat. */
@@ -10,7 +10,7 @@ export async function followUpDealEvent(server, dealId, event) {
 
   if (event.action === "accept") {
     await alertMatchingBuyers(server, deal);
-  } else if ((await findDuplicates(server, deal)).length > 0) {
-    await server.db.doc(`reviews/${dealId}`).update({ isDuplicate: true });
+  } else {
+    await markRepeatedAddress(server, deal);
   }
 }

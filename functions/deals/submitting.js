@@ -1,4 +1,3 @@
-import { FieldValue } from "firebase-admin/firestore";
 import {
   addressKey,
   changesBetween,
@@ -6,19 +5,17 @@ import {
   DEAL_FIELDS,
   dealContentSchema,
   dealSpread,
-  flagsFor,
-  judgingContext,
   mediaOwner,
   MOVES,
   getPublicFields,
   throwIf,
   repliesSchema,
-  standardFrom,
   versionField,
 } from "@gablemark/domain";
-import { getZonedDay } from "../lib/propertyTime.js";
 import { readPath } from "../lib/store.js";
 import { timeZoneAt } from "../places/timeZone.js";
+import { buildQueueRow } from "../reviews/queueRow.js";
+import { indexDealForSearch } from "../reviews/search.js";
 import { readOpenWindows } from "../showings/availability.js";
 import { requireTimely } from "./datedRules.js";
 import {
@@ -36,40 +33,7 @@ const readsForRound = (input) => ({
 
 const NO_TIMES = { timesEndAt: new Date(0) };
 
-const NEW_REVIEW = {
-  ...NO_TIMES,
-  claimedBy: null,
-  carriedFigures: null,
-  carriedReport: null,
-  reasonsRaisedOn: {},
-  accessInstructions: "",
-};
-
-function queueRow(call, content, { round, timeZone, settings }) {
-  const { address, city, state, askingPrice, closingDate, occupancy, photos } =
-    content;
-  const context = judgingContext({
-    deal: content,
-    standard: standardFrom(settings),
-    today: getZonedDay(timeZone, call.now),
-  });
-  return {
-    address,
-    city,
-    state,
-    askingPrice,
-    closingDate,
-    occupancy,
-    coverKey: photos[0].key,
-    photoKeysSeen: FieldValue.arrayUnion(...photos.map(({ key }) => key)),
-    submittedAt: new Date(call.now),
-    resubmitted: round > 1,
-    flagCount: flagsFor(context).length,
-    isDuplicate: false,
-    reminded: false,
-    claimedUntil: null,
-  };
-}
+const NEW_REVIEW = { ...NO_TIMES, accessInstructions: "" };
 
 /** Puts content in front of the reviewers, whichever move led there. */
 async function openRound(
@@ -113,12 +77,13 @@ async function openRound(
     },
     event: { content, replies, earlier },
     review: {
-      ...queueRow(call, content, { round, timeZone, settings }),
+      ...buildQueueRow(call, { deal, content, action, timeZone, settings }),
       ...(round === 1 && NEW_REVIEW),
       ...(clearsTimes && NO_TIMES),
       ...(addressChanged && { accessInstructions: "" }),
     },
   });
+  indexDealForSearch(call, deal, content);
   staleWindows.forEach(({ id }) =>
     tx.delete(db.doc(`availabilityWindows/${id}`)),
   );

@@ -76,9 +76,25 @@ export const ACTION_ERRORS = {
     "failed-precondition",
     "This round was already rejected. Your draft is kept.",
   ],
+  keep_expired: [
+    "failed-precondition",
+    "This deal has waited 20 hours, so it stays open to the whole team.",
+  ],
+  claim_held: [
+    "failed-precondition",
+    "A colleague has this deal. Take it over first.",
+  ],
+  report_unavailable: [
+    "not-found",
+    "That report was discarded, or is still only on its author’s device.",
+  ],
   report_changed: [
     "failed-precondition",
     "Someone corrected this report since you opened it. Read their version first.",
+  ],
+  report_unchanged: [
+    "failed-precondition",
+    "Nothing differs from the published report.",
   ],
   nothing_changed: [
     "failed-precondition",

@@ -10,6 +10,11 @@ export const NOTIFICATION_KINDS = {
     setting: "Deal rejected",
     roles: ["wholesaler"],
   },
+  report_corrected: {
+    title: "A Damage Report was corrected",
+    setting: "Report corrections",
+    roles: ["wholesaler", "buyer"],
+  },
   new_match: {
     title: "A new deal matches your search",
     setting: "New matches",

@@ -37,6 +37,9 @@ const DOCUMENT_READERS = {
 
   reviews: (review) => ({
     accessChangedAt: 0,
+    addressRound: 1,
+    flagReasons: [],
+    startedReports: {},
     ...review,
     ...(review.carriedReport && {
       carriedReport: fillReportFormDefaults(review.carriedReport),

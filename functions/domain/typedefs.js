@@ -63,6 +63,13 @@
  * @property {string} coverKey
  * @property {?string} claimedBy
  * @property {?number} claimedUntil
+ * @property {?number} keptUntil Set while `claimedBy` keeps the deal.
+ * @property {Record<string, number>} startedReports The systems done this round, by reviewer id.
+ * @property {string} wholesalerId
+ * @property {string[]} flagReasons Keys of REASONS on the wholesaler's figures, the most serious first.
+ * @property {boolean} isRevision True if the round came from a change to a live deal.
+ * @property {?string} advisedBy The reviewer whose rejection this round answers.
+ * @property {number} addressRound The first round at the current address.
  * @property {?{ arv: ?number, repairs: ?number }} carriedFigures From the latest decision.
  * @property {?object} carriedReport The report form as the latest decision left it.
  * @property {string} accessInstructions

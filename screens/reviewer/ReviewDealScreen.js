@@ -21,10 +21,10 @@ import ConfirmSheet from "../../components/modals/ConfirmSheet";
 import CaseBanner from "../../components/review/CaseBanner";
 import DemandCard from "../../components/review/DemandCard";
 import FlagList from "../../components/review/FlagList";
-import InternalNotes from "../../components/review/InternalNotes";
 import NumbersCard from "../../components/review/NumbersCard";
 import OtherDeals from "../../components/review/OtherDeals";
 import SinceLastRound from "../../components/review/SinceLastRound";
+import TeamSection from "../../components/review/TeamSection";
 import WholesalerSection from "../../components/review/WholesalerSection";
 import {
   useClaim,
@@ -168,6 +168,7 @@ function Review({ reviewCase, navigation }) {
           </Section>
         </>
       )}
+      <TeamSection reviewCase={reviewCase} />
       <NumbersCard reviewCase={reviewCase} values={values} context={context} />
       <Loaded queryResult={evidence} rows={1}>
         {() => <DemandCard context={context} />}
@@ -184,7 +185,6 @@ function Review({ reviewCase, navigation }) {
       <CompsSection content={content} />
       {evidence.data && <OtherDeals evidence={evidence.data} />}
       <WholesalerSection deal={deal} record={evidence.data?.record} />
-      <InternalNotes dealId={deal.id} />
       {round > 1 && <Timeline events={events} />}
     </Screen>
   );

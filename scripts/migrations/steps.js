@@ -3,6 +3,7 @@ import {
   bookingDeadlinesMigration,
   dealHoldsMigration,
 } from "./showings.js";
+import { attributeDecisions, indexDeals, indexUsers } from "./reviewTeam.js";
 
 /**
  * @typedef {object} Migration
@@ -23,4 +24,7 @@ export const MIGRATIONS = [
   { number: 1, ...bookedShowingsMigration },
   { number: 2, ...dealHoldsMigration },
   { number: 3, ...bookingDeadlinesMigration },
+  { number: 4, ...indexDeals },
+  { number: 5, ...indexUsers },
+  { number: 6, ...attributeDecisions },
 ];

@@ -164,6 +164,7 @@ test("check 6: accepting needs a report, and then the deal reaches the feed", as
   await tapControl(page, "Close");
   await fillReport(page, { repairs: {}, arv: "230k" });
   await tapControl(page, "Accept and publish");
+  await tapControl(page, "Publish to buyers");
   await expect(getByTestId(feedPage, "deal-card")).toContainText(deal.address);
   expect((await getDeal(server, deal)).status).toBe("live");
 });
@@ -245,6 +246,7 @@ test("check 10: the report totals $10,200 with two big-ticket items and a $39,80
   await expect(getControl(page, "Spread: $39,800", "group")).toBeVisible();
 
   await tapControl(page, "Accept and publish");
+  await tapControl(page, "Publish to buyers");
   await expect(getText(page, `${deal.address} is live`)).toBeVisible();
   expect(await getDeal(server, deal)).toMatchObject({
     totalRepairs: 10_200,
@@ -352,6 +354,7 @@ test("a deal travels from sign-up through review to a booked showing", async ({
     arv: "230k",
   });
   await tapControl(reviewerPage, "Accept and publish");
+  await tapControl(reviewerPage, "Publish to buyers");
   await tapControl(reviewerPage, "Set showing times");
   await tapControl(reviewerPage, "Add times");
   await reviewerPage.getByRole("checkbox").nth(3).click();

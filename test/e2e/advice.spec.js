@@ -90,6 +90,7 @@ test("the reference deal is rejected, fixed, resubmitted and accepted", async ({
     arv: "205k",
   });
   await tapControl(reviewerPage, "Accept and publish");
+  await tapControl(reviewerPage, "Publish to buyers");
   await expect(getByTestId(page, "timeline")).toContainText(
     /Accepted and listed.*Resubmitted at \$109,750.*Rejected with advice.*Submitted at \$135,000/,
   );

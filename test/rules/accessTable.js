@@ -20,6 +20,7 @@ const SERVER_ONLY_PATHS = [
   "mailTallies/1",
   "migrations/1",
   "receipts/buyer_book_1",
+  "searchEntries/1",
   "signInCodes/1",
   "settings/unknown",
   "unknown/buyer",
@@ -114,6 +115,10 @@ export const ACCESS_TABLE = [
   { path: "reviewTallies/2027-01-08", allowed: allowReads(...REVIEWERS) },
   ...buildListingRows("live", APPROVED_BUYERS),
   ...buildListingRows("under_contract", []),
+  {
+    path: "damageReports/live/earlierVersions/1",
+    allowed: allowReads(...REVIEWERS),
+  },
   {
     path: "reportViews/live_buyer",
     fields: { dealId: "live", buyerId: "buyer", reportVersion: 2 },

@@ -77,11 +77,15 @@ const QUERIES = {
   ],
   reviewer: [
     ...buildSharedQueries("reviewer"),
-    ...["all", "overdue", "resubmitted", "mine"].map((filter) => [
-      "buildQueueQuery",
-      filter,
-      { uid: "reviewer", now: NOW },
-    ]),
+    ...["all", "overdue", "closingSoon", "resubmitted", "mine"].map(
+      (filter) => [
+        "buildQueueQuery",
+        filter,
+        { uid: "reviewer", now: NOW, today: "2027-01-08" },
+      ],
+    ),
+    ["buildUnansweredQuery"],
+    ["buildOwnDealsQuery", "wholesaler"],
     ["buildUserQuery", "buyer"],
     ["buildApplicantsQuery"],
     ["buildDealQuery", "live"],
@@ -91,6 +95,7 @@ const QUERIES = {
     ["buildLatestTransitionQuery"],
     ["buildReviewQuery", "live"],
     ["buildNotesQuery", "live"],
+    ["buildEarlierReportsQuery", "live"],
     ["buildReviewCountersQuery", NOW],
     ["buildWindowsQuery", "live", NOW],
     ["buildTakenSlotsQuery", "live", NOW],

@@ -153,6 +153,29 @@ export const VALID_INPUTS = {
   "reviews.claim": prepareDeal(submitDeal, { takeOver: false }),
   "reviews.claimNext": () => ({}),
   "reviews.release": prepareDeal(submitDeal),
+  "reviews.keep": prepareDeal(submitDeal, { isKept: true }),
+  "reviews.recordProgress": prepareDeal(submitDeal, {
+    round: 1,
+    systemsDone: 4,
+  }),
+  "reviews.copyColleagueReport": async (server, users) => {
+    const { id: dealId } = await submitDeal(server, users);
+    const values = JSON.stringify({ report1: reportToForm(buildReport()) });
+    const reviewerId = users.reviewer.uid;
+    await server.db
+      .doc(`users/${reviewerId}/reviewDrafts/${dealId}`)
+      .set({ values });
+    return { dealId, reviewerId };
+  },
+  "reviews.copyEarlierReport": async (server, users) => ({
+    sourceDealId: (await createLiveDeal(server, users)).id,
+    dealId: (await submitDeal(server, users)).id,
+  }),
+  "reviews.earlierSubmissions": prepareDeal(submitDeal),
+  "reviews.search": (server) => ({
+    text: "Alder",
+    after: { id: "deal-1", submittedAt: server.now },
+  }),
   "reviews.evidence": prepareDeal(submitDeal),
   "reviews.addNote": prepareDeal(submitDeal, { text: "Check the title." }),
   "reviews.accept": prepareDeal(submitDeal, {

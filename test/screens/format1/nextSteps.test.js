@@ -88,6 +88,7 @@ describe("a reviewer", () => {
       "Rita",
       "queue/reported/1/report",
       "Accept and publish",
+      "Publish to buyers",
     );
     const { items } = await getDocument(app, "damageReports/reported");
     expect(items[0]).toMatchObject({
@@ -104,6 +105,7 @@ describe("a reviewer", () => {
       "Rita",
       `queue/${dealId}/${round}/report`,
       "Accept and publish",
+      "Publish to buyers",
     );
     expect(await getDeal(app, dealId)).toMatchObject({
       status: "live",
@@ -116,6 +118,7 @@ describe("a reviewer", () => {
       "Rita",
       "records/live/report",
       "Publish correction",
+      "Publish to buyers",
     );
     expect(await getDocument(app, "damageReports/live")).toMatchObject({
       version: 3,

@@ -99,6 +99,7 @@ describe("accepting", () => {
     });
     await tapControl("A visit", "radio");
     await tapControl("Accept and publish");
+    await tapControl("Publish to buyers");
 
     expect(getCallInputs("reviews.accept")).toMatchObject([
       {

@@ -20,6 +20,8 @@ const CASES = [
   ["showing_cancelled", "reviewer", ["DealCalendar", { dealId }]],
   ["showing_reminder", "buyer", ["Showing", { showingId }]],
   ["qualification_decided", "buyer", toTab("Feed")],
+  ["report_corrected", "wholesaler", ["DealDetail", { dealId }]],
+  ["report_corrected", "buyer", ["DamageReport", { dealId }]],
   ["review_due", "reviewer", ["ReviewDeal", { dealId }]],
 ];
 

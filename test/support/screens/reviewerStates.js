@@ -78,11 +78,21 @@ export const REVIEWER_STATES = defineStates(
       tapOn("Preview"),
     ],
     [
+      "correction-confirm",
+      `records/${DEAL_IDS.occupied}/report`,
+      "things to check first",
+      typeInto("After-repair value", "14,200"),
+      tapOn("Publish correction"),
+    ],
+    [
       "correction-extreme",
       `records/${DEAL_IDS.extremeLive}/report`,
       "$11,150,000 in repairs",
     ],
-    ["stats", "last-30-days", "Acceptance by round"],
+    ["stats", "last-30-days", "By reviewer"],
+    ["search", "search", "Find any deal or wholesaler"],
+    ["search-results", "search", "1186 Marlowe St", typeInto("Search", "mar")],
+    ["wholesaler", "wholesalers/:wholesalerId", "Their deals"],
     ["applicants", "buyers", "Priya Raman"],
     [
       "applicants-deny",

@@ -108,7 +108,12 @@ export async function seedScenario(server) {
   const [search] = await listDocuments(server, "savedCriteria", {
     label: "Columbus flips",
   });
-  return { userIds, showingId: showing.id, searchId: search.id };
+  return {
+    userIds,
+    wholesalerId: userIds.Dana,
+    showingId: showing.id,
+    searchId: search.id,
+  };
 }
 
 /** Replaces :showingId and :searchId in `path` with the ids in `scenario`. */

@@ -10,6 +10,8 @@ const EQUALITY_FIELDS = new Set([
   "dealId",
   "kind",
   "read",
+  "role",
+  "searchTerms",
   "showingId",
   "status",
   "userId",
@@ -26,7 +28,7 @@ const normalizeIndex = ({ name, collectionGroup, queryScope, fields }) => ({
 const isEqualityOnly = ({ fields }) =>
   fields.every(
     ({ fieldPath, order }) =>
-      EQUALITY_FIELDS.has(fieldPath) && order === "ASCENDING",
+      EQUALITY_FIELDS.has(fieldPath.split(".")[0]) && order === "ASCENDING",
   );
 
 /**
