@@ -1,6 +1,14 @@
-import { dealToForm, reviewFixes } from "@gablemark/domain";
+import { checkWorkingCopy, dealToForm } from "@gablemark/domain";
 import { useWork } from "../context/WorkContext";
 import { useDraftValues } from "./useDraft";
+import useToday from "./useToday";
+
+/** Returns a function that checks Deal Form values against the advice. It returns null for a new deal. */
+export function useCheckWorkingCopy(rejected) {
+  const today = useToday();
+  return (values) =>
+    rejected ? checkWorkingCopy(rejected, values, today) : null;
+}
 
 /** A rejected deal as the wholesaler has edited it so far, checked against the advice. */
 export default function useWorkingCopy(dealId, rejected) {
@@ -9,7 +17,7 @@ export default function useWorkingCopy(dealId, rejected) {
   const draft = { id: dealId, round: rejection.round };
   const values = useDraftValues(draft).deal ?? dealToForm(submission.content);
   return {
-    ...reviewFixes(rejected, values),
+    ...useCheckWorkingCopy(rejected)(values),
     draft,
     values,
     advice: rejection.advice,

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { GENERAL_REPLY, itemTitle, openMustFixes } from "@gablemark/domain";
+import { GENERAL_REASON, getItemTitle, isItemFixed } from "@gablemark/domain";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -13,32 +13,33 @@ import AdviceItemCard, {
 } from "./AdviceItemCard";
 import { AdviceOpening, ReviewerNote } from "./AdviceRecord";
 import ItemActions from "./ItemActions";
+import LossWarning from "./LossWarning";
 import ReplyButton from "./ReplyButton";
 
-function describeProgress(checked, outlook) {
-  if (checked.every(({ state }) => state === "open")) return undefined;
-  const openItems = openMustFixes(checked);
+/** Null until an item is fixed. */
+function describeProgress({ checked, openMustFixes, advice }) {
+  if (!checked.some(isItemFixed)) return null;
   // No edit meets a "market" item, so it is never a fix to go.
-  if (openItems.some(({ reason }) => reason === "market")) return undefined;
-  const openCount = openItems.length;
+  if (openMustFixes.some(({ reason }) => reason === "market")) return null;
+  const openCount = openMustFixes.length;
   if (openCount > 0)
     return {
       title: openCount === 1 ? "One fix to go" : `${openCount} fixes to go`,
     };
-  // An "unlikely" outlook still holds after every item is dealt with.
-  if (outlook === "unlikely") return { title: "You can resubmit" };
+  // An "unlikely" outlook still holds after every item is fixed.
+  if (advice.outlook === "unlikely") return { title: "You can resubmit" };
   return {
     title: "Ready to resubmit",
     text: "The reviewers see your changes and replies once you resubmit.",
   };
 }
 
-/** An item that is dealt with folds to one line, and opens again on a tap. */
+/** A fixed item collapses to one line, and expands on a tap. */
 function ChecklistItem({ item, working, onEdit }) {
-  const [reopened, setReopened] = useState(false);
-  if (reopened || item.state === "open" || item.state === "answered") {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (isExpanded || !isItemFixed(item)) {
     return (
-      <AdviceItemCard item={item} demand={working.advice.demand}>
+      <AdviceItemCard item={item} advice={item.advice}>
         <ItemActions item={item} working={working} onEdit={onEdit} />
       </AdviceItemCard>
     );
@@ -48,31 +49,30 @@ function ChecklistItem({ item, working, onEdit }) {
       <ListRow
         testID={`advice-${item.reason}`}
         icon={STATE_LOOKS[item.state].icon}
-        title={itemTitle(item)}
+        title={getItemTitle(item)}
         trailing={<StateChip state={item.state} />}
-        onPress={() => setReopened(true)}
+        onPress={() => setIsExpanded(true)}
       />
     </RowGroup>
   );
 }
 
 function AdviceChecklist({ deal, working, onEdit }) {
-  const { advice, checked, content, values } = working;
+  const { advice, items, checked, content } = working;
+  const generalItem = items.find(({ reason }) => reason === GENERAL_REASON);
   return (
     <>
       <Card>
         <StatusLine deal={{ ...deal, closingDate: content.closingDate }} />
-        <AdviceOpening
-          advice={advice}
-          progress={describeProgress(checked, advice.outlook)}
-        />
+        <AdviceOpening advice={advice} progress={describeProgress(working)} />
         {checked.length > 0 && (
           <StepsDone
             label="Advice dealt with"
-            done={checked.filter(({ state }) => state !== "open").length}
+            done={checked.filter(isItemFixed).length}
             total={checked.length}
           />
         )}
+        <LossWarning {...content} />
       </Card>
       <Section title="Reviewer’s advice">
         {checked.map((item) => (
@@ -83,14 +83,16 @@ function AdviceChecklist({ deal, working, onEdit }) {
             onEdit={onEdit}
           />
         ))}
-        <ReviewerNote text={advice.text}>
-          <ReplyNote reply={values.replies[GENERAL_REPLY]} who="You" />
-          <ReplyButton
-            to={GENERAL_REPLY}
-            about="the reviewer’s note"
-            working={working}
-          />
-        </ReviewerNote>
+        {generalItem && (
+          <ReviewerNote text={generalItem.text}>
+            <ReplyNote reply={generalItem.reply} author="You" />
+            <ReplyButton
+              to={GENERAL_REASON}
+              about="the reviewer’s note"
+              working={working}
+            />
+          </ReviewerNote>
+        )}
       </Section>
     </>
   );

@@ -1,8 +1,9 @@
 import {
-  formatCount,
+  describeDemandGain,
+  getItemTitle,
+  getItemWeight,
   ITEM_STATES,
-  itemTitle,
-  itemWeight,
+  listPriceRows,
 } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -11,6 +12,7 @@ import Icon from "../common/Icon";
 import Notice from "../common/Notice";
 import { Row } from "../common/Stack";
 import PhotoRow, { unlabeled } from "../media/PhotoRow";
+import PriceTable from "./PriceTable";
 
 export const STATE_LOOKS = {
   open: { icon: "ellipse-outline", color: "muted", tone: "danger" },
@@ -24,46 +26,68 @@ export const StateChip = ({ state }) => (
 );
 
 export const WeightChip = ({ item }) => (
-  <Chip label={itemWeight(item)} tone={item.mustFix ? "danger" : "neutral"} />
+  <Chip
+    label={getItemWeight(item)}
+    tone={item.mustFix ? "danger" : "neutral"}
+  />
 );
 
-/** `who` is "You" or "They". */
-export const ReplyNote = ({ reply, who }) =>
+/** `author` is "You" or "They". */
+export const ReplyNote = ({ reply, author }) =>
   reply ? (
     <Notice
       tone="info"
       icon="chatbubble-outline"
-      title={`${who} ${reply.disagrees ? "disagree" : "replied"}`}
+      title={`${author} ${reply.disagrees ? "disagree" : "replied"}`}
       text={reply.text}
     />
   ) : null;
 
-const describeDemand = ({ atTarget, atAsking }) =>
-  `${formatCount(atTarget, "buyer is", "buyers are")} looking at that price; ${atAsking} ${atAsking === 1 ? "is" : "are"} at yours.`;
+/** An item's drafted text, its price table and the reviewer's note. */
+export const ItemText = ({ item }) => (
+  <>
+    <AppText>{item.text}</AppText>
+    <PriceTable rows={listPriceRows(item)} />
+    {Boolean(item.note) && (
+      <Notice
+        tone="neutral"
+        icon="create-outline"
+        title="Reviewer’s note"
+        text={item.note}
+      />
+    )}
+  </>
+);
 
-/** One item of advice as the wholesaler reads it. `children` are its actions. */
-function AdviceItemCard({ item, demand, children }) {
+/** One item of `advice` as the wholesaler reads it. `children` are its actions. */
+function AdviceItemCard({ item, advice, children }) {
   const { state = "open" } = item;
   return (
     <Card testID={`advice-${item.reason}`}>
       <Row>
         <Icon name={STATE_LOOKS[state].icon} color={STATE_LOOKS[state].color} />
         <AppText role="heading" aria-level={3} variant="title" grow>
-          {itemTitle(item)}
+          {getItemTitle(item)}
         </AppText>
-        {item.isNew && <Chip label="New" tone="caution" />}
+        {item.isNew && !item.isReopened && <Chip label="New" tone="caution" />}
         {state === "open" ? (
           <WeightChip item={item} />
         ) : (
           <StateChip state={state} />
         )}
       </Row>
-      <AppText>{item.text}</AppText>
-      {item.reason === "price" && demand?.atTarget > 0 && (
-        <Notice icon="people" text={describeDemand(demand)} />
+      {item.isReopened && (
+        <Notice
+          tone="caution"
+          icon="refresh"
+          text={`Reopened: your fix for this advice from round ${item.round} no longer holds.`}
+        />
       )}
+      <ItemText item={item} />
+      <Notice icon="people" text={describeDemandGain(item, advice)} />
       <PhotoRow photos={unlabeled(item.photoKeys)} />
-      <ReplyNote reply={item.reply} who="You" />
+      <Notice tone="caution" text={item.shortfall} />
+      <ReplyNote reply={item.reply} author="You" />
       {children}
     </Card>
   );

@@ -40,7 +40,7 @@ function AdviceRecord({ advice }) {
         <AdviceOpening advice={advice} />
       </Card>
       {advice.items.map((item) => (
-        <AdviceItemCard key={item.reason} item={item} demand={advice.demand} />
+        <AdviceItemCard key={item.reason} item={item} advice={advice} />
       ))}
       <ReviewerNote text={advice.text} />
     </Column>

@@ -1,12 +1,16 @@
 import { useState } from "react";
 import {
   asTyped,
-  formatTarget,
-  itemTitle,
-  planForTarget,
-  REASONS,
+  buildPricePlan,
+  canShareWithSeller,
+  describeFullList,
+  formatDay,
+  formatDollars,
+  getItemTitle,
+  listEvidenceRequests,
 } from "@gablemark/domain";
 import { announce } from "../../utils/announce";
+import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
 import TextButton from "../common/TextButton";
@@ -14,39 +18,47 @@ import Sheet from "../modals/Sheet";
 import PriceWorking from "./PriceWorking";
 import RepriceSheet from "./RepriceSheet";
 import ReplyButton from "./ReplyButton";
-import SellerNoteSheet from "./SellerNoteSheet";
+import SellerPageSheet from "./SellerPageSheet";
 
-/** The quickest ways to deal with one item: apply its target, add proof, or reply. */
+function ApplyTargetButton({ item: { field, currentTarget }, onApply }) {
+  const isAmount = typeof currentTarget === "number";
+  const targetText = isAmount
+    ? formatDollars(currentTarget)
+    : formatDay(currentTarget);
+
+  function handlePress() {
+    onApply({ [field]: isAmount ? asTyped(currentTarget) : currentTarget });
+    announce(`Changed to ${targetText}.`);
+  }
+
+  return <PillButton label={`Use ${targetText}`} grow onPress={handlePress} />;
+}
+
+/** The quickest ways to deal with one item: apply its target, add evidence, or reply. */
 function ItemActions({ item, working, onEdit }) {
-  const { advice, content, edit } = working;
-  const { reason, target, field } = item;
-  const { targetKind } = REASONS[reason];
+  const { reason, target, advice, before } = item;
+  const { content } = working;
   const [sheet, setSheet] = useState(null);
   const handleClose = () => setSheet(null);
 
+  // The seller may have agreed to a new price since the advice was sent.
+  const deal = { ...before, contractPrice: content.contractPrice };
   const isPrice = reason === "price";
   const hasTarget = target !== null;
-  const needsSeller =
-    isPrice &&
+  const plan =
+    isPrice && hasTarget
+      ? buildPricePlan({ target, deal, reviewPolicy: advice.standard })
+      : null;
+  const canApply = hasTarget && (!plan || plan.outlook === "quick_fix");
+  const needsSeller = plan?.outlook === "needs_seller";
+  const canShare =
+    (isPrice || reason === "repairs") &&
     hasTarget &&
-    planForTarget({
-      target,
-      contractPrice: content.contractPrice,
-      standard: advice.standard,
-    }).needsSeller;
-
-  // When no price works, only evidence for a better ARV or lower repairs can help.
-  const evidenceReasons = (
-    isPrice && !hasTarget ? ["arv", "repairs"] : [reason]
-  ).filter((name) => REASONS[name].evidence);
-
-  function handleApply() {
-    edit({ [field]: targetKind === "dollars" ? asTyped(target) : target });
-    announce(`Changed to ${formatTarget(target)}.`);
-  }
+    canShareWithSeller(advice);
 
   return (
     <>
+      <Notice tone="info" text={describeFullList(item, content)} />
       <Row wrap>
         {needsSeller && (
           <PillButton
@@ -55,12 +67,8 @@ function ItemActions({ item, working, onEdit }) {
             onPress={() => setSheet("reprice")}
           />
         )}
-        {hasTarget && !needsSeller && item.state !== "met" && (
-          <PillButton
-            label={`Use ${formatTarget(target)}`}
-            grow
-            onPress={handleApply}
-          />
+        {canApply && item.state !== "met" && (
+          <ApplyTargetButton item={item} onApply={working.edit} />
         )}
         {isPrice && (
           <PillButton
@@ -70,59 +78,56 @@ function ItemActions({ item, working, onEdit }) {
             onPress={() => setSheet("math")}
           />
         )}
-        {evidenceReasons.map((name) => (
+        {listEvidenceRequests(item, content).map((request) => (
           <PillButton
-            key={name}
-            label={REASONS[name].evidence.label}
+            key={request.reason}
+            label={request.label}
             kind={hasTarget || isPrice ? "outline" : "solid"}
             grow
-            onPress={() => onEdit(REASONS[name].evidence.field ?? field, name)}
+            onPress={() => onEdit(request.field, request.reason)}
           />
         ))}
       </Row>
       <Row gap="lg" wrap>
-        {isPrice && hasTarget && !needsSeller && (
+        {plan && !needsSeller && (
           <TextButton
             label="Try a price"
             icon="calculator-outline"
             onPress={() => setSheet("reprice")}
           />
         )}
-        {(isPrice || reason === "repairs") && hasTarget && (
+        {canShare && (
           <TextButton
             label="Share with the seller"
             icon="share-outline"
             onPress={() => setSheet("seller")}
           />
         )}
-        <ReplyButton to={reason} about={itemTitle(item)} working={working} />
+        <ReplyButton to={reason} about={getItemTitle(item)} working={working} />
       </Row>
 
       {sheet === "math" && (
         <Sheet title="The math" onClose={handleClose}>
           <PriceWorking
             figures={advice.figures}
-            standard={advice.standard}
+            reviewPolicy={advice.standard}
             repairList={advice.repairList}
-            deal={working.before}
+            valuation={advice.valuation}
+            deal={before}
             target={target}
           />
         </Sheet>
       )}
       {sheet === "reprice" && (
         <RepriceSheet
-          target={target}
-          needsSeller={needsSeller}
-          working={working}
+          item={item}
+          plan={plan}
+          onApply={working.edit}
           onClose={handleClose}
         />
       )}
       {sheet === "seller" && (
-        <SellerNoteSheet
-          advice={advice}
-          deal={{ ...working.before, contractPrice: content.contractPrice }}
-          onClose={handleClose}
-        />
+        <SellerPageSheet advice={advice} deal={deal} onClose={handleClose} />
       )}
     </>
   );

@@ -1,30 +1,15 @@
-import { memo, useState } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
-import {
-  asTyped,
-  FACTS,
-  formatTarget,
-  itemWeight,
-  REASONS,
-  resolveItem,
-  SHOTS,
-} from "@gablemark/domain";
-import { optionsOf } from "../../utils/deals";
+import { getItemWeight, listPriceRows, REASONS } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Icon from "../common/Icon";
-import OptionPill from "../common/OptionPill";
-import { toggled } from "../common/PillGroup";
+import Notice from "../common/Notice";
 import { Row } from "../common/Stack";
 import Tappable from "../common/Tappable";
 import TextButton from "../common/TextButton";
-import ChoiceField from "../fields/ChoiceField";
-import DayField from "../fields/DayField";
-import FieldFrame from "../fields/FieldFrame";
-import MoneyField from "../fields/MoneyField";
 import TextField from "../fields/TextField";
-import PhotoChooser from "../media/PhotoChooser";
-import { WeightChip } from "./AdviceItemCard";
+import { ReplyNote, WeightChip } from "./AdviceItemCard";
+import { ITEM_INPUTS } from "./ItemInputs";
+import PriceTable from "./PriceTable";
 
 const ICONS = {
   askingPrice: "pricetag",
@@ -36,86 +21,62 @@ const ICONS = {
   accessNote: "key",
 };
 
-/** Memoized, so that typing the item's text doesn't re-render up to 30 thumbnails. */
-const RetakeChooser = memo(function RetakeChooser({ name, photos }) {
-  const { setValue, clearErrors } = useFormContext();
-  const photoKeys = useWatch({ name: `${name}.photoKeys` }) ?? [];
+/** Says that `reason` is carried from an earlier round, and offers to resolve it. Shows nothing for a new item. */
+export function CarriedNotice({ reason, reviewState }) {
+  const { context, editor, refresh } = reviewState;
+  const earlierItem = context.earlierItems.find(
+    (item) => item.reason === reason,
+  );
+  if (!earlierItem || earlierItem.state === "met") return null;
 
-  function handleChange(chosenKeys) {
-    setValue(`${name}.photoKeys`, chosenKeys);
-    clearErrors(name);
+  function handleResolve() {
+    editor.editItems({ [reason]: { isIncluded: false } });
+    refresh();
   }
 
   return (
-    <FieldFrame label="Photos to retake">
-      <PhotoChooser photos={photos} value={photoKeys} onChange={handleChange} />
-    </FieldFrame>
-  );
-});
-
-function PhotoPointers({ name, item, photos, onChange }) {
-  const [showsAll, setShowsAll] = useState(false);
-  return (
     <>
-      <FieldFrame label="Shots to add">
-        <Row wrap>
-          {(showsAll ? Object.keys(SHOTS) : item.shots).map((shot) => (
-            <OptionPill
-              key={shot}
-              role="checkbox"
-              label={SHOTS[shot].label}
-              selected={item.shots.includes(shot)}
-              onPress={() => onChange("shots", toggled(item.shots, shot))}
-            />
-          ))}
-          {!showsAll && (
-            <OptionPill
-              role="button"
-              label="Add a shot"
-              trailingIcon="add"
-              onPress={() => setShowsAll(true)}
-            />
-          )}
-        </Row>
-      </FieldFrame>
-      <RetakeChooser name={name} photos={photos} />
+      <Row spread wrap>
+        <AppText variant="caption">{`Still open from round ${earlierItem.round}`}</AppText>
+        <TextButton
+          label="Mark resolved"
+          icon="checkmark"
+          onPress={handleResolve}
+        />
+      </Row>
+      {earlierItem.state === "added" && (
+        <Notice
+          tone="caution"
+          text="They added what this asked for. Mark it resolved, or say in your note why it isn’t enough."
+        />
+      )}
+      <ReplyNote reply={earlierItem.reply} author="They" />
     </>
   );
 }
 
-/** One item of the advice form. Its text and target follow the figures until they are edited. */
-function ItemEditor({ name, context }) {
-  const { setValue, clearErrors } = useFormContext();
-  const draft = useWatch({ name });
-  if (!draft) return null;
+/** One item of the advice. Its text is always drafted; the reviewer adds a note under it. */
+function ItemEditor({ item, error, reviewState }) {
+  const { reason, mustFix } = item;
+  const { label } = REASONS[reason];
+  const Inputs = ITEM_INPUTS[reason];
 
-  const reason = REASONS[draft.reason];
-  const { item, problem } = resolveItem(draft, context);
-  const fromFigures = reason.target?.(context) ?? null;
-  const errorOn = (field) =>
-    problem?.field === field ? problem.message : undefined;
-  const target = {
-    name: `${name}.target`,
-    label: reason.targetLabel,
-    error: errorOn("target"),
-  };
-
-  function handleChange(field, value) {
-    setValue(`${name}.${field}`, value);
-    clearErrors(name);
+  function handleEdit(edits) {
+    reviewState.editor.editItems({ [reason]: edits });
+    reviewState.refresh();
   }
 
   return (
-    <Card testID={`item-${draft.reason}`}>
+    <Card testID={`item-${reason}`}>
       <Row>
         <Icon name={ICONS[item.field] ?? "home"} />
         <AppText role="heading" aria-level={3} variant="title" grow>
-          {reason.label}
+          {label}
         </AppText>
         <Tappable
-          label={`${itemWeight(item)}. Change to ${itemWeight({ mustFix: !item.mustFix })}`}
+          label={`${getItemWeight(item)}. Change to ${getItemWeight({ mustFix: !mustFix })}`}
           overhang
-          onPress={() => handleChange("mustFix", !item.mustFix)}
+          onPress={() => handleEdit({ mustFix: !mustFix })}
         >
           <Row gap="xs">
             <WeightChip item={item} />
@@ -123,53 +84,24 @@ function ItemEditor({ name, context }) {
           </Row>
         </Tappable>
       </Row>
-      {item.field in FACTS && (
-        <ChoiceField
-          name={`${name}.field`}
-          label="Which fact?"
-          options={optionsOf(FACTS)}
-        />
+      <CarriedNotice reason={reason} reviewState={reviewState} />
+      <Notice tone="danger" text={error} />
+      {!error && <AppText>{item.text}</AppText>}
+      {!error && <PriceTable rows={listPriceRows(item)} />}
+      {Inputs && (
+        <Inputs item={item} reviewState={reviewState} onEdit={handleEdit} />
       )}
       <TextField
-        name={`${name}.text`}
-        label={`Advice on ${reason.label.toLowerCase()}`}
+        name={`items.${reason}.note`}
+        label={`Your note on ${label.toLowerCase()}`}
         hideLabel
         multiline
-        shownValue={item.text}
-        error={errorOn("text")}
+        placeholder="Add a note of your own"
+        hint={
+          item.note.includes("$") &&
+          "Amounts in your note don’t follow your figures."
+        }
       />
-      {draft.text !== null && (
-        <TextButton
-          label="Go back to the drafted text"
-          icon="refresh"
-          onPress={() => handleChange("text", null)}
-        />
-      )}
-      {reason.targetKind === "dollars" && (
-        <MoneyField
-          {...target}
-          shownValue={asTyped(fromFigures)}
-          placeholder={asTyped(fromFigures) || "No target"}
-        />
-      )}
-      {reason.targetKind === "day" && (
-        <DayField {...target} shownValue={fromFigures} from={context.today} />
-      )}
-      {fromFigures !== null && item.target !== fromFigures && (
-        <TextButton
-          label={`Use ${formatTarget(fromFigures)}, from your figures`}
-          icon="refresh"
-          onPress={() => handleChange("target", null)}
-        />
-      )}
-      {item.field === "photos" && (
-        <PhotoPointers
-          name={name}
-          item={item}
-          photos={context.deal.photos}
-          onChange={handleChange}
-        />
-      )}
     </Card>
   );
 }

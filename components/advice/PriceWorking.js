@@ -1,91 +1,90 @@
 import {
+  buildPricePlan,
   formatDollars,
-  planForTarget,
+  listRepairLines,
   priceDeal,
-  buildRepairLines,
 } from "@gablemark/domain";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Section from "../common/Section";
 
-const line = (label, amount, more) => ({
-  label,
-  value: formatDollars(amount),
-  ...more,
-});
+/** Null for a null `amount`, which FactList skips. */
+const buildFact = (label, amount, options) =>
+  amount === null ? null : { label, value: formatDollars(amount), ...options };
+
+function TargetSection({ target, deal, reviewPolicy, buyerSpread }) {
+  const plan = buildPricePlan({ target, deal, reviewPolicy });
+  return (
+    <Section title={`At ${formatDollars(target)}`}>
+      <FactList
+        facts={[
+          buildFact("Buyer’s spread", buyerSpread),
+          buildFact("Contract price", plan.contractPrice),
+          buildFact("Price to ask the seller for", plan.sellerPrice),
+          buildFact("Fee", plan.fee, { total: true }),
+        ]}
+      />
+    </Section>
+  );
+}
 
 /** How the figures lead to a target price, and what that target leaves the wholesaler. */
 function PriceWorking({
   figures: { arv, repairs },
-  standard,
+  reviewPolicy,
   repairList,
   deal,
   target,
 }) {
+  const { askingPrice } = deal;
+  const { ceilingPercent, leastSpread } = reviewPolicy;
   const pricing = priceDeal({
-    askingPrice: deal.askingPrice,
+    askingPrice,
     arv,
     repairs,
-    standard,
+    standard: reviewPolicy,
   });
-  const plan =
-    target !== null &&
-    planForTarget({ target, contractPrice: deal.contractPrice, standard });
-  const costs = buildRepairLines({ repairList, figures: { repairs } });
-  const over = deal.askingPrice - target;
+  const repairLines = listRepairLines(repairList, repairs);
+  const hasTarget = target !== null;
+  const gap = askingPrice - target;
 
   return (
     <>
-      <AppText>{`Buyers pay at most ${standard.ceilingPercent}% of the after-repair value (ARV), less repairs, and need a spread of at least ${formatDollars(standard.leastSpread)}. The rest covers their closing, holding and selling costs, and their profit.`}</AppText>
+      <AppText>{`Buyers pay at most ${ceilingPercent}% of the after-repair value (ARV), less repairs, and need a spread of at least ${formatDollars(leastSpread)}. The rest covers their closing, holding and selling costs, and their profit.`}</AppText>
       <FactList
         facts={[
-          line("After-repair value", arv),
-          line(
-            `${standard.ceilingPercent}% of that`,
-            pricing.ceiling + repairs,
-          ),
-          line("Repairs", -repairs),
-          line("Price ceiling", pricing.ceiling, { total: true }),
+          buildFact("After-repair value", arv),
+          buildFact(`${ceilingPercent}% of that`, pricing.ceiling + repairs),
+          buildFact("Repairs", -repairs),
+          buildFact("Price ceiling", pricing.ceiling, { total: true }),
           pricing.spreadLimit < pricing.ceiling &&
-            line(
-              `Most that leaves a ${formatDollars(standard.leastSpread)} spread`,
+            buildFact(
+              `Most that leaves a ${formatDollars(leastSpread)} spread`,
               pricing.spreadLimit,
               { total: true },
             ),
-          plan &&
-            target !== pricing.target &&
-            line("Target set by the reviewer", target, { total: true }),
-          line("Asking price", deal.askingPrice),
-          plan &&
-            line(over > 0 ? "Over by" : "Under by", Math.abs(over), {
-              color: over > 0 ? "danger" : "action",
+          target !== pricing.target &&
+            buildFact("Target set by the reviewer", target, { total: true }),
+          buildFact("Asking price", askingPrice),
+          hasTarget &&
+            buildFact(gap > 0 ? "Over by" : "Under by", Math.abs(gap), {
+              color: gap > 0 ? "danger" : "action",
             }),
         ]}
       />
-      {plan && over > 0 && (
-        <Section title={`At ${formatDollars(target)}`}>
-          <FactList
-            facts={[
-              line("Buyer’s spread", pricing.spread + over),
-              plan.fee !== null && line("Contract price", deal.contractPrice),
-              plan.fee !== null &&
-                line("Fee left", plan.fee, {
-                  color: plan.alone ? "action" : "danger",
-                }),
-              plan.sellerPrice !== null &&
-                !(plan.fee >= standard.feeToKeep) &&
-                line(
-                  `Contract price that keeps a ${formatDollars(standard.feeToKeep)} fee`,
-                  plan.sellerPrice,
-                  { total: true },
-                ),
-            ]}
-          />
-        </Section>
+      {hasTarget && gap > 0 && (
+        <TargetSection
+          target={target}
+          deal={deal}
+          reviewPolicy={reviewPolicy}
+          buyerSpread={pricing.spread + gap}
+        />
       )}
-      {costs.length > 0 && (
+      {repairLines.length > 0 && (
         <Section title="Repairs">
-          <FactList facts={costs.map(({ label, cost }) => line(label, cost))} />
+          <FactList
+            facts={repairLines.map(({ label, cost }) => buildFact(label, cost))}
+          />
         </Section>
       )}
     </>

@@ -1,45 +1,70 @@
 import { useState } from "react";
-import { flagsFor, REASONS } from "@gablemark/domain";
+import { listSuggestedReasons, REASONS } from "@gablemark/domain";
 import OptionPill from "../common/OptionPill";
+import Section from "../common/Section";
 import { Row } from "../common/Stack";
+import TextButton from "../common/TextButton";
 
 const MIN_VISIBLE_REASONS = 4;
 
 /** The reasons that this deal's flags suggest come first; the rest are a tap away. */
-function ReasonPicker({ context, chosen, onToggle }) {
+function ReasonPicker({ reviewState, children }) {
+  const { context, drafts, editor, refresh } = reviewState;
   const [showsAll, setShowsAll] = useState(false);
-  const suggested = flagsFor(context).flatMap(({ reason }) => reason ?? []);
-  const others = Object.keys(REASONS).filter(
-    (reason) => !suggested.includes(reason),
-  );
-  const orderedReasons = [...suggested, ...others];
-  const visibleCount = showsAll
-    ? orderedReasons.length
-    : Math.max(suggested.length, MIN_VISIBLE_REASONS);
+  const chosen = drafts.map(({ item }) => item.reason);
+  const suggested = listSuggestedReasons(context);
+  const earlier = context.earlierItems.map(({ reason }) => reason);
+  const orderedReasons = [...new Set([...suggested, ...Object.keys(REASONS)])];
+  const visibleCount = Math.max(suggested.length, MIN_VISIBLE_REASONS);
   const visibleReasons = orderedReasons.filter(
-    (reason, index) => index < visibleCount || chosen.includes(reason),
+    (reason, index) =>
+      showsAll ||
+      index < visibleCount ||
+      [...chosen, ...earlier].includes(reason),
+  );
+
+  function handleToggle(reason) {
+    editor.editItems({ [reason]: { isIncluded: !chosen.includes(reason) } });
+    refresh();
+  }
+
+  function handleAddSuggested() {
+    editor.addItems(suggested);
+    refresh();
+  }
+
+  const addAllButton = suggested.length > 1 && (
+    <TextButton
+      label="Add all suggested"
+      icon="checkmark-done"
+      disabled={suggested.every((reason) => chosen.includes(reason))}
+      onPress={handleAddSuggested}
+    />
   );
 
   return (
-    <Row wrap role="group" aria-label="Reasons">
-      {visibleReasons.map((reason) => (
-        <OptionPill
-          key={reason}
-          role="checkbox"
-          label={REASONS[reason].label}
-          selected={chosen.includes(reason)}
-          onPress={() => onToggle(reason)}
-        />
-      ))}
-      {visibleReasons.length < orderedReasons.length && (
-        <OptionPill
-          role="button"
-          label="More reasons"
-          trailingIcon="chevron-down"
-          onPress={() => setShowsAll(true)}
-        />
-      )}
-    </Row>
+    <Section title="What needs to change" action={addAllButton}>
+      <Row wrap role="group" aria-label="Reasons">
+        {visibleReasons.map((reason) => (
+          <OptionPill
+            key={reason}
+            role="checkbox"
+            label={REASONS[reason].label}
+            selected={chosen.includes(reason)}
+            onPress={() => handleToggle(reason)}
+          />
+        ))}
+        {visibleReasons.length < orderedReasons.length && (
+          <OptionPill
+            role="button"
+            label="More reasons"
+            trailingIcon="chevron-down"
+            onPress={() => setShowsAll(true)}
+          />
+        )}
+      </Row>
+      {children}
+    </Section>
   );
 }
 

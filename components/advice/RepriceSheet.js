@@ -2,8 +2,8 @@ import { useWatch } from "react-hook-form";
 import {
   asTyped,
   formatDollars,
+  joinSentences,
   parseDollars,
-  planForTarget,
   repricingFormSchema,
   spread,
 } from "@gablemark/domain";
@@ -46,32 +46,26 @@ function Outcome({ target, figures }) {
 }
 
 /** Tries any price against the reviewer's figures. One that the contract can't bear first needs the seller's new price. */
-function RepriceSheet({
-  target,
-  needsSeller,
-  working: { advice, content, edit },
-  onClose,
-}) {
-  const { sellerPrice } = planForTarget({
-    target,
-    contractPrice: content.contractPrice,
-    standard: advice.standard,
-  });
-  const keepsFee =
-    sellerPrice === null
-      ? ""
-      : `${formatDollars(sellerPrice)} keeps you a ${formatDollars(advice.standard.feeToKeep)} fee.`;
+function RepriceSheet({ item: { target, advice }, plan, onApply, onClose }) {
+  const hasContractPrice = plan.contractPrice !== null;
+  const needsSeller = plan.outlook !== "quick_fix";
+  const contractHint = joinSentences(
+    hasContractPrice &&
+      `Your contract says ${formatDollars(plan.contractPrice)}.`,
+    plan.sellerPrice !== null &&
+      `${formatDollars(plan.sellerPrice)} keeps you a ${formatDollars(plan.fee)} fee.`,
+  );
   return (
     <FormSheet
       title={needsSeller ? "What has the seller agreed to?" : "Try a price"}
-      schema={repricingFormSchema(content.contractPrice !== null)}
+      schema={repricingFormSchema(hasContractPrice)}
       values={{
         askingPrice: asTyped(target),
-        contractPrice: needsSeller ? "" : asTyped(content.contractPrice),
+        contractPrice: needsSeller ? "" : asTyped(plan.contractPrice),
       }}
       submitLabel="Use this price"
       onSubmit={({ askingPrice, contractPrice }) =>
-        edit({
+        onApply({
           askingPrice: asTyped(askingPrice),
           contractPrice: asTyped(contractPrice),
         })
@@ -81,12 +75,8 @@ function RepriceSheet({
       <MoneyField
         name="contractPrice"
         label="Contract price"
-        optional={content.contractPrice === null}
-        hint={
-          needsSeller
-            ? `Your contract says ${formatDollars(content.contractPrice)}. ${keepsFee}`
-            : undefined
-        }
+        optional={!hasContractPrice}
+        hint={needsSeller && contractHint}
       />
       <MoneyField name="askingPrice" label="New asking price" />
       <Outcome target={target} figures={advice.figures} />

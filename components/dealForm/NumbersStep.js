@@ -1,20 +1,70 @@
 import { useWatch } from "react-hook-form";
-import { parseDollars } from "@gablemark/domain";
+import {
+  formatDollars,
+  joinSentences,
+  parseDollars,
+  priceDeal,
+} from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
+import useReviewPolicy from "../../hooks/useReviewPolicy";
 import useToday from "../../hooks/useToday";
+import LossWarning from "../advice/LossWarning";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
+import Notice from "../common/Notice";
 import Section from "../common/Section";
 import { feeFact } from "../deals/PrivateSection";
 import SpreadCard from "../deals/SpreadCard";
 import DayField from "../fields/DayField";
 import MoneyField from "../fields/MoneyField";
 import AdviceBeside from "./AdviceBeside";
+import { useDealForm } from "./DealFormContext";
 
 const useAmounts = (...names) =>
   useDebouncedWatch((values) =>
     names.map((name) => parseDollars(values[name])),
   );
+
+function PriceCeiling() {
+  const amounts = useAmounts("askingPrice", "arvEstimate", "repairEstimate");
+  const [askingPrice, ownArv, ownRepairs] = amounts;
+  const reviewPolicy = useReviewPolicy().data;
+  const advice = useDealForm().rejected?.rejection.advice;
+  // A ceiling on their own estimates would contradict the reviewer's.
+  if (advice?.items.some(({ reason }) => reason === "price")) return null;
+  const arv = advice?.reviewerFigures?.arv ?? ownArv;
+  const repairs = advice?.reviewerFigures?.repairs ?? ownRepairs;
+  if (arv === null || repairs === null) return null;
+
+  const { target, gap } = priceDeal({
+    askingPrice: askingPrice ?? 0,
+    arv,
+    repairs,
+    standard: reviewPolicy,
+  });
+  const basis =
+    arv === ownArv && repairs === ownRepairs
+      ? "your estimates"
+      : "the reviewer’s figures";
+  if (target === null)
+    return (
+      <Notice
+        tone="caution"
+        title="No price works"
+        text={`On ${basis}, repairs leave buyers no room.`}
+      />
+    );
+  return (
+    <Notice
+      tone={gap > 0 ? "caution" : "good"}
+      title={`Buyers can pay up to ${formatDollars(target)}`}
+      text={joinSentences(
+        `That is the price ceiling on ${basis}.`,
+        gap > 0 && `You’re ${formatDollars(gap)} over.`,
+      )}
+    />
+  );
+}
 
 function OwnSpread() {
   const amounts = useAmounts("askingPrice", "arvEstimate", "repairEstimate");
@@ -32,11 +82,18 @@ function OwnSpread() {
 }
 
 function OwnFee() {
-  const fact = feeFact(
-    ...useAmounts("askingPrice", "contractPrice"),
-    "Your fee",
+  const [askingPrice, contractPrice] = useAmounts(
+    "askingPrice",
+    "contractPrice",
   );
-  return fact && <FactList facts={[fact]} />;
+  const fact = feeFact(askingPrice, contractPrice, "Your fee");
+  if (!fact) return null;
+  return (
+    <>
+      <FactList facts={[fact]} />
+      <LossWarning askingPrice={askingPrice} contractPrice={contractPrice} />
+    </>
+  );
 }
 
 function NumbersStep() {
@@ -58,6 +115,7 @@ function NumbersStep() {
         <AdviceBeside fields={["arvEstimate"]} />
         <MoneyField name="repairEstimate" label="Estimated repairs" />
         <AdviceBeside fields={["repairEstimate"]} />
+        <PriceCeiling />
       </Card>
       <OwnSpread />
       <Section title="Your contract">

@@ -1,60 +1,76 @@
 import { useState } from "react";
-import { formatDay, formatDollars, itemTitle } from "@gablemark/domain";
+import { formatDay, formatDollars, getItemTitle } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
 import { joinWithDots } from "../../utils/deals";
 import { displayMoment } from "../../utils/times";
 import AdviceRecord from "../advice/AdviceRecord";
+import EventResponses from "../advice/EventResponses";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import Sheet from "../modals/Sheet";
+import EventAuthor from "../review/EventAuthor";
 
-const sent =
+const describeSubmission =
   (verb) =>
   ({ content }) => ({
     icon: "paper-plane",
     title: `${verb} at ${formatDollars(content.askingPrice)}`,
   });
 
-const assessed = ({ assessedArv, totalRepairs }) =>
+const describeAssessment = ({ assessedArv, totalRepairs }) =>
   `ARV ${formatDollars(assessedArv)}, repairs ${formatDollars(totalRepairs)}`;
 
+const appendSalePrice = (title, { salePrice }) =>
+  salePrice ? `${title} at ${formatDollars(salePrice)}` : title;
+
 const ENTRIES = {
-  submit: sent("Submitted"),
-  resubmit: sent("Resubmitted"),
-  revise: sent("Back in review"),
+  submit: describeSubmission("Submitted"),
+  resubmit: describeSubmission("Resubmitted"),
+  revise: describeSubmission("Back in review"),
   reject: ({ advice }) => ({
     icon: "close-circle",
     iconColor: "danger",
     title: "Rejected with advice",
-    detail: joinWithDots(...advice.items.map(itemTitle), advice.text),
+    detail: joinWithDots(...advice.items.map(getItemTitle), advice.text),
   }),
   accept: (event) => ({
     icon: "checkmark-circle",
     title: "Accepted and listed",
-    detail: assessed(event),
+    detail: describeAssessment(event),
   }),
   correctReport: (event) => ({
     icon: "create",
     title: "Damage Report corrected",
-    detail: assessed(event),
+    detail: describeAssessment(event),
   }),
   moveClosingDate: ({ closingDate }) => ({
     icon: "calendar",
     title: `Closing moved to ${formatDay(closingDate)}`,
   }),
-  withdraw: () => ({
+  withdraw: ({ explanation }) => ({
     icon: "arrow-undo",
     iconColor: "muted",
     title: "Withdrawn",
+    detail: explanation,
   }),
-  markUnderContract: () => ({
+  markUnderContract: (event) => ({
     icon: "document-text",
     iconColor: "info",
-    title: "Went under contract",
+    title: appendSalePrice("Went under contract", event),
   }),
-  markSold: () => ({ icon: "ribbon", iconColor: "ink", title: "Sold" }),
+  markFellThrough: ({ explanation }) => ({
+    icon: "alert-circle",
+    iconColor: "caution",
+    title: "Contract fell through",
+    detail: explanation,
+  }),
+  markSold: (event) => ({
+    icon: "ribbon",
+    iconColor: "ink",
+    title: appendSalePrice("Sold", event),
+  }),
 };
 
 /** For an action that a later release added. */
@@ -84,7 +100,13 @@ function Timeline({ events }) {
               )}
               onPress={event.advice && (() => setOpened(event))}
             >
-              {detail && <AppText numberOfLines={3}>{detail}</AppText>}
+              {detail && (
+                <AppText numberOfLines={event.advice ? 3 : undefined}>
+                  {detail}
+                </AppText>
+              )}
+              <EventResponses event={event} events={events} />
+              <EventAuthor event={event} />
             </ListRow>
           );
         })}

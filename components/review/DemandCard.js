@@ -1,10 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import {
-  formatCount,
-  demandAt,
-  formatDollars,
-  LEAST_PRICE,
-} from "@gablemark/domain";
+import { formatCount, formatDollars } from "@gablemark/domain";
 import theme from "../../styles/theme";
 import { shortDollars } from "../../utils/deals";
 import AppText from "../common/AppText";
@@ -12,22 +7,9 @@ import Card from "../common/Card";
 import Icon from "../common/Icon";
 import { Column, Row } from "../common/Stack";
 
-const STEPS = [0, 1, 2, 3, 4];
-const USUAL_STEP_PERCENT = 5;
-
-/** From the asking price down to the target, or by a fifth when the target is nearer than that shows. */
-function pricesToChart(askingPrice, target) {
-  const isFar = target !== null && target <= askingPrice * 0.9;
-  const step = isFar
-    ? (askingPrice - target) / STEPS.at(-1)
-    : (askingPrice * USUAL_STEP_PERCENT) / 100;
-  return STEPS.map((count) =>
-    Math.max(LEAST_PRICE, Math.round(askingPrice - count * step)),
-  );
-}
-
 function Chart({ bars }) {
-  const tallest = Math.max(1, ...bars.map(({ buyers }) => buyers));
+  const maxCount = Math.max(...bars.map(({ count }) => count));
+  if (maxCount === 0) return null;
   return (
     <Row
       accessible
@@ -35,25 +17,25 @@ function Chart({ bars }) {
       align="flex-end"
       aria-label={bars
         .map(
-          ({ price, buyers }) =>
-            `${formatCount(buyers, "buyer")} at ${formatDollars(price)}`,
+          ({ price, count }) =>
+            `${formatCount(count, "buyer")} at ${formatDollars(price)}`,
         )
         .join(", ")}
     >
-      {bars.map(({ price, buyers }, at) => (
-        <Column key={at} gap="hair" grow>
+      {bars.map(({ price, count }, index) => (
+        <Column key={index} gap="hair" grow>
           <AppText variant="tag" align="center">
-            {buyers}
+            {count}
           </AppText>
           <View
             style={[
               styles.bar,
-              at === 0 && styles.asking,
-              { height: theme.space.xs + (theme.space.xxl * buyers) / tallest },
+              index === 0 && styles.asking,
+              { height: theme.space.xs + (theme.space.xxl * count) / maxCount },
             ]}
           />
           <AppText variant="caption" align="center" numberOfLines={1}>
-            {at === 0 ? "Asking" : shortDollars(price)}
+            {index === 0 ? "Asking" : shortDollars(price)}
           </AppText>
         </Column>
       ))}
@@ -61,33 +43,28 @@ function Chart({ bars }) {
   );
 }
 
-function describeDemand({ appetite, deal, pricing }) {
-  if (!appetite) {
+function describeDemand({ demand, deal }) {
+  if (!demand) {
     return {
       title: "Too little to go on",
       detail: "Demand shows once buyers have saved ten searches.",
     };
   }
-  const { target, gap } = pricing;
-  const countAtAsking = demandAt(appetite, deal.askingPrice, pricing);
-  const countAtTarget =
-    target !== null && gap > 0 ? demandAt(appetite, target, pricing) : 0;
+  const { atAsking, atTarget, target } = demand;
+  const gainsBuyers = target < deal.askingPrice && atTarget > atAsking;
   return {
     title:
-      countAtAsking === 0
+      atAsking === 0
         ? "No buyer is looking at this price"
-        : `${formatCount(countAtAsking, "buyer is", "buyers are")} looking for this deal`,
-    detail:
-      countAtTarget === 0
-        ? "From buyers’ saved searches"
-        : `${countAtTarget} would be at ${formatDollars(target)}`,
+        : `${formatCount(atAsking, "buyer is", "buyers are")} looking for this deal`,
+    detail: gainsBuyers
+      ? `${atTarget} would be at ${formatDollars(target)}`
+      : "From the saved searches of buyers qualified for the price",
   };
 }
 
 function DemandCard({ context }) {
-  const { appetite, deal, pricing } = context;
   const { title, detail } = describeDemand(context);
-
   return (
     <Card>
       <Row gap="md">
@@ -97,16 +74,7 @@ function DemandCard({ context }) {
           <AppText variant="caption">{detail}</AppText>
         </Column>
       </Row>
-      {appetite && (
-        <Chart
-          bars={pricesToChart(deal.askingPrice, pricing.target).map(
-            (price) => ({
-              price,
-              buyers: demandAt(appetite, price, pricing),
-            }),
-          )}
-        />
-      )}
+      {context.demand && <Chart bars={context.demand.chart} />}
     </Card>
   );
 }

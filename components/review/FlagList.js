@@ -1,40 +1,26 @@
-import { flagsFor } from "@gablemark/domain";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
-import Section from "../common/Section";
 
 /** A flag that suggests advice opens the advice with that reason drafted. */
-function FlagList({ context, onAdvise }) {
-  const flags = flagsFor(context);
+function FlagList({ flags, onAdvise }) {
   return (
-    <Section title="Worth a look">
-      <RowGroup>
-        {flags.map(({ reason, text }) =>
-          reason ? (
-            <ListRow
-              key={text}
-              icon="alert-circle"
-              iconColor="caution"
-              title={text}
-              onPress={onAdvise && (() => onAdvise(reason))}
-            />
-          ) : (
-            <ListRow
-              key={text}
-              icon="help-circle"
-              iconColor="info"
-              title={text}
-            />
-          ),
-        )}
-        {flags.length === 0 && (
-          <ListRow
-            icon="checkmark-circle"
-            title="Nothing stands out on these figures."
-          />
-        )}
-      </RowGroup>
-    </Section>
+    <RowGroup>
+      {flags.map(({ reason, text, severity }) => (
+        <ListRow
+          key={text}
+          icon={severity > 0 ? "alert-circle" : "help-circle"}
+          iconColor={severity > 0 ? "caution" : "info"}
+          title={text}
+          onPress={reason && onAdvise && (() => onAdvise(reason))}
+        />
+      ))}
+      {flags.length === 0 && (
+        <ListRow
+          icon="checkmark-circle"
+          title="Nothing stands out on these figures."
+        />
+      )}
+    </RowGroup>
   );
 }
 

@@ -1,18 +1,10 @@
 import { useState } from "react";
-import { FormProvider } from "react-hook-form";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import {
-  asTyped,
-  figuresFormSchema,
-  formatDollars,
-  isReportStarted,
-  readReportForm,
-  spread,
-} from "@gablemark/domain";
-import { useDraftForm } from "../../hooks/useDraft";
-import useReviewDraft from "../../hooks/useReviewDraft";
+import { asTyped, formatDollars, spread } from "@gablemark/domain";
 import theme from "../../styles/theme";
+import { FigureField } from "../advice/AmountField";
 import PriceWorking from "../advice/PriceWorking";
+import RepairsSource from "../advice/RepairsSource";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Intro from "../common/Intro";
@@ -20,8 +12,9 @@ import Notice from "../common/Notice";
 import SegmentBar from "../common/SegmentBar";
 import { Column, Row } from "../common/Stack";
 import TextButton from "../common/TextButton";
-import MoneyField from "../fields/MoneyField";
 import Sheet from "../modals/Sheet";
+
+const FIGURE_NOUNS = { arv: "ARV", repairs: "repairs" };
 
 export function describePricing({ target, gap }, askingPrice) {
   const asking = `Asking is ${formatDollars(askingPrice)}.`;
@@ -38,6 +31,36 @@ export function describePricing({ target, gap }, askingPrice) {
     title: gap === 0 ? "Right at the limit" : `${formatDollars(-gap)} to spare`,
     text,
   };
+}
+
+/** `uncheckedNoun` names the figures that are still the wholesaler's. With one, the verdict has no color. */
+function Verdict({ context: { deal, pricing }, uncheckedNoun }) {
+  const { title, text, color } = describePricing(pricing, deal.askingPrice);
+  const affordable = Math.min(deal.askingPrice, pricing.target ?? 0);
+  return (
+    <>
+      {uncheckedNoun ? (
+        <Intro
+          color="ink"
+          title={`${title} on their ${uncheckedNoun}`}
+          text={`Not checked yet. Asking is ${formatDollars(deal.askingPrice)}.`}
+        />
+      ) : (
+        <Intro color={color} title={title} text={text} />
+      )}
+      <SegmentBar
+        label="The asking price against what buyers can pay"
+        segments={[
+          { amount: affordable, color: uncheckedNoun ? "muted" : "action" },
+          {
+            amount: deal.askingPrice - affordable,
+            color: uncheckedNoun ? "ink" : "danger",
+          },
+          { amount: -pricing.gap, color: "divider" },
+        ]}
+      />
+    </>
+  );
 }
 
 function Line({ label, theirs, variant = "body", children }) {
@@ -60,130 +83,137 @@ function Line({ label, theirs, variant = "body", children }) {
   );
 }
 
-/** The wholesaler's figures beside the reviewer's own, and what those make of the price. */
-function NumbersCard({ reviewCase, values, context }) {
-  const reviewDraft = useReviewDraft(reviewCase);
-  const { deal, pricing, standard, repairList } = context;
-  const form = useDraftForm(
-    reviewDraft.draft,
-    reviewDraft.getPartName("figures"),
-    {
-      schema: figuresFormSchema,
-      initial: values.figures,
-    },
-  );
-  const [showsWorking, setShowsWorking] = useState(false);
-  const [typing, setTyping] = useState(false);
-  const validationError =
-    !typing &&
-    figuresFormSchema.safeParse(values.figures).error?.issues[0].message;
-  const { totalRepairs, report } = readReportForm(values.report);
-  const affordable = Math.min(deal.askingPrice, pricing.target ?? 0);
+const DerivedAmount = ({ amount, ...props }) => (
+  <AppText
+    variant="label"
+    color={amount < 0 ? "danger" : "ink"}
+    align="right"
+    style={styles.inset}
+    {...props}
+  >
+    {formatDollars(amount)}
+  </AppText>
+);
 
-  /** Otherwise the report would publish the ARV that it was started with. */
-  function copyArvToReport() {
-    if (!isReportStarted(values.report)) return;
-    reviewDraft.saveValues({
-      report: { ...values.report, assessedArv: form.getValues("arv") },
-    });
+function FigureTable({ reviewState }) {
+  const { context, figuresError, refresh } = reviewState;
+  const { deal, pricing, isReportComplete } = context;
+  const { askingPrice, arvEstimate, repairEstimate } = deal;
+  const [isTyping, setIsTyping] = useState(false);
+
+  function handleBlur() {
+    setIsTyping(false);
+    refresh();
   }
 
-  const renderFigure = (name, label, theirs, onChanged) => (
-    <Line label={label} theirs={formatDollars(theirs)}>
-      <MoneyField
-        name={name}
-        label={`Your ${label.toLowerCase()}`}
-        hideLabel
-        compact
-        prefix={null}
-        placeholder="Same"
-        onChanged={onChanged}
-        onFocus={() => setTyping(true)}
-        onBlur={() => setTyping(false)}
-      />
-    </Line>
+  const renderField = (name, label) => (
+    <FigureField
+      name={name}
+      label={label}
+      reviewState={reviewState}
+      hideLabel
+      compact
+      prefix={null}
+      placeholder="Not set"
+      onFocus={() => setIsTyping(true)}
+      onBlur={handleBlur}
+    />
   );
 
   return (
+    <Column gap="xs">
+      <Line variant="caption" theirs="Theirs">
+        <AppText variant="caption" align="right" style={styles.inset}>
+          Yours
+        </AppText>
+      </Line>
+      <Line label="After-repair value" theirs={formatDollars(arvEstimate)}>
+        {renderField("arv", "Your after-repair value")}
+      </Line>
+      <Line label="Repairs" theirs={formatDollars(repairEstimate)}>
+        {isReportComplete ? (
+          <DerivedAmount testID="own-repairs" amount={pricing.repairs} />
+        ) : (
+          renderField("repairs", "Your repairs")
+        )}
+      </Line>
+      <Line
+        variant="label"
+        label="Spread"
+        theirs={formatDollars(
+          spread({ arv: arvEstimate, askingPrice, repairs: repairEstimate }),
+        )}
+      >
+        <DerivedAmount testID="own-spread" amount={pricing.spread} />
+      </Line>
+      <Notice tone="danger" text={!isTyping && figuresError} />
+    </Column>
+  );
+}
+
+/**
+ * The wholesaler's figures beside the reviewer's own, and what those make of the price.
+ * @param {{ reviewState: import("../../hooks/useReviewState").ReviewState }} props
+ */
+function NumbersCard({ reviewState }) {
+  const { context, editor, refresh } = reviewState;
+  const { deal, figures, pricing, isReportComplete, repairList } = context;
+  const [showsMath, setShowsMath] = useState(false);
+  const unchecked = Object.keys(FIGURE_NOUNS).filter(
+    (name) => figures[name] === null,
+  );
+  const uncheckedNoun =
+    unchecked.length > 1 ? "figures" : FIGURE_NOUNS[unchecked[0]];
+  const estimates = { arv: deal.arvEstimate, repairs: deal.repairEstimate };
+  const improved = unchecked.filter(
+    (name) => pricing[name] !== estimates[name],
+  );
+  const reportLacksArv =
+    figures.arv === null && (isReportComplete || repairList.length > 0);
+
+  function handleConfirm() {
+    const confirmed = unchecked.map((name) => [name, asTyped(pricing[name])]);
+    editor.saveValues({ figures: Object.fromEntries(confirmed) });
+    refresh();
+  }
+
+  return (
     <Card>
-      <Intro {...describePricing(pricing, deal.askingPrice)} />
-      <SegmentBar
-        label="The asking price against what buyers can pay"
-        segments={[
-          { amount: affordable, color: "action" },
-          { amount: deal.askingPrice - affordable, color: "danger" },
-          { amount: -pricing.gap, color: "divider" },
-        ]}
-      />
-      <FormProvider {...form}>
-        <Column gap="xs">
-          <Line variant="caption" theirs="Theirs">
-            <AppText variant="caption" align="right" style={styles.inset}>
-              Yours
-            </AppText>
-          </Line>
-          {renderFigure(
-            "arv",
-            "After-repair value",
-            deal.arvEstimate,
-            copyArvToReport,
-          )}
-          {renderFigure("repairs", "Repairs", deal.repairEstimate)}
-          <Line
-            variant="label"
-            label="Spread"
-            theirs={formatDollars(
-              spread({
-                arv: deal.arvEstimate,
-                askingPrice: deal.askingPrice,
-                repairs: deal.repairEstimate,
-              }),
-            )}
-          >
-            <AppText
-              testID="own-spread"
-              variant="label"
-              color={pricing.spread < 0 ? "danger" : "ink"}
-              align="right"
-              style={styles.inset}
-            >
-              {formatDollars(pricing.spread)}
-            </AppText>
-          </Line>
-        </Column>
-      </FormProvider>
-      <AppText variant="caption">
-        Spread is the after-repair value less price and repairs.
-      </AppText>
-      <Notice tone="danger" text={validationError} />
+      <Verdict context={context} uncheckedNoun={uncheckedNoun} />
+      <FigureTable reviewState={reviewState} />
+      {improved.map((name) => (
+        <AppText key={name} variant="caption">
+          {`They changed their ${FIGURE_NOUNS[name]} after our advice. The earlier ${formatDollars(pricing[name])} counts until you set yours.`}
+        </AppText>
+      ))}
+      {reportLacksArv && (
+        <Notice
+          tone="caution"
+          text="Your report has no after-repair value while this is blank."
+        />
+      )}
+      <RepairsSource reviewState={reviewState} />
       <Row gap="lg" wrap>
         <TextButton
           label="See the math"
           icon="calculator-outline"
-          onPress={() => setShowsWorking(true)}
+          onPress={() => setShowsMath(true)}
         />
-        {report.assessedArv !== null &&
-          report.assessedArv !== context.figures.arv && (
-            <TextButton
-              label={`Use the report’s ${formatDollars(report.assessedArv)} ARV`}
-              icon="document-text-outline"
-              onPress={() => form.setValue("arv", asTyped(report.assessedArv))}
-            />
-          )}
-        {totalRepairs > 0 && totalRepairs !== context.figures.repairs && (
+        {uncheckedNoun && (
           <TextButton
-            label={`Use the report’s ${formatDollars(totalRepairs)} repairs`}
-            icon="document-text-outline"
-            onPress={() => form.setValue("repairs", asTyped(totalRepairs))}
+            label={`Confirm their ${uncheckedNoun}`}
+            icon="checkmark"
+            onPress={handleConfirm}
           />
         )}
       </Row>
-      {showsWorking && (
-        <Sheet title="The math" onClose={() => setShowsWorking(false)}>
+      {showsMath && (
+        <Sheet title="The math" onClose={() => setShowsMath(false)}>
           <PriceWorking
             figures={pricing}
-            standard={standard}
+            reviewPolicy={context.reviewPolicy}
             repairList={repairList}
+            valuation={context.valuation}
             deal={deal}
             target={pricing.target}
           />

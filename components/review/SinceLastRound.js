@@ -1,44 +1,135 @@
 import {
-  changesBetween,
+  diffContent,
   formatCount,
-  GENERAL_REPLY,
-  itemTitle,
-  itemWeight,
+  getDefaultVerdict,
+  getItemTitle,
+  getItemWeight,
+  ITEM_STATES,
+  listEvidenceRequests,
+  REASONS,
+  RESOLVED,
   roundOf,
-  findOpenItems,
+  STILL_OPEN,
+  VERDICTS,
 } from "@gablemark/domain";
-import useReviewDraft from "../../hooks/useReviewDraft";
-import { ReplyNote, STATE_LOOKS, StateChip } from "../advice/AdviceItemCard";
+import { joinWithDots, optionsOf } from "../../utils/deals";
+import { ItemText, ReplyNote, STATE_LOOKS } from "../advice/AdviceItemCard";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import Icon from "../common/Icon";
+import Chip from "../common/Chip";
+import Collapsible from "../common/Collapsible";
 import Notice from "../common/Notice";
-import PillButton from "../common/PillButton";
 import PillGroup from "../common/PillGroup";
+import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import { Column, Row } from "../common/Stack";
-import ChangeList from "../deals/ChangeList";
+import ChangeList, { summarizeChanges } from "../deals/ChangeList";
+import CompRow from "../deals/CompRow";
+import DocumentRow from "../media/DocumentRow";
+import PhotoRow from "../media/PhotoRow";
 
-const buildVerdictOptions = (confirmLabel, reopenLabel) => [
-  { value: "confirmed", label: confirmLabel },
-  { value: "reopened", label: reopenLabel },
-];
+/** What the wholesaler added for `item`, so that it can be judged in place. */
+function SuppliedEvidence({ item, deal }) {
+  const changes = diffContent(item.before, deal);
+  const requests = listEvidenceRequests(item, deal);
+  const asksFor = (name) => requests.some(({ field }) => field === name);
+  const documents = changes.documentsAdded.filter(({ kind }) =>
+    requests.some(({ reason }) => REASONS[reason].documentKind === kind),
+  );
+  return (
+    <>
+      {asksFor("photos") && (
+        <PhotoRow
+          photos={[...changes.photosAdded, ...changes.photosRelabeled]}
+        />
+      )}
+      {asksFor("accessNote") && (
+        <Notice tone="neutral" icon="key-outline" text={deal.accessNote} />
+      )}
+      <RowGroup bare>
+        {documents.map((document) => (
+          <DocumentRow key={document.key} document={document} />
+        ))}
+        {asksFor("comps") &&
+          changes.compsAdded.map((comp, index) => (
+            <CompRow key={index} comp={comp} sqft={deal.sqft} />
+          ))}
+      </RowGroup>
+    </>
+  );
+}
 
-/** By item state. On an unfixed item, "Confirm" would read as "still open" and do the opposite. */
-const VERDICT_OPTIONS = {
-  met: buildVerdictOptions("Confirm", "Reopen"),
-  added: buildVerdictOptions("Confirm", "Reopen"),
-  answered: buildVerdictOptions("Agree", "Keep open"),
-  open: buildVerdictOptions("Waive", "Keep open"),
-};
+/** `isSuperseded` marks an unmet item that the reviewer's current figures no longer support. */
+function EarlierItem({ item, isSuperseded, isOpen, reviewState }) {
+  const { context, verdicts, editor, refresh } = reviewState;
+  const title = getItemTitle(item);
+  const { reason, state } = item;
 
-/** What a resubmission changed, and what became of each item of the last advice. */
-function SinceLastRound({ reviewCase, verdicts, onCarry }) {
+  function handleVerdict(verdict) {
+    editor.editItems({ [reason]: { isIncluded: verdict === STILL_OPEN } });
+    refresh();
+  }
+
+  return (
+    <Card testID={`earlier-${reason}`}>
+      <Row>
+        <Column gap="none" grow>
+          <AppText variant="title">{title}</AppText>
+          <AppText variant="caption">
+            {joinWithDots(
+              getItemWeight(item),
+              item.isReopened && `Reopened from round ${item.round}`,
+              isSuperseded && "No longer applies on your figures",
+            )}
+          </AppText>
+        </Column>
+        <Chip
+          label={ITEM_STATES[state].label}
+          tone={isSuperseded ? "neutral" : STATE_LOOKS[state].tone}
+        />
+      </Row>
+      {state === "added" && (
+        <SuppliedEvidence item={item} deal={context.deal} />
+      )}
+      {(state === "open" || state === "answered") && <ItemText item={item} />}
+      <Notice tone="caution" text={item.shortfall} />
+      <ReplyNote reply={item.reply} author="They" />
+      {isOpen && (
+        <PillGroup
+          label={title}
+          options={optionsOf(VERDICTS)}
+          value={verdicts[reason]}
+          onChange={handleVerdict}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The earlier items that need the reviewer, with the met ones and the changes collapsed. */
+function SinceLastRound({ reviewCase, reviewState }) {
   const { events, round, submission, isOpen } = reviewCase;
-  const { saveValues } = useReviewDraft(reviewCase);
-  const previous = roundOf(events, round - 1);
-  const note = previous.rejection?.advice.text;
-  const open = findOpenItems(submission.earlier, verdicts);
+  const { context } = reviewState;
+  const changes = diffContent(
+    roundOf(events, round - 1).submission.content,
+    submission.content,
+  );
+  // Grouped by the default verdict, so that no card moves under the finger on a tap.
+  const listItems = (verdict) =>
+    context.earlierItems.filter(
+      (item) => getDefaultVerdict(item, context) === verdict,
+    );
+  const openItems = listItems(STILL_OPEN);
+  const metItems = listItems(RESOLVED);
+  const renderItem = (item) => (
+    <EarlierItem
+      key={item.reason}
+      item={item}
+      isSuperseded={metItems.includes(item) && item.state !== "met"}
+      isOpen={isOpen}
+      reviewState={reviewState}
+    />
+  );
 
   return (
     <>
@@ -50,61 +141,24 @@ function SinceLastRound({ reviewCase, verdicts, onCarry }) {
           text="The wholesaler’s change took it off the feed until you accept it again. Its Damage Report is kept."
         />
       )}
-      <Section title={`Changed since round ${round - 1}`}>
-        <ChangeList
-          changes={changesBetween(
-            previous.submission.content,
-            submission.content,
-          )}
-        />
-      </Section>
-      {previous.rejection && (
-        <Section title="Last round’s advice">
-          {submission.earlier.map((item) => (
-            <Card key={item.reason} testID={`earlier-${item.reason}`}>
-              <Row>
-                <Icon
-                  name={STATE_LOOKS[item.state].icon}
-                  color={STATE_LOOKS[item.state].color}
-                />
-                <Column gap="none" grow>
-                  <AppText variant="title">{itemTitle(item)}</AppText>
-                  <AppText variant="caption">{itemWeight(item)}</AppText>
-                </Column>
-                <StateChip state={item.state} />
-              </Row>
-              {item.state !== "met" && <AppText>{item.text}</AppText>}
-              <ReplyNote reply={item.reply} who="They" />
-              {isOpen && (
-                <PillGroup
-                  label={itemTitle(item)}
-                  options={VERDICT_OPTIONS[item.state]}
-                  value={verdicts[item.reason]}
-                  onChange={(verdict) =>
-                    saveValues({
-                      verdicts: { ...verdicts, [item.reason]: verdict },
-                    })
-                  }
-                />
-              )}
-            </Card>
-          ))}
-          {Boolean(note) && (
-            <Card>
-              <AppText>{note}</AppText>
-              <ReplyNote reply={submission.replies[GENERAL_REPLY]} who="They" />
-            </Card>
-          )}
-          {onCarry && open.length > 0 && (
-            <PillButton
-              label={`Carry ${formatCount(open.length, "open item")} forward`}
-              icon="arrow-redo-outline"
-              kind="outline"
-              onPress={() => onCarry(open)}
-            />
-          )}
-        </Section>
+      {openItems.length > 0 && (
+        <Section title="To resolve">{openItems.map(renderItem)}</Section>
       )}
+      {metItems.length > 0 && (
+        <Collapsible
+          title={`${formatCount(metItems.length, "item")} met`}
+          summary={joinWithDots(...metItems.map(getItemTitle))}
+        >
+          {metItems.map(renderItem)}
+        </Collapsible>
+      )}
+      <Collapsible
+        title={`Changed since round ${round - 1}`}
+        summary={summarizeChanges(changes)}
+        startsExpanded={context.earlierItems.length === 0}
+      >
+        <ChangeList changes={changes} />
+      </Collapsible>
     </>
   );
 }

@@ -1,11 +1,7 @@
 import {
-  adviceFormSchema,
-  BLANK_ADVICE_FORM,
   dealToForm,
-  draftItem,
-  judgingContext,
+  findMissingShots,
   reportToForm,
-  standardFrom,
   utcDay,
 } from "@gablemark/domain";
 import { followUpDealEvent } from "../../functions/deals/followUp.js";
@@ -76,37 +72,22 @@ export async function rejectDeal(
 ) {
   const { deal, dealId, content, version, userIds } = replay;
   const today = utcDay(replay.getTime(hoursAgo));
-  const { appetite } = await replay.callAction(
+  // Stores the round's demand, which the advice quotes.
+  await replay.callAction(
     { uid: userIds[deal.reviewer], hoursAgo },
     "reviews.evidence",
     { dealId },
   );
-  const report = buildReport(deal, content, today);
-  const figures = { arv: deal.arv, repairs: getTotalRepairs(deal.repairs) };
-  const context = judgingContext({
-    deal: content,
-    standard: standardFrom(),
-    today,
-    figures,
-    reportItems: report.items,
-    appetite,
-  });
-  const items = [
-    ...reasons.map((reason) => draftItem(reason, context)),
-    ...suggestions.map((reason) => ({
-      ...draftItem(reason, context),
-      mustFix: false,
-    })),
-  ];
+  const items = [...reasons, ...suggestions].map((reason) => ({
+    reason,
+    mustFix: reasons.includes(reason),
+    shots: reason === "photos" ? findMissingShots(content) : [],
+  }));
   await moveDeal(replay, { actor: deal.reviewer, hoursAgo }, "reviews.reject", {
     version,
-    figures,
-    advice: adviceFormSchema(context).parse({
-      ...BLANK_ADVICE_FORM,
-      items,
-      praise,
-    }),
-    reportDraft: reportToForm(report),
+    figures: { arv: deal.arv, repairs: getTotalRepairs(deal.repairs) },
+    advice: { items, praise },
+    reportDraft: reportToForm(buildReport(deal, content, today)),
   });
 }
 

@@ -19,37 +19,37 @@ function formatRow(content, label) {
   return texts.filter(Boolean).join(", ") || "None";
 }
 
-/** The photos or documents in the first list that the second lacks. */
-export const filesNotIn = (files, others) =>
-  files.filter(({ key }) => !others.some((other) => other.key === key));
+/** The photos or documents in `files` whose key is not in `otherFiles`. */
+export const subtractFiles = (files, otherFiles) =>
+  files.filter(({ key }) => !otherFiles.some((other) => other.key === key));
 
-export const hasNewComp = ({ before, after }) =>
-  after.comps.some((comp) => !before.comps.some((old) => dequal(old, comp)));
+const subtractValues = (values, otherValues) =>
+  values.filter((value) => !otherValues.some((other) => dequal(other, value)));
 
-export const hasNewDocument = ({ before, after }, kinds) =>
-  filesNotIn(after.documents, before.documents).some(({ kind }) =>
-    kinds.includes(kind),
-  );
-
-/** What differs between two versions of a deal's content. */
-export function changesBetween(before, after) {
-  const fields = ROW_LABELS.map((label) => ({
-    label,
-    from: formatRow(before, label),
-    to: formatRow(after, label),
-  })).filter(({ from, to }) => from !== to);
-  const files = {
-    photosAdded: filesNotIn(after.photos, before.photos),
-    photosRemoved: filesNotIn(before.photos, after.photos),
-    documentsAdded: filesNotIn(after.documents, before.documents),
-    documentsRemoved: filesNotIn(before.documents, after.documents),
+/** What differs between two versions of a deal's content. An edited comp is one removed and one added. */
+export function diffContent(before, after) {
+  const photosAdded = subtractFiles(after.photos, before.photos);
+  const photosRemoved = subtractFiles(before.photos, after.photos);
+  const retainedBefore = subtractFiles(before.photos, photosRemoved);
+  const retainedAfter = subtractFiles(after.photos, photosAdded);
+  const lists = {
+    fields: ROW_LABELS.map((label) => ({
+      label,
+      from: formatRow(before, label),
+      to: formatRow(after, label),
+    })).filter(({ from, to }) => from !== to),
+    photosAdded,
+    photosRemoved,
+    photosRelabeled: subtractValues(retainedAfter, retainedBefore),
+    documentsAdded: subtractValues(after.documents, before.documents),
+    documentsRemoved: subtractValues(before.documents, after.documents),
+    compsAdded: subtractValues(after.comps, before.comps),
+    compsRemoved: subtractValues(before.comps, after.comps),
   };
-  const photosRearranged = !dequal(
-    filesNotIn(before.photos, files.photosRemoved),
-    filesNotIn(after.photos, files.photosAdded),
+  const photosReordered = retainedBefore.some(
+    ({ key }, index) => key !== retainedAfter[index].key,
   );
   const any =
-    photosRearranged ||
-    [fields, ...Object.values(files)].some((list) => list.length > 0);
-  return { fields, ...files, photosRearranged, any };
+    photosReordered || Object.values(lists).some((list) => list.length > 0);
+  return { ...lists, photosReordered, any };
 }

@@ -13,5 +13,5 @@ export const spread = ({ arv, askingPrice, repairs }) =>
 export const percentOf = (amount, percent) =>
   (amount * Math.round(percent * 1000)) / 100_000;
 
-export const priceCeiling = ({ arv, repairs, percent }) =>
+export const calculatePriceCeiling = ({ arv, repairs, percent }) =>
   Math.floor(percentOf(arv, percent)) - repairs;

@@ -1,6 +1,5 @@
 import { dequal } from "dequal";
-import { BLANK_REPORT_FORM, readReportForm } from "./reportForm.js";
-import { asTyped } from "./typing.js";
+import { BLANK_REPORT_FORM } from "./reportForm.js";
 import { SYSTEMS } from "./vocabulary.js";
 
 const mapSystems = (report, getValues) =>
@@ -10,12 +9,6 @@ const mapSystems = (report, getValues) =>
       getValues(report.systems[system], system),
     ]),
   );
-
-/** The figures form that a round starts from. `unsent` fills only the figures that `carried` lacks. */
-export const mergeCarriedFigures = ({ carried, unsent }) => ({
-  arv: asTyped(carried?.arv) || (unsent?.arv ?? ""),
-  repairs: asTyped(carried?.repairs) || (unsent?.repairs ?? ""),
-});
 
 /** The report form that a round starts from. `unsent` fills only the systems and fields that `carried` left blank. */
 export function mergeCarriedReport({ carried, unsent }) {
@@ -32,7 +25,9 @@ export function mergeCarriedReport({ carried, unsent }) {
   };
 }
 
-export const isReportStarted = (report) => !dequal(report, BLANK_REPORT_FORM);
+/** The ARV alone doesn't count, because it is also one of the reviewer's figures. */
+export const isReportStarted = (report) =>
+  !dequal({ ...report, assessedArv: "" }, BLANK_REPORT_FORM);
 
 /** Land has no building, so only "other" applies. */
 const BLANK_LAND_SYSTEMS = mapSystems(BLANK_REPORT_FORM, (values, system) => ({
@@ -41,28 +36,11 @@ const BLANK_LAND_SYSTEMS = mapSystems(BLANK_REPORT_FORM, (values, system) => ({
 }));
 
 /** `report` with the defaults that the editor opens on. */
-export function prefillReport({ report, figures }, { propertyType, today }) {
+export function prefillReport({ report }, { propertyType, today }) {
   const isNewLandReport = propertyType === "land" && !isReportStarted(report);
   return {
     ...report,
     systems: isNewLandReport ? BLANK_LAND_SYSTEMS : report.systems,
-    assessedArv: report.assessedArv || figures.arv,
     assessedOn: report.assessedOn ?? today,
-  };
-}
-
-/**
- * The figures form updated from `report`. An unfinished report's total is only a
- * lower bound, so it replaces `currentRepairs` only when it is higher.
- */
-export function getFiguresFromReport({ report, figures }, currentRepairs) {
-  const { report: parsed, totalRepairs, systemsDone } = readReportForm(report);
-  const isEverySystemDone = systemsDone === Object.keys(SYSTEMS).length;
-  return {
-    arv: asTyped(parsed.assessedArv) || figures.arv,
-    repairs:
-      isEverySystemDone || totalRepairs > currentRepairs
-        ? asTyped(totalRepairs)
-        : figures.repairs,
   };
 }

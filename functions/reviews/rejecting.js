@@ -1,23 +1,23 @@
 import {
-  adviceAsText,
   adviceSchema,
-  formatCount,
+  buildReviewContext,
+  composeAdvice,
   figuresSchema,
-  freezeAdvice,
-  findItemProblem,
-  itemTitle,
-  judgingContext,
-  MOVES,
-  readReportForm,
-  throwIf,
-  reportDraftSchema,
+  formatAdvice,
+  formatCount,
+  getItemTitle,
+  getPriceTarget,
   joinSentences,
+  MOVES,
+  reportDraftSchema,
   standardFrom,
+  throwIf,
   verdictsSchema,
   versionField,
 } from "@gablemark/domain";
 import { dealInput, moveDeal } from "../deals/moveDeal.js";
 import { getZonedDay } from "../lib/propertyTime.js";
+import { readQuery } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 import {
   aboutDeal,
@@ -26,36 +26,51 @@ import {
   requireUndecided,
   requireUsablePhotos,
 } from "./decisions.js";
-import { readStoredAppetite } from "./evidence.js";
+import { countStoredDemand, readsDemand } from "./demand.js";
 import { noteReasons, tallyDecision } from "./tally.js";
 
-function adviceAsGiven(
-  { input, now },
-  { deal, review, submission, settings, demand },
-) {
-  const { advice, figures, reportDraft } = input;
-  for (const item of advice.items) {
-    const pointsElsewhere = item.photoKeys.some(
-      (key) => !deal.photoKeys.includes(key),
-    );
-    throwIf(
-      pointsElsewhere || findItemProblem(item, submission.content),
-      "invalid_input",
-      { field: `advice.${item.reason}` },
-    );
-  }
-  const context = judgingContext({
+async function readEarlierEvents(context, deal) {
+  if (deal.round === 1) return [];
+  const events = context.db.collection(`deals/${deal.id}/events`);
+  return readQuery(context, events.where("round", "<", deal.round));
+}
+
+async function loadReviewContext(context, docs) {
+  const { deal, submission, settings } = docs;
+  const { advice, figures, reportDraft } = context.input;
+  const reviewContext = buildReviewContext({
     deal: submission.content,
-    standard: standardFrom(settings),
-    today: getZonedDay(deal.timeZone, now),
+    reviewPolicy: standardFrom(settings),
+    today: getZonedDay(deal.timeZone, context.now),
     figures,
-    reportItems: reportDraft ? readReportForm(reportDraft).report.items : [],
-    // Free text alone never quotes the demand, which is costly to decompress.
-    appetite: advice.items.length > 0 ? readStoredAppetite(demand, deal) : null,
+    report: reportDraft ?? undefined,
+    earlierEvents: await readEarlierEvents(context, deal),
+    replies: submission.replies,
   });
-  return freezeAdvice(advice, context, {
-    round: deal.round,
-    raisedBefore: Object.keys(review.reasonsRaisedOn),
+  // Free text alone never quotes the demand, which is costly to decompress.
+  if (advice.items.length + reviewContext.earlierItems.length === 0)
+    return reviewContext;
+  const demand = countStoredDemand(docs, {
+    ...reviewContext.pricing,
+    target: getPriceTarget(advice.items, reviewContext),
+  });
+  return { ...reviewContext, demand };
+}
+
+function notifyOfRejection(context, { deal, advice, mustFixCount, version }) {
+  notify(context, {
+    ...aboutDeal(deal),
+    kind: "deal_rejected",
+    adviceVersion: version,
+    body: joinSentences(
+      `We can’t list ${deal.address} yet.`,
+      mustFixCount > 0 &&
+        `There ${mustFixCount === 1 ? "is" : "are"} ${formatCount(mustFixCount, "thing")} to fix.`,
+    ),
+    excerpt: joinSentences(
+      ...advice.items.map((item) => `${getItemTitle(item)}.`),
+      advice.text,
+    ),
   });
 }
 
@@ -70,53 +85,46 @@ export const reject = {
   }),
   reads: (input) => ({
     ...readsCase(input),
+    ...readsDemand(input),
     submission: `deals/${input.dealId}/events/${input.version}`,
     settings: "settings/review",
-    demand: `demand/${input.dealId}`,
   }),
-  async change(call, docs) {
-    requireUndecided(call, docs);
+  async change(context, docs) {
+    requireUndecided(context, docs);
     const { deal, review } = docs;
-    const { figures, reportDraft, verdicts } = call.input;
+    const { reportDraft } = context.input;
     requireUsablePhotos(
-      call,
+      context,
       review,
       Object.values(reportDraft?.systems ?? {}),
     );
-    const advice = adviceAsGiven(call, docs);
+    const reviewContext = await loadReviewContext(context, docs);
+    const { advice, verdicts, invalidReason } = composeAdvice(
+      context.input,
+      reviewContext,
+    );
+    throwIf(invalidReason, "invalid_input", {
+      field: `advice.${invalidReason}`,
+    });
+
     const reasons = advice.items.map(({ reason }) => reason);
-    const mustFix = advice.items.filter((item) => item.mustFix).length;
-    const result = await moveDeal(call, deal, "reject", {
+    const mustFixCount = advice.items.filter(({ mustFix }) => mustFix).length;
+    const result = await moveDeal(context, deal, "reject", {
       changes: {
-        ...decidedBy(call),
-        advice: adviceAsText(advice),
-        adviceSummary: { outlook: advice.outlook, mustFix },
+        ...decidedBy(context),
+        advice: formatAdvice(advice),
+        adviceSummary: { outlook: advice.outlook, mustFix: mustFixCount },
       },
-      event: { advice, verdicts },
+      event: { advice, verdicts, reviewerId: context.uid },
       review: {
         claimedUntil: null,
-        carriedFigures: figures,
+        carriedFigures: reviewContext.figures,
         carriedReport: reportDraft ?? review.carriedReport,
-        reasonsRaisedOn: noteReasons(call, review, reasons),
+        reasonsRaisedOn: noteReasons(context, review, reasons),
       },
     });
-    tallyDecision(call, docs, { accepted: false, reasons });
-    notify(call, {
-      ...aboutDeal(deal),
-      kind: "deal_rejected",
-      adviceVersion: result.version,
-      body: joinSentences(
-        `We can’t list ${deal.address} yet.`,
-        mustFix > 0 &&
-          `There ${mustFix === 1 ? "is" : "are"} ${formatCount(mustFix, "thing")} to fix.`,
-      ),
-      excerpt: [
-        ...advice.items.map((item) => `${itemTitle(item)}.`),
-        advice.text,
-      ]
-        .join(" ")
-        .trim(),
-    });
+    tallyDecision(context, docs, { accepted: false, reasons });
+    notifyOfRejection(context, { ...result, deal, advice, mustFixCount });
     return result;
   },
 };

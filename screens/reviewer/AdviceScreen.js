@@ -1,52 +1,57 @@
 import { useState } from "react";
+import { FormProvider, useWatch } from "react-hook-form";
 import {
-  FormProvider,
-  useController,
-  useFieldArray,
-  useWatch,
-} from "react-hook-form";
-import {
-  adviceFormSchema,
+  buildAdviceFormSchema,
+  composeAdvice,
+  GENERAL_REASON,
   getAdviceLength,
-  draftItem,
-  freezeAdvice,
-  LEAST_ADVICE_LENGTH,
+  getItemTitle,
+  listAllowedOutlooks,
+  MIN_ADVICE_LENGTH,
   OUTLOOKS,
-  REASONS,
-  resolveItem,
-  suggestedOutlook,
+  resolveOutlook,
 } from "@gablemark/domain";
 import AdviceRecord from "../../components/advice/AdviceRecord";
-import ItemEditor from "../../components/advice/ItemEditor";
+import ItemEditor, { CarriedNotice } from "../../components/advice/ItemEditor";
 import ReasonPicker from "../../components/advice/ReasonPicker";
-import CapsuleSwitch from "../../components/common/CapsuleSwitch";
+import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
 import PillButton from "../../components/common/PillButton";
+import PillGroup from "../../components/common/PillGroup";
 import Section from "../../components/common/Section";
+import { Column } from "../../components/common/Stack";
 import FieldFrame from "../../components/fields/FieldFrame";
 import TextField from "../../components/fields/TextField";
 import DraftStatus from "../../components/layout/DraftStatus";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
-import ConfirmSheet from "../../components/modals/ConfirmSheet";
 import Sheet from "../../components/modals/Sheet";
 import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
 import { useDraftForm } from "../../hooks/useDraft";
 import useReviewCase from "../../hooks/useReviewCase";
-import useReviewDraft from "../../hooks/useReviewDraft";
-import useReviewPricing from "../../hooks/useReviewPricing";
+import useReviewState from "../../hooks/useReviewState";
 import { optionsOf } from "../../utils/deals";
 
-function OwnWords({ isOnlyAdvice }) {
-  const length = useWatch({ name: "text", compute: getAdviceLength });
-  const count =
-    length < LEAST_ADVICE_LENGTH
-      ? `${length} of at least ${LEAST_ADVICE_LENGTH} characters`
-      : `${length} characters`;
+/** Stops rendering once the text is long enough. */
+function LengthHint() {
+  const length = useWatch({
+    name: "text",
+    compute: (text) => Math.min(getAdviceLength(text), MIN_ADVICE_LENGTH),
+  });
   return (
+    <AppText variant="caption">
+      {length < MIN_ADVICE_LENGTH
+        ? `${length} of at least ${MIN_ADVICE_LENGTH} characters`
+        : "Long enough to send"}
+    </AppText>
+  );
+}
+
+const OwnWords = ({ isOnlyAdvice }) => (
+  <Column gap="xs">
     <TextField
       name="text"
       label="Advice in your own words"
@@ -58,77 +63,77 @@ function OwnWords({ isOnlyAdvice }) {
           ? "Or write advice in your own words"
           : "Add anything in your own words"
       }
-      hint={isOnlyAdvice && count}
     />
-  );
-}
+    {isOnlyAdvice && <LengthHint />}
+  </Column>
+);
 
-function Outlook({ context }) {
-  const items = useWatch({ name: "items" }).map(
-    (draft) => resolveItem(draft, context).item,
-  );
-  const { field } = useController({ name: "outlook" });
+/** Offers only the outlooks that are true of the items. */
+function OutlookField({ reviewState: { values, drafts, editor, refresh } }) {
+  const items = drafts.map(({ item }) => item);
+  const allowedOutlooks = listAllowedOutlooks(items);
+
+  function handleChange(outlook) {
+    editor.saveValues({ advice: { ...editor.readValues().advice, outlook } });
+    refresh();
+  }
+
   return (
     <FieldFrame label="Outlook">
-      <CapsuleSwitch
+      <PillGroup
         label="Outlook"
-        options={optionsOf(OUTLOOKS)}
-        value={field.value ?? suggestedOutlook(items, context)}
-        onChange={field.onChange}
+        options={optionsOf(OUTLOOKS).filter(({ value }) =>
+          allowedOutlooks.includes(value),
+        )}
+        value={resolveOutlook(values.advice.outlook, items)}
+        onChange={handleChange}
       />
     </FieldFrame>
   );
 }
 
 function Composer({ reviewCase }) {
-  const { deal, review, round, isOpen } = reviewCase;
+  const { deal, isOpen } = reviewCase;
   const colleague = useClaim(reviewCase);
-  const { draft, readValues } = useReviewDraft(reviewCase);
-  const buildContext = useReviewPricing(reviewCase);
-  const values = readValues();
-  const context = buildContext(values);
-  const form = useDraftForm(draft, "advice", {
-    schema: adviceFormSchema(context),
+  const reviewState = useReviewState(reviewCase);
+  const { values, drafts, openItems, figuresError, editor } = reviewState;
+  // A submit reads the draft again, because the last keystrokes may not be rendered yet.
+  const readContext = () => ({
+    ...editor.readState().context,
+    demand: reviewState.context.demand,
+  });
+  const form = useDraftForm(editor.draft, editor.getPartName("advice"), {
+    schema: () => buildAdviceFormSchema(readContext()),
     initial: values.advice,
   });
-  const items = useFieldArray({ control: form.control, name: "items" });
   const reject = useDecision("reject", reviewCase);
   const [preview, setPreview] = useState(null);
-  const [removingAt, setRemovingAt] = useState(null);
-  const chosen = items.fields.map(({ reason }) => reason);
+  const generalItem = openItems.find(({ reason }) => reason === GENERAL_REASON);
+  const itemError = drafts.find(({ error }) => error)?.error;
 
-  function handleToggle(reason) {
-    const at = chosen.indexOf(reason);
-    if (at < 0) {
-      items.append(draftItem(reason, context), { shouldFocus: false });
-      form.clearErrors("text");
-    } else if (form.getValues(`items.${at}.text`) === null) {
-      items.remove(at);
-    } else {
-      setRemovingAt(at);
-    }
-  }
+  /** An unreadable figure would otherwise fall back, unnoticed, to the wholesaler's. */
+  const submitAdvice = (onValid) =>
+    form.handleSubmit((rejection) => {
+      if (!editor.readState().figuresError) onValid(rejection, readContext());
+    })();
 
-  function handleRemove() {
-    items.remove(removingAt);
-    setRemovingAt(null);
-  }
+  const handlePreview = () =>
+    submitAdvice((rejection, context) =>
+      setPreview(composeAdvice(rejection, context).advice),
+    );
 
-  const handlePreview = form.handleSubmit((advice) =>
-    setPreview(
-      freezeAdvice(advice, context, {
-        round,
-        raisedBefore: Object.keys(review.reasonsRaisedOn),
+  const handleReject = () =>
+    submitAdvice((rejection, { figures }) =>
+      reject.run({
+        ...rejection,
+        figures,
+        reportDraft: editor.readValues().report,
       }),
-    ),
-  );
-  const handleReject = form.handleSubmit((advice) =>
-    reject.run({
-      advice,
-      figures: context.figures,
-      reportDraft: values.report,
-    }),
-  );
+    );
+
+  const validationError = figuresError
+    ? `Check your figures. ${figuresError}`
+    : itemError;
 
   return (
     <FormProvider {...form}>
@@ -139,6 +144,7 @@ function Composer({ reviewCase }) {
         footer={
           <SendFooter
             task={reject}
+            error={form.formState.isSubmitted ? validationError : null}
             label="Reject with advice"
             disabled={!isOpen}
             onPress={handleReject}
@@ -147,24 +153,27 @@ function Composer({ reviewCase }) {
           </SendFooter>
         }
       >
-        <Section title="What needs to change">
-          <ReasonPicker
-            context={context}
-            chosen={chosen}
-            onToggle={handleToggle}
-          />
-          <OwnWords isOnlyAdvice={chosen.length === 0} />
-        </Section>
-        {items.fields.map(({ id }, at) => (
+        <ReasonPicker reviewState={reviewState}>
+          <OwnWords isOnlyAdvice={drafts.length === 0 && !generalItem} />
+        </ReasonPicker>
+        {generalItem && (
+          <Card testID={`item-${GENERAL_REASON}`}>
+            <AppText variant="title">{getItemTitle(generalItem)}</AppText>
+            <CarriedNotice reason={GENERAL_REASON} reviewState={reviewState} />
+            <AppText>{generalItem.text}</AppText>
+          </Card>
+        )}
+        {drafts.map(({ item, error }) => (
           <ItemEditor
-            key={`${id} ${at}`}
-            name={`items.${at}`}
-            context={context}
+            key={item.reason}
+            item={item}
+            error={error}
+            reviewState={reviewState}
           />
         ))}
         <Section title="How it opens">
           <Card>
-            <Outlook context={context} />
+            <OutlookField reviewState={reviewState} />
             <TextField
               name="praise"
               label="What is good about it"
@@ -182,16 +191,6 @@ function Composer({ reviewCase }) {
           >
             <AdviceRecord advice={preview} />
           </Sheet>
-        )}
-        {removingAt !== null && (
-          <ConfirmSheet
-            title={`Remove “${REASONS[chosen[removingAt]].label}”?`}
-            text="The text you wrote for it goes too."
-            confirmLabel="Remove"
-            keepLabel="Keep it"
-            onConfirm={handleRemove}
-            onClose={() => setRemovingAt(null)}
-          />
         )}
       </Screen>
     </FormProvider>

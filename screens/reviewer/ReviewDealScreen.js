@@ -1,11 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import {
   ANSWER_WITHIN,
-  buildCarriedItem,
-  draftItem,
-  figuresFormSchema,
-  appendItems,
+  getReportButtonLabel,
+  listFlags,
 } from "@gablemark/domain";
+import Collapsible from "../../components/common/Collapsible";
 import Loaded from "../../components/common/Loaded";
 import PillButton from "../../components/common/PillButton";
 import Section from "../../components/common/Section";
@@ -31,12 +31,10 @@ import {
   useClaimDeal,
   useReleaseOnLeaving,
 } from "../../hooks/useClaim";
-import { useDraftValues } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
 import useReviewCase from "../../hooks/useReviewCase";
-import useReviewDraft from "../../hooks/useReviewDraft";
 import useReviewEvidence from "../../hooks/useReviewEvidence";
-import useReviewPricing from "../../hooks/useReviewPricing";
+import useReviewState from "../../hooks/useReviewState";
 import { joinWithDots } from "../../utils/deals";
 import { displayWait } from "../../utils/times";
 
@@ -77,48 +75,44 @@ function TakeOverButton({ dealId }) {
   );
 }
 
-function Review({ reviewCase, navigation }) {
-  const { deal, events, round, submission, isOpen } = reviewCase;
+function Submission({ reviewCase: { deal, submission }, evidence }) {
   const { content } = submission;
-  const colleague = useClaim(reviewCase);
-  const evidence = useReviewEvidence(reviewCase, { shouldRefresh: true });
-  const reviewDraft = useReviewDraft(reviewCase);
-  const buildContext = useReviewPricing(reviewCase);
-  const values = reviewDraft.readValues(useDraftValues(reviewDraft.draft));
-  const context = buildContext(values);
-  const [triedWith, setTriedWith] = useState(null);
-  const figuresError = figuresFormSchema.safeParse(values.figures).error
-    ?.issues[0].message;
-  const canDecide = isOpen && !colleague;
+  return (
+    <>
+      <PropertySections deal={content} />
+      <PrivateSection content={content} />
+      <CompsSection content={content} />
+      {evidence && <OtherDeals evidence={evidence} />}
+      <WholesalerSection deal={deal} record={evidence?.record} />
+    </>
+  );
+}
 
-  /** A figure that can't be read would otherwise fall back, unnoticed, to the wholesaler's. */
-  function proceed(screen, items = []) {
-    if (figuresError) return setTriedWith(figuresError);
-    if (items.length > 0)
-      reviewDraft.saveValues({ advice: appendItems(values.advice, items) });
-    return navigation.navigate(screen, { dealId: deal.id, round });
-  }
-
-  const footer = (
-    <Footer
-      error={
-        triedWith === figuresError && `Check your figures. ${figuresError}`
-      }
-    >
-      {canDecide && (
-        <PillButton
-          label="Reject"
-          kind="onInk"
-          grow
-          onPress={() => proceed("Advice")}
-        />
-      )}
-      {canDecide && (
-        <PillButton
-          label="Accept"
-          grow
-          onPress={() => proceed("ReportEditor")}
-        />
+function ReviewFooter({
+  reviewCase,
+  colleague,
+  reportLabel,
+  error,
+  onProceed,
+}) {
+  const { deal, isOpen } = reviewCase;
+  const navigation = useNavigation();
+  return (
+    <Footer error={error}>
+      {isOpen && !colleague && (
+        <>
+          <PillButton
+            label="Reject"
+            kind="onInk"
+            grow
+            onPress={() => onProceed("Advice")}
+          />
+          <PillButton
+            label={reportLabel}
+            grow
+            onPress={() => onProceed("ReportEditor")}
+          />
+        </>
       )}
       {colleague && <TakeOverButton dealId={deal.id} />}
       {!isOpen && deal.status === "submitted" && (
@@ -138,54 +132,96 @@ function Review({ reviewCase, navigation }) {
       )}
     </Footer>
   );
+}
+
+function Review({ reviewCase, navigation }) {
+  const { deal, events, round, submission, isOpen } = reviewCase;
+  const colleague = useClaim(reviewCase);
+  const evidence = useReviewEvidence(reviewCase, { shouldRefresh: true }).data;
+  const reviewState = useReviewState(reviewCase);
+  const { context, figuresError, editor } = reviewState;
+  const [blockingError, setBlockingError] = useState(null);
+  const flags = listFlags(context);
+
+  /** An unreadable figure would otherwise fall back, unnoticed, to the wholesaler's. */
+  function openScreen(screen, reason) {
+    const error = editor.readState().figuresError;
+    setBlockingError(error);
+    if (error) return;
+    if (reason) editor.addItems([reason]);
+    navigation.navigate(screen, { dealId: deal.id, round });
+  }
+
+  const photos = <PhotoMosaic photos={submission.content.photos} />;
+  const demand = (
+    <Loaded queryResult={reviewState.demandResult} rows={1}>
+      {() => <DemandCard context={context} />}
+    </Loaded>
+  );
+  const flagList = (
+    <FlagList
+      flags={flags}
+      onAdvise={
+        isOpen && !colleague && ((reason) => openScreen("Advice", reason))
+      }
+    />
+  );
+  const details = <Submission reviewCase={reviewCase} evidence={evidence} />;
 
   return (
     <Screen
-      lead={round === 1}
-      title={content.address}
+      lead
+      title={submission.content.address}
       subtitle={<TimeToAnswer reviewCase={reviewCase} />}
       notice={<CaseBanner reviewCase={reviewCase} colleague={colleague} />}
-      footer={footer}
+      footer={
+        <ReviewFooter
+          reviewCase={reviewCase}
+          colleague={colleague}
+          reportLabel={getReportButtonLabel(reviewState.values.report)}
+          error={
+            figuresError &&
+            blockingError === figuresError &&
+            `Check your figures. ${figuresError}`
+          }
+          onProceed={openScreen}
+        />
+      }
     >
+      {round === 1 && photos}
+      <NumbersCard reviewState={reviewState} />
+      <TeamSection reviewCase={reviewCase} />
       {round === 1 ? (
-        <PhotoMosaic photos={content.photos} />
+        <>
+          {demand}
+          <Section title="Worth a look">{flagList}</Section>
+          {details}
+        </>
       ) : (
         <>
-          <SinceLastRound
-            reviewCase={reviewCase}
-            verdicts={values.verdicts}
-            onCarry={
-              canDecide &&
-              ((open) =>
-                proceed(
-                  "Advice",
-                  open.map((item) => buildCarriedItem(item, context)),
-                ))
-            }
-          />
-          <Section title="This round">
-            <PhotoMosaic photos={content.photos} />
-          </Section>
+          <SinceLastRound reviewCase={reviewCase} reviewState={reviewState} />
+          <Collapsible
+            title="Worth a look"
+            summary={joinWithDots(
+              flags[0]?.text ?? "Nothing stands out",
+              flags.length > 1 && `${flags.length - 1} more`,
+            )}
+          >
+            {flagList}
+            {demand}
+          </Collapsible>
+          <Collapsible
+            title="The full submission"
+            summary="Photos, facts, documents and comps"
+          >
+            {photos}
+            {details}
+          </Collapsible>
+          <Collapsible title="Earlier rounds">
+            <Timeline events={events} />
+          </Collapsible>
         </>
       )}
-      <TeamSection reviewCase={reviewCase} />
-      <NumbersCard reviewCase={reviewCase} values={values} context={context} />
-      <Loaded queryResult={evidence} rows={1}>
-        {() => <DemandCard context={context} />}
-      </Loaded>
-      <FlagList
-        context={context}
-        onAdvise={
-          canDecide &&
-          ((reason) => proceed("Advice", [draftItem(reason, context)]))
-        }
-      />
-      <PropertySections deal={content} />
-      <PrivateSection content={content} />
-      <CompsSection content={content} />
-      {evidence.data && <OtherDeals evidence={evidence.data} />}
-      <WholesalerSection deal={deal} record={evidence.data?.record} />
-      {round > 1 && <Timeline events={events} />}
     </Screen>
   );
 }

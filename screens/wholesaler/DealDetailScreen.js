@@ -1,8 +1,14 @@
 import { useState } from "react";
 
-import { canMove, findLatestSubmission, roundOf } from "@gablemark/domain";
+import {
+  canMove,
+  findLatestSubmission,
+  getRejectedRound,
+} from "@gablemark/domain";
 import AdviceChecklist from "../../components/advice/AdviceChecklist";
+import { EditList } from "../../components/advice/FixesSummary";
 import ResubmitSheet from "../../components/advice/ResubmitSheet";
+import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import DealStanding from "../../components/deals/DealStanding";
 import OwnerActions from "../../components/deals/OwnerActions";
@@ -16,7 +22,7 @@ import useDealHistory from "../../hooks/useDealHistory";
 import useWorkingCopy from "../../hooks/useWorkingCopy";
 import { displayPlace } from "../../utils/deals";
 
-function Detail({ deal, events, children, ...screen }) {
+function Detail({ deal, events, unsentValues, children, ...screen }) {
   const { content } = findLatestSubmission(events);
   return (
     <Screen
@@ -28,8 +34,14 @@ function Detail({ deal, events, children, ...screen }) {
     >
       {children}
       <Timeline events={events} />
+      {unsentValues && (
+        <Notice
+          tone="neutral"
+          text="Below is the deal as you submitted it, without your unsent edits."
+        />
+      )}
       <SubmissionSections deal={deal} content={content} />
-      <OwnerActions deal={deal} content={content} />
+      <OwnerActions deal={deal} content={content} unsentValues={unsentValues} />
     </Screen>
   );
 }
@@ -51,8 +63,14 @@ function RejectedDeal({ deal, events, rejected, onEdit }) {
     </Footer>
   );
   return (
-    <Detail deal={deal} events={events} footer={footer}>
+    <Detail
+      deal={deal}
+      events={events}
+      unsentValues={working.changes.any ? working.values : undefined}
+      footer={footer}
+    >
       <AdviceChecklist deal={deal} working={working} onEdit={onEdit} />
+      {working.isChanged && <EditList title="Not sent yet" fixes={working} />}
       {confirming && (
         <ResubmitSheet
           working={working}
@@ -83,7 +101,7 @@ function DealDetailScreen({ navigation, route }) {
   return (
     <LoadedScreen queryResult={useDealHistory(dealId)} title="Deal">
       {({ deal, events }) => {
-        const round = roundOf(events, deal.round);
+        const round = getRejectedRound(events, deal.round);
         const isFixable =
           canMove({
             action: "resubmit",

@@ -1,4 +1,4 @@
-import { roundOf } from "@gablemark/domain";
+import { getRejectedRound } from "@gablemark/domain";
 import DealForm from "../../components/dealForm/DealForm";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import useDealHistory from "../../hooks/useDealHistory";
@@ -16,7 +16,7 @@ function FixDealScreen({ navigation, route }) {
         <DealForm
           key={round}
           dealId={dealId}
-          rejected={roundOf(history.data.events, round)}
+          rejected={getRejectedRound(history.data.events, round)}
           openAt={{ field, reason }}
           onSent={() => navigation.popTo("DealDetail", { dealId })}
         />

@@ -1,9 +1,9 @@
-import { changesBetween } from "../../functions/domain/index.js";
+import { diffContent } from "../../functions/domain/index.js";
 import { buildComp, buildDeal, buildDocument, buildPhoto } from "./fixtures.js";
 
 const before = buildDeal();
 const getChanges = (overrides) =>
-  changesBetween(before, { ...buildDeal(), ...overrides });
+  diffContent(before, { ...buildDeal(), ...overrides });
 
 test("equal content has no changes", () => {
   expect(getChanges({})).toMatchObject({ any: false, fields: [] });
@@ -57,18 +57,24 @@ describe("files", () => {
     ).toMatchObject({
       photosAdded: [buildPhoto(9)],
       photosRemoved: [cover],
-      photosRearranged: false,
+      photosReordered: false,
       any: true,
     });
   });
 
-  test.each([
-    ["reordering", [...otherPhotos, cover]],
-    ["relabeling", [{ ...cover, shot: "back" }, ...otherPhotos]],
-  ])("%s photos is a rearrangement", (_, photos) => {
-    expect(getChanges({ photos })).toMatchObject({
-      photosAdded: [],
-      photosRearranged: true,
+  test("moving a photo is a reordering", () => {
+    expect(getChanges({ photos: [...otherPhotos, cover] })).toMatchObject({
+      photosRelabeled: [],
+      photosReordered: true,
+      any: true,
+    });
+  });
+
+  test("a relabeled photo is listed with its new label", () => {
+    const relabeled = { ...cover, shot: "back" };
+    expect(getChanges({ photos: [relabeled, ...otherPhotos] })).toMatchObject({
+      photosRelabeled: [relabeled],
+      photosReordered: false,
       any: true,
     });
   });

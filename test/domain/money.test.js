@@ -2,8 +2,9 @@ import * as fc from "fast-check";
 import {
   dealSpread,
   formatDollars,
-  planForTarget,
-  priceCeiling,
+  buildPricePlan,
+  describeLoss,
+  calculatePriceCeiling,
   priceDeal,
   standardFrom,
 } from "../../functions/domain/index.js";
@@ -44,7 +45,7 @@ describe("dealSpread", () => {
   });
 });
 
-describe("priceCeiling", () => {
+describe("calculatePriceCeiling", () => {
   test.each([
     [250_000, 70, 55_000, 120_000],
     [350_000, 70, 60_000, 185_000],
@@ -54,7 +55,7 @@ describe("priceCeiling", () => {
   ])(
     "ARV %i at %i percent less %i is %i",
     (arv, percent, repairs, expected) => {
-      expect(priceCeiling({ arv, repairs, percent })).toBe(expected);
+      expect(calculatePriceCeiling({ arv, repairs, percent })).toBe(expected);
     },
   );
 
@@ -67,7 +68,7 @@ describe("priceCeiling", () => {
         (arv, repairs, percent) => {
           const expected =
             (BigInt(arv) * BigInt(percent)) / 100n - BigInt(repairs);
-          expect(priceCeiling({ arv, repairs, percent })).toBe(
+          expect(calculatePriceCeiling({ arv, repairs, percent })).toBe(
             Number(expected),
           );
         },
@@ -114,27 +115,44 @@ describe("priceDeal", () => {
   );
 });
 
-describe("planForTarget", () => {
-  const getPlan = (target, contractPrice) =>
-    planForTarget({ target, contractPrice, standard: STANDARD });
-
+describe("buildPricePlan", () => {
   test.each([
-    [125_000, { fee: -15_250, alone: false, needsSeller: true }],
-    [109_750, { fee: 0, alone: false, needsSeller: true }],
-    [109_749, { fee: 1, alone: true, needsSeller: false }],
-    [null, { fee: null, alone: false, needsSeller: false }],
-  ])("a contract price of %p gives %j", (contractPrice, expected) => {
-    expect(getPlan(109_750, contractPrice)).toMatchObject(expected);
-  });
-
-  test.each([
-    [109_750, 104_750],
-    [50_000, 45_000],
-    [5_000, null],
-  ])("a target of %i gives the seller's price %p", (target, expected) => {
-    expect(getPlan(target, null).sellerPrice).toBe(expected);
-  });
+    [109_750, 135_000, 125_000, "needs_seller", 104_750, 5_000],
+    [109_750, 135_000, 108_750, "quick_fix", null, 1_000],
+    [109_750, 135_000, 108_751, "needs_seller", 104_750, 5_000],
+    [109_750, 135_000, 109_650, "needs_seller", 104_750, 5_000],
+    [70_000, 110_000, 100_000, "needs_seller", 65_000, 5_000],
+    [69_999, 110_000, 100_000, "unlikely", null, null],
+    [5_250, 30_000, 25_000, "unlikely", null, null],
+    [96_000, 100_000, null, "quick_fix", null, null],
+    [65_000, 100_000, null, "needs_seller", 60_000, 5_000],
+    [64_999, 100_000, null, "unlikely", null, null],
+    [null, 100_000, 90_000, "unlikely", null, null],
+  ])(
+    "target %p, asking %i and contract %p is %s",
+    (target, askingPrice, contractPrice, outlook, sellerPrice, fee) => {
+      expect(
+        buildPricePlan({
+          target,
+          deal: { askingPrice, contractPrice },
+          reviewPolicy: STANDARD,
+        }),
+      ).toEqual({ outlook, contractPrice, sellerPrice, fee });
+    },
+  );
 });
+
+test.each([
+  [100_000, 104_000, "Asking $100,000 on a $104,000 contract loses $4,000"],
+  [104_000, 104_000, null],
+  [100_000, null, null],
+  [null, 104_000, null],
+])(
+  "describeLoss for asking %p and contract %p is %p",
+  (askingPrice, contractPrice, expected) => {
+    expect(describeLoss({ askingPrice, contractPrice })).toBe(expected);
+  },
+);
 
 describe("standardFrom", () => {
   test("has defaults for every setting", () => {

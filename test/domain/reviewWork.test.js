@@ -1,60 +1,12 @@
 import {
   BLANK_REPORT_FORM,
-  getFiguresFromReport,
-  mergeCarriedFigures,
   mergeCarriedReport,
   prefillReport,
   readReportForm,
   SOUND_SYSTEM,
   SYSTEMS,
 } from "@gablemark/domain";
-
-const FIGURES = { arv: "205k", repairs: "44k" };
-
-/** `systems` maps a system to the values that differ from `defaults`. */
-const buildReportForm = ({ systems = {}, defaults, ...fields }) => ({
-  ...BLANK_REPORT_FORM,
-  ...fields,
-  systems: Object.fromEntries(
-    Object.entries(BLANK_REPORT_FORM.systems).map(([system, blankValues]) => [
-      system,
-      { ...blankValues, ...defaults, ...systems[system] },
-    ]),
-  ),
-});
-
-describe("getFiguresFromReport", () => {
-  const getFigures = (fields) =>
-    getFiguresFromReport(
-      { report: buildReportForm(fields), figures: FIGURES },
-      44_000,
-    );
-
-  test("keeps both figures when an unfinished report has a lower total and no ARV", () => {
-    expect(
-      getFigures({ systems: { roof: { rating: 2, cost: "11k" } } }),
-    ).toEqual(FIGURES);
-  });
-
-  test("uses the higher total of an unfinished report", () => {
-    expect(
-      getFigures({ systems: { roof: { rating: 1, cost: "50k" } } }).repairs,
-    ).toBe("50,000");
-  });
-
-  test("uses the lower total of a report with every system done", () => {
-    expect(getFigures({ defaults: SOUND_SYSTEM }).repairs).toBe("0");
-  });
-});
-
-test("mergeCarriedFigures treats carried repairs of 0 as a figure", () => {
-  expect(
-    mergeCarriedFigures({
-      carried: { arv: null, repairs: 0 },
-      unsent: FIGURES,
-    }),
-  ).toEqual({ arv: "205k", repairs: "0" });
-});
+import { buildReportForm } from "./fixtures.js";
 
 describe("mergeCarriedReport", () => {
   const carried = buildReportForm({
@@ -86,7 +38,7 @@ describe("mergeCarriedReport", () => {
 describe("prefillReport", () => {
   function getApplicableSystems(report, propertyType) {
     const prefilled = prefillReport(
-      { report, figures: FIGURES },
+      { report },
       { propertyType, today: "2027-03-02" },
     );
     const { notApplicable } = readReportForm(prefilled).report;

@@ -1,183 +1,163 @@
-import { z } from "zod/v3";
-import { typedDollars } from "../fields.js";
-import { formatDollars } from "../money.js";
-import { leastDaysToClosing } from "../pricing.js";
-import { demandAt } from "../search.js";
-import { daysBetween, formatDay } from "../time.js";
-import { asTyped } from "../typing.js";
 import { OUTLOOKS } from "../vocabulary.js";
-import { itemTitle, REASONS } from "./reasons.js";
-import { adviceSchema, targetField } from "./schema.js";
-import { findTextConflict } from "./textConflict.js";
+import { listRaisedItems } from "./history.js";
+import { GENERAL_REASON, REASONS } from "./reasons.js";
+import { RESOLVED, STILL_OPEN } from "./schema.js";
 
-// In a draft item, `text` and `target` are null until the reviewer edits them.
-// Null follows the figures; what was typed is never rewritten.
-
-export const draftItem = (reason, context) => ({
-  reason,
-  mustFix: true,
-  text: null,
-  target: null,
-  field: REASONS[reason].field,
-  shots: [],
-  photoKeys: [],
-  ...REASONS[reason].pointers?.(context),
-});
-
-/** Null for a date that no longer leaves enough days, so that it is drafted again. */
-function getCarriedTarget({ target }, { deal, standard, today }) {
-  if (target === null) return null;
-  if (typeof target === "number") return asTyped(target);
-  const requiredDays = leastDaysToClosing(standard, deal.occupancy);
-  return daysBetween(today, target) >= requiredDays ? target : null;
-}
-
-/** An earlier round's item as a draft for this one, with the target it was given. */
-export const buildCarriedItem = (item, context) => ({
-  reason: item.reason,
-  mustFix: item.mustFix,
-  text: item.wasEdited ? item.text : null,
-  target: getCarriedTarget(item, context),
-  field: item.field,
-  shots: item.shots.filter(
-    (shot) => !context.deal.photos.some((photo) => photo.shot === shot),
-  ),
-  photoKeys: item.photoKeys,
-});
-
-export const formatTarget = (target) =>
-  typeof target === "number" ? formatDollars(target) : formatDay(target);
-
-/** Why a well-formed item still can't be sent about this deal, as { field, message }, or null. */
-export function findItemProblem(item, deal) {
-  const { field, meets } = REASONS[item.reason];
-  if (
-    item.target !== null &&
-    deal[field] !== null &&
-    meets(deal[field], item.target)
-  ) {
-    return {
-      field: "target",
-      message: `Their ${formatTarget(deal[field])} already meets this target. Change it, or your figures.`,
-    };
-  }
-  const conflict = findTextConflict(item, deal);
-  return conflict ? { field: "text", message: conflict } : null;
-}
-
-/** A draft item as it would be sent now, with its `problem`, if any. */
-export function resolveItem(draft, context) {
-  const reason = REASONS[draft.reason];
-  const isTyped = reason.targetKind === "dollars" && draft.target !== null;
-  const edited = isTyped
-    ? typedDollars(targetField(draft.reason)).safeParse(draft.target)
-    : { data: draft.target };
-  const aimed = {
-    ...draft,
-    photoKeys: draft.photoKeys.filter((key) =>
-      context.deal.photos.some((photo) => photo.key === key),
-    ),
-    target: edited.data ?? reason.target?.(context) ?? null,
-  };
-  const item = { ...aimed, text: draft.text ?? reason.draft(aimed, context) };
-  const problem = edited.error
-    ? { field: "target", message: edited.error.issues[0].message }
-    : findItemProblem(item, context.deal);
-  return { item, problem };
-}
-
-/** The hardest outlook among the must-fix items. Null for free text alone. */
-export function suggestedOutlook(items, context) {
-  if (items.length === 0) return null;
-  const outlooks = items
-    .filter(({ mustFix }) => mustFix)
-    .map((item) => REASONS[item.reason].outlook?.(item, context));
-  return (
-    ["unlikely", "needs_seller"].find((outlook) =>
-      outlooks.includes(outlook),
-    ) ?? "quick_fix"
-  );
-}
-
-export const BLANK_ADVICE_FORM = {
-  items: [],
-  text: "",
-  praise: "",
-  outlook: null,
-};
-
-/** The advice form with these draft items too, except for reasons it already has. */
-export const appendItems = (values, drafts) => ({
-  ...values,
-  items: [
-    ...values.items,
-    ...drafts.filter(
-      ({ reason }) => !values.items.some((item) => item.reason === reason),
-    ),
-  ],
-});
-
-/** Reads the advice form into advice as the server takes it. */
-export const adviceFormSchema = (context) =>
-  z
-    .any()
-    .transform((values, check) => {
-      const items = values.items.map((draft, at) => {
-        const { item, problem } = resolveItem(draft, context);
-        if (problem)
-          check.addIssue({
-            code: "custom",
-            path: ["items", at, problem.field],
-            message: problem.message,
-          });
-        return item;
-      });
-      return {
-        ...values,
-        items,
-        outlook: values.outlook ?? suggestedOutlook(items, context),
-      };
-    })
-    .pipe(adviceSchema);
+// The app's preview and the server's rejection both come from composeAdvice. A reviewer
+// sends only their choices, so text and targets can't disagree with the figures.
 
 /**
- * Advice as the timeline keeps it, with the figures, standard and demand of its
- * day, so nothing that changes later can move a target.
+ * @typedef {import("./schema.js").ItemRequest & {
+ *   text: string,
+ *   isNew: boolean,
+ *   plan?: import("../pricing.js").PricePlan,
+ *   suppliedShots?: string[],
+ * }} AdviceItem A format 1 item has no `note`, `plan` or `suppliedShots`.
+ *
+ * @typedef {object} Advice A rejection's advice, frozen with its round.
+ * @property {AdviceItem[]} items Must-fix items first.
+ * @property {string} text
+ * @property {string} praise
+ * @property {?string} outlook
+ * @property {{ arv: number, repairs: number }} figures What the targets rest on.
+ * @property {{ arv: ?number, repairs: ?number }} [reviewerFigures] Those of `figures` that are ours.
+ * @property {object} standard The review policy in force.
+ * @property {{ system: string, cost: number, photoKeys?: string[] }[]} repairList
+ * @property {?{ atAsking: number, atTarget: number }} demand
+ * @property {?object} [valuation] The reviewer's chosen comps.
  */
-export function freezeAdvice(advice, context, { round, raisedBefore }) {
-  const { deal, pricing, standard, repairList, appetite } = context;
-  const target = advice.items.find(({ reason }) => reason === "price")?.target;
-  const items = advice.items.map((item) => ({
-    ...item,
-    isNew: round > 1 && !raisedBefore.includes(item.reason),
-    wasEdited: item.text !== REASONS[item.reason].draft(item, context),
-  }));
+
+const findEarlierItem = (reason, context) =>
+  context.earlierItems.find((item) => item.reason === reason);
+
+/** @returns {import("./schema.js").ItemRequest} */
+export function buildDefaultRequest(reason, context) {
+  const earlierItem = findEarlierItem(reason, context);
   return {
-    ...advice,
-    items: items.sort((a, b) => b.mustFix - a.mustFix),
-    figures: { arv: pricing.arv, repairs: pricing.repairs },
-    standard,
-    repairList,
-    demand:
-      appetite && target
-        ? {
-            atAsking: demandAt(appetite, deal.askingPrice, pricing),
-            atTarget: demandAt(appetite, target, pricing),
-          }
-        : null,
+    reason,
+    mustFix: earlierItem?.mustFix ?? true,
+    note: "",
+    target: null,
+    field: REASONS[reason].field,
+    shots: [],
+    photoKeys: [],
+    ...REASONS[reason].getDefaults?.(context, earlierItem),
   };
 }
 
-export const itemWeight = (item) => (item.mustFix ? "Must fix" : "Suggestion");
+/** The item that `request` gives, and the `error` that stops it being sent, or null. */
+export function draftItem(request, context) {
+  const reason = REASONS[request.reason];
+  const item = { ...request, ...reason.deriveFields?.(request, context) };
+  return {
+    item: { ...item, text: reason.draftText(item, context) },
+    error: reason.findError?.(item, context) ?? null,
+  };
+}
 
-export const adviceAsText = ({ outlook, praise, items, text }) =>
-  [
-    outlook && `${OUTLOOKS[outlook].label}. ${OUTLOOKS[outlook].meaning}`,
-    praise,
-    ...items.map(
-      (item) => `${itemWeight(item)}: ${itemTitle(item)}\n${item.text}`,
-    ),
-    text,
-  ]
-    .filter(Boolean)
-    .join("\n\n");
+/** An earlier item stays open by itself unless it is met, or the reviewer's figures no longer support it. */
+export function getDefaultVerdict({ reason, state }, context) {
+  if (reason === GENERAL_REASON) return STILL_OPEN;
+  if (state === "met") return RESOLVED;
+  const { error } = draftItem(buildDefaultRequest(reason, context), context);
+  return error ? RESOLVED : STILL_OPEN;
+}
+
+/** The outlooks that are true of `items`: the hardest among the must-fix ones, and any harder. */
+export function listAllowedOutlooks(items) {
+  const outlooks = Object.keys(OUTLOOKS);
+  const indexes = items
+    .filter(({ mustFix }) => mustFix)
+    .map((item) => outlooks.indexOf(REASONS[item.reason].getOutlook?.(item)));
+  return outlooks.slice(Math.max(0, ...indexes));
+}
+
+/** Null for free text alone, unless the reviewer chose an outlook. */
+export function resolveOutlook(chosenOutlook, items) {
+  const allowedOutlooks = listAllowedOutlooks(items);
+  if (allowedOutlooks.includes(chosenOutlook)) return chosenOutlook;
+  return items.length > 0 ? allowedOutlooks[0] : null;
+}
+
+/** `text` after the earlier free text, if that is still open. */
+export function carryGeneralText({ text, verdicts }, context) {
+  if (verdicts[GENERAL_REASON] !== STILL_OPEN) return text;
+  const earlierText = findEarlierItem(GENERAL_REASON, context).text;
+  return text.includes(earlierText)
+    ? text
+    : `${earlierText}\n\n${text}`.trimEnd();
+}
+
+/** A verdict for every earlier item. One that is raised again is still open. */
+const completeVerdicts = ({ advice, verdicts }, context) =>
+  Object.fromEntries(
+    context.earlierItems.map((item) => [
+      item.reason,
+      advice.items.some(({ reason }) => reason === item.reason)
+        ? STILL_OPEN
+        : (verdicts[item.reason] ?? getDefaultVerdict(item, context)),
+    ]),
+  );
+
+/** The reviewer's requests, and a default one for each other item that is still open. */
+const listRequests = ({ advice, verdicts }, context) =>
+  Object.keys(REASONS).flatMap((reason) => {
+    const request = advice.items.find((item) => item.reason === reason);
+    if (request) return request;
+    return verdicts[reason] === STILL_OPEN
+      ? buildDefaultRequest(reason, context)
+      : [];
+  });
+
+/** The target that a price item has in `requests`, or would have by default. */
+export function getPriceTarget(requests, context) {
+  const request =
+    requests.find(({ reason }) => reason === "price") ??
+    buildDefaultRequest("price", context);
+  return request.target ?? context.pricing.target;
+}
+
+function freezeDemand(items, { demand }) {
+  const target = items.find(({ reason }) => reason === "price")?.target;
+  return target && demand?.target === target
+    ? { atAsking: demand.atAsking, atTarget: demand.atTarget }
+    : null;
+}
+
+/**
+ * Drafts and freezes a rejection from what the reviewer chose.
+ * @returns {{ advice: Advice, verdicts: Record<string, string>, invalidReason: ?string }}
+ */
+export function composeAdvice(rejection, context) {
+  const { earlierEvents, pricing } = context;
+  const { advice } = rejection;
+  const verdicts = completeVerdicts(rejection, context);
+  const drafts = listRequests({ advice, verdicts }, context).map((request) =>
+    draftItem(request, context),
+  );
+  const raisedItems = listRaisedItems(earlierEvents);
+  const items = drafts
+    .map(({ item }) => ({
+      ...item,
+      isNew:
+        earlierEvents.length > 0 &&
+        !raisedItems.some(({ reason }) => reason === item.reason),
+    }))
+    .sort((first, second) => second.mustFix - first.mustFix);
+  return {
+    advice: {
+      items,
+      text: carryGeneralText({ text: advice.text, verdicts }, context),
+      praise: advice.praise,
+      outlook: resolveOutlook(advice.outlook, items),
+      figures: { arv: pricing.arv, repairs: pricing.repairs },
+      reviewerFigures: context.figures,
+      standard: context.reviewPolicy,
+      repairList: context.repairList,
+      demand: freezeDemand(items, context),
+      valuation: context.valuation,
+    },
+    verdicts,
+    invalidReason: drafts.find(({ error }) => error)?.item.reason ?? null,
+  };
+}

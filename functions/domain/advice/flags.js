@@ -1,5 +1,5 @@
-import { sum } from "../money.js";
-import { priceDeal } from "../pricing.js";
+import { describeLoss } from "../pricing.js";
+import { listArvDoubts } from "./arvReason.js";
 import { REASONS } from "./reasons.js";
 
 export const LEAD_PAINT_BANNED = 1978;
@@ -11,60 +11,41 @@ const YEAR_PROMPTS = [
   { hazard: "polybutylene pipe", from: 1978, to: 1997 },
 ];
 
+const listYearPrompts = ({ yearBuilt }) =>
+  YEAR_PROMPTS.filter(
+    ({ from, to }) =>
+      yearBuilt !== null && yearBuilt >= from && yearBuilt <= to,
+  ).map(({ hazard }) => `Built ${yearBuilt}: ask about ${hazard}`);
+
 /**
- * Everything that flags and advice are worked out from. Where the reviewer has
- * no figure of their own, the wholesaler's stands.
+ * What deserves a look, most serious first. A flag with a `reason` suggests that
+ * advice; the rest are prompts. None decides.
+ * @returns {{ reason: ?string, text: string, severity: number }[]}
  */
-export function judgingContext({
-  deal,
-  standard,
-  today,
-  figures = { arv: null, repairs: null },
-  reportItems = [],
-  appetite = null,
-  isDuplicate = false,
-}) {
-  const pricing = priceDeal({
-    askingPrice: deal.askingPrice,
-    arv: figures.arv ?? deal.arvEstimate,
-    repairs: figures.repairs ?? deal.repairEstimate,
-    standard,
+export function listFlags(context) {
+  const { deal, figures } = context;
+  const buildPrompt = (severity) => (text) => ({
+    reason: null,
+    text,
+    severity,
   });
-  const costs = reportItems
-    .filter(({ cost }) => cost > 0)
-    .map(({ system, cost }) => ({ system, cost }))
-    .sort((a, b) => b.cost - a.cost);
-  return {
-    deal,
-    standard,
-    today,
-    figures,
-    pricing,
-    appetite,
-    isDuplicate,
-    // A list that adds up to more than the figure beside it would contradict the advice.
-    repairList:
-      sum(costs.map(({ cost }) => cost)) <= pricing.repairs ? costs : [],
-    unseen: reportItems
-      .filter((item) => item.unseen)
-      .map(({ system }) => system),
-  };
+  const suggestions = Object.entries(REASONS).map(
+    ([reason, { getFlag, severity }]) => ({
+      reason,
+      text: getFlag(context),
+      severity,
+    }),
+  );
+  // Once the ARV is the reviewer's own, a doubt about it is no advice for the wholesaler.
+  const ownArvDoubts = figures.arv === null ? [] : listArvDoubts(context);
+  return [
+    ...suggestions,
+    ...[...ownArvDoubts, describeLoss(deal)].map(buildPrompt(2)),
+    ...listYearPrompts(deal).map(buildPrompt(0)),
+  ]
+    .filter(({ text }) => text)
+    .sort((first, second) => second.severity - first.severity);
 }
 
-/** What deserves a look. A flag with a `reason` suggests that advice; the rest are prompts. None decides. */
-export function flagsFor(context) {
-  const { yearBuilt } = context.deal;
-  const suggested = Object.entries(REASONS).map(([reason, { flag }]) => ({
-    reason,
-    text: flag(context),
-  }));
-  const prompts = YEAR_PROMPTS.map(({ hazard, from, to }) => ({
-    reason: null,
-    text:
-      yearBuilt !== null &&
-      yearBuilt >= from &&
-      yearBuilt <= to &&
-      `Built ${yearBuilt}: ask about ${hazard}`,
-  }));
-  return [...suggested, ...prompts].filter(({ text }) => text);
-}
+export const listSuggestedReasons = (context) =>
+  listFlags(context).flatMap(({ reason }) => reason ?? []);

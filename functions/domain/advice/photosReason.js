@@ -1,66 +1,110 @@
 import { dequal } from "dequal";
-import { filesNotIn } from "../changes.js";
+import { subtractFiles } from "../changes.js";
 import { SHOTS } from "../vocabulary.js";
 import { formatCount, formatList, joinSentences } from "../words.js";
 
 const INDOOR_SHOTS = ["front", "kitchen", "bathroom", "panel", "furnace"];
 const KEY_SHOTS = { land: ["front"], condo: INDOOR_SHOTS };
 
+const hasShot = (photos, shot) => photos.some((photo) => photo.shot === shot);
+
 /** The shots buyers always look for that no photo is labeled as. */
 export const findMissingShots = (deal) =>
   (KEY_SHOTS[deal.propertyType] ?? [...INDOOR_SHOTS, "roof"]).filter(
-    (shot) => !deal.photos.some((photo) => photo.shot === shot),
+    (shot) => !hasShot(deal.photos, shot),
   );
 
-const listShotNames = (shots, conjunction) =>
+/** The shots that `item` asked for and that no photo has been added or labeled as, or that were supplied and are gone. */
+export function findPendingShots({ item, before, after }) {
+  const { shots, suppliedShots = [] } = item;
+  const newlyLabeled = after.photos.filter(
+    (photo) => !before.photos.some((old) => dequal(old, photo)),
+  );
+  return [
+    ...shots.filter((shot) => !hasShot(newlyLabeled, shot)),
+    ...suppliedShots.filter((shot) => !hasShot(after.photos, shot)),
+  ];
+}
+
+/** A marked photo is replaced once it is gone and a new photo, not needed for another shot, is there. */
+function countUnreplacedPhotos({ item, before, after }) {
+  const marked = before.photos.filter(({ key }) =>
+    item.photoKeys.includes(key),
+  );
+  const added = subtractFiles(after.photos, before.photos);
+  const otherShots = item.shots.filter(
+    (shot) => hasShot(added, shot) && !hasShot(marked, shot),
+  );
+  const replacedCount = Math.min(
+    subtractFiles(marked, after.photos).length,
+    added.length - otherShots.length,
+  );
+  return marked.length - replacedCount;
+}
+
+const formatShotNames = (shots, conjunction) =>
   formatList(
     shots.map((shot) => SHOTS[shot].label.toLowerCase()),
     conjunction,
   );
 
-/** The shots an item asked for that no photo has been added or labeled as since. */
-export const findPendingShots = ({ item, before, after }) =>
-  item.shots.filter(
-    (shot) =>
-      !after.photos.some(
-        (photo) =>
-          photo.shot === shot &&
-          !before.photos.some((old) => dequal(old, photo)),
-      ),
-  );
-
 function describeShots(shots) {
   const requests = shots.map((shot) => SHOTS[shot].ask);
   return requests.length === 1
-    ? `Add a photo of ${requests[0]}.`
-    : `Add these photos: ${requests.join("; ")}.`;
+    ? `Add a labeled photo of ${requests[0]}.`
+    : `Add these photos, each with its label: ${requests.join("; ")}.`;
 }
 
+/** @type {import("./reasons.js").Reason} */
 export const photos = {
   label: "Photos missing or unclear",
   field: "photos",
+  severity: 1,
   evidence: { label: "Add photos", field: "photos" },
 
-  flag({ deal }) {
-    const missing = findMissingShots(deal);
-    const lacks = deal.photos.every(({ shot }) => shot)
+  getFlag({ deal }) {
+    const missingShots = findMissingShots(deal);
+    if (missingShots.length === 0) return null;
+    const prefix = deal.photos.every(({ shot }) => shot)
       ? "No photo of the"
       : "No photo is labeled";
-    return missing.length > 0 && `${lacks} ${listShotNames(missing, "or")}`;
+    return `${prefix} ${formatShotNames(missingShots, "or")}`;
   },
 
-  pointers: ({ deal }) => ({ shots: findMissingShots(deal) }),
+  /** A carried item asks only for what has not been supplied. */
+  getDefaults({ deal }, earlierItem) {
+    if (!earlierItem || earlierItem.state === "added")
+      return { shots: findMissingShots(deal) };
+    const { before, photoKeys } = earlierItem;
+    return {
+      shots: findPendingShots({ item: earlierItem, before, after: deal }),
+      photoKeys,
+    };
+  },
 
-  title({ shots, photoKeys }) {
+  deriveFields({ shots, photoKeys }, { deal, earlierItems }) {
+    const earlierItem = earlierItems.find(({ reason }) => reason === "photos");
+    const { shots: earlierShots = [], suppliedShots = [] } = earlierItem ?? {};
+    return {
+      photoKeys: photoKeys.filter((key) =>
+        deal.photos.some((photo) => photo.key === key),
+      ),
+      suppliedShots: [...earlierShots, ...suppliedShots].filter(
+        (shot) => !shots.includes(shot) && hasShot(deal.photos, shot),
+      ),
+    };
+  },
+
+  getTitle({ shots, photoKeys }) {
     if (shots.length > 2) return `Add ${shots.length} missing photos`;
     if (shots.length > 0)
-      return `${shots.length > 1 ? "Photos" : "A photo"} of the ${listShotNames(shots)}`;
+      return `${shots.length > 1 ? "Photos" : "A photo"} of the ${formatShotNames(shots)}`;
     return photoKeys.length > 0
       ? `Retake ${formatCount(photoKeys.length, "photo")}`
       : "Add clearer photos";
   },
 
-  draft({ shots, photoKeys }, { deal }) {
+  draftText({ shots, photoKeys }, { deal }) {
     const numbers = deal.photos.flatMap(({ key }, index) =>
       photoKeys.includes(key) ? [index + 1] : [],
     );
@@ -77,27 +121,24 @@ export const photos = {
     );
   },
 
-  supplied({ item, before, after }) {
-    const added = filesNotIn(after.photos, before.photos);
-    // Labels are optional, so a new photo without one may be any requested shot.
-    const unlabeled = added.filter(({ shot }) => !shot).length;
-    const pendingShots = findPendingShots({ item, before, after });
-    if (pendingShots.length > unlabeled) return false;
-    if (item.photoKeys.length === 0)
-      return item.shots.length > 0 || added.length > 0;
-
-    // A photo added for a missing shot isn't also the retake of a photo that is still there.
-    const addedForShotsCount = item.shots.filter(
-      (shot) =>
-        pendingShots.includes(shot) ||
-        added.some((photo) => photo.shot === shot),
-    ).length;
-    const unreplacedCount = after.photos.filter(({ key }) =>
-      item.photoKeys.includes(key),
-    ).length;
-    return (
-      added.length >=
-      Math.max(item.photoKeys.length, addedForShotsCount + unreplacedCount)
+  checkEvidence(change) {
+    const { item, before, after } = change;
+    if (dequal(before.photos, after.photos)) return null;
+    const added = subtractFiles(after.photos, before.photos);
+    const pendingShots = findPendingShots(change);
+    const unreplacedCount = countUnreplacedPhotos(change);
+    const shortfall = joinSentences(
+      pendingShots.length > 0 &&
+        `No photo is labeled ${formatShotNames(pendingShots, "or")} yet.`,
+      pendingShots.length > 0 &&
+        added.some(({ shot }) => !shot) &&
+        "Label these photos, so that they count.",
+      unreplacedCount > 0 &&
+        `${formatCount(unreplacedCount, "marked photo is", "marked photos are")} still to be removed and retaken.`,
     );
+    if (shortfall) return { shortfall };
+    return item.shots.length > 0 || added.length > 0
+      ? { state: "added" }
+      : null;
   },
 };

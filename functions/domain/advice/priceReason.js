@@ -1,107 +1,103 @@
-import { hasNewComp, hasNewDocument } from "../changes.js";
 import { formatDollars } from "../money.js";
-import { planForTarget } from "../pricing.js";
-import { joinSentences } from "../words.js";
+import { buildPricePlan, priceDeal } from "../pricing.js";
+import { checkComps } from "./arvReason.js";
+import { hasNewDocument } from "./documents.js";
 
-/** Attributes each figure to whoever supplied it. */
-function describeFigures({ figures, pricing }) {
-  const arv = `the after-repair value at ${formatDollars(pricing.arv)}`;
-  const repairs = `repairs at ${formatDollars(pricing.repairs)}`;
-  const hasReviewerRepairs = figures.repairs !== null;
-  if (figures.arv === null) {
-    return hasReviewerRepairs
-      ? `You put ${arv} and we put ${repairs}`
-      : `You put ${arv} and ${repairs}`;
-  }
-  return hasReviewerRepairs
-    ? `We put ${arv} and ${repairs}`
-    : `We put ${arv} and you put ${repairs}`;
+/** "our", "your", or "your earlier" for an estimate that the wholesaler has since improved. */
+function getFigureOwner(reviewerFigure, usedFigure, currentEstimate) {
+  if (reviewerFigure !== null) return "our";
+  return usedFigure === currentEstimate ? "your" : "your earlier";
 }
 
-const describeCalculation = ({ pricing, standard }) =>
-  pricing.spreadLimit < pricing.ceiling
-    ? `Buyers need a spread of at least ${formatDollars(standard.leastSpread)}`
-    : `Buyers stop at ${standard.ceilingPercent}% of that value, less repairs`;
-
-function describeNextStep(target, { deal, standard }) {
-  const { contractPrice } = deal;
-  const { fee, alone, needsSeller, sellerPrice } = planForTarget({
-    target,
-    contractPrice,
-    standard,
-  });
-  const targetText = formatDollars(target);
-  const usualFee = formatDollars(standard.feeToKeep);
-  if (alone) {
-    return joinSentences(
-      `You can fix this alone: lower your asking price to ${targetText} and keep ${formatDollars(fee)}.`,
-      fee < standard.feeToKeep &&
-        sellerPrice !== null &&
-        `To keep ${usualFee} instead, ask the seller to come to ${formatDollars(sellerPrice)}.`,
-    );
-  }
-  if (sellerPrice === null) {
-    return `That leaves little room for a fee. Agree on a price under ${targetText} with the seller before you lower your asking price.`;
-  }
-  return needsSeller
-    ? `That leaves no fee on your ${formatDollars(contractPrice)} contract, so ask the seller to come to ${formatDollars(sellerPrice)}, which keeps you ${usualFee}. Then lower your asking price to ${targetText}.`
-    : `Lower your asking price to ${targetText}. To keep a ${usualFee} fee, your contract has to be at ${formatDollars(sellerPrice)} or less, so talk to the seller first if it’s higher.`;
+function describeFigures({ deal, figures, pricing: { arv, repairs } }) {
+  const arvOwner = getFigureOwner(figures.arv, arv, deal.arvEstimate);
+  const repairsOwner = getFigureOwner(
+    figures.repairs,
+    repairs,
+    deal.repairEstimate,
+  );
+  const repairsPrefix = repairsOwner === arvOwner ? "" : `${repairsOwner} `;
+  return `On ${arvOwner} after-repair value of ${formatDollars(arv)} and ${repairsPrefix}repairs of ${formatDollars(repairs)}`;
 }
 
+/** @type {import("./reasons.js").Reason} */
 export const price = {
   label: "Price too high",
   field: "askingPrice",
-  targetKind: "dollars",
-  targetLabel: "Target asking price",
-  targetPhrases: ["pay up to", "asking price to"],
+  severity: 3,
 
-  flag({ pricing }) {
+  getFlag({ pricing }) {
     if (pricing.target === null)
       return "No asking price works on these figures";
-    return (
-      pricing.gap > 0 &&
-      `Asking is ${formatDollars(pricing.gap)} over what buyers can pay`
-    );
+    return pricing.gap > 0
+      ? `Asking is ${formatDollars(pricing.gap)} over what buyers can pay`
+      : null;
   },
 
-  target: ({ pricing }) => pricing.target,
+  /** A target typed in an earlier round lasts while the figures give the same standard target. */
+  getDefaults({ deal, pricing }, earlierItem) {
+    if (!earlierItem || earlierItem.target === null) return {};
+    const { figures, standard } = earlierItem.advice;
+    const { askingPrice } = deal;
+    const earlierPricing = priceDeal({ ...figures, askingPrice, standard });
+    const isCarried =
+      earlierPricing.target === pricing.target &&
+      earlierItem.target < pricing.target;
+    return isCarried ? { target: earlierItem.target } : {};
+  },
 
-  title: ({ target }) =>
-    target === null
-      ? "No price works on these figures"
-      : `Ask ${formatDollars(target)} or less`,
+  deriveFields(request, { deal, pricing, reviewPolicy }) {
+    const target = request.target ?? pricing.target;
+    return { target, plan: buildPricePlan({ target, deal, reviewPolicy }) };
+  },
 
-  draft({ target }, context) {
+  findError({ target }, { deal, pricing }) {
+    if (target === null) return null;
+    if (pricing.target === null)
+      return "No price works on your figures. Clear this target, or change them.";
+    if (target > pricing.target)
+      return `On your figures, buyers can pay up to ${formatDollars(pricing.target)}. A target can only be lower.`;
+    return price.meetsTarget(deal.askingPrice, target)
+      ? `Their ${formatDollars(deal.askingPrice)} already meets this target. Lower it, change your figures or remove this item.`
+      : null;
+  },
+
+  getTitle({ target, plan }) {
+    if (target === null) return "No price works on these figures";
+    return plan?.outlook === "unlikely"
+      ? `Buyers can pay only ${formatDollars(target)}`
+      : `Ask ${formatDollars(target)} or less`;
+  },
+
+  draftText({ target, plan }, context) {
     const figures = describeFigures(context);
-    if (target === null) {
-      return `${figures}. ${describeCalculation(context)}, so no asking price works. If recent sales or a contractor’s bid show better figures, add them and resubmit. If not, we’d be glad to see your next deal.`;
-    }
-    return joinSentences(
-      `${figures}.`,
-      target === context.pricing.target
-        ? `${describeCalculation(context)}, so they can pay up to ${formatDollars(target)}.`
-        : `We think buyers will pay up to ${formatDollars(target)}.`,
-      describeNextStep(target, context),
-    );
+    if (plan.outlook === "quick_fix")
+      return `${figures}, your asking price has to come down, which takes only part of your fee.`;
+    if (plan.outlook === "needs_seller")
+      return `${figures}, your asking price has to come down, so agree a lower price with the seller first.`;
+    const evidence =
+      context.deal.propertyType === "land"
+        ? "recent sales"
+        : "recent sales or a contractor’s bid";
+    const finding =
+      target === null
+        ? "no asking price works"
+        : "the gap is more than a seller is likely to give up";
+    return `${figures}, ${finding}, unless ${evidence} can show better figures.`;
   },
 
-  outlook({ target }, { deal, standard }) {
-    if (target === null) return "unlikely";
-    const plan = planForTarget({
-      target,
-      contractPrice: deal.contractPrice,
-      standard,
-    });
-    // Without a contract price, a cut bigger than a usual fee probably involves the seller.
-    const likelyAlone =
-      plan.fee === null && deal.askingPrice - target <= standard.feeToKeep;
-    return plan.alone || likelyAlone ? "quick_fix" : "needs_seller";
+  getOutlook: ({ plan }) => plan.outlook,
+
+  meetsTarget: (askingPrice, target) => askingPrice <= target,
+
+  checkEvidence(change) {
+    if (!needsBetterFigures(change.item)) return null;
+    return hasNewDocument(change, "bid")
+      ? { state: "added" }
+      : checkComps(change);
   },
-
-  meets: (askingPrice, target) => askingPrice <= target,
-
-  // With a null target, the drafted text asks for comps or a bid instead.
-  supplied: (change) =>
-    change.item.target === null &&
-    (hasNewComp(change) || hasNewDocument(change, ["bid"])),
 };
+
+/** True for a price item that asks for comps or a bid, because no realistic price works. */
+export const needsBetterFigures = ({ reason, target, plan }) =>
+  reason === "price" && (target === null || plan?.outlook === "unlikely");

@@ -1,36 +1,53 @@
+import { arv } from "./arvReason.js";
 import {
   access,
   contract,
   duplicate,
   market,
-  time,
   title,
 } from "./contractReasons.js";
-import { arv, facts, repairs, risk } from "./evidenceReasons.js";
+import { repairs, risk } from "./conditionReasons.js";
+import { facts } from "./factsReason.js";
 import { photos } from "./photosReason.js";
 import { price } from "./priceReason.js";
+import { time } from "./timeReason.js";
 
-export { closesTooSoon, describeClosing } from "./contractReasons.js";
 export { findMissingShots, findPendingShots } from "./photosReason.js";
+export {
+  describeClosing,
+  getMinClosingDate,
+  isClosingTooSoon,
+} from "./timeReason.js";
 
 /**
- * Every reason a deal is rejected for. Adding one is adding an entry:
+ * @typedef {import("./context.js").ReviewContext} ReviewContext
  *
- * label, title(item)    its name for reviewers, and its to-do for the wholesaler
- * field                 the Deal Form field it sits beside
- * flag(context)         a short finding when the reason is suggested, or falsy
- * draft(item, context)  the advice, from this deal's figures
+ * @typedef {object} ItemChange What a wholesaler did about one item.
+ * @property {import("./compose.js").AdviceItem} item
+ * @property {object} before The content that the item was about.
+ * @property {object} after The content now. In a working copy, an unreadable field is null.
+ * @property {object} reviewPolicy
+ * @property {string} today
  *
- * and where they apply:
- *
- * target(context), targetKind, targetLabel   a value for `field` to reach
- * targetPhrases           the words that introduce a dollar target in the drafted text
- * meets(value, target), corrected(change)    "met": the app can tell it is fixed
- * supplied(change), documentKinds            "added": a reviewer has to look
- * evidence                the button that opens the form where proof goes
- * pointers(context)       the shots or field it starts out pointing at
- * outlook(item, context)  when it is more than a quick fix
+ * @typedef {object} Reason
+ * @property {string} label Its name for reviewers.
+ * @property {?string} field The Deal Form field that it is about.
+ * @property {number} severity Of its flag: 3 can end the deal, 2 changes its terms, 1 is missing paperwork.
+ * @property {(context: ReviewContext) => ?string} getFlag A short finding when the reason is suggested.
+ * @property {(item: object) => string} getTitle The wholesaler's to-do.
+ * @property {(item: object, context: ReviewContext) => string} draftText
+ * @property {(context: ReviewContext, earlierItem?: object) => object} [getDefaults] Initial fields of its ItemRequest.
+ * @property {(request: object, context: ReviewContext) => object} [deriveFields] The target and other computed fields.
+ * @property {(item: object, context: ReviewContext) => ?string} [findError] Why the item would be untrue.
+ * @property {(item: object) => string} [getOutlook] For more than a quick fix.
+ * @property {(value: any, target: any) => boolean} [meetsTarget]
+ * @property {(change: ItemChange) => any} [getCurrentTarget] For a target that moves with the date.
+ * @property {(change: ItemChange) => ?{ state?: "met" | "added", shortfall?: string }} [checkEvidence]
+ * @property {string} [documentKind] A new document of this kind makes the item "added".
+ * @property {{ label: string, field?: string }} [evidence] The button that opens the form where evidence goes.
  */
+
+/** @type {Record<string, Reason>} */
 export const REASONS = {
   price,
   arv,
@@ -46,4 +63,10 @@ export const REASONS = {
   market,
 };
 
-export const itemTitle = (item) => REASONS[item.reason].title(item);
+/** The reason under which free-text advice is tracked, replied to and resolved. */
+export const GENERAL_REASON = "general";
+
+export const getItemTitle = (item) =>
+  item.reason === GENERAL_REASON
+    ? "Written advice"
+    : REASONS[item.reason].getTitle(item);

@@ -10,30 +10,32 @@ import {
 import { mediaKeyField } from "../media.js";
 import { FACTS, OUTLOOKS, SHOTS } from "../vocabulary.js";
 import { removeInvisibleCharacters, tidyLine } from "../words.js";
-import { REASONS } from "./reasons.js";
+import { GENERAL_REASON, REASONS } from "./reasons.js";
 
-export const LEAST_ADVICE_LENGTH = 20;
-
-const TOO_SHORT = `Advice must be at least ${LEAST_ADVICE_LENGTH} characters.`;
+export const MIN_ADVICE_LENGTH = 20;
 
 export const getAdviceLength = (text) =>
   [...tidyLine(removeInvisibleCharacters(text))].length;
 
-const longEnough = (text) => getAdviceLength(text) >= LEAST_ADVICE_LENGTH;
+/** The targets that a reviewer can set. Every other target is one of their figures. */
+const TARGET_FIELDS = { price: DEAL_FIELDS.askingPrice, time: dayField };
 
-/** A target obeys the rules of the field it is for, so applying one always gives a valid deal. */
-export function targetField(reason) {
-  const { targetKind, field } = REASONS[reason];
-  if (!targetKind) return z.null().default(null);
-  return targetKind === "day" ? dayField : DEAL_FIELDS[field].nullable();
-}
-
-const itemSchema = (reason) =>
+/**
+ * @typedef {object} ItemRequest What a reviewer chooses about an item. The domain drafts the rest.
+ * @property {string} reason A key of REASONS.
+ * @property {boolean} mustFix
+ * @property {string} note The reviewer's own words, for one round.
+ * @property {?(number | string)} target Null for the drafted target.
+ * @property {?string} field The Deal Form field that the item is about.
+ * @property {string[]} shots The shots to add.
+ * @property {string[]} photoKeys The photos to replace.
+ */
+const buildItemRequestSchema = (reason) =>
   z.strictObject({
     reason: z.literal(reason),
-    mustFix: z.boolean(),
-    text: paragraphsField(2000).refine(longEnough, TOO_SHORT),
-    target: targetField(reason),
+    mustFix: z.boolean().default(true),
+    note: paragraphsField(2000).default(""),
+    target: (TARGET_FIELDS[reason]?.nullable() ?? z.null()).default(null),
     field: (REASONS[reason].field in FACTS
       ? keyOf(FACTS)
       : z.literal(REASONS[reason].field)
@@ -50,7 +52,10 @@ export const adviceSchema = z
   .strictObject({
     items: z
       .array(
-        z.discriminatedUnion("reason", Object.keys(REASONS).map(itemSchema)),
+        z.discriminatedUnion(
+          "reason",
+          Object.keys(REASONS).map(buildItemRequestSchema),
+        ),
       )
       .refine((items) => allDistinct(items.map(({ reason }) => reason)))
       .default([]),
@@ -58,12 +63,16 @@ export const adviceSchema = z
     praise: paragraphsField(500).default(""),
     outlook: keyOf(OUTLOOKS).nullable().default(null),
   })
-  .refine(({ items, text }) => items.length > 0 || longEnough(text), {
-    path: ["text"],
-    message: TOO_SHORT,
-  });
+  .refine(
+    ({ items, text }) =>
+      items.length > 0 || getAdviceLength(text) >= MIN_ADVICE_LENGTH,
+    {
+      path: ["text"],
+      message: `Advice must be at least ${MIN_ADVICE_LENGTH} characters.`,
+    },
+  );
 
-/** The reviewer's own figures; null where they let the wholesaler's stand. */
+/** The reviewer's own figures; null where they have set none. */
 export const figuresSchema = z.strictObject({
   arv: DEAL_FIELDS.arvEstimate.nullable(),
   repairs: DEAL_FIELDS.repairEstimate.nullable(),
@@ -79,14 +88,17 @@ export const replySchema = z.strictObject({
   disagrees: z.boolean(),
 });
 
-/** The key of a reply to the reviewer's free text. Other replies are keyed by reason. */
-export const GENERAL_REPLY = "general";
+const reasonKey = z.enum([GENERAL_REASON, ...Object.keys(REASONS)]);
 
-export const repliesSchema = z
-  .record(z.enum([GENERAL_REPLY, ...Object.keys(REASONS)]), replySchema)
-  .default({});
+export const repliesSchema = z.record(reasonKey, replySchema).default({});
 
-/** What the reviewer made of each item from the round before. */
-export const verdictsSchema = z
-  .record(keyOf(REASONS), z.enum(["confirmed", "reopened"]))
-  .default({});
+export const RESOLVED = "confirmed";
+export const STILL_OPEN = "reopened";
+
+export const VERDICTS = {
+  [RESOLVED]: { label: "Resolved" },
+  [STILL_OPEN]: { label: "Still open" },
+};
+
+/** What the reviewer made of each earlier item, by reason. */
+export const verdictsSchema = z.record(reasonKey, keyOf(VERDICTS)).default({});

@@ -1,61 +1,63 @@
-import {
-  checkAdvice,
-  dealToForm,
-  openMustFixes,
-  REASONS,
-  reviewFixes,
-  findOpenItems,
-} from "../../../functions/domain/index.js";
+import { checkAdvice, describeFullList, REASONS } from "@gablemark/domain";
 import {
   buildComp,
   buildContext,
   buildDocument,
-  buildFrozenAdvice,
   buildPhoto,
   buildPhotos,
+  draftReason,
   HOUSE,
-  resolveDraft,
+  STANDARD,
+  TODAY,
 } from "../fixtures.js";
 
-/** The state of a `reason` item after the wholesaler's `changes` and `reply`. */
-function getState(reason, { changes, reply, edits, ...overrides } = {}) {
+/** A `reason` item after the wholesaler's `changes` and `reply`, checked on `today`. */
+function checkReason(
+  reason,
+  { changes, reply, edits, today = TODAY, ...overrides } = {},
+) {
   const context = buildContext(overrides);
   const [checked] = checkAdvice({
-    items: [resolveDraft(reason, context, edits).item],
+    items: [draftReason(reason, context, edits).item],
     before: context.deal,
     after: { ...context.deal, ...changes },
     replies: { [reason]: reply },
+    standard: STANDARD,
+    today,
   });
-  return checked.state;
+  return checked;
 }
 
 const attachDocument = (kind) => ({
   documents: [...HOUSE.documents, buildDocument(kind, 1)],
 });
 
+const buildComps = (price, numbers = [1, 2, 3]) =>
+  numbers.map((number) => buildComp({ address: `${number} Birch St`, price }));
+
 test.each(Object.keys(REASONS))(
   "%s is open while nothing has changed",
   (reason) => {
-    expect(getState(reason)).toBe("open");
+    expect(checkReason(reason)).toMatchObject({
+      state: "open",
+      shortfall: null,
+    });
   },
 );
 
-test.each(Object.keys(REASONS))(
-  "%s is answered by a disagreement",
-  (reason) => {
-    expect(
-      getState(reason, { reply: { text: "I disagree.", disagrees: true } }),
-    ).toBe("answered");
-  },
-);
+test.each(Object.keys(REASONS))("%s is only answered by a reply", (reason) => {
+  const reply = { text: "I have not had time to check", disagrees: false };
+
+  expect(checkReason(reason, { reply }).state).toBe("answered");
+});
 
 test.each([
   ["price", { askingPrice: 109_750 }, "met"],
   ["price", { askingPrice: 109_751 }, "open"],
   ["price", { askingPrice: null }, "open"],
+  ["price", { arvEstimate: 400_000, repairEstimate: 0 }, "open"],
   ["arv", { arvEstimate: 225_500 }, "met"],
   ["arv", { arvEstimate: 225_501 }, "open"],
-  ["arv", { comps: [buildComp()] }, "added"],
   ["repairs", { repairEstimate: 35_200 }, "met"],
   ["repairs", { repairEstimate: 35_199 }, "open"],
   ["facts", { sqft: 1_450 }, "met"],
@@ -67,56 +69,132 @@ test.each([
   ["access", { accessNote: "Lockbox on the side door." }, "added"],
   ["market", { askingPrice: 1_000 }, "open"],
 ])("%s after %j is %s", (reason, changes, expected) => {
-  expect(getState(reason, { changes })).toBe(expected);
+  expect(checkReason(reason, { changes }).state).toBe(expected);
 });
 
-test("raising one's own ARV does not clear a price item", () => {
-  const changes = {
-    arvEstimate: 400_000,
-    repairEstimate: 0,
-    comps: [buildComp()],
-  };
-  expect(getState("price", { changes })).toBe("open");
+test("a fact that is changed and still implausible stays open, and says why", () => {
+  expect(
+    checkReason("facts", { deal: { sqft: 420 }, changes: { sqft: 142 } }),
+  ).toMatchObject({
+    state: "open",
+    shortfall: "142 sq ft is small for 3 bedrooms.",
+  });
+});
+
+test("a fact whose change makes another implausible stays open", () => {
+  expect(
+    checkReason("facts", { deal: { beds: 0 }, changes: { beds: 30 } }).state,
+  ).toBe("open");
+});
+
+test("a target date that has come too near is open, with a new date to aim for", () => {
+  expect(
+    checkReason("time", {
+      changes: { closingDate: "2027-02-19" },
+      today: "2027-02-15",
+    }),
+  ).toMatchObject({
+    state: "open",
+    shortfall: "Feb 19, 2027 no longer leaves enough time.",
+    currentTarget: "2027-03-01",
+  });
+});
+
+describe("comps for an ARV of $230,000", () => {
+  test.each([207_000, 300_000])("at %i are added", (price) => {
+    const changes = { comps: buildComps(price) };
+
+    expect(checkReason("arv", { changes }).state).toBe("added");
+  });
+
+  test.each([
+    ["0 of 3 usable sales.", [buildComp({ miles: 40 })]],
+    [
+      "2 of 3 usable sales.",
+      [
+        ...buildComps(230_000, [1, 2]),
+        buildComp({ address: "2 birch street" }),
+      ],
+    ],
+    [
+      "These sales point to $206,999, over 10% under the $230,000 ARV.",
+      buildComps(206_999),
+    ],
+  ])("can fall short with %j", (shortfall, comps) => {
+    expect(checkReason("arv", { changes: { comps } })).toMatchObject({
+      state: "open",
+      shortfall,
+    });
+  });
+
+  test("that are only repriced are not new", () => {
+    expect(
+      checkReason("arv", {
+        deal: { comps: buildComps(200_000) },
+        changes: { comps: buildComps(230_000) },
+      }).shortfall,
+    ).toBe("None of the usable sales is new.");
+  });
 });
 
 test.each([
-  ["comps", { comps: [buildComp()] }],
-  ["a bid", attachDocument("bid")],
-])("a price item without a target is added by %s", (_, changes) => {
-  expect(
-    getState("price", { figures: { arv: 60_000, repairs: 70_000 }, changes }),
-  ).toBe("added");
-});
+  ["supporting comps", "added", { comps: buildComps(230_000) }],
+  ["one comp", "open", { comps: [buildComp()] }],
+  ["a bid", "added", attachDocument("bid")],
+])("when no price works, %s leave the item %s", (_, expected, changes) => {
+  const figures = { arv: 60_000, repairs: 70_000 };
 
-test("an explained fact is added", () => {
-  expect(
-    getState("facts", {
-      reply: { text: "The attic is finished.", disagrees: false },
-    }),
-  ).toBe("added");
+  expect(checkReason("price", { figures, changes }).state).toBe(expected);
 });
 
 test.each([
   ["repairs", "bid", "added"],
   ["risk", "inspection", "added"],
+  ["risk", "bid", "open"],
   ["contract", "contract", "added"],
-  ["duplicate", "title", "added"],
+  ["contract", "other", "open"],
+  ["duplicate", "contract", "added"],
+  ["duplicate", "title", "open"],
   ["access", "lease", "added"],
   ["title", "title", "added"],
-  ["title", "bid", "open"],
-  ["contract", "other", "open"],
   ["price", "bid", "open"],
 ])("%s with a new %s document is %s", (reason, kind, expected) => {
-  expect(getState(reason, { changes: attachDocument(kind) })).toBe(expected);
+  expect(checkReason(reason, { changes: attachDocument(kind) }).state).toBe(
+    expected,
+  );
 });
+
+test("a document of the wrong kind is explained", () => {
+  expect(
+    checkReason("risk", { changes: attachDocument("bid") }).shortfall,
+  ).toBe(
+    "bid.pdf is labeled “contractor’s bid”, and this needs a specialist’s report.",
+  );
+});
+
+test.each([
+  [4, null],
+  [5, expect.stringContaining("Remove one that we didn’t ask for")],
+])(
+  "with %i documents, an item that asks for one says %p",
+  (length, expected) => {
+    const documents = Array.from({ length }, (_, index) =>
+      buildDocument("other", index),
+    );
+
+    expect(describeFullList(checkReason("title"), { documents })).toEqual(
+      expected,
+    );
+  },
+);
 
 describe("photos", () => {
   const submitted = buildPhotos(3);
   const [marked, ...unmarked] = submitted;
   const roof = buildPhoto(7, "roof");
   const unlabeled = buildPhoto(8);
-  const getPhotosState = (edits, photos) =>
-    getState("photos", {
+  const checkPhotos = (edits, photos) =>
+    checkReason("photos", {
       deal: { photos: submitted },
       edits,
       changes: { photos },
@@ -124,7 +202,6 @@ describe("photos", () => {
 
   test.each([
     ["a new photo with that label", "added", [...submitted, roof]],
-    ["a new unlabeled photo", "added", [...submitted, unlabeled]],
     [
       "labeling an old photo",
       "added",
@@ -136,83 +213,37 @@ describe("photos", () => {
       [...submitted, buildPhoto(7, "back")],
     ],
   ])("a missing shot after %s is %s", (_, expected, photos) => {
-    expect(getPhotosState({ shots: ["roof"] }, photos)).toBe(expected);
+    expect(checkPhotos({ shots: ["roof"] }, photos).state).toBe(expected);
+  });
+
+  test("an unlabeled photo doesn't count as a named shot, and the item says so", () => {
+    expect(
+      checkPhotos({ shots: ["roof"] }, [...submitted, unlabeled]),
+    ).toMatchObject({
+      state: "open",
+      shortfall: expect.stringContaining("Label these photos"),
+    });
   });
 
   test.each([
     ["replacing it", "added", [...unmarked, unlabeled]],
     ["only removing it", "open", unmarked],
+    ["only adding another", "open", [...submitted, unlabeled]],
   ])("a marked photo after %s is %s", (_, expected, photos) => {
-    expect(getPhotosState({ shots: [], photoKeys: [marked.key] }, photos)).toBe(
-      expected,
-    );
+    const edits = { shots: [], photoKeys: [marked.key] };
+
+    expect(checkPhotos(edits, photos).state).toBe(expected);
   });
 
   test.each([
-    ["only the shot", "open", [...submitted, roof]],
-    ["the shot and a retake", "added", [...submitted, roof, unlabeled]],
-    ["the shot as a replacement", "added", [...unmarked, roof]],
+    ["only the shot", "open", [...unmarked, roof]],
+    ["the shot and a retake", "added", [...unmarked, roof, unlabeled]],
   ])(
     "a missing shot and a marked photo after adding %s is %s",
     (_, expected, photos) => {
-      expect(
-        getPhotosState({ shots: ["roof"], photoKeys: [marked.key] }, photos),
-      ).toBe(expected);
+      const edits = { shots: ["roof"], photoKeys: [marked.key] };
+
+      expect(checkPhotos(edits, photos).state).toBe(expected);
     },
   );
-});
-
-test("openMustFixes excludes suggestions and answered items", () => {
-  const items = [
-    { mustFix: true, state: "open" },
-    { mustFix: false, state: "open" },
-    { mustFix: true, state: "answered" },
-  ];
-  expect(openMustFixes(items)).toEqual([items[0]]);
-});
-
-test.each([
-  ["open", undefined, 1],
-  ["open", "confirmed", 0],
-  ["answered", undefined, 1],
-  ["answered", "confirmed", 0],
-  ["added", undefined, 0],
-  ["met", "reopened", 1],
-])(
-  "findOpenItems for state %s and verdict %s has length %i",
-  (state, verdict, expected) => {
-    expect(
-      findOpenItems([{ reason: "price", state }], { price: verdict }),
-    ).toHaveLength(expected);
-  },
-);
-
-describe("reviewFixes", () => {
-  const context = buildContext();
-  const round = {
-    submission: { content: context.deal },
-    rejection: { advice: buildFrozenAdvice([{ reason: "price" }], context) },
-  };
-
-  test.each([
-    ["no edit", {}, false, "open"],
-    [
-      "the same price spelled differently",
-      { askingPrice: "135k" },
-      false,
-      "open",
-    ],
-    ["the target", { askingPrice: "109.75k" }, true, "met"],
-    ["an ambiguous price", { askingPrice: "109.750" }, true, "open"],
-    [
-      "a general reply",
-      { replies: { general: { text: "Thanks.", disagrees: false } } },
-      true,
-      "open",
-    ],
-  ])("reads a working copy with %s", (_, edits, isChanged, state) => {
-    expect(
-      reviewFixes(round, { ...dealToForm(context.deal), ...edits }),
-    ).toMatchObject({ isChanged, checked: [{ state }] });
-  });
 });

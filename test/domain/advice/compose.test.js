@@ -1,256 +1,164 @@
+import { buildAdviceFormSchema, SOUND_SYSTEM } from "@gablemark/domain";
 import {
-  adviceAsText,
-  adviceFormSchema,
-  adviceSchema,
-  BLANK_ADVICE_FORM,
-  buildCarriedItem,
-  checkAdvice,
-  draftItem,
-  resolveItem,
-  appendItems,
-} from "../../../functions/domain/index.js";
-import {
-  buildBuyer,
+  buildAdviceForm,
   buildContext,
-  buildDeal,
-  buildFrozenAdvice,
+  buildReportForm,
+  draftReason,
   getErrors,
-  HOUSE,
-  resolveDraft,
-  REVIEWER_FIGURES,
-  STANDARD,
+  LAND,
+  NO_FIGURES,
+  sendAdvice,
 } from "../fixtures.js";
 
-const context = buildContext();
-const buildContextWithRepairs = (repairs) =>
-  buildContext({ figures: { ...REVIEWER_FIGURES, repairs } });
-
-describe("adviceSchema", () => {
-  test.each([
-    [10, false],
-    [19, false],
-    [20, true],
-    [25, true],
-    [4_000, true],
-    [4_001, false],
-  ])("free text of %i characters is valid: %p", (length, expected) => {
-    expect(adviceSchema.safeParse({ text: "a".repeat(length) }).success).toBe(
-      expected,
-    );
+describe("the repair figure", () => {
+  const roofOnly = (cost) => buildReportForm({ systems: { roof: { cost } } });
+  const finished = buildReportForm({
+    defaults: SOUND_SYSTEM,
+    systems: { roof: { cost: "11k" } },
   });
 
   test.each([
-    ["whitespace", `Too${" \n".repeat(20)}high`],
-    ["invisible characters", `No${"\u2060".repeat(20)}`],
-    ["surrogate pairs", "🏠".repeat(10)],
-  ])("%s cannot pad advice to 20 characters", (_, text) => {
-    expect(getErrors(adviceSchema, { text })).toEqual({
-      text: "Advice must be at least 20 characters.",
+    ["a finished report's total", 44_000, finished, 11_000],
+    [
+      "the typed one over a lower partial total",
+      44_000,
+      roofOnly("11k"),
+      44_000,
+    ],
+    ["a partial total over a lower typed one", 44_000, roofOnly("50k"), 50_000],
+    ["unset under a partial total below theirs", null, roofOnly("11k"), null],
+    ["a partial total above theirs", null, roofOnly("30k"), 30_000],
+  ])("is %s", (_, repairs, report, expected) => {
+    const { figures } = buildContext({
+      figures: { arv: null, repairs },
+      report,
     });
-  });
 
-  test("refuses a repeated reason", () => {
-    const { item } = resolveDraft("price", context);
-    expect(getErrors(adviceSchema, { items: [item, item] })).toHaveProperty(
-      "items",
-    );
+    expect(figures.repairs).toBe(expected);
   });
 });
 
-describe("changing a figure", () => {
-  const changedContext = buildContextWithRepairs(50_000);
-
-  test("updates unedited text and target together", () => {
-    expect(
-      resolveItem(draftItem("price", context), changedContext),
-    ).toMatchObject({
-      item: {
-        target: 103_750,
-        text: expect.stringContaining("pay up to $103,750"),
-      },
-      problem: null,
-    });
+test("every target comes from the same figures", () => {
+  const context = buildContext({
+    deal: { askingPrice: 155_000 },
+    figures: { arv: 200_000, repairs: 44_000 },
   });
+  const form = buildAdviceForm({ price: {}, arv: {}, repairs: {} });
 
-  test("keeps typed text", () => {
-    const text = "Come down to $109,750 and send it again.";
-    expect(resolveDraft("price", changedContext, { text }).item.text).toBe(
-      text,
-    );
-  });
+  const { items } = sendAdvice(form, context).advice;
 
-  test("keeps a typed target", () => {
-    expect(
-      resolveDraft("price", changedContext, { target: "110k" }).item.target,
-    ).toBe(110_000);
-  });
-
-  test.each([
-    ["an amount that the text lacks", 50_000],
-    ["the seller's price in the text", 49_000],
-    ["null", 200_000],
-  ])("reports edited text when the target becomes %s", (_, repairs) => {
-    const text = `${resolveDraft("price", context).item.text} Call us any time.`;
-    expect(
-      resolveDraft("price", buildContextWithRepairs(repairs), { text }).problem,
-    ).toMatchObject({ field: "text" });
-  });
+  expect(items.map(({ target }) => target)).toEqual([106_000, 200_000, 44_000]);
 });
 
-test.each([
-  ["109.750", /period/],
-  ["500", /from \$1,000/],
-  ["135,000", /already meets/],
-])("the target %j blocks the advice form", (target, cause) => {
-  const values = {
-    ...BLANK_ADVICE_FORM,
-    items: [{ ...draftItem("price", context), target }],
-  };
-  expect(getErrors(adviceFormSchema(context), values)).toEqual({
-    "items.0.target": expect.stringMatching(cause),
-  });
-});
+test("an item with a note still follows the figures", () => {
+  const context = buildContext({ figures: { arv: 205_000, repairs: 50_000 } });
 
-test("appendItems never replaces an item that the reviewer already has", () => {
-  const edited = { ...draftItem("price", context), text: "My own words." };
-  const drafts = [draftItem("price", context), draftItem("title", context)];
-  expect(appendItems({ items: [edited] }, drafts).items).toEqual([
-    edited,
-    drafts[1],
-  ]);
-});
-
-describe("freezeAdvice", () => {
-  const priceDrafts = [{ reason: "price" }];
-
-  test("stores the figures and standard of its round", () => {
-    expect(buildFrozenAdvice(priceDrafts, context)).toMatchObject({
-      figures: REVIEWER_FIGURES,
-      standard: STANDARD,
-      items: [{ target: 109_750 }],
-    });
-  });
-
-  test("a frozen target is still met after the standard becomes stricter", () => {
-    const { items } = buildFrozenAdvice(priceDrafts, context);
-    const laterContext = buildContext({
-      deal: { askingPrice: 109_750 },
-      standard: { ...STANDARD, ceilingPercent: 65 },
-    });
-    expect(laterContext.pricing.target).toBe(89_250);
-    expect(
-      checkAdvice({
-        items,
-        before: buildDeal(),
-        after: laterContext.deal,
-        replies: {},
-      }),
-    ).toMatchObject([{ target: 109_750, state: "met" }]);
-  });
-
-  test("counts demand at the asking price and at the target", () => {
-    const appetite = [
-      buildBuyer(),
-      buildBuyer({ maxPrice: 110_000 }),
-      buildBuyer({ minSpread: 50_000 }),
-      buildBuyer({ maxRepairs: 30_000 }),
-    ];
-    expect(
-      buildFrozenAdvice(priceDrafts, buildContext({ appetite })).demand,
-    ).toEqual({ atAsking: 1, atTarget: 3 });
-  });
-
-  test("has no demand when there are too few saved searches", () => {
-    expect(buildFrozenAdvice(priceDrafts, context).demand).toBeNull();
-  });
-
-  test("orders must-fix items first", () => {
-    const { items } = buildFrozenAdvice(
-      [{ reason: "title", mustFix: false }, ...priceDrafts],
-      context,
-    );
-    expect(items.map(({ reason }) => reason)).toEqual(["price", "title"]);
-  });
-
-  test.each([
-    [1, [], false],
-    [2, ["price"], false],
-    [2, ["photos"], true],
-  ])(
-    "in round %i after %j, a price item is new: %p",
-    (round, raisedBefore, expected) => {
-      expect(
-        buildFrozenAdvice(priceDrafts, context, { round, raisedBefore })
-          .items[0].isNew,
-      ).toBe(expected);
+  expect(draftReason("price", context, { note: "Thanks!" }).item).toMatchObject(
+    {
+      note: "Thanks!",
+      target: 103_750,
+      plan: { sellerPrice: 98_750 },
     },
   );
 });
 
-describe("buildCarriedItem", () => {
-  function carryForward(draft, firstContext, nextContext) {
-    const [item] = buildFrozenAdvice([draft], firstContext).items;
-    return resolveItem(buildCarriedItem(item, nextContext), nextContext).item;
-  }
+describe("a typed price target", () => {
+  const edits = { target: "100k", standardTarget: 109_750 };
 
-  test("keeps a price target under a changed standard", () => {
-    const nextContext = buildContext({
-      standard: { ...STANDARD, ceilingPercent: 65 },
+  test("can be lower than the standard's", () => {
+    expect(draftReason("price", buildContext(), edits)).toMatchObject({
+      item: { target: 100_000 },
+      error: null,
     });
-    expect(carryForward({ reason: "price" }, context, nextContext).target).toBe(
-      109_750,
-    );
   });
 
-  test("keeps edited text", () => {
-    const text = "Ask the title company about the tax lien.";
-    expect(carryForward({ reason: "title", text }, context, context).text).toBe(
-      text,
-    );
-  });
+  test("expires when the figures change", () => {
+    const context = buildContext({
+      figures: { arv: 205_000, repairs: 45_000 },
+    });
 
-  test("drops shots that have been supplied", () => {
-    const [firstContext, nextContext] = [4, 5].map((count) =>
-      buildContext({ deal: { photos: HOUSE.photos.slice(0, count) } }),
-    );
-    expect(
-      carryForward({ reason: "photos" }, firstContext, nextContext).shots,
-    ).toEqual(["roof"]);
-  });
-
-  test.each([
-    ["2027-01-19", "2027-01-26"],
-    ["2027-01-20", "2027-02-03"],
-  ])("on %s, a closing target of Jan 26 becomes %s", (today, expected) => {
-    const deal = { closingDate: null };
-    expect(
-      carryForward(
-        { reason: "time" },
-        buildContext({ deal }),
-        buildContext({ deal, today }),
-      ).target,
-    ).toBe(expected);
+    expect(draftReason("price", context, edits).item.target).toBe(108_750);
   });
 });
 
-test("adviceAsText orders outlook, praise, items and free text", () => {
-  const item = {
-    reason: "price",
-    mustFix: true,
-    target: 109_750,
-    text: "Item text.",
-  };
-  expect(
-    adviceAsText({
-      outlook: "quick_fix",
-      praise: "Good photos.",
-      items: [item],
-      text: "Call us.",
-    }).split("\n\n"),
-  ).toEqual([
-    "Quick fix. You can make these changes yourself.",
-    "Good photos.",
-    "Must fix: Ask $109,750 or less\nItem text.",
-    "Call us.",
+test.each([
+  ["price", /can only be lower/, {}, { target: "109,751" }],
+  ["price", /not a range/, {}, { target: "90-100k" }],
+  ["price", /already meets this target/, { figures: NO_FIGURES }],
+  ["arv", /not over 10% above/, { figures: { arv: 220_000, repairs: null } }],
+  [
+    "repairs",
+    /not over 20% under/,
+    { figures: { arv: null, repairs: 26_000 } },
+  ],
+  ["repairs", /Enter your own figure/, { deal: LAND, figures: NO_FIGURES }],
+  ["facts", /Land has no year built/, { deal: LAND }, { field: "yearBuilt" }],
+  [
+    "time",
+    /Jan 19, 2027 or later/,
+    { deal: { closingDate: null } },
+    { target: "2027-01-18" },
+  ],
+  ["time", /already close on Feb 12/, {}, { target: "2027-02-01" }],
+])("%s can't be sent with %p", (reason, expected, overrides, edits = {}) => {
+  const errors = getErrors(
+    buildAdviceFormSchema(buildContext(overrides)),
+    buildAdviceForm({ [reason]: edits }),
+  );
+
+  expect(errors).toEqual({
+    [`items.${reason}`]: expect.stringMatching(expected),
+  });
+});
+
+describe("free text alone", () => {
+  const getTextError = (text) =>
+    getErrors(
+      buildAdviceFormSchema(buildContext()),
+      buildAdviceForm({}, { text }),
+    ).text;
+
+  test("of 20 characters is enough", () => {
+    expect(getTextError("x".repeat(20))).toBeUndefined();
+  });
+
+  test.each([
+    ["19 characters", "x".repeat(19)],
+    ["padding spaces", `Too${" ".repeat(30)}high`],
+    ["invisible characters", `Too high${"\u200e".repeat(30)}`],
+  ])("with %s is too short", (_, text) => {
+    expect(getTextError(text)).toBe("Advice must be at least 20 characters.");
+  });
+});
+
+test("an over-long note is an error on that note", () => {
+  const errors = getErrors(
+    buildAdviceFormSchema(buildContext()),
+    buildAdviceForm({ title: { note: "x".repeat(2001) } }),
+  );
+
+  expect(Object.keys(errors)).toEqual(["items.title.note"]);
+});
+
+test("must-fix items come before suggestions", () => {
+  const form = buildAdviceForm({ price: { mustFix: false }, title: {} });
+
+  expect(sendAdvice(form, buildContext()).advice.items).toMatchObject([
+    { reason: "title" },
+    { reason: "price" },
   ]);
+});
+
+test.each([
+  [{}, null, null],
+  [{ photos: {} }, null, "quick_fix"],
+  [{ title: { mustFix: false } }, null, "quick_fix"],
+  [{ photos: {}, price: {} }, null, "needs_seller"],
+  [{ time: {}, market: {} }, null, "unlikely"],
+  [{ photos: {} }, "unlikely", "unlikely"],
+  [{ price: {} }, "quick_fix", "needs_seller"],
+])("the outlook for %j with %p chosen is %p", (items, outlook, expected) => {
+  const form = buildAdviceForm(items, { outlook, text: "x".repeat(20) });
+
+  expect(sendAdvice(form, buildContext()).advice.outlook).toBe(expected);
 });

@@ -1,116 +1,133 @@
-import { suggestedOutlook } from "../../../functions/domain/index.js";
 import {
-  buildBuyer,
+  describeDemandGain,
+  formatAdvice,
+  listEvidenceRequests,
+} from "@gablemark/domain";
+import {
+  buildAdviceForm,
   buildComp,
   buildContext,
   buildPhotos,
+  buildReportForm,
+  draftReason,
   HOUSE,
   LAND,
-  NO_FIGURES,
-  resolveDraft,
+  sendAdvice,
 } from "../fixtures.js";
 
 const getText = (reason, overrides, edits) =>
-  resolveDraft(reason, buildContext(overrides), edits).item.text;
+  draftReason(reason, buildContext(overrides), edits).item.text;
 
 const UNPRICEABLE = { figures: { arv: 60_000, repairs: 70_000 } };
 
 describe("price", () => {
-  test("the worked deal gets the target, its calculation and the seller's price", () => {
-    expect(getText("price")).toBe(
-      "We put the after-repair value at $205,000 and repairs at $44,000. Buyers stop at 75% of that value, less repairs, so they can pay up to $109,750. That leaves no fee on your $125,000 contract, so ask the seller to come to $104,750, which keeps you $5,000. Then lower your asking price to $109,750.",
+  const formatPriceAdvice = (overrides) =>
+    formatAdvice(
+      sendAdvice(buildAdviceForm({ price: {} }), buildContext(overrides))
+        .advice,
+    );
+
+  test("the worked deal gets one sentence and a table", () => {
+    expect(formatPriceAdvice().split("\n").slice(2)).toEqual([
+      "Must fix: Ask $109,750 or less",
+      "On our after-repair value of $205,000 and repairs of $44,000, your asking price has to come down, so agree a lower price with the seller first.",
+      "Buyers can pay: $109,750",
+      "Your contract: $125,000",
+      "Ask the seller for: $104,750",
+      "Your fee: $5,000",
+    ]);
+  });
+
+  test("a fee that covers the gap leaves the seller out", () => {
+    expect(formatPriceAdvice({ deal: { contractPrice: 100_000 } })).toMatch(
+      /^Quick fix.*Your contract: \$100,000\nYour fee: \$9,750$/s,
     );
   });
 
-  test.each([
-    [
-      "a fee that covers the gap",
-      { deal: { contractPrice: 100_000 } },
-      /fix this alone.* keep \$9,750\.$/,
-    ],
-    [
-      "a fee under the usual one",
-      { deal: { contractPrice: 109_250 } },
-      /keep \$500\..* seller to come to \$104,750/,
-    ],
-    [
-      "no contract price",
-      { deal: { contractPrice: null } },
-      /contract has to be at \$104,750 or less/,
-    ],
-    [
-      "a contract above asking",
-      { deal: { contractPrice: 140_000 } },
-      /\$140,000 contract.* come to \$104,750/,
-    ],
-    [
-      "a target too small for a fee",
-      { figures: { arv: 100_000, repairs: 72_000 } },
-      /a price under \$3,000 with the seller/,
-    ],
-    [
-      "a target set by the spread",
-      { figures: { arv: 60_000, repairs: 10_000 } },
-      /spread of at least \$20,000, so they can pay up to \$30,000/,
-    ],
-    [
-      "no workable price",
-      UNPRICEABLE,
-      /no asking price works.* add them and resubmit/,
-    ],
-  ])("explains %s", (_, overrides, expected) => {
-    expect(getText("price", overrides)).toMatch(expected);
+  test("a seller's price of $250 is unlikely, with no seller script", () => {
+    expect(
+      formatPriceAdvice({
+        deal: { askingPrice: 30_000, contractPrice: 25_000 },
+        figures: { arv: 65_000, repairs: 39_750 },
+      }),
+    ).toMatch(/^Unlikely to fit.*\$5,250\nYour contract: \$25,000$/s);
   });
 
   test.each([
-    [NO_FIGURES, /^You put .* \$230,000 and repairs at \$25,000/],
-    [
-      { arv: 205_000, repairs: null },
-      /^We put .* \$205,000 and you put repairs/,
-    ],
-    [
-      { arv: null, repairs: 44_000 },
-      /^You put .* \$230,000 and we put repairs/,
-    ],
+    [{ arv: null, repairs: null }, /^On your .* \$230,000 and repairs of/],
+    [{ arv: 205_000, repairs: null }, /^On our .* \$205,000 and your repairs/],
+    [{ arv: null, repairs: 44_000 }, /^On your .* \$230,000 and our repairs/],
   ])("attributes the figures correctly for %j", (figures, expected) => {
     expect(getText("price", { figures })).toMatch(expected);
   });
 
-  test("an edited target is not presented as calculated", () => {
-    expect(getText("price", {}, { target: "115k" })).toContain(
-      "$44,000. We think buyers will pay up to $115,000.",
-    );
-  });
-});
-
-test("arv names the comp that fails and why", () => {
-  const comps = [buildComp(), buildComp({ address: "9 Far Rd", miles: 2.4 })];
-  expect(getText("arv", { deal: { comps } })).toContain(
-    "$230,000. We can’t use the comp at 9 Far Rd: it is 2.4 miles away. Use our figure",
-  );
-});
-
-describe("repairs", () => {
-  const reportItems = [
-    { system: "roof", cost: 10_500 },
-    { system: "windows", cost: 0 },
-    { system: "interior", cost: 24_500 },
-  ];
-
   test.each([
-    ["44,000", "includes"],
-    ["35,000", "is made up of"],
-  ])("a target of %s %s the itemized costs", (target, relation) => {
-    expect(getText("repairs", { reportItems }, { target })).toContain(
-      `Our figure ${relation} interior $24,500 and roof $10,500.`,
+    [1, 9, "9 buyers are looking at that price; 1 is at yours."],
+    [4, 4, null],
+    [0, 0, null],
+  ])("demand of %i and %i reads %p", (atAsking, atTarget, expected) => {
+    expect(
+      describeDemandGain(
+        { reason: "price" },
+        { demand: { atAsking, atTarget } },
+      ),
+    ).toBe(expected);
+  });
+});
+
+describe("arv", () => {
+  const buildComps = (price) =>
+    [1, 2, 3].map((number) =>
+      buildComp({ address: `${number} Elm St`, price }),
+    );
+
+  test("names the comp that fails, and asks only for the missing sales", () => {
+    const comps = [buildComp(), buildComp({ address: "9 Far Rd", miles: 2.4 })];
+
+    expect(getText("arv", { deal: { comps } })).toContain(
+      "We can’t use the comp at 9 Far Rd: it is 2.4 miles away. Use our figure, or back up yours with two more sales",
     );
   });
 
-  test("omits costs that exceed an edited target", () => {
+  test("says why ours differ to someone who gave three usable sales", () => {
     expect(
-      getText("repairs", { reportItems }, { target: "33,000" }),
-    ).not.toContain("interior");
+      getText("arv", {
+        deal: { comps: buildComps(230_000) },
+        valuation: { comps: Array(6).fill({}) },
+      }),
+    ).toBe(
+      "We put the after-repair value at $205,000; you have $230,000. Your comps give $230,000 by price per square foot alone, while we compared 6 nearby sales and adjusted for size, rooms, age, lot and date. Use our figure, or back up yours with a sale that is a closer match.",
+    );
   });
+
+  test("says when their own comps don't support their value", () => {
+    expect(getText("arv", { deal: { comps: buildComps(190_000) } })).toContain(
+      "Your own comps point to $190,000.",
+    );
+  });
+});
+
+test.each([
+  [44_000, "includes"],
+  [35_000, "is made up of"],
+])("a repair figure of %i %s the itemized costs", (repairs, relation) => {
+  const report = buildReportForm({
+    systems: { roof: { cost: "10,500" }, interior: { cost: "24.5k" } },
+  });
+
+  expect(
+    getText("repairs", { report, figures: { arv: null, repairs } }),
+  ).toContain(`Our figure ${relation} interior $24,500 and roof $10,500.`);
+});
+
+test.each(["price", "repairs"])("%s asks land for no repair bid", (reason) => {
+  const context = buildContext({ deal: LAND, ...UNPRICEABLE });
+  const { item } = draftReason(reason, context);
+  const labels = listEvidenceRequests(item, context.deal).map(
+    ({ label }) => label,
+  );
+
+  expect([item.text, ...labels].join(" ")).not.toContain("bid");
 });
 
 describe("photos", () => {
@@ -134,53 +151,29 @@ test.each([
   [
     "risk",
     "a roofer’s written inspection",
-    { reportItems: [{ system: "roof", cost: 0, unseen: true }] },
+    { report: buildReportForm({ systems: { roof: { unseen: true } } }) },
   ],
   ["risk", "a survey and a zoning letter", { deal: LAND }],
   ["risk", "Ask the condo association", { deal: { propertyType: "condo" } }],
   ["facts", "the square footage (1,400)", {}],
   ["facts", "Check the number of bathrooms", { deal: { baths: 0 } }],
+  [
+    "facts",
+    "No bathrooms are listed, so check that too",
+    { deal: { sqft: 140, baths: 0 } },
+  ],
+  ["contract", "The copy you attached", {}],
   ["time", "at least 7 days", { deal: { closingDate: "2027-01-15" } }],
   ["time", "Jan 11, 2027, has passed", { deal: { closingDate: "2027-01-11" } }],
   ["time", "close on Jan 26, 2027 or later", { deal: { closingDate: null } }],
   ["access", "the move-out date", { deal: { occupancy: "occupied" } }],
   ["access", "a lockbox", {}],
-  ["market", "looking for land around Columbus", { deal: LAND, appetite: [] }],
+  ["market", "looking for land around Columbus", { deal: LAND }],
   [
     "market",
     "one that needs less work",
-    { appetite: [buildBuyer({ maxRepairs: 10_000 })] },
+    { demand: { buyerCount: 1, existsAtAnyPrice: false } },
   ],
 ])("%s can say %j", (reason, expected, overrides) => {
   expect(getText(reason, overrides)).toContain(expected);
-});
-
-describe("suggestedOutlook", () => {
-  function getOutlook(reasons, overrides, edits) {
-    const context = buildContext(overrides);
-    const items = reasons.map(
-      (reason) => resolveDraft(reason, context, edits).item,
-    );
-    return suggestedOutlook(items, context);
-  }
-
-  test.each([
-    [[], null, {}],
-    [["photos"], "quick_fix", {}],
-    [["price"], "quick_fix", { deal: { contractPrice: 100_000 } }],
-    [
-      ["price"],
-      "quick_fix",
-      { deal: { contractPrice: null, askingPrice: 112_000 } },
-    ],
-    [["photos", "price"], "needs_seller", {}],
-    [["price"], "unlikely", UNPRICEABLE],
-    [["time", "market"], "unlikely", {}],
-  ])("%j can give %p", (reasons, expected, overrides) => {
-    expect(getOutlook(reasons, overrides)).toBe(expected);
-  });
-
-  test("ignores suggestions", () => {
-    expect(getOutlook(["title"], {}, { mustFix: false })).toBe("quick_fix");
-  });
 });

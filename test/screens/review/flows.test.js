@@ -7,7 +7,7 @@ const openSubmittedDeal = () =>
   renderApp({ user: "Renee", path: `queue/${DEAL_IDS.submitted}` });
 
 describe("rejecting", () => {
-  test("sends the reviewer's figures and the target price they give", async () => {
+  test("sends the reviewer's figures and the chosen reasons", async () => {
     const { getCallInputs } = await openSubmittedDeal();
     await fillFields({
       "Your after-repair value": "205,000",
@@ -23,7 +23,7 @@ describe("rejecting", () => {
         version: 1,
         figures: { arv: 205_000, repairs: 44_000 },
         advice: {
-          items: [{ reason: "price", mustFix: true, target: 109_750 }],
+          items: [{ reason: "price", mustFix: true }],
         },
       },
     ]);
@@ -84,7 +84,7 @@ describe("accepting", () => {
   test("sends the completed Damage Report", async () => {
     const { getCallInputs } = await openSubmittedDeal();
     const { roof, ...otherSystems } = SYSTEMS;
-    await tapControl("Accept");
+    await tapControl("Start report");
     await tapControl(roof.label);
     await tapControl("2 Poor", "radio");
     await fillFields({ "Repair cost": "12,000" });
@@ -120,7 +120,7 @@ describe("accepting", () => {
 
   test("sends nothing while the report is incomplete", async () => {
     const { getCallInputs } = await openSubmittedDeal();
-    await tapControl("Accept");
+    await tapControl("Start report");
     await tapControl("Accept and publish");
 
     expect(
@@ -142,7 +142,7 @@ test("a deal that was opened before reopens offline under the default standard",
   await setOnline(false);
   // Offline, a new listener receives no confirmed snapshot.
   watch.mockImplementation(() => () => {});
-  await tapControl("Accept");
+  await tapControl("Start report");
 
   expect(screen.getByText("$0 in repairs")).toBeOnTheScreen();
 });

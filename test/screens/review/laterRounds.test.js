@@ -4,7 +4,7 @@ import {
   tapControl,
   waitUntilSettled,
 } from "../../support/app";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { BLANK_REPORT_FORM } from "@gablemark/domain";
 import { runNamedAction } from "../../../functions/actions.js";
 import { DEAL_IDS, getEmail } from "../../support/screens/scenario.js";
@@ -54,7 +54,7 @@ describe("after a colleague decides the round that a reviewer had drafted", () =
 
   test("round 2 uses the colleague's report", async () => {
     const { db } = await openRoundOne();
-    await tapControl("Accept");
+    await tapControl(/^(Start|Continue|Review) report$/);
     await tapControl("Roof is sound");
     await tapControl("Back");
     const { systems } = BLANK_REPORT_FORM;
@@ -62,7 +62,7 @@ describe("after a colleague decides the round that a reviewer had drafted", () =
     await advanceToRoundTwo(db, {
       reportDraft: { ...BLANK_REPORT_FORM, systems: { ...systems, roof } },
     });
-    await tapControl("Accept");
+    await tapControl(/^(Start|Continue|Review) report$/);
 
     expect(screen.getByText("$11,000 in repairs")).toBeOnTheScreen();
   });
@@ -88,18 +88,32 @@ describe("an item that the wholesaler only replied to", () => {
     );
   });
 
-  test("is carried forward", async () => {
+  test("is in the advice when Reject opens", async () => {
     await openResubmittedDeal();
-    await tapControl("Carry 1 open item forward");
+    await tapControl("Reject");
 
     expect(screen.getByTestId("item-title")).toBeOnTheScreen();
   });
 
-  test("is not carried forward once the reviewer agrees", async () => {
+  test("is left out of the advice once it is resolved", async () => {
     await openResubmittedDeal();
-    await tapControl("Agree", "radio");
+    fireEvent.press(
+      within(screen.getByTestId("earlier-title")).getByRole("radio", {
+        name: "Resolved",
+      }),
+    );
+    await tapControl("Reject");
 
-    expect(screen.queryByText(/^Carry/)).not.toBeOnTheScreen();
+    expect(screen.queryByTestId("item-title")).not.toBeOnTheScreen();
+  });
+
+  test("has its reply in the timeline", async () => {
+    await openResubmittedDeal();
+    await tapControl("Earlier rounds");
+
+    expect(screen.getByTestId("timeline")).toHaveTextContent(
+      /Reply to “Show that the title can be cleared”: The title company says/,
+    );
   });
 });
 

@@ -1,0 +1,68 @@
+import { formatDollars, sum } from "../money.js";
+import { OUTLOOKS, SYSTEMS } from "../vocabulary.js";
+import { formatCount } from "../words.js";
+import { getItemTitle } from "./reasons.js";
+
+// The wording that the screens, the mail and the deal's `advice` field share.
+
+export const getItemWeight = (item) =>
+  item.mustFix ? "Must fix" : "Suggestion";
+
+/** The price item's table as { label, value } rows. Empty for other items. */
+export function listPriceRows({ target, plan }) {
+  if (!plan || target === null) return [];
+  const rows = [
+    ["Buyers can pay", target],
+    ["Your contract", plan.contractPrice],
+    ["Ask the seller for", plan.sellerPrice],
+    ["Your fee", plan.fee],
+  ];
+  return rows
+    .filter(([, amount]) => amount !== null)
+    .map(([label, amount]) => ({ label, value: formatDollars(amount) }));
+}
+
+/** The line under the price item, or null unless the target reaches more buyers. */
+export function describeDemandGain(item, { demand }) {
+  if (item.reason !== "price" || !demand) return null;
+  const { atAsking, atTarget } = demand;
+  if (atTarget <= atAsking) return null;
+  return `${formatCount(atTarget, "buyer is", "buyers are")} looking at that price; ${atAsking} ${atAsking === 1 ? "is" : "are"} at yours.`;
+}
+
+/** `repairList` as labeled lines that add up to `total`. Empty when it exceeds the total, as format 1 allowed. */
+export function listRepairLines(repairList, total) {
+  const lines = repairList.map((repair) => ({
+    ...repair,
+    label: SYSTEMS[repair.system].label,
+  }));
+  const remainder = total - sum(lines.map(({ cost }) => cost));
+  if (remainder < 0) return [];
+  return lines.length > 0 && remainder > 0
+    ? [...lines, { label: "Not itemized", cost: remainder }]
+    : lines;
+}
+
+const formatItem = (item, advice) =>
+  [
+    `${getItemWeight(item)}: ${getItemTitle(item)}`,
+    item.text,
+    ...listPriceRows(item).map(({ label, value }) => `${label}: ${value}`),
+    describeDemandGain(item, advice),
+    item.note && `Reviewer’s note: ${item.note}`,
+  ]
+    .filter(Boolean)
+    .join("\n");
+
+/** @param {import("./compose.js").Advice} advice */
+export function formatAdvice(advice) {
+  const { outlook, praise, items, text } = advice;
+  return [
+    outlook && `${OUTLOOKS[outlook].label}. ${OUTLOOKS[outlook].meaning}`,
+    praise,
+    ...items.map((item) => formatItem(item, advice)),
+    text,
+  ]
+    .filter(Boolean)
+    .join("\n\n");
+}

@@ -1,0 +1,95 @@
+import { roundOf } from "../lifecycle.js";
+import { utcDay } from "../time.js";
+import { checkAdvice, isItemFixed } from "./checklist.js";
+import { GENERAL_REASON, REASONS } from "./reasons.js";
+import { STILL_OPEN } from "./schema.js";
+
+// Which items are outstanding is never stored. Both sides derive it from the timeline.
+
+/**
+ * @typedef {import("./checklist.js").CheckedItem & {
+ *   round: number,
+ *   advice: import("./compose.js").Advice,
+ *   before: import("../typedefs.js").DealContent,
+ *   isReopened: boolean,
+ * }} OutstandingItem `round`, `advice` and `before` belong to the rejection that last raised it.
+ */
+
+/** The items of `advice`, with its free text as one more. */
+export function listAdviceItems({ items, text }) {
+  if (!text) return items;
+  const generalItem = {
+    reason: GENERAL_REASON,
+    mustFix: true,
+    text,
+    target: null,
+    field: null,
+    photoKeys: [],
+  };
+  return [...items, generalItem];
+}
+
+const listDecisions = (events) =>
+  events
+    .filter(({ action }) => action === "accept" || action === "reject")
+    .sort((first, second) => second.version - first.version);
+
+/** The latest item that was raised for each reason in `events`, newest first. */
+export function listRaisedItems(events) {
+  const itemsByReason = new Map();
+  for (const { advice, round } of listDecisions(events)) {
+    if (!advice) continue;
+    const before = roundOf(events, round).submission.content;
+    for (const item of listAdviceItems(advice)) {
+      if (!itemsByReason.has(item.reason))
+        itemsByReason.set(item.reason, { ...item, round, advice, before });
+    }
+  }
+  return [...itemsByReason.values()];
+}
+
+/** True if `after` takes back what `item` was resolved on: its fix, or the value that the reviewer settled for. */
+function isFixUndone({ item, wasFixed, decided, after }) {
+  if (isItemFixed(item)) return false;
+  if (wasFixed) return true;
+  if (item.target === null) return false;
+  const { field, meetsTarget } = REASONS[item.reason];
+  return decided[field] !== null && !meetsTarget(after[field], decided[field]);
+}
+
+/**
+ * The items that the latest decision in `events` raised or left open, and earlier ones
+ * whose fix `content` undoes, each checked against `content`.
+ * @returns {OutstandingItem[]}
+ */
+export function listOutstandingItems({ events, content, replies, today }) {
+  const items = listRaisedItems(events);
+  if (items.length === 0) return [];
+  const [decision] = listDecisions(events);
+  const decided = roundOf(events, decision.round).submission.content;
+  const { standard } = items[0].advice;
+  const itemsAtDecision = checkAdvice({
+    items,
+    after: decided,
+    standard,
+    today: utcDay(decision.at),
+  });
+
+  return checkAdvice({ items, after: content, replies, standard, today })
+    .map((item) => ({
+      ...item,
+      isReopened:
+        item.round < decision.round &&
+        decision.verdicts[item.reason] !== STILL_OPEN,
+    }))
+    .filter(
+      (item, index) =>
+        !item.isReopened ||
+        isFixUndone({
+          item,
+          wasFixed: isItemFixed(itemsAtDecision[index]),
+          decided,
+          after: content,
+        }),
+    );
+}

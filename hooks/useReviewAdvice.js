@@ -1,0 +1,83 @@
+import {
+  buildReviewContext,
+  editAdviceItems,
+  figuresFormSchema,
+  getItemTitle,
+  listSuggestedReasons,
+  readAdviceForm,
+  readLeniently,
+} from "@gablemark/domain";
+import useReviewDraft from "./useReviewDraft";
+import useReviewEvidence from "./useReviewEvidence";
+import useToday from "./useToday";
+
+const FIGURE_REASONS = ["price", "arv", "repairs"];
+
+/**
+ * The advice in a reviewer's draft. Each function reads the draft when it is called,
+ * so the component doesn't render as the draft changes.
+ * @param {import("./useReviewCase").ReviewCase} reviewCase
+ */
+export default function useReviewAdvice(reviewCase) {
+  const { events, round, submission, reviewPolicy } = reviewCase;
+  const reviewDraft = useReviewDraft(reviewCase);
+  const evidence = useReviewEvidence(reviewCase).data;
+  const deviceToday = useToday();
+
+  function readState() {
+    const values = reviewDraft.readValues();
+    const context = buildReviewContext({
+      deal: submission.content,
+      reviewPolicy,
+      // The server drafts dates by the property's calendar.
+      today: evidence?.today ?? deviceToday,
+      figures: readLeniently(figuresFormSchema.shape, values.figures),
+      report: values.report,
+      earlierEvents: events.filter((event) => event.round < round),
+      replies: submission.replies,
+      isDuplicate: evidence?.duplicates.length > 0,
+    });
+    const figuresError =
+      figuresFormSchema.safeParse(
+        context.isReportComplete
+          ? { ...values.figures, repairs: "" }
+          : values.figures,
+      ).error?.issues[0].message ?? null;
+    return {
+      values,
+      context,
+      figuresError,
+      ...readAdviceForm(values.advice, context),
+    };
+  }
+
+  const editItems = (editsByReason) =>
+    reviewDraft.saveValues({
+      advice: editAdviceItems(reviewDraft.readValues().advice, editsByReason),
+    });
+
+  const addItems = (reasons) =>
+    editItems(
+      Object.fromEntries(
+        reasons.map((reason) => [reason, { isIncluded: true }]),
+      ),
+    );
+
+  return {
+    ...reviewDraft,
+    readState,
+    editItems,
+    addItems,
+    addFigureItems: () =>
+      addItems(
+        listSuggestedReasons(readState().context).filter((reason) =>
+          FIGURE_REASONS.includes(reason),
+        ),
+      ),
+    getVerdicts: () => readState().verdicts,
+    listOpenMustFixes: () =>
+      readState()
+        .openItems.filter(({ mustFix }) => mustFix)
+        .map(getItemTitle),
+  };
+}

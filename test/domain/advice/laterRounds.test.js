@@ -1,0 +1,229 @@
+import {
+  checkWorkingCopy,
+  dealToForm,
+  getRejectedRound,
+  readAdviceForm,
+} from "@gablemark/domain";
+import {
+  appendRound,
+  buildAdviceForm,
+  buildContext,
+  buildDeal,
+  buildDocument,
+  buildPhoto,
+  HOUSE,
+  NO_FIGURES,
+  sendAdvice,
+  TODAY,
+} from "../fixtures.js";
+
+const TEXT = "Please confirm who holds the keys.";
+const RESOLVED = { isIncluded: false };
+const WITH_TITLE_REPORT = {
+  documents: [...HOUSE.documents, buildDocument("title")],
+};
+
+/** The timeline after rejecting each of `rounds`: { items, text, ...context overrides }. */
+const rejectRounds = (...rounds) =>
+  rounds.reduce((earlierEvents, { items = {}, text = "", ...overrides }) => {
+    const context = buildContext({ ...overrides, earlierEvents });
+    const form = buildAdviceForm(items, { text });
+    return appendRound(context, sendAdvice(form, context));
+  }, []);
+
+const getLastAdvice = (...rounds) => rejectRounds(...rounds)[0].advice;
+
+describe("a carried price item", () => {
+  test("follows the new round's figures", () => {
+    const { items } = getLastAdvice(
+      { items: { price: {} } },
+      { figures: { arv: 205_000, repairs: 55_000 } },
+    );
+
+    expect(items).toMatchObject([{ target: 98_750, isNew: false }]);
+  });
+
+  test.each([
+    [44_000, 100_000],
+    [45_000, 108_750],
+  ])(
+    "typed at $100,000 has, on repairs of %i, the target %i",
+    (repairs, target) => {
+      const { items } = getLastAdvice(
+        { items: { price: { target: "100k" } } },
+        { figures: { arv: 205_000, repairs } },
+      );
+
+      expect(items).toMatchObject([{ target }]);
+    },
+  );
+
+  test("is not cleared by the wholesaler raising their own ARV", () => {
+    const deal = { askingPrice: 155_000 };
+    const { items } = getLastAdvice(
+      { deal, figures: NO_FIGURES, items: { price: {} } },
+      { deal: { ...deal, arvEstimate: 400_000 }, figures: NO_FIGURES },
+    );
+
+    expect(items).toMatchObject([{ target: 147_500 }]);
+  });
+
+  test("is resolved once the reviewer's figures allow the price", () => {
+    const [{ verdicts }] = rejectRounds(
+      { items: { price: {} } },
+      { figures: { arv: 260_000, repairs: 44_000 }, text: TEXT },
+    );
+
+    expect(verdicts).toEqual({ price: "confirmed" });
+  });
+});
+
+test("a note lasts for one round", () => {
+  const { items } = getLastAdvice(
+    { items: { title: { note: "Thanks!" } } },
+    {},
+  );
+
+  expect(items).toMatchObject([{ reason: "title", note: "" }]);
+});
+
+test("an added item stays until the reviewer resolves it", () => {
+  const { items } = getLastAdvice(
+    { items: { title: {} } },
+    { deal: WITH_TITLE_REPORT },
+  );
+
+  expect(items).toMatchObject([{ reason: "title" }]);
+});
+
+describe("a photos item that is half supplied", () => {
+  const rounds = [
+    { items: { photos: { shots: ["back", "damage"] } } },
+    { deal: { photos: [...HOUSE.photos, buildPhoto(9, "back")] } },
+  ];
+
+  test("asks only for the rest", () => {
+    expect(getLastAdvice(...rounds).items[0].shots).toEqual(["damage"]);
+  });
+
+  test("stays open when the first half is removed", () => {
+    const { earlierItems } = buildContext({
+      earlierEvents: rejectRounds(...rounds),
+      deal: { photos: [...HOUSE.photos, buildPhoto(8, "damage")] },
+    });
+
+    expect(earlierItems).toMatchObject([
+      { state: "open", shortfall: "No photo is labeled back yet." },
+    ]);
+  });
+});
+
+describe("free text", () => {
+  test("is carried above the new round's", () => {
+    expect(getLastAdvice({ text: TEXT }, { text: "Thanks." }).text).toBe(
+      `${TEXT}\n\nThanks.`,
+    );
+  });
+
+  test("is left out once it is resolved", () => {
+    const items = { general: RESOLVED, title: {} };
+
+    expect(getLastAdvice({ text: TEXT }, { items }).text).toBe("");
+  });
+});
+
+describe("after a round resolved an item", () => {
+  const buildEvents = (reason, deal) =>
+    rejectRounds(
+      { items: { [reason]: {} } },
+      { deal, items: { [reason]: RESOLVED, access: {} } },
+    );
+
+  const listReopened = (items) =>
+    items.filter(({ isReopened }) => isReopened).map(({ reason }) => reason);
+
+  describe.each([
+    ["keeping the fix", [], "price", { askingPrice: 109_750 }, {}],
+    [
+      "raising the price again",
+      ["price"],
+      "price",
+      { askingPrice: 109_750 },
+      { askingPrice: 120_000 },
+    ],
+    [
+      "removing the document",
+      ["title"],
+      "title",
+      WITH_TITLE_REPORT,
+      { documents: [] },
+    ],
+    ["leaving a waived item alone", [], "title", {}, {}],
+    [
+      "lowering a waived price",
+      [],
+      "price",
+      { askingPrice: 112_000 },
+      { askingPrice: 111_000 },
+    ],
+    [
+      "raising a waived price",
+      ["price"],
+      "price",
+      { askingPrice: 112_000 },
+      { askingPrice: 113_000 },
+    ],
+  ])("%s reopens %j", (_, expected, reason, resolvedOn, changes) => {
+    const events = buildEvents(reason, resolvedOn);
+    const deal = { ...resolvedOn, ...changes };
+
+    test("for the wholesaler", () => {
+      const { items } = checkWorkingCopy(
+        getRejectedRound(events, 2),
+        dealToForm(buildDeal(deal)),
+        TODAY,
+      );
+
+      expect(listReopened(items)).toEqual(expected);
+    });
+
+    test("for the reviewer", () => {
+      const { earlierItems } = buildContext({ earlierEvents: events, deal });
+
+      expect(listReopened(earlierItems)).toEqual(expected);
+    });
+  });
+});
+
+test("an item that was open at an accept is still open when the deal returns", () => {
+  const context = buildContext({
+    earlierEvents: rejectRounds({ items: { title: {} } }),
+  });
+  const { verdicts } = readAdviceForm(buildAdviceForm({}), context);
+
+  const { earlierItems } = buildContext({
+    earlierEvents: appendRound(context, { verdicts }),
+  });
+
+  expect(earlierItems).toMatchObject([{ reason: "title", state: "open" }]);
+});
+
+describe("checkWorkingCopy", () => {
+  const rejected = getRejectedRound(rejectRounds({ items: { price: {} } }), 1);
+  const reply = { text: "Thanks.", disagrees: false };
+
+  test.each([
+    ["no edit", {}, false, 1],
+    ["the same price spelled differently", { askingPrice: "135k" }, false, 1],
+    ["the target", { askingPrice: "109.75k" }, true, 0],
+    ["an ambiguous price", { askingPrice: "109.750" }, true, 1],
+    ["only a reply", { replies: { price: reply } }, true, 1],
+  ])("reads a working copy with %s", (_, edits, isChanged, openCount) => {
+    const values = { ...dealToForm(buildDeal()), ...edits };
+
+    expect(checkWorkingCopy(rejected, values, TODAY)).toMatchObject({
+      isChanged,
+      openMustFixes: Array(openCount).fill({ reason: "price" }),
+    });
+  });
+});
