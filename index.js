@@ -15,6 +15,7 @@ import {
   createServerErrorReporter,
   reportUncaughtErrors,
 } from "./services/ErrorReportService";
+import sharePdf from "./services/PdfService";
 
 // Expo inlines a setting only where its name is written out in full.
 const settings = {
@@ -55,6 +56,7 @@ function createAdapters() {
     }),
     MapView: MapboxMap,
     device,
+    sharePdf,
     watchConnectivity,
     links: {
       supportEmail: settings.SUPPORT_EMAIL,

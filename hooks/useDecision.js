@@ -4,7 +4,7 @@ import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
 import useDraftAction from "./useDraftAction";
 import useObservedTask from "./useObservedTask";
-import useReviewDraft from "./useReviewDraft";
+import useReviewAdvice from "./useReviewAdvice";
 
 /** Sends "accept" or "reject" for the round on screen. */
 export default function useDecision(decision, reviewCase) {
@@ -13,7 +13,7 @@ export default function useDecision(decision, reviewCase) {
   const navigation = useNavigation();
   const { uid } = useSession();
   const { drafts } = useWork();
-  const reviewDraft = useReviewDraft(reviewCase);
+  const reviewAdvice = useReviewAdvice(reviewCase);
 
   function handleDecided() {
     drafts.discard(dealId);
@@ -40,7 +40,7 @@ export default function useDecision(decision, reviewCase) {
     task.run({
       dealId,
       version: submission.version,
-      verdicts: reviewDraft.readValues().verdicts,
+      verdicts: reviewAdvice.getVerdicts(),
       ...fields,
     });
 

@@ -19,7 +19,7 @@ const parsed = new WeakMap();
 function parsedValues(draft) {
   if (!draft || draft.discarded) return NO_VALUES;
   if (!parsed.has(draft))
-    parsed.set(draft, fillDraftDefaults(JSON.parse(draft.values)));
+    parsed.set(draft, fillDraftDefaults(JSON.parse(draft.values), draft.round));
   return parsed.get(draft);
 }
 

@@ -3,12 +3,13 @@ import { useController, useFormContext } from "react-hook-form";
 import {
   asTyped,
   compFormSchema,
+  isItemFixed,
   MOST_COMPS,
   readDealForm,
   REASONS,
-  reviewFixes,
 } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
+import { useCheckWorkingCopy } from "../../hooks/useWorkingCopy";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import PillButton from "../common/PillButton";
@@ -113,13 +114,12 @@ function CompsField({ sqft }) {
 function EvidenceStep() {
   const { draft, rejected, focus } = useDealForm();
   const values = useFormContext().getValues();
-  const openReasons = rejected
-    ? reviewFixes(rejected, values)
-        .checked.filter(({ state }) => state === "open")
-        .map((item) => item.reason)
-    : [];
+  const checkedItems = useCheckWorkingCopy(rejected)(values)?.checked ?? [];
+  const openReasons = checkedItems
+    .filter((item) => !isItemFixed(item))
+    .map((item) => item.reason);
   const [askedKind = "contract"] = [focus.reason, ...openReasons].flatMap(
-    (each) => REASONS[each]?.documentKinds ?? [],
+    (each) => REASONS[each]?.documentKind ?? [],
   );
 
   return (

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import {
   LEAST_PHOTOS,
+  listRaisedItems,
   findMissingShots,
   MOST_PHOTOS,
   SHOTS,
@@ -38,13 +39,13 @@ function PhotosStep() {
     entryFor: (key, shot = null) => ({ key, shot }),
   });
 
-  const advised = rejected?.rejection.advice.items.find(
+  const advised = listRaisedItems(rejected?.events ?? []).find(
     ({ reason }) => reason === "photos",
   );
   const wanted = advised
     ? findPendingShots({
         item: advised,
-        before: rejected.submission.content,
+        before: advised.before,
         after: { photos },
       })
     : findMissingShots({ propertyType, photos });

@@ -2,15 +2,15 @@ import { useWatch } from "react-hook-form";
 import {
   formatCount,
   dealFormSchema,
-  flagsFor,
-  judgingContext,
+  listFlags,
+  buildReviewContext,
   LEAST_PHOTOS,
   readDealForm,
   REASONS,
-  reviewFixes,
 } from "@gablemark/domain";
 import useReviewPolicy from "../../hooks/useReviewPolicy";
 import useToday from "../../hooks/useToday";
+import { useCheckWorkingCopy } from "../../hooks/useWorkingCopy";
 import { ReviewerNote } from "../advice/AdviceRecord";
 import FixesSummary from "../advice/FixesSummary";
 import AppText from "../common/AppText";
@@ -35,10 +35,10 @@ import { useDealForm } from "./DealFormContext";
 /** The reviewer's own checks, on the wholesaler's figures and nobody else's deal. */
 function LikelyQuestions({ content }) {
   const { goToField } = useDealForm();
-  const flags = flagsFor(
-    judgingContext({
+  const flags = listFlags(
+    buildReviewContext({
       deal: content,
-      standard: useReviewPolicy().data,
+      reviewPolicy: useReviewPolicy().data,
       today: useToday(),
     }),
   ).filter(({ reason }) => reason);
@@ -141,6 +141,7 @@ function Part({ title, step, children }) {
 
 function SummaryStep() {
   const { draft, rejected } = useDealForm();
+  const checkWorkingCopy = useCheckWorkingCopy(rejected);
   const values = useWatch();
   const complete = dealFormSchema(values, useToday()).safeParse(values).data;
   const deal = readDealForm(values);
@@ -158,7 +159,7 @@ function SummaryStep() {
       <UploadSummary draftId={draft.id} showsPending />
       <ReviewerNote text={rejected?.rejection.advice.text} />
       {rejected ? (
-        <FixesSummary fixes={reviewFixes(rejected, values)} />
+        <FixesSummary fixes={checkWorkingCopy(values)} />
       ) : (
         complete && <LikelyQuestions content={complete.content} />
       )}

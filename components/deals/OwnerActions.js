@@ -17,6 +17,7 @@ import {
 } from "../../hooks/useDealActions";
 import useToday from "../../hooks/useToday";
 import { optionsOf } from "../../utils/deals";
+import { TypedPriceLossWarning } from "../advice/LossWarning";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
@@ -29,7 +30,7 @@ import FormSheet from "../modals/FormSheet";
 import MoveSheet, { PLAIN_MOVES } from "./MoveSheet";
 import ShowingsAtStake from "./ShowingsAtStake";
 
-function ReviseSheet({ deal, onClose }) {
+function ReviseSheet({ deal, contractPrice, onClose }) {
   const revise = useReviseDeal();
   return (
     <FormSheet
@@ -49,6 +50,7 @@ function ReviseSheet({ deal, onClose }) {
         again.
       </AppText>
       <MoneyField name="askingPrice" label="Asking price" />
+      <TypedPriceLossWarning contractPrice={contractPrice} />
       <ChoiceField
         name="occupancy"
         label="Occupancy"
@@ -83,7 +85,7 @@ function ClosingSheet({ deal, onClose }) {
 }
 
 /** What a wholesaler can do with their deal in its present status. */
-function OwnerActions({ deal, content }) {
+function OwnerActions({ deal, content, unsentValues }) {
   const navigation = useNavigation();
   const { drafts } = useWork();
   const archive = useArchiveDeal();
@@ -97,7 +99,9 @@ function OwnerActions({ deal, content }) {
     drafts.save(
       { id, round: 0 },
       {
-        deal: dealToForm({ ...content, closingDate: deal.closingDate }),
+        deal: unsentValues
+          ? { ...unsentValues, replies: {} }
+          : dealToForm({ ...content, closingDate: deal.closingDate }),
         step: "summary",
       },
     );
@@ -147,7 +151,13 @@ function OwnerActions({ deal, content }) {
           />
         )}
       </RowGroup>
-      {sheet === "revise" && <ReviseSheet deal={deal} onClose={handleClose} />}
+      {sheet === "revise" && (
+        <ReviseSheet
+          deal={deal}
+          contractPrice={content.contractPrice}
+          onClose={handleClose}
+        />
+      )}
       {sheet === "closing" && (
         <ClosingSheet deal={deal} onClose={handleClose} />
       )}

@@ -18,14 +18,14 @@ import { describeFailedUploads } from "./reportMessages";
 
 const [, UNCHANGED_MESSAGE] = ACTION_ERRORS.report_unchanged;
 
-/** The last look at a finished `report` before buyers get it. `openMustFixes` holds the titles of unresolved advice. */
+/** The last look at a finished `report` before buyers get it. `listOpenMustFixes` returns the titles of unresolved advice. */
 function PublishSheet({
   report,
   publishedForm,
   deal,
   reviewPolicy,
   failedKeys,
-  openMustFixes = [],
+  listOpenMustFixes = () => [],
   ...sheet
 }) {
   const today = useToday();
@@ -43,7 +43,9 @@ function PublishSheet({
       : describeFailedUploads(report.items, failedKeys);
   const warnings = [
     ...listReportWarnings({ report, deal, reviewPolicy, today }),
-    ...openMustFixes.map((title) => `Must-fix advice is still open: ${title}.`),
+    ...listOpenMustFixes().map(
+      (title) => `Must-fix advice is still open: ${title}.`,
+    ),
   ];
 
   return (

@@ -1,5 +1,5 @@
 import {
-  closesTooSoon,
+  isClosingTooSoon,
   describeClosing,
   formatDollars,
   getClaimHolder,
@@ -108,7 +108,7 @@ function QueueRow({ review, reviewPolicy, now, onPress }) {
         <Chip
           label={describeClosing(closingDate, today)}
           tone={
-            closesTooSoon({ deal: review, standard: reviewPolicy, today })
+            isClosingTooSoon({ deal: review, reviewPolicy, today })
               ? "caution"
               : "neutral"
           }

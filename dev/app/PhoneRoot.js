@@ -5,6 +5,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
 import { watchConnectivity } from "../../services/ConnectivityService";
 import device from "../../services/DeviceService";
+import sharePdf from "../../services/PdfService";
 import { DEV_STACK } from "../stacks";
 import { connect } from "./connect";
 import PanelDrawer from "./panel/PanelDrawer";
@@ -23,6 +24,7 @@ const adapters = {
   mediaStore: createPhoneMediaStore(fileServer),
   pushSender: createPhonePushSender({ origin }),
   device,
+  sharePdf,
   watchConnectivity,
 };
 

@@ -45,14 +45,15 @@ async function eraseFiles(server, uid, submissions) {
 }
 
 /** Free text can hold a name or phone number. The figures stay, as the deal's history. */
-const eraseSubmission = ({ db }, { dealId, id, content, earlier }) =>
+const eraseSubmission = ({ db }, { dealId, id, content }) =>
   db
     .batch()
     .update(db.doc(`deals/${dealId}`), ERASED_PUBLIC_CONTENT)
     .update(db.doc(`deals/${dealId}/events/${id}`), {
       content: { ...content, ...ERASED_CONTENT },
       replies: {},
-      earlier: earlier.map((item) => ({ ...item, reply: null })),
+      // Format 1 copied the replies here.
+      earlier: [],
     })
     .commit();
 

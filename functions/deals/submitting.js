@@ -1,7 +1,6 @@
 import {
   addressKey,
-  changesBetween,
-  checkAdvice,
+  diffContent,
   DEAL_FIELDS,
   dealContentSchema,
   dealSpread,
@@ -40,7 +39,7 @@ async function openRound(
   call,
   { deal, settings },
   action,
-  { content, replies = {}, earlier = [] },
+  { content, replies = {} },
 ) {
   const { db, tx, uid, now } = call;
   throwIf(
@@ -75,7 +74,7 @@ async function openRound(
       adviceSummary: null,
       archived: false,
     },
-    event: { content, replies, earlier },
+    event: { content, replies },
     review: {
       ...buildQueueRow(call, { deal, content, action, timeZone, settings }),
       ...(round === 1 && NEW_REVIEW),
@@ -124,7 +123,6 @@ export const resubmit = {
   reads: (input) => ({
     ...readsForRound(input),
     submission: `deals/${input.dealId}/events/${input.version - 1}`,
-    rejection: `deals/${input.dealId}/events/${input.version}`,
   }),
   change(call, docs) {
     const { version, content, replies } = call.input;
@@ -134,16 +132,10 @@ export const resubmit = {
     requireTimely(call, content);
     const before = docs.submission.content;
     throwIf(
-      !changesBetween(before, content).any && Object.keys(replies).length === 0,
+      !diffContent(before, content).any && Object.keys(replies).length === 0,
       "nothing_changed",
     );
-    const earlier = checkAdvice({
-      items: docs.rejection.advice.items,
-      before,
-      after: content,
-      replies,
-    });
-    return openRound(call, docs, "resubmit", { content, replies, earlier });
+    return openRound(call, docs, "resubmit", { content, replies });
   },
 };
 

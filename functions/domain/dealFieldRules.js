@@ -12,7 +12,7 @@ import { groupDigits } from "./words.js";
  * @property {"keep" | "clear"} erasure "clear" resets the field to its default when the owner's account is deleted.
  * @property {{ label: string, format: (value: any) => string } | "byItem"} comparison
  *   The field's row in the change list. Fields with the same label share a row.
- *   `changesBetween` compares a "byItem" list itself.
+ *   `diffContent` compares a "byItem" list itself.
  */
 
 const compareAs = (label, format = String) => ({ label, format });
@@ -22,13 +22,6 @@ const formatPropertyType = (type) => PROPERTY_TYPES[type].label;
 const formatOccupancy = (occupancy) => OCCUPANCIES[occupancy].label;
 const formatPinAccuracy = (pinPlaced) =>
   pinPlaced ? "Placed by hand" : "Center of the ZIP code";
-const formatComps = (comps) =>
-  comps
-    .map(
-      (comp) =>
-        `${comp.address} (${formatDollars(comp.price)}, ${groupDigits(comp.sqft)} sq ft, ${comp.miles} mi, ${formatDay(comp.soldOn)})`,
-    )
-    .join("; ");
 
 /**
  * One rule for each of DEAL_FIELDS, in the order of the form.
@@ -58,7 +51,7 @@ export const DEAL_FIELD_RULES = {
   monthlyRent:    { audience: "public",  step: "numbers",  erasure: "keep",  comparison: compareAs("Monthly rent", formatDollars) },
   photos:         { audience: "public",  step: "photos",   erasure: "keep",  comparison: "byItem" },
   documents:      { audience: "private", step: "evidence", erasure: "clear", comparison: "byItem" },
-  comps:          { audience: "private", step: "evidence", erasure: "keep",  comparison: compareAs("Comps", formatComps) },
+  comps:          { audience: "private", step: "evidence", erasure: "keep",  comparison: "byItem" },
   accessNote:     { audience: "private", step: "evidence", erasure: "clear", comparison: compareAs("Access note") },
 };
 

@@ -1,8 +1,9 @@
 import { BLANK_APPLICATION_FORM } from "./accounts.js";
-import { BLANK_ADVICE_FORM } from "./advice/compose.js";
+import { BLANK_ADVICE_FORM } from "./advice/adviceForm.js";
 import { CONTENT_DEFAULTS, PUBLIC_CONTENT_DEFAULTS } from "./dealFieldRules.js";
 import { BLANK_DEAL_FORM } from "./dealForm.js";
 import { BLANK_REPORT_FORM } from "./reportForm.js";
+import { upgradeReviewDraft } from "./reviewDraftUpgrade.js";
 
 // Data from an earlier release lacks the fields added since. Every read of Firestore,
 // the device's cache and drafts passes through here, so no other code checks for them.
@@ -61,10 +62,10 @@ export function fillDocumentDefaults(collectionId, document) {
   return readDocument ? readDocument(document) : document;
 }
 
-/** `parts` is a draft's parsed `values`. */
-export const fillDraftDefaults = (parts) =>
+/** `parts` is a draft's parsed `values`, and `round` the round that it was saved in. */
+export const fillDraftDefaults = (parts, round) =>
   Object.fromEntries(
-    Object.entries(parts).map(([name, part]) => {
+    Object.entries(upgradeReviewDraft(parts, round)).map(([name, part]) => {
       const readPart = DRAFT_PART_READERS[name.replace(/\d+$/, "")];
       return [name, readPart && part ? readPart(part) : part];
     }),

@@ -45,8 +45,7 @@
  * @property {number} at
  * @property {DealContent} [content] On a submission.
  * @property {Record<string, { text: string, disagrees: boolean }>} [replies] On a submission, by reason.
- * @property {object[]} [earlier] On a submission: the previous advice items with their states.
- * @property {object} [advice] On a rejection.
+ * @property {import("./advice/compose.js").Advice} [advice] On a rejection.
  * @property {Record<string, string>} [verdicts] On a decision, by reason.
  */
 

@@ -1,11 +1,6 @@
 import escapeHtml from "escape-html";
-import {
-  adviceAsText,
-  itemTitle,
-  itemWeight,
-  OUTLOOKS,
-  tidyLine,
-} from "@gablemark/domain";
+import { formatAdvice, tidyLine } from "@gablemark/domain";
+import { renderAdvice } from "./adviceHtml.js";
 
 const INK = "#1D2327";
 const ACTION = "#377473";
@@ -35,36 +30,6 @@ ${html}
   };
 }
 
-const renderCard = (content, style) =>
-  `<div style="margin:0 0 16px;padding:16px 16px 1px;border-radius:12px;${style}">${content}</div>`;
-
-const renderTitle = (text) =>
-  paragraph(text, `margin:0 0 4px;font-weight:700;color:${INK}`);
-
-const renderOutlook = ({ label, meaning }) =>
-  renderCard(renderTitle(label) + paragraph(meaning), "background:#E9EFEF");
-
-function renderItem(item) {
-  const weight = paragraph(
-    itemWeight(item),
-    `margin:0;font-size:12px;font-weight:700;color:${item.mustFix ? "#A20E0E" : ACTION}`,
-  );
-  return renderCard(
-    weight + renderTitle(itemTitle(item)) + paragraph(item.text),
-    "border:1px solid #E8E8E8",
-  );
-}
-
-const renderAdvice = ({ outlook, praise, items, text }) =>
-  [
-    outlook && renderOutlook(OUTLOOKS[outlook]),
-    praise && renderTitle("What’s good") + paragraph(praise),
-    ...items.map(renderItem),
-    text && renderTitle("From your reviewer") + paragraph(text),
-  ]
-    .filter(Boolean)
-    .join("\n");
-
 export function signInMail(code, minutes) {
   const note = `Enter it in the app within ${minutes} minutes. It works once.`;
   return buildMail({
@@ -87,7 +52,7 @@ export function buildNotificationMail({ title, body, address }, advice) {
   return buildMail({
     subject: address ? `${title}: ${address}` : title,
     heading: title,
-    text: [body, advice && adviceAsText(advice), next]
+    text: [body, advice && formatAdvice(advice), next]
       .filter(Boolean)
       .join("\n\n"),
     html:

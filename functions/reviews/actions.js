@@ -1,4 +1,5 @@
 export { claim, claimNext, keep, release } from "./claims.js";
+export { demand } from "./demand.js";
 export { evidence } from "./evidence.js";
 export {
   copyColleagueReport,

@@ -1,8 +1,8 @@
 import { FieldValue } from "firebase-admin/firestore";
 import {
   addressKey,
-  flagsFor,
-  judgingContext,
+  buildReviewContext,
+  listSuggestedReasons,
   standardFrom,
 } from "@gablemark/domain";
 import { getZonedDay } from "../lib/propertyTime.js";
@@ -10,12 +10,12 @@ import { NO_CLAIM } from "./claims.js";
 
 /** The reasons that `content` suggests on the wholesaler's own figures, the most serious first. */
 function listFlagReasons(content, { settings, today }) {
-  const context = judgingContext({
+  const context = buildReviewContext({
     deal: content,
-    standard: standardFrom(settings),
+    reviewPolicy: standardFrom(settings),
     today,
   });
-  return flagsFor(context).flatMap(({ reason }) => reason ?? []);
+  return listSuggestedReasons(context);
 }
 
 /** What a row shows of a submission. `action` is the transition that sent it. */

@@ -1,44 +1,24 @@
-import {
-  draftItem,
-  flagsFor,
-  getFiguresFromReport,
-  prefillReport,
-  REASONS,
-  appendItems,
-} from "@gablemark/domain";
+import { prefillReport } from "@gablemark/domain";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import ReportEditor from "../../components/report/ReportEditor";
 import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
+import useReviewAdvice from "../../hooks/useReviewAdvice";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewDraft from "../../hooks/useReviewDraft";
-import useReviewPricing from "../../hooks/useReviewPricing";
 import useToday from "../../hooks/useToday";
 
 function Acceptance({ reviewCase, navigation }) {
   const { deal, round, submission, isOpen } = reviewCase;
   const today = useToday();
   const reviewDraft = useReviewDraft(reviewCase);
-  const buildContext = useReviewPricing(reviewCase);
+  const reviewAdvice = useReviewAdvice(reviewCase);
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
 
   function handleReject() {
-    const values = reviewDraft.readValues();
-    const currentRepairs = buildContext(values).pricing.repairs;
-    const figures = getFiguresFromReport(values, currentRepairs);
-    const context = buildContext({ ...values, figures });
-    const dollarFlags = flagsFor(context).filter(
-      ({ reason }) => REASONS[reason]?.targetKind === "dollars",
-    );
-    reviewDraft.saveValues({
-      figures,
-      advice: appendItems(
-        values.advice,
-        dollarFlags.map(({ reason }) => draftItem(reason, context)),
-      ),
-    });
+    reviewAdvice.addFigureItems();
     navigation.navigate("Advice", { dealId: deal.id, round });
   }
 
@@ -57,6 +37,7 @@ function Acceptance({ reviewCase, navigation }) {
       confirmation={{
         title: `Publish ${submission.content.address}?`,
         text: "Buyers see it and are alerted at once. This can’t be undone.",
+        listOpenMustFixes: reviewAdvice.listOpenMustFixes,
       }}
       onPublish={(finished) => accept.run({ report: finished })}
       onReject={isOpen && handleReject}

@@ -1,5 +1,5 @@
 import {
-  changesBetween,
+  diffContent,
   CONTENT_DEFAULTS,
   DEAL_FIELD_RULES,
   DEAL_FIELDS,
@@ -46,7 +46,7 @@ describe.each(Object.keys(DEAL_FIELDS))("DEAL_FIELD_RULES.%s", (name) => {
 
   test("declares a comparison that detects a change", () => {
     const changedContent = { ...CONTENT, [name]: CHANGED_VALUES[name] ?? 7 };
-    expect(changesBetween(CONTENT, changedContent).any).toBe(true);
+    expect(diffContent(CONTENT, changedContent).any).toBe(true);
   });
 });
 

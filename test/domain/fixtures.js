@@ -1,11 +1,12 @@
 import {
-  adviceFormSchema,
   BLANK_ADVICE_FORM,
+  BLANK_REPORT_FORM,
+  buildAdviceFormSchema,
+  buildReviewContext,
+  composeAdvice,
   dealContentSchema,
-  draftItem,
-  freezeAdvice,
-  judgingContext,
-  resolveItem,
+  editAdviceItems,
+  readAdviceForm,
   standardFrom,
 } from "../../functions/domain/index.js";
 
@@ -72,38 +73,64 @@ export const LAND = {
 export const buildDeal = (overrides) =>
   dealContentSchema.parse({ ...HOUSE, ...overrides });
 
-/** A judging context. `deal` holds overrides for HOUSE. */
+/** A ReviewContext. `deal` holds overrides for HOUSE. */
 export const buildContext = ({ deal, ...overrides } = {}) =>
-  judgingContext({
+  buildReviewContext({
     deal: buildDeal(deal),
-    standard: STANDARD,
+    reviewPolicy: STANDARD,
     today: TODAY,
     figures: REVIEWER_FIGURES,
     ...overrides,
   });
 
-/** Returns { item, problem } for a new draft of `reason` with the reviewer's `edits`. */
-export const resolveDraft = (reason, context, edits) =>
-  resolveItem({ ...draftItem(reason, context), ...edits }, context);
+/** `systems` maps a system to the values that differ from `defaults`. */
+export const buildReportForm = ({ systems = {}, defaults, ...fields }) => ({
+  ...BLANK_REPORT_FORM,
+  ...fields,
+  systems: Object.fromEntries(
+    Object.entries(BLANK_REPORT_FORM.systems).map(([system, blankValues]) => [
+      system,
+      { ...blankValues, ...defaults, ...systems[system] },
+    ]),
+  ),
+});
 
-/** Parses and freezes `drafts`, as the app and then the server do on a rejection. */
-export function buildFrozenAdvice(
-  drafts,
-  context,
-  history = { round: 1, raisedBefore: [] },
-) {
-  const items = drafts.map((draft) => ({
-    ...draftItem(draft.reason, context),
-    ...draft,
-  }));
-  const advice = adviceFormSchema(context).parse({
-    ...BLANK_ADVICE_FORM,
-    items,
-  });
-  return freezeAdvice(advice, context, history);
+/** An advice form that includes each reason of `editsByReason`, unless its edits say otherwise. */
+export const buildAdviceForm = (editsByReason, fields) =>
+  editAdviceItems(
+    { ...BLANK_ADVICE_FORM, ...fields },
+    Object.fromEntries(
+      Object.entries(editsByReason).map(([reason, edits]) => [
+        reason,
+        { isIncluded: true, ...edits },
+      ]),
+    ),
+  );
+
+/** Returns { item, error } for `reason` with the reviewer's `edits`. */
+export const draftReason = (reason, context, edits) =>
+  readAdviceForm(buildAdviceForm({ [reason]: edits }), context).drafts.find(
+    ({ item }) => item.reason === reason,
+  );
+
+/** Parses and freezes `form` into { advice, verdicts }, as the app and then the server do. */
+export const sendAdvice = (form, context) =>
+  composeAdvice(buildAdviceFormSchema(context).parse(form), context);
+
+/** The timeline after the round of `context` is decided. `decision` has `advice` for a rejection. */
+export function appendRound(context, { advice, verdicts }) {
+  const { earlierEvents, deal, today } = context;
+  const round = earlierEvents.length / 2 + 1;
+  const at = Date.parse(today);
+  const action = advice ? "reject" : "accept";
+  return [
+    { action, round, version: round * 2, at, advice, verdicts },
+    { action: "submit", round, version: round * 2 - 1, at, content: deal },
+    ...earlierEvents,
+  ];
 }
 
-/** One buyer of an appetite, with a single saved search. */
+/** One buyer's price limits, with a single saved search. */
 export const buildBuyer = (limits) => [
   {
     minPrice: null,

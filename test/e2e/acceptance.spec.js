@@ -154,7 +154,7 @@ test("check 6: accepting needs a report, and then the deal reaches the feed", as
     email: reviewer.email,
     path: `/queue/${deal.id}`,
   });
-  await tapControl(page, "Accept");
+  await tapControl(page, /^(Start|Continue|Review) report$/);
   await tapControl(page, "Accept and publish");
   await expect(page.getByRole("dialog")).toContainText(
     "The report still needs: roof",
@@ -348,7 +348,7 @@ test("a deal travels from sign-up through review to a booked showing", async ({
   await tapControl(reviewerPage, "Approve Bea Navarro");
   await tapControl(reviewerPage, "Queue", "tab");
   await tapControl(reviewerPage, "Review next");
-  await tapControl(reviewerPage, "Accept");
+  await tapControl(reviewerPage, /^(Start|Continue|Review) report$/);
   await fillReport(reviewerPage, {
     repairs: { roof: { rating: 2, cost: "12k" } },
     arv: "230k",

@@ -83,7 +83,9 @@ test("Review next skips a colleague's deal, which can be taken over knowingly", 
   await getText(page, "Sam is reviewing").click();
   await tapControl(page, "Take over");
   await tapControl(page, "Take it over");
-  await expect(getControl(page, "Accept")).toBeVisible();
+  await expect(
+    getControl(page, /^(Start|Continue|Review) report$/),
+  ).toBeVisible();
   expect((await getDocument(server, `reviews/${claimed.id}`)).claimedBy).toBe(
     reviewer.uid,
   );
@@ -183,7 +185,9 @@ test("a deal withdrawn mid-review says so at once", async ({
 }) => {
   const deal = await submitDeal(server);
   const page = await openReview(openApp, reviewer, deal);
-  await expect(getControl(page, "Accept")).toBeVisible();
+  await expect(
+    getControl(page, /^(Start|Continue|Review) report$/),
+  ).toBeVisible();
   await server.callAction(getOwner(deal), "deals.withdraw", {
     dealId: deal.id,
   });
@@ -191,7 +195,9 @@ test("a deal withdrawn mid-review says so at once", async ({
   await expect(
     getText(page, "The wholesaler withdrew this deal"),
   ).toBeVisible();
-  await expect(getControl(page, "Accept")).toBeHidden();
+  await expect(
+    getControl(page, /^(Start|Continue|Review) report$/),
+  ).toBeHidden();
 });
 
 test("a report that sinks the deal survives a restart, becomes a rejection and reaches the next reviewer", async ({

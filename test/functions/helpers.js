@@ -1,11 +1,4 @@
 import {
-  draftItem,
-  judgingContext,
-  resolveItem,
-  standardFrom,
-  utcDay,
-} from "@gablemark/domain";
-import {
   createTestServer,
   getDocument,
   listDocuments,
@@ -72,17 +65,8 @@ export const listRecipients = async (server, kind) =>
 
 export const getSortedUids = (users) => users.map(({ uid }) => uid).sort();
 
-/** Options for rejectDeal, with one item per reason drafted as the app drafts it. */
-export async function draftRejection(server, deal, reasons) {
-  const submission = await getLastEvent(server, deal);
-  const context = judgingContext({
-    deal: submission.content,
-    standard: standardFrom(await getDocument(server, "settings/review")),
-    today: utcDay(server.now),
-    figures: REVIEWER_FIGURES,
-  });
-  const items = reasons.map(
-    (reason) => resolveItem(draftItem(reason, context), context).item,
-  );
-  return { figures: REVIEWER_FIGURES, advice: { items, text: "" } };
-}
+/** Options for rejectDeal, with the worked deal's figures and one item per reason. */
+export const buildRejection = (reasons) => ({
+  figures: REVIEWER_FIGURES,
+  advice: { items: reasons.map((reason) => ({ reason })), text: "" },
+});

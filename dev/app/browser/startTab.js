@@ -6,6 +6,7 @@ import { connect } from "../connect";
 import { createConnectivityWatcher } from "../standIns/browserConnectivity";
 import { createBrowserDevice } from "../standIns/browserDevice";
 import { createBrowserMediaStore } from "../standIns/browserMediaStore";
+import { printInBrowser } from "../standIns/browserPdf";
 import { createBrowserPushSender } from "../standIns/browserPushSender";
 import { showBanner } from "./Banner";
 import { rememberSignIns, restoreLastSignIn } from "./lastSignIn";
@@ -49,6 +50,7 @@ export async function startTab(stack) {
           onPress,
         }),
     }),
+    sharePdf: printInBrowser,
     device: createBrowserDevice({
       announce: (words) =>
         showBanner({ testID: "copied-banner", icon: "copy", ...words }),

@@ -60,6 +60,7 @@ export const ACTION_ACCESS = {
   "reviews.earlierSubmissions": REVIEWER,
   "reviews.search": REVIEWER,
   "reviews.evidence": REVIEWER,
+  "reviews.demand": REVIEWER,
   "reviews.addNote": REVIEWER,
   "reviews.accept": REVIEWER,
   "reviews.reject": REVIEWER,

@@ -26,13 +26,13 @@ const ADVICE = buildAdvice({
     {
       reason: "price",
       mustFix: true,
-      text: "Bring the asking price down to what buyers can pay.",
+      note: "Bring the asking price down to what buyers can pay.",
       target: 109_750,
     },
     {
       reason: "photos",
       mustFix: false,
-      text: "Add a photo of the roof from the street.",
+      note: "Add a photo of the roof from the street.",
       shots: ["roof"],
     },
   ],
@@ -177,6 +177,11 @@ export const VALID_INPUTS = {
     after: { id: "deal-1", submittedAt: server.now },
   }),
   "reviews.evidence": prepareDeal(submitDeal),
+  "reviews.demand": prepareDeal(submitDeal, {
+    arv: 205_000,
+    repairs: 44_000,
+    target: 109_750,
+  }),
   "reviews.addNote": prepareDeal(submitDeal, { text: "Check the title." }),
   "reviews.accept": prepareDeal(submitDeal, {
     version: 1,

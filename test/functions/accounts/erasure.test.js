@@ -66,12 +66,7 @@ async function addWholesalerHistory(wholesaler) {
       documents: [document],
     },
   });
-  const item = {
-    reason: "price",
-    mustFix: true,
-    text: "Bring the asking price down to $109,750.",
-    target: 109_750,
-  };
+  const item = { reason: "title" };
   deal = await rejectDeal(server, deal, { advice: { items: [item] } });
   const reply = { text, disagrees: true };
   deal = await resubmitDeal(server, deal, {

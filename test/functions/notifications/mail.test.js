@@ -37,7 +37,7 @@ test.each([
   [
     "an item",
     {
-      advice: { items: [{ reason: "contract", mustFix: true, text: MARKUP }] },
+      advice: { items: [{ reason: "contract", note: MARKUP }] },
     },
   ],
 ])("markup in %s stays text", async (_, options) => {

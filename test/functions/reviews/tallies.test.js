@@ -11,7 +11,7 @@ import {
   runQuery,
   submitDeal,
 } from "../../support/server/index.js";
-import { createMany, draftRejection, startServer } from "../helpers.js";
+import { createMany, buildRejection, startServer } from "../helpers.js";
 
 let server;
 
@@ -23,7 +23,7 @@ const getStats = async () =>
   summarizeStats(await runQuery(server, buildReviewCountersQuery(server.now)));
 
 const rejectFor = async (deal, reasons) =>
-  rejectDeal(server, deal, await draftRejection(server, deal, reasons));
+  rejectDeal(server, deal, buildRejection(reasons));
 
 const resubmitAt = (deal, askingPrice) =>
   resubmitDeal(server, deal, { content: { askingPrice } });

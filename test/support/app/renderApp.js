@@ -73,6 +73,7 @@ const createAdapters = () => ({
     unregister: async () => {},
     onOpen: jest.fn(() => () => {}),
   },
+  sharePdf: jest.fn(async () => {}),
   device: {
     keepFile: async () => {},
     fileUri: async (name) => `file:///uploads/${name}`,

@@ -35,12 +35,9 @@ export const REVIEWER_STATES = defineStates(
       tapOn("Preview"),
     ],
     [
-      "advice-remove",
+      "advice-carried",
       `queue/${DEAL_IDS.resubmitted}/2/advice`,
-      "The text you wrote for it goes too.",
-      tapOn("Repairs understated", "checkbox"),
-      typeInto("Advice on repairs understated", "The roof alone costs more."),
-      tapOn("Repairs understated", "checkbox"),
+      "Still open from round 1",
     ],
     ["report-blank", `${REVIEW}/1/report`, "$0 in repairs"],
     [
