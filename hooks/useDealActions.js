@@ -1,6 +1,6 @@
 import useServerAction from "./useServerAction";
 
-/** `transition` is a key of MOVES whose action takes only a dealId. */
+/** `transition` is a key of MOVES. */
 export const useDealTransition = (transition) =>
   useServerAction(`deals.${transition}`);
 
@@ -8,5 +8,8 @@ export const useReviseDeal = () => useServerAction("deals.revise");
 
 export const useMoveClosingDate = () =>
   useServerAction("deals.moveClosingDate");
+
+export const useMarkFellThrough = () =>
+  useServerAction("deals.markFellThrough");
 
 export const useArchiveDeal = () => useServerAction("deals.archive");

@@ -1,14 +1,36 @@
+import { addressKey } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
 import {
   buildDealsToFixQuery,
+  buildOwnDealsAtAddressQuery,
   buildOwnDealsByStatusQuery,
   buildOwnDealsQuery,
 } from "../services/DealService";
 import useCounts from "./useCounts";
 import usePaged from "./usePaged";
+import useSubscription from "./useSubscription";
 
 export const useOwnDeals = () =>
   usePaged(buildOwnDealsQuery(useSession().uid), { cacheKey: "my-deals" });
+
+/** Reads nothing while `status` is null. */
+export function useOwnDealsByStatus(status) {
+  const { uid } = useSession();
+  return usePaged(status && buildOwnDealsByStatusQuery(uid, status), {
+    cacheKey: `own-deals/${status}`,
+  });
+}
+
+/** The wholesaler's open deal at the address in `content`, or undefined. */
+export function useOwnDuplicate({ address, zip }) {
+  const { uid } = useSession();
+  const { data } = useSubscription(
+    address && zip
+      ? buildOwnDealsAtAddressQuery(uid, addressKey({ address, zip }))
+      : null,
+  );
+  return data?.find((deal) => !deal.archived && !deal.fellThrough);
+}
 
 export const useDealsToFix = () =>
   usePaged(buildDealsToFixQuery(useSession().uid), {

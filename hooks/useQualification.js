@@ -1,6 +1,6 @@
 import { useSession } from "../context/SessionContext";
 import {
-  buildApplicantsQuery,
+  buildApplicationsQuery,
   buildQualificationQuery,
 } from "../services/AccountService";
 import useDraftAction from "./useDraftAction";
@@ -16,6 +16,14 @@ export const useOwnQualification = () =>
 export const useSendApplication = () =>
   useDraftAction("accounts.apply", useSession().uid);
 
-export const useApplicants = () => usePaged(buildApplicantsQuery());
+/** For reviewers. */
+export const useBuyerQualification = (buyerId) =>
+  useSubscription(buildQualificationQuery(buyerId));
+
+export const useApplications = (status) =>
+  usePaged(buildApplicationsQuery(status));
 
 export const useDecideBuyer = () => useServerAction("accounts.decideBuyer");
+
+export const useWithdrawApproval = () =>
+  useServerAction("accounts.withdrawApproval");

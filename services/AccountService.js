@@ -4,10 +4,11 @@ export const buildQualificationQuery = (uid) => ({
   doc: `buyerQualifications/${uid}`,
 });
 
-export const buildApplicantsQuery = () => ({
+export const buildApplicationsQuery = (status) => ({
   collection: "buyerQualifications",
-  where: [["status", "==", "pending"]],
-  orderBy: ["submittedAt", "asc"],
+  where: [["status", "==", status]],
+  orderBy:
+    status === "pending" ? ["submittedAt", "asc"] : ["decidedAt", "desc"],
 });
 
 export const updateProfile = (backend, uid, fields) =>

@@ -5,29 +5,46 @@ export const buildTimelineQuery = (dealId) => ({
   orderBy: ["version", "desc"],
 });
 
-const latestDeals = (...where) => ({
+const buildLatestDealsQuery = (...where) => ({
   collection: "deals",
   where,
   orderBy: ["updatedAt", "desc"],
 });
 
 export const buildOwnDealsQuery = (uid) =>
-  latestDeals(["wholesalerId", "==", uid]);
+  buildLatestDealsQuery(["wholesalerId", "==", uid]);
 
-export const buildOwnDealsByStatusQuery = (uid, status) => ({
-  collection: "deals",
-  where: [
-    ["wholesalerId", "==", uid],
-    ["status", "==", status],
-  ],
-});
+export const buildOwnDealsByStatusQuery = (uid, status) =>
+  buildLatestDealsQuery(["wholesalerId", "==", uid], ["status", "==", status]);
 
 export const buildDealsToFixQuery = (uid) =>
-  latestDeals(
+  buildLatestDealsQuery(
     ["wholesalerId", "==", uid],
     ["status", "==", "rejected"],
     ["archived", "==", false],
   );
 
-export const buildDealsByStatusQuery = (status) =>
-  latestDeals(["status", "==", status]);
+export const buildOwnDealsAtAddressQuery = (uid, addressKey) => ({
+  collection: "deals",
+  where: [
+    ["wholesalerId", "==", uid],
+    ["addressKey", "==", addressKey],
+    ["status", "in", ["submitted", "rejected", "live", "under_contract"]],
+  ],
+  limit: 20,
+});
+
+/** `status` is a key of DISPLAY_STATUSES. */
+export function buildDealsByStatusQuery(status) {
+  if (status !== "under_contract" && status !== "fell_through")
+    return buildLatestDealsQuery(["status", "==", status]);
+  return buildLatestDealsQuery(
+    ["status", "==", "under_contract"],
+    ["fellThrough", "==", status === "fell_through"],
+  );
+}
+
+export const buildComplaintsQuery = (dealId) => ({
+  collection: "complaints",
+  where: [["dealId", "==", dealId]],
+});

@@ -1,16 +1,29 @@
-import { ANSWER_WITHIN, describeClosing, isOverdue } from "@gablemark/domain";
+import { useState } from "react";
+import {
+  ANSWER_WITHIN,
+  getDisplayStatus,
+  isAfterClosing,
+  isOverdue,
+  needsNewClosingDate,
+} from "@gablemark/domain";
+import useCopyDeal from "../../hooks/useCopyDeal";
 import useNow from "../../hooks/useNow";
-import { displayMoment, localDay } from "../../utils/times";
-import AppText from "../common/AppText";
+import { displayMoment } from "../../utils/times";
 import Card from "../common/Card";
 import Figures from "../common/Figures";
 import FillMeter from "../common/FillMeter";
 import Intro from "../common/Intro";
+import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
+import ReceivedOffers from "../offers/ReceivedOffers";
+import SaleFigures from "../offers/SaleFigures";
+import ClosingChip from "./ClosingChip";
+import ClosingDateSheet from "./ClosingDateSheet";
 import { SLOW_REVIEW } from "./MyDealRow";
 import StatusChip from "./StatusChip";
 
-const STANDINGS = {
+/** By display status: `(deal, now)` to the props of Intro. */
+const INTRO_BUILDERS = {
   submitted: ({ submittedAt }, now) =>
     isOverdue(submittedAt, now)
       ? {
@@ -23,13 +36,25 @@ const STANDINGS = {
           text: `We aim to answer within 24 hours.\nDue: ${displayMoment(submittedAt + ANSWER_WITHIN, now)}`,
         },
   rejected: () => ({ title: "Changes needed" }),
-  live: () => ({
-    title: "In front of buyers",
-    text: "Every pre-qualified buyer can read its Damage Report and book a showing.",
-  }),
+  live: (deal, now) =>
+    isAfterClosing(deal, now)
+      ? {
+          title: "Your contract has run out",
+          color: "danger",
+          text: "Buyers can’t book showings or make offers. If the seller has extended it, move the date. If not, withdraw the deal.",
+        }
+      : {
+          title: "In front of buyers",
+          text: "Every pre-qualified buyer can read its Damage Report, book a showing and make an offer.",
+        },
   under_contract: () => ({
     title: "A buyer has signed",
     text: "It’s off the feed while the sale closes.",
+  }),
+  fell_through: () => ({
+    title: "The sale is off",
+    color: "danger",
+    text: "The buyer’s contract fell through. If yours with the seller still stands, send it again as a new deal.",
   }),
   sold: () => ({
     title: "This deal closed",
@@ -43,16 +68,10 @@ const STANDINGS = {
 
 /** A deal's status beside the days left on its contract. */
 export function StatusLine({ deal }) {
-  const today = localDay(useNow());
-  const isOver = deal.status === "sold" || deal.status === "withdrawn";
   return (
     <Row spread wrap>
-      <StatusChip status={deal.status} />
-      {deal.closingDate && !isOver && (
-        <AppText variant="caption">
-          {describeClosing(deal.closingDate, today)}
-        </AppText>
-      )}
+      <StatusChip status={getDisplayStatus(deal)} />
+      <ClosingChip deal={deal} />
     </Row>
   );
 }
@@ -67,24 +86,46 @@ export const ActivityFigures = ({ activity }) => (
   />
 );
 
-/** The wholesaler's lead card: where the deal stands and what happens next. */
-function DealStanding({ deal, activity }) {
+/** The wholesaler's lead card, which says where the deal stands and what happens next, and its offers. */
+function DealStanding({ deal, content, activity }) {
   const now = useNow();
+  const copyDeal = useCopyDeal(deal, content);
+  const [isEditingDate, setIsEditingDate] = useState(false);
   return (
-    <Card>
-      <StatusLine deal={deal} />
-      <Intro {...STANDINGS[deal.status](deal, now)} />
-      {deal.status === "submitted" && (
-        <FillMeter
-          label="Share of the 24 hours gone"
-          share={Math.min(
-            1,
-            Math.max(0.02, (now - deal.submittedAt) / ANSWER_WITHIN),
-          )}
-        />
+    <>
+      <Card>
+        <StatusLine deal={deal} />
+        <Intro {...INTRO_BUILDERS[getDisplayStatus(deal)](deal, now)} />
+        {deal.status === "submitted" && (
+          <FillMeter
+            label="Share of the 24 hours gone"
+            share={Math.min(
+              1,
+              Math.max(0.02, (now - deal.submittedAt) / ANSWER_WITHIN),
+            )}
+          />
+        )}
+        {deal.status === "live" && <ActivityFigures activity={activity} />}
+        <SaleFigures deal={deal} contractPrice={content.contractPrice} />
+        {needsNewClosingDate(deal, now) && (
+          <PillButton
+            label="Enter a new closing date"
+            onPress={() => setIsEditingDate(true)}
+          />
+        )}
+        {deal.fellThrough && (
+          <PillButton label="Send it again" onPress={copyDeal} />
+        )}
+      </Card>
+      <ReceivedOffers
+        deal={deal}
+        offers={activity?.offers ?? []}
+        contractPrice={content.contractPrice}
+      />
+      {isEditingDate && (
+        <ClosingDateSheet deal={deal} onClose={() => setIsEditingDate(false)} />
       )}
-      {deal.status === "live" && <ActivityFigures activity={activity} />}
-    </Card>
+    </>
   );
 }
 

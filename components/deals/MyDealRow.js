@@ -1,19 +1,22 @@
 import {
   formatCount,
   formatDollars,
+  getDisplayStatus,
   isOverdue,
   OUTLOOKS,
 } from "@gablemark/domain";
 import { displayCity, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
+import ClosingChip from "./ClosingChip";
 import DealRow from "./DealRow";
 import StatusChip from "./StatusChip";
 
 export const SLOW_REVIEW = "Review taking longer than usual.";
 
-function whatIsNext({ status, adviceSummary, submittedAt }, now) {
-  if (status === "submitted") return isOverdue(submittedAt, now) && SLOW_REVIEW;
+function describeNextStep({ status, adviceSummary, submittedAt }, now) {
+  if (status === "submitted")
+    return isOverdue(submittedAt, now) ? SLOW_REVIEW : null;
   if (status !== "rejected") return null;
   const { outlook, mustFix } = adviceSummary;
   return (
@@ -24,18 +27,18 @@ function whatIsNext({ status, adviceSummary, submittedAt }, now) {
   );
 }
 
-/** A deal with its status and the time since it was submitted. */
+/** A deal with its status, its days to closing and the time since it was submitted. */
 function MyDealRow({ deal, now, onPress }) {
-  const next = whatIsNext(deal, now);
   return (
     <DealRow
       coverKey={deal.photoKeys[0]}
       address={deal.address}
       detail={joinWithDots(displayCity(deal), formatDollars(deal.askingPrice))}
-      remark={next}
+      remark={describeNextStep(deal, now)}
       onPress={onPress}
     >
-      <StatusChip status={deal.status} />
+      <StatusChip status={getDisplayStatus(deal)} />
+      {!deal.archived && <ClosingChip deal={deal} />}
       <AppText variant="caption">{`Sent ${displayAgo(deal.submittedAt, now)}`}</AppText>
     </DealRow>
   );

@@ -1,21 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
-import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import {
   asTyped,
   canMove,
-  closingFormSchema,
-  dealToForm,
   OCCUPANCIES,
   revisionFormSchema,
 } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
-import {
-  useArchiveDeal,
-  useMoveClosingDate,
-  useReviseDeal,
-} from "../../hooks/useDealActions";
-import useToday from "../../hooks/useToday";
+import useCopyDeal from "../../hooks/useCopyDeal";
+import { useArchiveDeal, useReviseDeal } from "../../hooks/useDealActions";
 import { optionsOf } from "../../utils/deals";
 import { TypedPriceLossWarning } from "../advice/LossWarning";
 import AppText from "../common/AppText";
@@ -24,11 +15,11 @@ import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import ChoiceField from "../fields/ChoiceField";
-import DayField from "../fields/DayField";
 import MoneyField from "../fields/MoneyField";
 import FormSheet from "../modals/FormSheet";
-import MoveSheet, { PLAIN_MOVES } from "./MoveSheet";
+import ClosingDateSheet from "./ClosingDateSheet";
 import ShowingsAtStake from "./ShowingsAtStake";
+import TransitionSheet from "./TransitionSheet";
 
 function ReviseSheet({ deal, contractPrice, onClose }) {
   const revise = useReviseDeal();
@@ -56,63 +47,25 @@ function ReviseSheet({ deal, contractPrice, onClose }) {
         label="Occupancy"
         options={optionsOf(OCCUPANCIES)}
       />
-      <ShowingsAtStake deal={deal} />
-    </FormSheet>
-  );
-}
-
-function ClosingSheet({ deal, onClose }) {
-  const move = useMoveClosingDate();
-  const today = useToday();
-  return (
-    <FormSheet
-      title="Move the closing date"
-      schema={closingFormSchema}
-      values={{ closingDate: deal.closingDate }}
-      submitLabel="Save the date"
-      task={move}
-      onSubmit={(change) => move.run({ dealId: deal.id, ...change })}
-      onClose={onClose}
-    >
-      <DayField
-        name="closingDate"
-        label="Closing date"
-        from={today}
-        hint="The deal stays live and its showings stand."
-      />
+      <ShowingsAtStake deal={deal} offersVerb="pauses" />
     </FormSheet>
   );
 }
 
 /** What a wholesaler can do with their deal in its present status. */
 function OwnerActions({ deal, content, unsentValues }) {
-  const navigation = useNavigation();
-  const { drafts } = useWork();
+  const copyDeal = useCopyDeal(deal, content, unsentValues);
   const archive = useArchiveDeal();
   const [sheet, setSheet] = useState(null);
-  const may = (action) =>
+  const isAllowed = (action) =>
     canMove({ action, role: "wholesaler", status: deal.status });
   const handleClose = () => setSheet(null);
-
-  function handleCopy() {
-    const id = randomUUID();
-    drafts.save(
-      { id, round: 0 },
-      {
-        deal: unsentValues
-          ? { ...unsentValues, replies: {} }
-          : dealToForm({ ...content, closingDate: deal.closingDate }),
-        step: "summary",
-      },
-    );
-    navigation.navigate("NewDeal", { dealId: id });
-  }
 
   return (
     <Section title="Manage">
       <Notice tone="danger" text={archive.error?.message} />
       <RowGroup>
-        {may("revise") && (
+        {isAllowed("revise") && (
           <ListRow
             icon="pricetag-outline"
             title="Change price or occupancy"
@@ -129,7 +82,7 @@ function OwnerActions({ deal, content, unsentValues }) {
         <ListRow
           icon="copy-outline"
           title="Copy to a new draft"
-          onPress={handleCopy}
+          onPress={copyDeal}
         />
         {deal.status === "rejected" && (
           <ListRow
@@ -141,11 +94,11 @@ function OwnerActions({ deal, content, unsentValues }) {
             }
           />
         )}
-        {may("withdraw") && (
+        {isAllowed("withdraw") && (
           <ListRow
             icon="arrow-undo-outline"
             iconColor="danger"
-            title={PLAIN_MOVES.withdraw.label}
+            title="Withdraw deal"
             titleColor="danger"
             onPress={() => setSheet("withdraw")}
           />
@@ -159,10 +112,10 @@ function OwnerActions({ deal, content, unsentValues }) {
         />
       )}
       {sheet === "closing" && (
-        <ClosingSheet deal={deal} onClose={handleClose} />
+        <ClosingDateSheet deal={deal} onClose={handleClose} />
       )}
       {sheet === "withdraw" && (
-        <MoveSheet deal={deal} action="withdraw" onClose={handleClose} />
+        <TransitionSheet deal={deal} action="withdraw" onClose={handleClose} />
       )}
     </Section>
   );

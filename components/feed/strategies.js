@@ -1,6 +1,9 @@
 import {
+  dealSpread,
   flipAssumptionsSchema,
   formatDollars,
+  parseFlipAssumptions,
+  parseRentalAssumptions,
   rentalAssumptionsSchema,
   workFlip,
   workRental,
@@ -20,7 +23,7 @@ function explainFlip(deal, assumptions) {
   return {
     result: flip.profit,
     title: `${formatDollars(Math.abs(flip.profit))} ${flip.profit < 0 ? "loss" : "profit"}`,
-    text: `The ${formatDollars(deal.spread)} spread less your costs, before tax.`,
+    text: `The ${formatDollars(dealSpread(deal))} spread less your costs, before tax.`,
     facts: [
       line("After-repair value", deal.assessedArv),
       line("Price", -deal.askingPrice),
@@ -71,6 +74,7 @@ const STRATEGIES = {
     label: "Flip",
     workingTitle: "How it adds up",
     schema: flipAssumptionsSchema,
+    parse: parseFlipAssumptions,
     explain: explainFlip,
     rows: [
       [BUYING, { name: "sellingPercent", label: "Selling, % of ARV" }],
@@ -85,6 +89,7 @@ const STRATEGIES = {
     label: "Rental",
     workingTitle: "How a year adds up",
     schema: rentalAssumptionsSchema,
+    parse: parseRentalAssumptions,
     explain: explainRental,
     rows: [
       [{ name: "monthlyRent", label: "Monthly rent", dollars: true }],

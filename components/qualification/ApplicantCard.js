@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { explanationSchema } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import usePerson from "../../hooks/usePerson";
 import { useDecideBuyer } from "../../hooks/useQualification";
@@ -7,27 +6,39 @@ import { announce } from "../../utils/announce";
 import { displayAgo } from "../../utils/times";
 import ContactRow from "../account/ContactRow";
 import Card from "../common/Card";
-import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import { Divider } from "../common/RowGroup";
 import { Row } from "../common/Stack";
-import TextField from "../fields/TextField";
-import FormSheet from "../modals/FormSheet";
-import ApplicationFacts from "./ApplicationFacts";
+import ConfirmSheet from "../modals/ConfirmSheet";
+import ApplicationFacts, { describeFunds } from "./ApplicationFacts";
+import DenialNotice from "./DenialNotice";
+import DenialSheet from "./DenialSheet";
 
+/** Both decisions are confirmed by name, because the next applicant's buttons move to where these were. */
 function ApplicantCard({ application, now }) {
-  const { id: buyerId, round, submittedAt } = application;
+  const { id: buyerId, round, submittedAt, earlierDenial } = application;
   const { isOnline } = useConnectivity();
   const buyer = usePerson(buyerId);
   const decision = useDecideBuyer();
-  const [denying, setDenying] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
   const name = buyer?.name ?? "This buyer";
+  const isDisabled = !isOnline || !buyer;
 
-  async function decide(verdict) {
+  async function decideBuyer(verdict) {
     const result = await decision.run({ buyerId, round, ...verdict });
     if (result.status === "succeeded")
       announce(`${name} is ${verdict.status}.`);
     return result;
+  }
+
+  function handleClose() {
+    decision.clearError();
+    setOpenSheet(null);
+  }
+
+  async function handleApprove() {
+    const { status } = await decideBuyer({ status: "approved" });
+    if (status === "succeeded") handleClose();
   }
 
   return (
@@ -36,47 +47,45 @@ function ApplicantCard({ application, now }) {
         person={buyer}
         detail={`${round > 1 ? "Applied again" : "Applied"} ${displayAgo(submittedAt, now)}`}
       />
+      <DenialNotice denial={earlierDenial} now={now} />
       <Divider />
       <ApplicationFacts application={application} />
-      {!denying && <Notice tone="danger" text={decision.error?.message} />}
       <Row>
         <PillButton
           label="Deny"
           spokenLabel={`Deny ${name}`}
           kind="dangerOutline"
           grow
-          disabled={!isOnline}
-          onPress={() => setDenying(true)}
+          disabled={isDisabled}
+          onPress={() => setOpenSheet("deny")}
         />
         <PillButton
           label="Approve"
           spokenLabel={`Approve ${name}`}
           grow
-          disabled={!isOnline}
-          busy={decision.busy && !denying}
-          onPress={() => decide({ status: "approved" })}
+          disabled={isDisabled}
+          onPress={() => setOpenSheet("approve")}
         />
       </Row>
-      {denying && (
-        <FormSheet
-          title={`Deny ${name}?`}
-          schema={explanationSchema}
-          values={{ explanation: "" }}
-          submitLabel="Deny with this reason"
-          kind="danger"
+      {openSheet === "approve" && (
+        <ConfirmSheet
+          title={`Approve ${name}?`}
+          text={`${describeFunds(application)}. They’ll see every live deal, and can book showings and make offers.`}
+          confirmLabel="Approve this buyer"
+          kind="solid"
           task={decision}
-          onSubmit={(why) => decide({ status: "denied", ...why })}
-          onClose={() => setDenying(false)}
-        >
-          <TextField
-            name="explanation"
-            label="Reason"
-            hint="Say what would get them approved. They can apply again."
-            multiline
-            tall
-            autoFocus
-          />
-        </FormSheet>
+          onConfirm={handleApprove}
+          onClose={handleClose}
+        />
+      )}
+      {openSheet === "deny" && (
+        <DenialSheet
+          title={`Deny ${name}?`}
+          submitLabel="Deny with this reason"
+          task={decision}
+          onSubmit={(values) => decideBuyer({ status: "denied", ...values })}
+          onClose={handleClose}
+        />
       )}
     </Card>
   );

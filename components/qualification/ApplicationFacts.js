@@ -6,6 +6,10 @@ import DocumentRow from "../media/DocumentRow";
 export const documentsOf = ({ documentKeys, documentNames }) =>
   documentKeys.map((key, at) => ({ key, name: documentNames[at] }));
 
+/** "Cash, up to $250,000" */
+export const describeFunds = ({ fundsType, maxPurchase }) =>
+  `${FUNDS_TYPES[fundsType].label}, up to ${formatDollars(maxPurchase)}`;
+
 function ApplicationFacts({ application }) {
   const { fundsType, maxPurchase, markets } = application;
   return (

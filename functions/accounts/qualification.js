@@ -9,15 +9,22 @@ import {
   throwIf,
 } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
+import { lapseBuyerOffers } from "../offers/accounts.js";
+import { readPendingOffers } from "../offers/offerStore.js";
+import {
+  cancelShowing,
+  readBuyerFutureShowings,
+} from "../showings/cancelShowing.js";
+import { listActiveReviewerIds } from "./reviewers.js";
 
-const draftPath = (uid) => `users/${uid}/applicationDrafts/${uid}`;
+const getDraftPath = (uid) => `users/${uid}/applicationDrafts/${uid}`;
 
 export const apply = {
   allowedRoles: ["buyer"],
   input: applicationSchema,
   reads: (input, uid) => ({
     earlier: `buyerQualifications/${uid}`,
-    draft: draftPath(uid),
+    draft: getDraftPath(uid),
   }),
   change(
     { db, tx, uid, now, input: { markets, documents, ...funds } },
@@ -38,6 +45,10 @@ export const apply = {
       documentNames: documents.map(({ name }) => name),
       // Kept so that deleting the account can erase these too.
       earlierDocumentKeys: [...new Set(mediaKeysIn([earlier, draft]))],
+      earlierDenial: earlier && {
+        explanation: earlier.explanation,
+        decidedAt: earlier.decidedAt,
+      },
       round: (earlier?.round ?? 0) + 1,
       submittedAt: new Date(now),
       decidedBy: null,
@@ -45,52 +56,91 @@ export const apply = {
       explanation: null,
     });
     tx.update(db.doc(`users/${uid}`), { buyerStatus: "pending" });
-    tx.delete(db.doc(draftPath(uid)));
+    tx.delete(db.doc(getDraftPath(uid)));
   },
 };
 
-const application = { buyerId: idField, round: z.number().int().min(1) };
+const APPLICATION_FIELDS = { buyerId: idField, round: z.number().int().min(1) };
+
+const readsApplication = ({ buyerId }) => ({
+  qualification: `buyerQualifications/${buyerId}`,
+  buyer: `users/${buyerId}`,
+});
+
+function requireApplicationStatus({ input }, qualification, expectedStatus) {
+  throwIf(!qualification, "not_found");
+  throwIf(
+    qualification.status !== expectedStatus ||
+      qualification.round !== input.round,
+    "application_decided",
+  );
+}
+
+function recordBuyerDecision(context, status, title) {
+  const { db, tx, uid, now } = context;
+  const { buyerId, explanation = null } = context.input;
+  tx.update(db.doc(`buyerQualifications/${buyerId}`), {
+    status,
+    explanation,
+    decidedBy: uid,
+    decidedAt: new Date(now),
+  });
+  tx.update(db.doc(`users/${buyerId}`), { buyerStatus: status });
+  notify(context, {
+    userId: buyerId,
+    kind: "qualification_decided",
+    title,
+    body:
+      status === "approved"
+        ? "Every live deal is now open to you."
+        : `${explanation}\nYou can apply again.`,
+  });
+}
+
+const DECISION_TITLES = {
+  approved: "You’re pre-qualified",
+  denied: "We couldn’t pre-qualify you yet",
+};
 
 export const decideBuyer = {
   allowedRoles: ["reviewer"],
   input: z.discriminatedUnion("status", [
-    z.strictObject({ ...application, status: z.literal("approved") }),
-    explanationSchema.extend({ ...application, status: z.literal("denied") }),
+    z.strictObject({ ...APPLICATION_FIELDS, status: z.literal("approved") }),
+    explanationSchema.extend({
+      ...APPLICATION_FIELDS,
+      status: z.literal("denied"),
+    }),
   ]),
-  reads: ({ buyerId }) => ({
-    qualification: `buyerQualifications/${buyerId}`,
-    buyer: `users/${buyerId}`,
-  }),
-  change(call, { qualification, buyer }) {
-    const { db, tx, uid, now } = call;
-    const { buyerId, round, status, explanation = null } = call.input;
-    throwIf(
-      !qualification || (status === "approved" && !isActive(buyer)),
-      "not_found",
+  reads: readsApplication,
+  change(context, { qualification, buyer }) {
+    const { status } = context.input;
+    throwIf(status === "approved" && !isActive(buyer), "not_found");
+    requireApplicationStatus(context, qualification, "pending");
+    recordBuyerDecision(context, status, DECISION_TITLES[status]);
+  },
+};
+
+/** Denies an approved buyer, cancels their showings and lapses their offers. */
+export const withdrawApproval = {
+  allowedRoles: ["reviewer"],
+  input: explanationSchema.extend(APPLICATION_FIELDS),
+  reads: readsApplication,
+  async change(context, { qualification }) {
+    const { buyerId } = context.input;
+    requireApplicationStatus(context, qualification, "approved");
+    const [showings, offers, reviewerIds] = await Promise.all([
+      readBuyerFutureShowings(context, buyerId),
+      readPendingOffers(context, "buyerId", buyerId),
+      listActiveReviewerIds({ db: context.db }),
+    ]);
+    for (const showing of showings) {
+      cancelShowing(context, showing, "The buyer is no longer pre-qualified.");
+    }
+    lapseBuyerOffers(context, offers, reviewerIds);
+    recordBuyerDecision(
+      context,
+      "denied",
+      "Your pre-qualification was withdrawn",
     );
-    throwIf(
-      qualification.status !== "pending" || qualification.round !== round,
-      "application_decided",
-    );
-    tx.update(db.doc(`buyerQualifications/${buyerId}`), {
-      status,
-      explanation,
-      decidedBy: uid,
-      decidedAt: new Date(now),
-    });
-    tx.update(db.doc(`users/${buyerId}`), { buyerStatus: status });
-    notify(call, {
-      userId: buyerId,
-      kind: "qualification_decided",
-      ...(status === "approved"
-        ? {
-            title: "You’re pre-qualified",
-            body: "Every live deal is now open to you.",
-          }
-        : {
-            title: "We couldn’t pre-qualify you yet",
-            body: `${explanation}\nYou can apply again.`,
-          }),
-    });
   },
 };

@@ -1,3 +1,15 @@
-export { activity, archive, moveClosingDate } from "./upkeep.js";
-export { markSold, markUnderContract, withdraw } from "./endings.js";
+export {
+  getReviewerContact,
+  makeOffer,
+  withdrawOffer,
+} from "../offers/offering.js";
+export { moveClosingDate } from "./closingDate.js";
+export { fileComplaint } from "./complaints.js";
+export {
+  markFellThrough,
+  markSold,
+  markUnderContract,
+  withdraw,
+} from "./endings.js";
 export { resubmit, revise, submit } from "./submitting.js";
+export { activity, archive } from "./upkeep.js";

@@ -1,12 +1,14 @@
 import { z } from "zod/v3";
 import { idField, MOVES, throwIf } from "@gablemark/domain";
 import { upsert } from "../lib/store.js";
+import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
 import {
   cancelShowing,
   readFutureShowings,
 } from "../showings/cancelShowing.js";
+import { updateSubmissionQuota } from "./submissionQuota.js";
 
-const WHY_SHOWINGS_END = {
+const SHOWING_CANCEL_REASONS = {
   revise: "The deal changed and is back in review.",
   withdraw: "The deal was withdrawn.",
   markUnderContract: "The deal went under contract.",
@@ -44,20 +46,24 @@ export function recordChange(call, deal, action, { changes, event, review }) {
   return position;
 }
 
-/** Makes one move of the lifecycle. It may read, so call it before the transaction's other writes. */
+/** Makes one lifecycle transition, with its effect on showings and offers. It may read, so call it before the transaction's other writes. */
 export async function moveDeal(
-  call,
+  context,
   deal,
   action,
   { changes, event, review } = {},
 ) {
   requireMove(deal, action);
-  const showings =
-    deal.status === "live" ? await readFutureShowings(call, deal.id) : [];
+  const [showings, offers] = await Promise.all([
+    deal.status === "live" ? readFutureShowings(context, deal.id) : [],
+    readAffectedOffers(context, deal, action, changes),
+  ]);
   for (const showing of showings) {
-    cancelShowing(call, showing, WHY_SHOWINGS_END[action]);
+    cancelShowing(context, showing, SHOWING_CANCEL_REASONS[action]);
   }
-  return recordChange(call, deal, action, {
+  transitionOffers(context, offers, action, deal);
+  updateSubmissionQuota(context, deal, action);
+  return recordChange(context, deal, action, {
     changes: { ...changes, status: MOVES[action].to },
     event,
     review,

@@ -16,6 +16,7 @@ import { timeZoneAt } from "../places/timeZone.js";
 import { buildQueueRow } from "../reviews/queueRow.js";
 import { indexDealForSearch } from "../reviews/search.js";
 import { readOpenWindows } from "../showings/availability.js";
+import { getClosingReminderTime } from "./closingDate.js";
 import { requireTimely } from "./datedRules.js";
 import {
   dealInput,
@@ -24,24 +25,26 @@ import {
   requireMove,
   requireVisible,
 } from "./moveDeal.js";
+import {
+  getSubmissionQuotaPath,
+  requireSubmissionQuota,
+} from "./submissionQuota.js";
 
 const readsForRound = (input) => ({
   ...readsDeal(input),
   settings: "settings/review",
 });
 
-const NO_TIMES = { timesEndAt: new Date(0) };
+const NO_TIMES_OR_ACCESS = { timesEndAt: new Date(0), accessInstructions: "" };
 
-const NEW_REVIEW = { ...NO_TIMES, accessInstructions: "" };
-
-/** Puts content in front of the reviewers, whichever move led there. */
+/** Puts content in front of the reviewers, whichever transition led there. */
 async function openRound(
-  call,
+  context,
   { deal, settings },
   action,
   { content, replies = {} },
 ) {
-  const { db, tx, uid, now } = call;
+  const { db, tx, uid, now } = context;
   throwIf(
     [...content.photos, ...content.documents].some(
       ({ key }) => mediaOwner(key) !== uid,
@@ -51,13 +54,16 @@ async function openRound(
   const round = deal.round + 1;
   const timeZone = await timeZoneAt(content);
   const wasLive = deal.reportVersion > 0;
-  const addressChanged = wasLive && deal.addressKey !== addressKey(content);
-  // Open windows suit a vacant house and fixed slots an occupied one, so neither survives a change.
-  const occupancyChanged = wasLive && deal.occupancy !== content.occupancy;
-  const clearsTimes = addressChanged || occupancyChanged;
-  const staleWindows = clearsTimes ? await readOpenWindows(call, deal.id) : [];
+  // Times and access instructions suit one house, either vacant or occupied.
+  const clearsTimes =
+    wasLive &&
+    (addressKey(deal) !== addressKey(content) ||
+      deal.occupancy !== content.occupancy);
+  const staleWindows = clearsTimes
+    ? await readOpenWindows(context, deal.id)
+    : [];
 
-  const result = await moveDeal(call, deal, action, {
+  const result = await moveDeal(context, deal, action, {
     changes: {
       ...getPublicFields(content),
       wholesalerId: uid,
@@ -76,13 +82,12 @@ async function openRound(
     },
     event: { content, replies },
     review: {
-      ...buildQueueRow(call, { deal, content, action, timeZone, settings }),
-      ...(round === 1 && NEW_REVIEW),
-      ...(clearsTimes && NO_TIMES),
-      ...(addressChanged && { accessInstructions: "" }),
+      ...buildQueueRow(context, { deal, content, action, timeZone, settings }),
+      ...((round === 1 || clearsTimes) && NO_TIMES_OR_ACCESS),
+      closingReminderAt: getClosingReminderTime({ ...content, timeZone }),
     },
   });
-  indexDealForSearch(call, deal, content);
+  indexDealForSearch(context, deal, content);
   staleWindows.forEach(({ id }) =>
     tx.delete(db.doc(`availabilityWindows/${id}`)),
   );
@@ -93,13 +98,16 @@ async function openRound(
 export const submit = {
   allowedRoles: [MOVES.submit.actor],
   input: dealInput({ content: dealContentSchema }),
-  reads: readsForRound,
-  change(call, docs) {
-    const { dealId, content } = call.input;
+  reads: (input, uid) => ({
+    ...readsForRound(input),
+    quota: getSubmissionQuotaPath(uid),
+  }),
+  change(context, docs) {
+    const { dealId, content } = context.input;
     // A draft lives under its owner until now, so there is no deal document yet.
     const deal = docs.deal ?? {
       id: dealId,
-      wholesalerId: call.uid,
+      wholesalerId: context.uid,
       status: "draft",
       round: 0,
       version: 0,
@@ -107,8 +115,9 @@ export const submit = {
     };
     requireVisible({ ...docs, deal });
     requireMove(deal, "submit");
-    requireTimely(call, content);
-    return openRound(call, { ...docs, deal }, "submit", { content });
+    requireSubmissionQuota(docs.quota);
+    requireTimely(context, content);
+    return openRound(context, { ...docs, deal }, "submit", { content });
   },
 };
 
@@ -124,18 +133,18 @@ export const resubmit = {
     ...readsForRound(input),
     submission: `deals/${input.dealId}/events/${input.version - 1}`,
   }),
-  change(call, docs) {
-    const { version, content, replies } = call.input;
+  change(context, docs) {
+    const { version, content, replies } = context.input;
     requireVisible(docs);
     requireMove(docs.deal, "resubmit");
     throwIf(docs.deal.version !== version, "deal_changed");
-    requireTimely(call, content);
+    requireTimely(context, content);
     const before = docs.submission.content;
     throwIf(
       !diffContent(before, content).any && Object.keys(replies).length === 0,
       "nothing_changed",
     );
-    return openRound(call, docs, "resubmit", { content, replies });
+    return openRound(context, docs, "resubmit", { content, replies });
   },
 };
 
@@ -146,8 +155,8 @@ export const revise = {
     occupancy: DEAL_FIELDS.occupancy,
   }),
   reads: readsForRound,
-  async change(call, docs) {
-    const { dealId, askingPrice, occupancy } = call.input;
+  async change(context, docs) {
+    const { dealId, askingPrice, occupancy } = context.input;
     const { deal } = docs;
     requireVisible(docs);
     requireMove(deal, "revise");
@@ -156,7 +165,7 @@ export const revise = {
       "nothing_changed",
     );
     const { content: before } = await readPath(
-      call,
+      context,
       `deals/${dealId}/events/${deal.submissionVersion}`,
     );
     const content = {
@@ -165,6 +174,6 @@ export const revise = {
       occupancy,
       closingDate: deal.closingDate,
     };
-    return openRound(call, docs, "revise", { content });
+    return openRound(context, docs, "revise", { content });
   },
 };

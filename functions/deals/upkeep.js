@@ -1,31 +1,9 @@
 import { z } from "zod/v3";
-import { dayField, throwIf } from "@gablemark/domain";
+import { rankOffers, throwIf } from "@gablemark/domain";
 import { countOf } from "../lib/store.js";
+import { readPendingOffers } from "../offers/offerStore.js";
 import { futureShowings } from "../showings/cancelShowing.js";
-import { requireTimely } from "./datedRules.js";
-import {
-  dealInput,
-  readsDeal,
-  recordChange,
-  requireVisible,
-} from "./moveDeal.js";
-
-export const moveClosingDate = {
-  allowedRoles: ["wholesaler"],
-  input: dealInput({ closingDate: dayField }),
-  reads: readsDeal,
-  change(call, docs) {
-    const moved = { closingDate: call.input.closingDate };
-    requireVisible(docs);
-    throwIf(docs.deal.status !== "live", "wrong_status");
-    requireTimely(call, moved);
-    return recordChange(call, docs.deal, "moveClosingDate", {
-      changes: moved,
-      event: moved,
-      review: moved,
-    });
-  },
-};
+import { dealInput, readsDeal, requireVisible } from "./moveDeal.js";
 
 export const archive = {
   allowedRoles: ["wholesaler"],
@@ -38,26 +16,36 @@ export const archive = {
   },
 };
 
-/** Counts only: a wholesaler may not read who viewed or booked. */
+/** Counts and amounts only: a wholesaler may not read who viewed, booked or offered. */
 export const activity = {
   allowedRoles: ["wholesaler", "reviewer"],
   input: dealInput(),
   reads: readsDeal,
-  async run(call, docs) {
+  async run(context, docs) {
     requireVisible(docs);
-    const about = (collection) =>
-      call.db.collection(collection).where("dealId", "==", docs.deal.id);
-    const [reportViews, bookings, upcoming] = await Promise.all(
-      [
-        about("reportViews"),
-        about("showings").where("status", "in", [
+    const dealId = docs.deal.id;
+    const queryByDeal = (collection) =>
+      context.db.collection(collection).where("dealId", "==", dealId);
+    const [reportViews, bookings, upcoming, offers] = await Promise.all([
+      countOf(queryByDeal("reportViews")),
+      countOf(
+        queryByDeal("showings").where("status", "in", [
           "booked",
           "completed",
           "no_show",
         ]),
-        futureShowings(call, docs.deal.id),
-      ].map(countOf),
-    );
-    return { reportViews, bookings, upcoming };
+      ),
+      countOf(futureShowings(context, dealId)),
+      readPendingOffers(context, "dealId", dealId),
+    ]);
+    return {
+      reportViews,
+      bookings,
+      upcoming,
+      offers: rankOffers(offers).map(({ amount, closingDate }) => ({
+        amount,
+        closingDate,
+      })),
+    };
   },
 };

@@ -102,6 +102,24 @@ export const USUAL_ASSUMPTIONS = {
   },
 };
 
+/** Like `safeParse`. With nothing borrowed, the interest rate is ignored and may be blank. */
+export function parseFlipAssumptions(values) {
+  const { borrowedPercent } = flipAssumptionsSchema.shape;
+  const isCash = borrowedPercent.safeParse(values.borrowedPercent).data === 0;
+  return flipAssumptionsSchema.safeParse(
+    isCash ? { ...values, ratePercent: "0" } : values,
+  );
+}
+
+/** Like `safeParse`. With 100% down, the loan's rate and years are ignored and may be blank. */
+export function parseRentalAssumptions(values) {
+  const { downPercent } = rentalAssumptionsSchema.shape;
+  const isCash = downPercent.safeParse(values.downPercent).data === 100;
+  return rentalAssumptionsSchema.safeParse(
+    isCash ? { ...values, ratePercent: "0", years: "1" } : values,
+  );
+}
+
 /** A flip on a deal's assessed figures, with an interest-only loan. */
 export function workFlip(deal, assumptions) {
   const { assessedArv: arv, askingPrice: price, totalRepairs: repairs } = deal;

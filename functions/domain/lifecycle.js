@@ -8,6 +8,22 @@ export const DEAL_STATUSES = {
   withdrawn: { label: "Withdrawn" },
 };
 
+/** What lists and chips show. "Fell through" is not a status: such a deal stays under_contract. */
+export const DISPLAY_STATUSES = {
+  ...DEAL_STATUSES,
+  fell_through: { label: "Fell through" },
+};
+
+/** A key of DISPLAY_STATUSES, for a deal or its review row. */
+export const getDisplayStatus = ({ status, fellThrough }) =>
+  fellThrough ? "fell_through" : status;
+
+export const hasStandingContract = (deal) =>
+  getDisplayStatus(deal) === "under_contract";
+
+/** For each account. Later rounds don't count, since a reviewer has asked for them. */
+export const MAX_WAITING_SUBMISSIONS = 25;
+
 /** The server's checks and the buttons on screen both come from this table. */
 export const MOVES = {
   submit: { actor: "wholesaler", from: ["draft"], to: "submitted" },

@@ -1,7 +1,6 @@
 import {
-  daysBetween,
-  describeClosing,
   formatDollars,
+  getDisplayStatus,
   hasReadReport,
   joinSentences,
   LEAD_PAINT_BANNED,
@@ -17,18 +16,20 @@ import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import Section from "../../components/common/Section";
 import { Row } from "../../components/common/Stack";
+import ClosingChip from "../../components/deals/ClosingChip";
+import ComplaintButton from "../../components/deals/ComplaintButton";
 import DealSpread from "../../components/deals/DealSpread";
 import PropertySections from "../../components/deals/PropertySections";
+import StatusChip from "../../components/deals/StatusChip";
 import ListingScreen from "../../components/feed/ListingScreen";
 import ScheduleFooter from "../../components/feed/ScheduleFooter";
 import Screen from "../../components/layout/Screen";
 import PhotoMosaic from "../../components/media/PhotoMosaic";
+import OwnOfferRow from "../../components/offers/OwnOfferRow";
 import { useDeal } from "../../hooks/useDeal";
+import { useOwnOffer } from "../../hooks/useOffers";
 import { useReportView } from "../../hooks/useReportView";
-import useToday from "../../hooks/useToday";
 import { displayPlace, displaySize } from "../../utils/deals";
-
-const CLOSING_SOON_DAYS = 7;
 
 const noticesFor = ({ yearBuilt }) =>
   joinSentences(
@@ -57,9 +58,9 @@ function AsIsFigures({ deal: { asIsValue, askingPrice } }) {
 
 function DealViewScreen({ navigation, route }) {
   const { dealId } = route.params;
-  const today = useToday();
+  const offer = useOwnOffer(dealId).data;
   const reportView = useReportView(dealId).data;
-  const open = (screen) => () => navigation.navigate(screen, { dealId });
+  const openScreen = (screen) => navigation.navigate(screen, { dealId });
 
   return (
     <ListingScreen queryResult={useDeal(dealId)} title="Deal">
@@ -70,7 +71,7 @@ function DealViewScreen({ navigation, route }) {
             lead
             title={deal.address}
             subtitle={displayPlace(deal)}
-            footer={<ScheduleFooter dealId={dealId} hasRead={hasRead} />}
+            footer={<ScheduleFooter deal={deal} hasRead={hasRead} />}
           >
             <PhotoMosaic tall photos={photosOf(deal)} />
             <Card>
@@ -85,18 +86,13 @@ function DealViewScreen({ navigation, route }) {
                   tone={deal.spread < 0 ? "danger" : "good"}
                 />
                 <Chip label={OCCUPANCIES[deal.occupancy].label} />
-                {deal.closingDate && (
-                  <Chip
-                    label={describeClosing(deal.closingDate, today)}
-                    tone={
-                      daysBetween(today, deal.closingDate) <= CLOSING_SOON_DAYS
-                        ? "caution"
-                        : "neutral"
-                    }
-                  />
+                <ClosingChip deal={deal} />
+                {deal.status !== "live" && (
+                  <StatusChip status={getDisplayStatus(deal)} />
                 )}
               </Row>
             </Card>
+            {offer && <OwnOfferRow offer={offer} />}
             <Section title="Damage Report">
               <Card>
                 <Figures
@@ -122,7 +118,7 @@ function DealViewScreen({ navigation, route }) {
                   label="Open the Damage Report"
                   icon="document-text-outline"
                   kind={hasRead ? "outline" : "solid"}
-                  onPress={open("DamageReport")}
+                  onPress={() => openScreen("DamageReport")}
                 />
               </Card>
             </Section>
@@ -132,13 +128,14 @@ function DealViewScreen({ navigation, route }) {
                   label="Run the numbers"
                   icon="calculator-outline"
                   kind="outline"
-                  onPress={open("RunNumbers")}
+                  onPress={() => openScreen("RunNumbers")}
                 />
               </DealSpread>
             </Section>
             <PropertySections deal={deal} />
             <Section title="Before you buy">
               <AppText variant="caption">{noticesFor(deal)}</AppText>
+              {deal.status === "live" && <ComplaintButton dealId={dealId} />}
             </Section>
           </Screen>
         );

@@ -1,6 +1,12 @@
 import { useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
-import { asTyped } from "@gablemark/domain";
+import {
+  asTyped,
+  formatDollars,
+  isOfferPending,
+  typedOfferAmountField,
+  wasOfferChosen,
+} from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import CapsuleSwitch from "../../components/common/CapsuleSwitch";
 import Card from "../../components/common/Card";
@@ -15,6 +21,7 @@ import Footer from "../../components/layout/Footer";
 import Screen from "../../components/layout/Screen";
 import useAssumptions from "../../hooks/useAssumptions";
 import { useDeal } from "../../hooks/useDeal";
+import { useOwnOffer } from "../../hooks/useOffers";
 import { optionsOf } from "../../utils/deals";
 
 const TITLE = "Run the numbers";
@@ -41,19 +48,28 @@ function ResultFooter({ outcome, needsRent }) {
   );
 }
 
-function Worksheet({ deal, assumptions, onAssumptionsChange }) {
+function Worksheet({ deal, defaultPrice, assumptions, onAssumptionsChange }) {
   const [strategyName, setStrategyName] = useState("flip");
-  const { schema, explain, rows, workingTitle } = STRATEGIES[strategyName];
+  const { schema, parse, explain, rows, workingTitle } =
+    STRATEGIES[strategyName];
   const listedRent = asTyped(deal.monthlyRent);
   const form = useForm({
     defaultValues: {
       ...assumptions,
+      price: null,
       rental: { ...assumptions.rental, monthlyRent: listedRent },
     },
   });
-  const values = useWatch({ control: form.control })[strategyName];
-  const { data, error } = schema.safeParse(values);
-  const outcome = data && explain(deal, data);
+  const { price: priceText, [strategyName]: values } = useWatch({
+    control: form.control,
+  });
+  const defaultPriceText = asTyped(defaultPrice);
+  const price = typedOfferAmountField.safeParse(priceText ?? defaultPriceText);
+  const { data, error } = parse(values);
+  const outcome =
+    data && price.success
+      ? explain({ ...deal, askingPrice: price.data }, data)
+      : null;
   const needsRent = values.monthlyRent === "";
 
   /** The rent belongs to this deal, and invalid text would block the next one, so neither is stored. */
@@ -100,6 +116,13 @@ function Worksheet({ deal, assumptions, onAssumptionsChange }) {
           onChange={setStrategyName}
         />
         <FormProvider {...form}>
+          <MoneyField
+            name="price"
+            label="Your price"
+            shownValue={defaultPriceText}
+            hint={`The asking price is ${formatDollars(deal.askingPrice)}.`}
+            error={price.error?.issues[0].message}
+          />
           {rows.map((fields) => (
             <Row key={fields[0].name} gap="md" align="flex-start">
               {fields.map(renderField)}
@@ -107,7 +130,7 @@ function Worksheet({ deal, assumptions, onAssumptionsChange }) {
           ))}
         </FormProvider>
         <AppText variant="caption">
-          We remember these for your next deal, except the rent.
+          We remember these for your next deal, except the price and the rent.
         </AppText>
       </Card>
       {outcome && (
@@ -122,13 +145,20 @@ function Worksheet({ deal, assumptions, onAssumptionsChange }) {
 }
 
 function RunNumbersScreen({ route }) {
+  const { dealId, price } = route.params;
   const [assumptions, setAssumptions] = useAssumptions();
+  const offer = useOwnOffer(dealId).data;
+  const offerAmount =
+    isOfferPending(offer) || wasOfferChosen(offer) ? offer.amount : null;
+  // A link gives `price` as text.
+  const linkedPrice = typedOfferAmountField.safeParse(String(price)).data;
   return (
-    <ListingScreen queryResult={useDeal(route.params.dealId)} title={TITLE}>
+    <ListingScreen queryResult={useDeal(dealId)} title={TITLE}>
       {(deal) =>
         assumptions ? (
           <Worksheet
             deal={deal}
+            defaultPrice={linkedPrice ?? offerAmount ?? deal.askingPrice}
             assumptions={assumptions}
             onAssumptionsChange={setAssumptions}
           />

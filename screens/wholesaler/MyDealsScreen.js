@@ -1,15 +1,19 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import { formatCount } from "@gablemark/domain";
+import {
+  formatCount,
+  getDisplayStatus,
+  needsNewClosingDate,
+} from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
-import Figures from "../../components/common/Figures";
 import Intro from "../../components/common/Intro";
 import ListRow from "../../components/common/ListRow";
 import PillButton from "../../components/common/PillButton";
 import RowGroup from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
 import TextButton from "../../components/common/TextButton";
+import CountFilter from "../../components/deals/CountFilter";
 import DraftRow from "../../components/deals/DraftRow";
 import MyDealRow from "../../components/deals/MyDealRow";
 import ListScreen from "../../components/layout/ListScreen";
@@ -19,13 +23,16 @@ import {
   useDealsToFix,
   useOwnDealCounts,
   useOwnDeals,
+  useOwnDealsByStatus,
 } from "../../hooks/useOwnDeals";
 
 const GROUPS = {
   "In review": ["submitted"],
   "On the market": ["live", "under_contract"],
-  Closed: ["sold", "withdrawn"],
+  Closed: ["sold", "withdrawn", "fell_through"],
 };
+
+const FILTER_LABELS = { submitted: "In review", live: "Live", sold: "Sold" };
 
 function FirstDeal() {
   return (
@@ -54,27 +61,42 @@ function FirstDeal() {
   );
 }
 
-function Overview({ counts, dealsToFix, onOpen }) {
-  const [firstToFix] = dealsToFix;
-  const toFixCount = Math.max(counts?.toFix ?? 0, dealsToFix.length);
+/** The lead card's headline, and the deal that its button opens. */
+function findNextTask({ dealsToFix, toFixCount, closingDeals }) {
+  if (dealsToFix.length > 0)
+    return {
+      title: `${formatCount(toFixCount, "deal needs", "deals need")} changes`,
+      buttonLabel: "See the advice",
+      deal: dealsToFix[0],
+    };
+  if (closingDeals.length > 0)
+    return {
+      title: `${formatCount(closingDeals.length, "contract is", "contracts are")} running out`,
+      buttonLabel: "Check the closing date",
+      deal: closingDeals[0],
+    };
+  return { title: "Nothing needs you now" };
+}
+
+function Overview({ task, counts, statusFilter, onFilterChange, onOpen }) {
   return (
     <Card>
-      <Intro
-        title={
-          firstToFix
-            ? `${formatCount(toFixCount, "deal needs", "deals need")} changes`
-            : "Nothing needs you now"
-        }
+      <Intro title={task.title} />
+      <CountFilter
+        label="Show only"
+        options={Object.entries(FILTER_LABELS).map(([status, label]) => ({
+          value: status,
+          label,
+          count: counts?.[status],
+        }))}
+        value={statusFilter}
+        onChange={onFilterChange}
       />
-      <Figures
-        figures={[
-          { label: "In review", value: counts?.submitted ?? "–" },
-          { label: "Live", value: counts?.live ?? "–" },
-          { label: "Sold", value: counts?.sold ?? "–" },
-        ]}
-      />
-      {firstToFix && (
-        <PillButton label="See the advice" onPress={() => onOpen(firstToFix)} />
+      {task.deal && (
+        <PillButton
+          label={task.buttonLabel}
+          onPress={() => onOpen(task.deal)}
+        />
       )}
     </Card>
   );
@@ -83,6 +105,8 @@ function Overview({ counts, dealsToFix, onOpen }) {
 function MyDealsScreen({ navigation }) {
   const now = useNow();
   const [showsArchive, setShowsArchive] = useState(false);
+  const [statusFilter, setStatusFilter] = useState(null);
+  const filtered = useOwnDealsByStatus(statusFilter);
   const latest = useOwnDeals();
   // Asked for separately, so that an old rejection can't fall off the first page.
   const rejected = useDealsToFix();
@@ -106,42 +130,63 @@ function MyDealsScreen({ navigation }) {
     navigation.navigate("DealDetail", { dealId: id });
   const handleDraft = (dealId) => navigation.navigate("NewDeal", { dealId });
 
+  const task = findNextTask({
+    dealsToFix: toFix,
+    toFixCount: Math.max(counts?.toFix ?? 0, toFix.length),
+    closingDeals: deals.filter((deal) => needsNewClosingDate(deal, now)),
+  });
+
+  const fullListProps = {
+    queryResult: {
+      ...latest,
+      loadMore: () => [latest, rejected].forEach((list) => list.loadMore()),
+    },
+    sections: [
+      { title: "Needs your attention", rows: toFix },
+      { title: "Drafts", rows: drafts },
+      ...Object.entries(GROUPS).map(([title, statuses]) => ({
+        title,
+        rows: deals.filter((deal) => statuses.includes(getDisplayStatus(deal))),
+      })),
+      { title: "Archived", rows: showsArchive ? archived : [] },
+    ],
+    empty: deals.length === 0 && <FirstDeal />,
+    after: archived.length > 0 && (
+      <TextButton
+        centered
+        label={
+          showsArchive ? "Hide archived" : `Show ${archived.length} archived`
+        }
+        onPress={() => setShowsArchive(!showsArchive)}
+      />
+    ),
+  };
+
+  const filteredListProps = {
+    queryResult: filtered,
+    sections: [
+      { title: FILTER_LABELS[statusFilter], rows: filtered.data ?? [] },
+    ],
+    empty: <EmptyState icon="home-outline" title="None right now" />,
+    after: (
+      <TextButton
+        centered
+        label="Show all deals"
+        onPress={() => setStatusFilter(null)}
+      />
+    ),
+  };
+
   return (
     <ListScreen
       home
       title="My Deals"
-      queryResult={{
-        ...latest,
-        loadMore: () => [latest, rejected].forEach((list) => list.loadMore()),
-      }}
-      sections={[
-        { title: "Needs your attention", rows: toFix },
-        { title: "Drafts", rows: drafts },
-        ...Object.entries(GROUPS).map(([title, statuses]) => ({
-          title,
-          rows: deals.filter(({ status }) => statuses.includes(status)),
-        })),
-        { title: "Archived", rows: showsArchive ? archived : [] },
-      ]}
+      {...(statusFilter ? filteredListProps : fullListProps)}
       renderRow={(row) =>
         row.status ? (
           <MyDealRow deal={row} now={now} onPress={() => handleOpen(row)} />
         ) : (
           <DraftRow draft={row} now={now} onPress={() => handleDraft(row.id)} />
-        )
-      }
-      empty={deals.length === 0 && <FirstDeal />}
-      after={
-        archived.length > 0 && (
-          <TextButton
-            centered
-            label={
-              showsArchive
-                ? "Hide archived"
-                : `Show ${archived.length} archived`
-            }
-            onPress={() => setShowsArchive(!showsArchive)}
-          />
         )
       }
       lead={deals.length > 0 || drafts.length === 0}
@@ -154,7 +199,13 @@ function MyDealsScreen({ navigation }) {
       }
     >
       {deals.length > 0 && (
-        <Overview counts={counts} dealsToFix={toFix} onOpen={handleOpen} />
+        <Overview
+          task={task}
+          counts={counts}
+          statusFilter={statusFilter}
+          onFilterChange={setStatusFilter}
+          onOpen={handleOpen}
+        />
       )}
     </ListScreen>
   );

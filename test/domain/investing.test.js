@@ -2,6 +2,8 @@ import {
   flipAssumptionsSchema,
   flipProfit,
   monthlyPayment,
+  parseFlipAssumptions,
+  parseRentalAssumptions,
   rentalAssumptionsSchema,
   rentalReturn,
   USUAL_ASSUMPTIONS,
@@ -146,5 +148,39 @@ describe("workRental", () => {
 
   test("accepts a rate quoted in eighths of a percent", () => {
     expect(parseAssumptions({ ratePercent: "6.875" }).ratePercent).toBe(6.875);
+  });
+});
+
+describe("a cash purchase", () => {
+  const rental = {
+    ...USUAL_ASSUMPTIONS.rental,
+    monthlyRent: "1,250",
+    years: "",
+  };
+
+  test("of a rental needs neither the loan's years nor its rate", () => {
+    const { data } = parseRentalAssumptions({
+      ...rental,
+      downPercent: "100%",
+      ratePercent: "",
+    });
+    expect(workRental(DEAL, data)).toMatchObject({
+      loanPayments: 0,
+      cashFlow: 7_800,
+    });
+  });
+
+  test("is the only rental that needs no years", () => {
+    expect(parseRentalAssumptions(rental).error.issues).toMatchObject([
+      { path: ["years"] },
+    ]);
+  });
+
+  test("of a flip needs no rate", () => {
+    const { data } = parseFlipAssumptions({
+      ...USUAL_ASSUMPTIONS.flip,
+      ratePercent: "",
+    });
+    expect(workFlip(DEAL, data).financingCosts).toBe(0);
   });
 });

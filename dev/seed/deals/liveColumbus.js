@@ -39,6 +39,26 @@ export const LIVE_COLUMBUS_DEALS = [
       [20, "bookShowing", { buyer: "Jordan", dayOffset: 2, hour: 10.5 }],
       [12, "bookShowing", { buyer: "Alicia", dayOffset: 1, hour: 11 }],
       [8, "bookShowing", { buyer: "Elias", dayOffset: 1, hour: 14 }],
+      [
+        6,
+        "makeOffer",
+        {
+          buyer: "Grant",
+          amount: 123_500,
+          closesInDays: 10,
+          note: "The roof is worse than I hoped, but I can close fast.",
+        },
+      ],
+      [
+        3,
+        "makeOffer",
+        {
+          buyer: "Alicia",
+          amount: 126_000,
+          closesInDays: 21,
+          note: "Subject to tomorrow’s showing.",
+        },
+      ],
     ],
   },
   {
@@ -72,6 +92,15 @@ export const LIVE_COLUMBUS_DEALS = [
     history: [
       ...buildLiveHistory(76, 16),
       [40, "bookShowing", { buyer: "Chloe", dayOffset: 3, hour: 14 }],
+      [
+        36,
+        "fileComplaint",
+        {
+          buyer: "Ben",
+          reason: "inaccurate",
+          text: "One tenant told me that her lease runs until August.",
+        },
+      ],
     ],
   },
   {

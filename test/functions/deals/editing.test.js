@@ -197,6 +197,7 @@ describe("a live deal", () => {
       reportViews: 2,
       bookings: 1,
       upcoming: 1,
+      offers: [],
     });
   });
 });

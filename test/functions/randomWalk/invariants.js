@@ -1,6 +1,29 @@
-import { MOVES, sum } from "@gablemark/domain";
+import {
+  getDisplayStatus,
+  isAfterClosing,
+  isApprovedBuyer,
+  isOfferPending,
+  MOVES,
+  sum,
+  wasOfferChosen,
+} from "@gablemark/domain";
 
 const DECISION_KINDS = { accept: "deal_accepted", reject: "deal_rejected" };
+
+/** The events that are not transitions, each with the status that it needs and keeps. */
+const STATUS_BY_EVENT = {
+  correctReport: "live",
+  moveClosingDate: "live",
+  markFellThrough: "under_contract",
+};
+
+const DEAL_STATUSES_BY_OFFER_STATUS = {
+  open: ["live"],
+  paused: ["submitted", "rejected"],
+  chosen: ["under_contract"],
+  sold: ["sold"],
+  fell_through: ["fell_through"],
+};
 
 const findById = (documents, id) =>
   documents.find((document) => document.id === id);
@@ -24,10 +47,10 @@ function replaysToStatus(deal, state) {
   const events = filterByDeal(state.events, deal.id);
   let status = "draft";
   for (const { action } of events) {
-    // Corrections and closing-date changes aren't lifecycle moves, and need a live deal.
-    const move = MOVES[action] ?? { from: ["live"], to: "live" };
-    if (!move.from.includes(status)) return false;
-    status = move.to;
+    const keptStatus = STATUS_BY_EVENT[action];
+    const transition = MOVES[action] ?? { from: [keptStatus], to: keptStatus };
+    if (!transition.from.includes(status)) return false;
+    status = transition.to;
   }
   return status === deal.status && events.length === deal.version;
 }
@@ -40,6 +63,26 @@ function hasOneNotificationPerDecision(deal, state) {
       events.filter((event) => event.action === action).length ===
       notifications.filter((notification) => notification.kind === kind).length,
   );
+}
+
+function hasSalePriceOfChosenOffer(deal, state) {
+  const offers = filterByDeal(state.offers, deal.id).filter(wasOfferChosen);
+  return offers.length <= 1 && deal.salePrice === (offers[0]?.amount ?? null);
+}
+
+function hidesBuyerFromWholesaler({ dealId, buyerId, wholesalerId }, state) {
+  const readableDocuments = [
+    findById(state.deals, dealId),
+    filterByDeal(state.events, dealId),
+    state.notifications.filter(({ userId }) => userId === wholesalerId),
+  ];
+  return !JSON.stringify(readableDocuments).includes(buyerId);
+}
+
+function isInQuotaWhileWaiting(deal, state) {
+  const quota = findById(state.submissionQuotas, deal.wholesalerId);
+  const isWaiting = deal.status === "submitted" && deal.round === 1;
+  return Boolean(quota.dealIds[deal.id]) === isWaiting;
 }
 
 /** `isValid` must hold for every document that `select` returns. */
@@ -70,6 +113,44 @@ const INVARIANTS = [
     isValid: hasOneNotificationPerDecision,
   },
   {
+    name: "the quota holds exactly the waiting first submissions",
+    select: (state) => state.deals,
+    isValid: isInQuotaWhileWaiting,
+  },
+  {
+    name: "an offer's status agrees with its deal's",
+    select: (state) =>
+      state.offers.filter(
+        ({ status }) => status in DEAL_STATUSES_BY_OFFER_STATUS,
+      ),
+    isValid: (offer, state) =>
+      DEAL_STATUSES_BY_OFFER_STATUS[offer.status].includes(
+        getDisplayStatus(findById(state.deals, offer.dealId)),
+      ),
+  },
+  {
+    name: "a pending offer's buyer is approved",
+    select: (state) => state.offers.filter(isOfferPending),
+    isValid: (offer, state) =>
+      isApprovedBuyer(findById(state.users, offer.buyerId)),
+  },
+  {
+    name: "the sale price is the amount of the one chosen offer",
+    select: (state) => state.deals,
+    isValid: hasSalePriceOfChosenOffer,
+  },
+  {
+    name: "the wholesaler can't read who made an offer",
+    select: (state) => state.offers,
+    isValid: hidesBuyerFromWholesaler,
+  },
+  {
+    name: "a future booking is no later than the closing date",
+    select: listFutureBookings,
+    isValid: (showing, state) =>
+      !isAfterClosing(findById(state.deals, showing.dealId), showing.start),
+  },
+  {
     name: "no two bookings overlap",
     select: listStanding,
     isValid: (showing, state) =>
@@ -95,10 +176,10 @@ const INVARIANTS = [
       ),
   },
   {
-    name: "a future booking's buyer isn't deleted",
+    name: "a future booking's buyer is approved",
     select: listFutureBookings,
     isValid: (showing, state) =>
-      !findById(state.users, showing.buyerId).deletedAt,
+      isApprovedBuyer(findById(state.users, showing.buyerId)),
   },
   {
     name: "a buyer holds at most two showings of a deal",

@@ -12,7 +12,7 @@ const MAX_WALK_LENGTH = 200;
 const CONCURRENT_ACTIONS = 4;
 const WALK_TIMEOUT_MS = 1_800_000;
 const USER_COUNTS = { reviewer: 2, wholesaler: 2, buyer: 3 };
-const SETUP_STEPS = ["submit", "accept", "addTimes", "book"];
+const SETUP_STEPS = ["submit", "accept", "addTimes", "book", "makeOffer"];
 
 // The emulator takes seconds to resolve a lock conflict, so the actions are
 // divided among independent walks that run at the same time.

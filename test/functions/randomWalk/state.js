@@ -8,6 +8,8 @@ const COLLECTIONS = [
   "availabilityWindows",
   "showings",
   "bookedSlots",
+  "offers",
+  "submissionQuotas",
   "notifications",
   "users",
 ];

@@ -1,4 +1,10 @@
-import { plusDays, SLOT, utcDay } from "@gablemark/domain";
+import {
+  hasStandingContract,
+  isOfferPending,
+  plusDays,
+  SLOT,
+  utcDay,
+} from "@gablemark/domain";
 import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import {
   acceptDeal,
@@ -6,9 +12,11 @@ import {
   bookShowing,
   buildReport,
   buildSlotInput,
+  chooseOffer,
   createApprovedBuyer,
   createUser,
   getOwner,
+  makeOffer,
   rejectDeal,
   resubmitDeal,
   submitDeal,
@@ -20,6 +28,7 @@ const MAX_OPEN_DEALS = 3;
 const listUsers = (state, role) =>
   state.users
     .filter((user) => user.role === role && !user.deletedAt)
+    .filter(({ buyerStatus }) => buyerStatus !== "denied")
     .map(({ id }) => ({ uid: id }));
 
 const pickUser = ({ random, state }, role) =>
@@ -147,17 +156,55 @@ export const STEPS = {
     selectTargets: selectDeals("submitted", "live"),
     run: (walk, deal) => callAsOwner(walk, deal, "deals.withdraw"),
   },
-  markUnderContract: {
+  makeOffer: {
+    weight: 16,
+    selectTargets: selectDeals("live"),
+    run: (walk, deal) =>
+      makeOffer(walk.server, pickUser(walk, "buyer"), deal, {
+        amount: pickDollars(walk, 60_000, 200_000),
+        closingDate: utcDay(walk.server.now),
+      }),
+  },
+  withdrawOffer: {
+    weight: 3,
+    selectTargets: (state) => state.offers.filter(isOfferPending),
+    run: ({ server }, { buyerId, dealId }) =>
+      server.callAction({ uid: buyerId }, "deals.withdrawOffer", { dealId }),
+  },
+  moveClosingDate: {
     weight: 2,
     selectTargets: selectDeals("live"),
     run: (walk, deal) =>
-      callAsReviewer(walk, "deals.markUnderContract", { dealId: deal.id }),
+      callAsOwner(walk, deal, "deals.moveClosingDate", {
+        closingDate: plusDays(
+          utcDay(walk.server.now),
+          walk.random.pick([2, 9]),
+        ),
+        bookings: walk.random.pick([0, 8]),
+      }),
   },
-  markSold: {
-    weight: 2,
-    selectTargets: selectDeals("under_contract"),
+  markUnderContract: {
+    weight: 3,
+    selectTargets: selectDeals("live"),
+    run: ({ server, random, state }, deal) =>
+      chooseOffer(
+        server,
+        deal,
+        random.pick([
+          null,
+          ...state.offers.filter(({ dealId }) => dealId === deal.id),
+        ]),
+      ),
+  },
+  endContract: {
+    weight: 4,
+    selectTargets: (state) => state.deals.filter(hasStandingContract),
     run: (walk, deal) =>
-      callAsReviewer(walk, "deals.markSold", { dealId: deal.id }),
+      callAsReviewer(
+        walk,
+        walk.random.pick(["deals.markSold", "deals.markFellThrough"]),
+        { dealId: deal.id },
+      ),
   },
   correctReport: {
     weight: 2,
@@ -234,6 +281,18 @@ export const STEPS = {
       const user = pickUser(walk, role);
       await addUser(walk, role);
       await walk.server.callAction(user, "accounts.deleteAccount");
+    },
+  },
+  withdrawApproval: {
+    weight: 1,
+    selectTargets: (state) => listUsers(state, "buyer"),
+    async run(walk, buyer) {
+      await addUser(walk, "buyer");
+      await callAsReviewer(walk, "accounts.withdrawApproval", {
+        buyerId: buyer.uid,
+        round: 1,
+        explanation: "The statement was altered.",
+      });
     },
   },
   housekeeping: {

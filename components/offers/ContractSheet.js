@@ -1,0 +1,121 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { formatDay, formatDollars } from "@gablemark/domain";
+import { useDealTransition } from "../../hooks/useDealActions";
+import { useDealOffers } from "../../hooks/useOffers";
+import usePerson from "../../hooks/usePerson";
+import { joinWithDots } from "../../utils/deals";
+import ListRow from "../common/ListRow";
+import Loaded from "../common/Loaded";
+import Notice from "../common/Notice";
+import RowGroup from "../common/RowGroup";
+import ShowingsAtStake from "../deals/ShowingsAtStake";
+import ConfirmSheet from "../modals/ConfirmSheet";
+
+const isSameRevision = (offer, other) =>
+  offer.id === other?.id && offer.revision === other.revision;
+
+function RadioRow({ isSelected, ...row }) {
+  return (
+    <ListRow
+      strong
+      role="radio"
+      aria-checked={isSelected}
+      icon={isSelected ? "radio-button-on" : "radio-button-off"}
+      trailing={null}
+      {...row}
+    />
+  );
+}
+
+function OfferRadioRow({ offer, ...row }) {
+  const buyer = usePerson(offer.buyerId);
+  return (
+    <RadioRow
+      title={joinWithDots(formatDollars(offer.amount), buyer?.name)}
+      subtitle={`Closes by ${formatDay(offer.closingDate)}`}
+      {...row}
+    />
+  );
+}
+
+/** Marks a live deal under contract with one of its open offers, or with none. */
+function ContractSheet({ deal, onClose }) {
+  const transition = useDealTransition("markUnderContract");
+  const offersResult = useDealOffers(deal.id);
+  // `{ offer }` as the offer was when it was tapped, where a null offer is "None of these".
+  const [selection, setSelection] = useState(null);
+  const selectedOffer = selection?.offer ?? null;
+  const openOffers = (offersResult.data ?? []).filter(
+    ({ status }) => status === "open",
+  );
+  const isSelectionStale =
+    selectedOffer !== null &&
+    !openOffers.some((offer) => isSameRevision(offer, selectedOffer));
+  const needsSelection = openOffers.length > 0 && selection === null;
+
+  async function handleConfirm() {
+    const { status } = await transition.run({
+      dealId: deal.id,
+      offer: selectedOffer && {
+        buyerId: selectedOffer.buyerId,
+        revision: selectedOffer.revision,
+      },
+    });
+    if (status === "succeeded") onClose();
+  }
+
+  const renderChoices = () =>
+    openOffers.length > 0 && (
+      <View role="radiogroup" aria-label="Offer">
+        <RowGroup bare>
+          {openOffers.map((offer) => (
+            <OfferRadioRow
+              key={offer.id}
+              offer={offer}
+              isSelected={isSameRevision(offer, selectedOffer)}
+              onPress={() => setSelection({ offer })}
+            />
+          ))}
+          <RadioRow
+            title="None of these"
+            subtitle="The buyer made no offer here"
+            isSelected={selection?.offer === null}
+            onPress={() => setSelection({ offer: null })}
+          />
+        </RowGroup>
+      </View>
+    );
+
+  return (
+    <ConfirmSheet
+      title="Mark under contract?"
+      text={
+        openOffers.length > 0
+          ? "Choose the offer that was signed. The others lapse, and the deal can’t go live again."
+          : "It leaves the feed and can’t go live again."
+      }
+      confirmLabel="Mark under contract"
+      kind="solid"
+      task={transition}
+      disabled={
+        offersResult.status !== "ready" || needsSelection || isSelectionStale
+      }
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    >
+      <Loaded queryResult={offersResult} rows={1}>
+        {renderChoices}
+      </Loaded>
+      {isSelectionStale && !transition.busy && (
+        <Notice
+          tone="caution"
+          text="The buyer has just changed or withdrawn that offer. Choose again."
+        />
+      )}
+      <ShowingsAtStake deal={deal} />
+    </ConfirmSheet>
+  );
+}
+
+export default ContractSheet;

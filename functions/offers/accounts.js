@@ -1,0 +1,54 @@
+import { formatDollars } from "@gablemark/domain";
+import { listActiveReviewerIds } from "../accounts/reviewers.js";
+import { settleAll } from "../lib/settleAll.js";
+import { transact } from "../lib/store.js";
+import { notifyOfferRecipients } from "./notifications.js";
+import { readPendingOffers, updateOffer } from "./offerStore.js";
+import { applyOfferTransition, DEAL_WITHDRAWN_LAPSE } from "./transitions.js";
+
+/** For a buyer whose access has ended. Only writes. */
+export function lapseBuyerOffers(context, offers, reviewerIds) {
+  for (const offer of offers) {
+    updateOffer(context, offer, {
+      status: "lapsed",
+      lapseReason: "The buyer’s access to deals ended.",
+    });
+    notifyOfferRecipients(context, offer, reviewerIds, {
+      title: "An offer has lapsed",
+      body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
+    });
+  }
+}
+
+/**
+ * Lapses a closed buyer's offers, and those on a closed wholesaler's rejected deals,
+ * which are never withdrawn. Safe to repeat.
+ */
+export async function lapseOffersOfAccount(server, uid) {
+  const reviewerIds = await listActiveReviewerIds(server);
+  await transact(server, async (context) => {
+    const [madeOffers, receivedOffers] = await Promise.all([
+      readPendingOffers(context, "buyerId", uid),
+      readPendingOffers(context, "wholesalerId", uid),
+    ]);
+    lapseBuyerOffers(context, madeOffers, reviewerIds);
+    for (const offer of receivedOffers) {
+      applyOfferTransition(context, offer, DEAL_WITHDRAWN_LAPSE);
+    }
+  });
+}
+
+/** Erases a deleted buyer's free text. An offer's figures stay, as the deal's history. Safe to repeat. */
+export async function eraseOffersAndComplaints({ db }, uid) {
+  const [offers, complaints] = await Promise.all(
+    ["offers", "complaints"].map((collection) =>
+      db.collection(collection).where("buyerId", "==", uid).select().get(),
+    ),
+  );
+  const writer = db.bulkWriter();
+  await settleAll([
+    ...offers.docs.map(({ ref }) => writer.update(ref, { note: "" })),
+    ...complaints.docs.map(({ ref }) => writer.delete(ref)),
+    writer.close(),
+  ]);
+}

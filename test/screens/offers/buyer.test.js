@@ -1,0 +1,136 @@
+import { screen } from "@testing-library/react-native";
+import { DAY } from "@gablemark/domain";
+import { fillFields, renderApp, tapControl } from "../../support/app";
+import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { callActionAs } from "./support";
+
+const dealId = DEAL_IDS.live;
+
+const getButton = (name) => screen.getByRole("button", { name });
+
+describe("making an offer", () => {
+  test("sends the terms and shows the offer", async () => {
+    const app = await renderApp({ user: "Jordan", path: `deals/${dealId}` });
+
+    await tapControl("Make an offer");
+    await fillFields({ "Your offer": "$124k" });
+    await tapControl("Send offer");
+
+    expect(app.getCallInputs("deals.makeOffer")).toEqual([
+      { dealId, amount: 124_000, closingDate: "2027-03-26", note: "" },
+    ]);
+    expect(getButton("Change offer")).toBeOnTheScreen();
+  });
+
+  test("keeps the typed amount while the buyer reads the report", async () => {
+    await renderApp({ user: "Lucia", path: `deals/${dealId}/offer` });
+    await fillFields({ "Your offer": "120,000" });
+    expect(getButton("Send offer")).toBeDisabled();
+
+    await tapControl("Open the Damage Report");
+    await tapControl("Make an offer");
+
+    expect(screen.getByLabelText("Your offer")).toHaveDisplayValue("120,000");
+    expect(getButton("Send offer")).toBeEnabled();
+  });
+
+  test("runs the numbers at the typed price", async () => {
+    await renderApp({ user: "Jordan", path: `deals/${dealId}/offer` });
+    await fillFields({ "Your offer": "120,000" });
+
+    await tapControl("Run the numbers at this price");
+
+    // 225,000 − 120,000 − 39,500 repairs − 2,400 buying − 3,000 holding − 18,000 selling
+    expect(screen.getByText("$42,100 profit")).toBeOnTheScreen();
+  });
+});
+
+describe("an open offer", () => {
+  const renderOffer = () =>
+    renderApp({ user: "Grant", path: `offers/${dealId}` });
+
+  test("is found again under Offers", async () => {
+    await renderApp({ user: "Grant" });
+
+    await tapControl("Offers", "tab");
+    await tapControl(/1186 Marlowe St/);
+
+    expect(screen.getByText("$123,500")).toBeOnTheScreen();
+  });
+
+  test("is changed from its current terms", async () => {
+    await renderOffer();
+
+    await tapControl("Change offer");
+    await fillFields({ "Your offer": "125,000" });
+    await tapControl("Send offer");
+
+    expect(screen.getByText("$125,000")).toBeOnTheScreen();
+    expect(screen.getByText(/I can close fast/)).toBeOnTheScreen();
+  });
+
+  test("is withdrawn after a confirmation", async () => {
+    await renderOffer();
+
+    await tapControl("Withdraw");
+    await tapControl("Withdraw offer");
+
+    expect(screen.getByText("You withdrew this offer.")).toBeOnTheScreen();
+  });
+
+  test("can't be changed while the deal is back in review", async () => {
+    const app = await renderOffer();
+
+    await callActionAs(app, "dana", "deals.revise", {
+      dealId,
+      askingPrice: 125_000,
+      occupancy: "vacant",
+    });
+
+    expect(screen.getByText("Paused")).toBeOnTheScreen();
+    expect(screen.queryByText("Change offer")).toBeNull();
+  });
+
+  test("sets the price in Run the numbers", async () => {
+    await renderApp({ user: "Grant", path: `deals/${dealId}/numbers` });
+
+    expect(screen.getByLabelText("Your price")).toHaveDisplayValue("123,500");
+  });
+});
+
+test("a deal past its closing date says so, and takes no showing or offer", async () => {
+  jest.setSystemTime(Date.now() + 26 * DAY);
+
+  await renderApp({ user: "Jordan", path: `deals/${dealId}` });
+
+  expect(screen.getByText("Closing date has passed")).toBeOnTheScreen();
+  expect(getButton("Schedule showing")).toBeDisabled();
+  expect(getButton("Make an offer")).toBeDisabled();
+});
+
+test("a buyer reports a deal", async () => {
+  const app = await renderApp({ user: "Jordan", path: `deals/${dealId}` });
+
+  await tapControl("Report this deal");
+  await tapControl("Not for sale", "radio");
+  await tapControl("Send to the reviewers");
+
+  expect(app.getCallInputs("deals.fileComplaint")).toEqual([
+    { dealId, reason: "unavailable", text: "" },
+  ]);
+});
+
+test("after approval is withdrawn, an old notification opens the reason", async () => {
+  const explanation = "The statement was altered.";
+  const app = await renderApp({ user: "Jordan" });
+  await callActionAs(app, "renee", "accounts.withdrawApproval", {
+    buyerId: "jordan",
+    round: 1,
+    explanation,
+  });
+
+  await tapControl(/^Inbox/);
+  await tapControl(/Showing canceled/);
+
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
