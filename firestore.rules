@@ -36,6 +36,16 @@ service cloud.firestore {
         || (isApprovedBuyer() && get(dealPath(dealId)).data.status == 'live');
     }
 
+    function isChosenBuyer(dealId) {
+      return isApprovedBuyer()
+        && get(/databases/$(database)/documents/offers/$(dealId + '_' + request.auth.uid)).data.chosenBy != null;
+    }
+
+    // Decided from the id, so that a document that doesn't exist yet isn't a refusal.
+    function endsWithOwnUid(documentId) {
+      return isSelf(documentId.split('_')[documentId.split('_').size() - 1]);
+    }
+
     function incoming() {
       return request.resource.data;
     }
@@ -49,6 +59,12 @@ service cloud.firestore {
         return muted.size() == muted.toSet().size() && muted.hasOnly([
           'deal_accepted',
           'deal_rejected',
+          'deal_reported',
+          'deal_status_changed',
+          'closing_reminder',
+          'offer_invited',
+          'offer_received',
+          'offer_updated',
           'new_match',
           'qualification_decided',
           'report_corrected',
@@ -120,6 +136,7 @@ service cloud.firestore {
       allow read: if hasRole('reviewer')
         || isSelf(resource.data.wholesalerId)
         || (isApprovedBuyer() && resource.data.status == 'live');
+      allow get: if isChosenBuyer(dealId);
 
       match /events/{version} {
         allow read: if hasRole('reviewer') || isSelf(get(dealPath(dealId)).data.wholesalerId);
@@ -139,7 +156,7 @@ service cloud.firestore {
     }
 
     match /damageReports/{dealId} {
-      allow get: if seesListing(dealId);
+      allow get: if seesListing(dealId) || isChosenBuyer(dealId);
 
       match /earlierVersions/{version} {
         allow read: if hasRole('reviewer');
@@ -147,8 +164,7 @@ service cloud.firestore {
     }
 
     match /reportViews/{viewId} {
-      // Decided from the path, so that "not viewed yet" isn't a refusal.
-      allow get: if isSelf(viewId.split('_')[viewId.split('_').size() - 1]);
+      allow get: if endsWithOwnUid(viewId);
       allow create, update: if isApprovedBuyer()
         && incoming().keys().hasOnly(['dealId', 'buyerId', 'reportVersion', 'viewedAt'])
         && viewId == incoming().dealId + '_' + request.auth.uid
@@ -169,6 +185,15 @@ service cloud.firestore {
 
     match /showings/{showingId} {
       allow read: if hasRole('reviewer') || isSelf(resource.data.buyerId);
+    }
+
+    match /offers/{offerId} {
+      allow get: if resource == null && endsWithOwnUid(offerId);
+      allow read: if hasRole('reviewer') || isSelf(resource.data.buyerId);
+    }
+
+    match /complaints/{complaintId} {
+      allow read: if hasRole('reviewer');
     }
 
     match /savedCriteria/{searchId} {

@@ -4,7 +4,7 @@ import {
   buildTakenSlotsQuery,
   buildWindowsQuery,
 } from "../services/ShowingService";
-import useNow from "./useNow";
+import useNow, { useMountTime } from "./useNow";
 import usePaged from "./usePaged";
 import useServerAction from "./useServerAction";
 import useSubscription from "./useSubscription";
@@ -17,6 +17,9 @@ export function useAvailability(dealId) {
     taken: useSubscription(buildTakenSlotsQuery(dealId, openedAt)),
   };
 }
+
+export const useTakenSlots = (dealId) =>
+  useSubscription(buildTakenSlotsQuery(dealId, useMountTime()));
 
 export const useDealsWithoutTimes = () =>
   usePaged(buildDealsWithoutTimesQuery(useNow()), { firstPage: 4 });

@@ -1,5 +1,4 @@
 import { SWRConfig } from "swr";
-import { isApprovedBuyer } from "@gablemark/domain";
 import { InboxProvider } from "../context/InboxContext";
 import { useSession } from "../context/SessionContext";
 import { WorkProvider } from "../context/WorkContext";
@@ -7,6 +6,7 @@ import useRequiredUpdate from "../hooks/useRequiredUpdate";
 import LaunchScreen from "../screens/entry/LaunchScreen";
 import ShutOutScreen from "../screens/entry/ShutOutScreen";
 import UpdateRequiredScreen from "../screens/entry/UpdateRequiredScreen";
+import { getAudience } from "../utils/destinations";
 import AudienceNavigator from "./AudienceNavigator";
 
 // A cache of its own for each sign-in, so nothing one user looked up reaches the next.
@@ -28,10 +28,7 @@ function RootNavigator() {
     return <ShutOutScreen />;
   if (status !== "ready") return <LaunchScreen />;
 
-  const audience =
-    profile.role === "buyer" && !isApprovedBuyer(profile)
-      ? "applicant"
-      : profile.role;
+  const audience = getAudience(profile);
   return (
     <SWRConfig key={uid} value={LOOKUPS}>
       <WorkProvider>

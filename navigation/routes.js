@@ -4,7 +4,10 @@ import DamageReportScreen from "../screens/buyer/DamageReportScreen";
 import DealViewScreen from "../screens/buyer/DealViewScreen";
 import FeedScreen from "../screens/buyer/FeedScreen";
 import FiltersScreen from "../screens/buyer/FiltersScreen";
+import MakeOfferScreen from "../screens/buyer/MakeOfferScreen";
+import MyOffersScreen from "../screens/buyer/MyOffersScreen";
 import MyShowingsScreen from "../screens/buyer/MyShowingsScreen";
+import OfferScreen from "../screens/buyer/OfferScreen";
 import QualificationScreen from "../screens/buyer/QualificationScreen";
 import RunNumbersScreen from "../screens/buyer/RunNumbersScreen";
 import SavedSearchesScreen from "../screens/buyer/SavedSearchesScreen";
@@ -21,6 +24,7 @@ import ApplicantsScreen from "../screens/reviewer/ApplicantsScreen";
 import CalendarScreen from "../screens/reviewer/CalendarScreen";
 import CorrectReportScreen from "../screens/reviewer/CorrectReportScreen";
 import DealCalendarScreen from "../screens/reviewer/DealCalendarScreen";
+import DealOffersScreen from "../screens/reviewer/DealOffersScreen";
 import DealRecordScreen from "../screens/reviewer/DealRecordScreen";
 import DealsByStatusScreen from "../screens/reviewer/DealsByStatusScreen";
 import DealSearchScreen from "../screens/reviewer/DealSearchScreen";
@@ -92,6 +96,7 @@ const ROUTES = {
         "Decision sent",
       ),
       DealRecord: route("records/:dealId", DealRecordScreen, "Deal"),
+      DealOffers: route("records/:dealId/offers", DealOffersScreen, "Offers"),
       CorrectReport: route(
         "records/:dealId/report",
         CorrectReportScreen,
@@ -125,6 +130,7 @@ const ROUTES = {
       Feed: route("deals", FeedScreen, "Deals", "home"),
       SavedSearches: route("saved", SavedSearchesScreen, "Saved", "bookmark"),
       MyShowings: route("showings", MyShowingsScreen, "Showings", "calendar"),
+      MyOffers: route("offers", MyOffersScreen, "Offers", "pricetag"),
       Profile,
     },
     stack: {
@@ -146,6 +152,8 @@ const ROUTES = {
         ScheduleScreen,
         "Schedule showing",
       ),
+      MakeOffer: route("deals/:dealId/offer", MakeOfferScreen, "Make an offer"),
+      Offer: route("offers/:dealId", OfferScreen, "Your offer"),
       Showing: route("showings/:showingId", ShowingScreen, "Showing"),
       Inbox,
     },

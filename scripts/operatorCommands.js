@@ -20,6 +20,7 @@ import {
 import { enroll } from "../functions/accounts/registration.js";
 import { readPath, readQuery } from "../functions/lib/store.js";
 import { setMinVersion } from "./commands/setMinVersion.js";
+import { withdrawDeal } from "./commands/withdrawDeal.js";
 import { migrate } from "./migrations/runMigrations.js";
 import { readOption } from "./options.js";
 
@@ -92,6 +93,7 @@ const COMMANDS = {
   suspend: onAccount(suspendUser, "is suspended"),
   reinstate: onAccount(reinstateUser, "can sign in again"),
   "delete-account": onAccount(deleteUser, "is deleted"),
+  "withdraw-deal": withdrawDeal,
   migrate,
   "set-min-version": setMinVersion,
   "set-standard": {

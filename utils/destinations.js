@@ -1,3 +1,5 @@
+import { isApprovedBuyer } from "@gablemark/domain";
+
 /** The arguments to `navigate` for a tab, closing whatever is open above it. */
 export const toTab = (screen) => ["Home", { screen }, { pop: true }];
 
@@ -12,9 +14,20 @@ function toShowing({ dealId, showingId }, role) {
   return showingId ? ["Showing", { showingId }] : toTab("MyShowings");
 }
 
+const toReceivedOffers = ({ dealId }, role) => [
+  role === "reviewer" ? "DealOffers" : "DealDetail",
+  { dealId },
+];
+
 const DESTINATIONS = {
   deal_accepted: toDealScreen("DealDetail"),
   deal_rejected: toDealScreen("DealDetail"),
+  deal_reported: toDealScreen("DealRecord"),
+  deal_status_changed: toDealScreen("DealDetail"),
+  closing_reminder: toDealScreen("DealDetail"),
+  offer_invited: toDealScreen("MakeOffer"),
+  offer_received: toReceivedOffers,
+  offer_updated: toDealScreen("Offer"),
   new_match: toDealScreen("DealView"),
   qualification_decided: () => toTab("Feed"),
   report_corrected: ({ dealId }, role) => [
@@ -29,6 +42,15 @@ const DESTINATIONS = {
   showing_reminder: toShowing,
 };
 
+/** The key of navigation/routes.js for a signed-in user. */
+export const getAudience = (profile) =>
+  profile.role === "buyer" && !isApprovedBuyer(profile)
+    ? "applicant"
+    : profile.role;
+
 /** The arguments to `navigate` for a notification or push. A kind that a later release added opens the inbox. */
-export const getDestination = (notification, role) =>
-  DESTINATIONS[notification.kind]?.(notification, role) ?? ["Inbox"];
+export function getDestination(notification, audience) {
+  // A buyer whose approval was withdrawn keeps their inbox, but not the screens that it leads to.
+  if (audience === "applicant") return toTab("Feed");
+  return DESTINATIONS[notification.kind]?.(notification, audience) ?? ["Inbox"];
+}

@@ -21,6 +21,7 @@ import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import TextButton from "../common/TextButton";
+import OwnDuplicateNotice from "../deals/OwnDuplicateNotice";
 import {
   moneyFact,
   propertyFacts,
@@ -157,6 +158,7 @@ function SummaryStep() {
   return (
     <>
       <UploadSummary draftId={draft.id} showsPending />
+      {!rejected && <OwnDuplicateNotice content={deal} />}
       <ReviewerNote text={rejected?.rejection.advice.text} />
       {rejected ? (
         <FixesSummary fixes={checkWorkingCopy(values)} />

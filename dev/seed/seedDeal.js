@@ -1,8 +1,9 @@
 import { buildDealContent } from "./dealContent.js";
 import * as dealSteps from "./dealSteps.js";
+import * as offerSteps from "./offerSteps.js";
 import * as showingSteps from "./showingSteps.js";
 
-const STEPS = { ...dealSteps, ...showingSteps };
+const STEPS = { ...dealSteps, ...offerSteps, ...showingSteps };
 
 /** Replays `deal.history`, a list of [hoursAgo, step name, options]. */
 export async function seedDeal(server, deal) {

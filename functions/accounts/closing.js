@@ -3,6 +3,7 @@ import { canChangeShowing, MOVES } from "@gablemark/domain";
 import { moveDeal } from "../deals/moveDeal.js";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath, readQuery, transact } from "../lib/store.js";
+import { lapseOffersOfAccount } from "../offers/accounts.js";
 import { releaseReviewerClaims } from "../reviews/claims.js";
 import { cancelShowing } from "../showings/cancelShowing.js";
 import { deleteAuthUser, nullOn } from "./authUsers.js";
@@ -44,6 +45,7 @@ async function finishClosing(server, { id, deletedAt }) {
   if (deletedAt) await deleteAuthUser(server, id);
   await withdrawDeals(server, id);
   await cancelShowings(server, id);
+  await lapseOffersOfAccount(server, id);
   await releaseReviewerClaims(server, id);
   if (deletedAt) await erasePersonalData(server, id);
   await server.db.doc(`users/${id}`).update({ closing: false });

@@ -7,6 +7,7 @@ import {
   storedKeys,
 } from "@gablemark/domain";
 import { readPath, readQuery } from "../lib/store.js";
+import { eraseOffersAndComplaints } from "../offers/accounts.js";
 
 async function submissionsOf(server, uid) {
   const deals = await readQuery(
@@ -59,6 +60,7 @@ const eraseSubmission = ({ db }, { dealId, id, content }) =>
 
 export async function erasePersonalData(server, uid) {
   const { db } = server;
+  await eraseOffersAndComplaints(server, uid);
   const submissions = await submissionsOf(server, uid);
   // Files go first: the documents below are the only record of their keys.
   await eraseFiles(server, uid, submissions);

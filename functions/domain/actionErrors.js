@@ -104,6 +104,32 @@ export const ACTION_ERRORS = {
     "failed-precondition",
     "The closing date has passed. Choose today or later.",
   ],
+  submission_limit: [
+    "resource-exhausted",
+    "You have 25 new deals waiting for review. Your draft is kept: send it once we’ve answered one.",
+  ],
+
+  offers_closed: [
+    "failed-precondition",
+    "This deal’s closing date has passed, so it can’t take offers.",
+  ],
+  offer_after_closing: [
+    "failed-precondition",
+    "Choose a date on or before the contract’s closing date.",
+  ],
+  offer_limit: [
+    "resource-exhausted",
+    "You’ve sent 20 versions of this offer, which is the limit.",
+  ],
+  offer_not_pending: ["failed-precondition", "This offer is no longer open."],
+  offer_changed: [
+    "failed-precondition",
+    "The buyer changed this offer since you opened it. Read the new terms and choose again.",
+  ],
+  already_reported: [
+    "already-exists",
+    "You’ve already reported this deal. Our reviewers have it.",
+  ],
 
   application_open: [
     "failed-precondition",

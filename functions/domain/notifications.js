@@ -15,6 +15,36 @@ export const NOTIFICATION_KINDS = {
     setting: "Report corrections",
     roles: ["wholesaler", "buyer"],
   },
+  deal_status_changed: {
+    title: "There’s news of your deal",
+    setting: "Offers and contracts",
+    roles: ["wholesaler"],
+  },
+  closing_reminder: {
+    title: "Your closing date is near",
+    setting: "Offers and contracts",
+    roles: ["wholesaler"],
+  },
+  offer_received: {
+    title: "There’s news of an offer",
+    setting: "Offers and contracts",
+    roles: ["wholesaler", "reviewer"],
+  },
+  offer_updated: {
+    title: "There’s news of your offer",
+    setting: "Offers and contracts",
+    roles: ["buyer"],
+  },
+  offer_invited: {
+    title: "Do you want to make an offer?",
+    setting: "Offers and contracts",
+    roles: ["buyer"],
+  },
+  deal_reported: {
+    title: "A buyer reported a deal",
+    setting: "Review queue",
+    roles: ["reviewer"],
+  },
   new_match: {
     title: "A new deal matches your search",
     setting: "New matches",

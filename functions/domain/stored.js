@@ -21,7 +21,17 @@ const fillReportFormDefaults = (form) => ({
 
 /** By collection id. */
 const DOCUMENT_READERS = {
-  deals: (deal) => ({ ...PUBLIC_CONTENT_DEFAULTS, ...deal }),
+  deals: (deal) => ({
+    ...PUBLIC_CONTENT_DEFAULTS,
+    salePrice: null,
+    fellThrough: false,
+    ...deal,
+  }),
+
+  buyerQualifications: (application) => ({
+    earlierDenial: null,
+    ...application,
+  }),
 
   events: (event) => ({
     ...event,

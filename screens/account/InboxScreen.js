@@ -8,7 +8,7 @@ import { useInbox } from "../../context/InboxContext";
 import { useSession } from "../../context/SessionContext";
 import { useMarkRead, useNotifications } from "../../hooks/useNotifications";
 import useNow from "../../hooks/useNow";
-import { getDestination } from "../../utils/destinations";
+import { getAudience, getDestination } from "../../utils/destinations";
 import { sectionsBy } from "../../utils/sections";
 
 const WHAT_ARRIVES = {
@@ -39,7 +39,7 @@ function InboxScreen({ navigation }) {
 
   function handleOpen(notification) {
     if (!notification.read) markRead(notification.id);
-    navigation.navigate(...getDestination(notification, profile.role));
+    navigation.navigate(...getDestination(notification, getAudience(profile)));
   }
 
   return (

@@ -29,7 +29,7 @@ function DamageReportScreen({ route }) {
           subtitle={joinWithDots(deal.address, describeBasis(report))}
           footer={
             <ScheduleFooter
-              dealId={dealId}
+              deal={deal}
               hasRead={hasReadReport(reportView, deal)}
             />
           }

@@ -1,22 +1,19 @@
-import { useState } from "react";
-import {
-  canMove,
-  findLatestSubmission,
-  formatDollars,
-} from "@gablemark/domain";
+import { findLatestSubmission, formatDollars } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Intro from "../../components/common/Intro";
 import PillButton from "../../components/common/PillButton";
+import DealComplaints from "../../components/deals/DealComplaints";
 import {
   ActivityFigures,
   StatusLine,
 } from "../../components/deals/DealStanding";
-import MoveSheet, { PLAIN_MOVES } from "../../components/deals/MoveSheet";
 import SubmissionSections from "../../components/deals/SubmissionSections";
 import Timeline from "../../components/deals/Timeline";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
+import SaleFooter, { hasSaleActions } from "../../components/offers/SaleFooter";
+import SaleSection from "../../components/offers/SaleSection";
 import InternalNotes from "../../components/review/InternalNotes";
 import RecordLinks from "../../components/review/RecordLinks";
 import WholesalerSection from "../../components/review/WholesalerSection";
@@ -26,18 +23,16 @@ import { displayPlace, displaySize } from "../../utils/deals";
 
 function Record({ deal, events, navigation }) {
   const activity = useDealActivity(deal);
-  const [sheet, setSheet] = useState(null);
   const isLive = deal.status === "live";
-  const move = Object.keys(PLAIN_MOVES).find((action) =>
-    canMove({ action, role: "reviewer", status: deal.status }),
+  const reviewFooter = deal.status === "submitted" && (
+    <Footer>
+      <PillButton
+        label="Review this deal"
+        grow
+        onPress={() => navigation.push("ReviewDeal", { dealId: deal.id })}
+      />
+    </Footer>
   );
-  const open = (screen) => () => navigation.push(screen, { dealId: deal.id });
-  const mainAction = move
-    ? { label: PLAIN_MOVES[move].label, onPress: () => setSheet(move) }
-    : deal.status === "submitted" && {
-        label: "Review this deal",
-        onPress: open("ReviewDeal"),
-      };
 
   return (
     <Screen
@@ -45,13 +40,7 @@ function Record({ deal, events, navigation }) {
       title={deal.address}
       subtitle={displayPlace(deal)}
       onRefresh={activity.retry}
-      footer={
-        mainAction && (
-          <Footer>
-            <PillButton grow {...mainAction} />
-          </Footer>
-        )
-      }
+      footer={hasSaleActions(deal) ? <SaleFooter deal={deal} /> : reviewFooter}
     >
       <Card>
         <StatusLine deal={deal} />
@@ -61,6 +50,8 @@ function Record({ deal, events, navigation }) {
         />
         {isLive && <ActivityFigures activity={activity.data} />}
       </Card>
+      <DealComplaints dealId={deal.id} />
+      <SaleSection deal={deal} />
       <InternalNotes dealId={deal.id} />
       <RecordLinks deal={deal} />
       <Timeline events={events} />
@@ -69,10 +60,6 @@ function Record({ deal, events, navigation }) {
         content={findLatestSubmission(events).content}
       />
       <WholesalerSection deal={deal} />
-
-      {sheet in PLAIN_MOVES && (
-        <MoveSheet deal={deal} action={sheet} onClose={() => setSheet(null)} />
-      )}
     </Screen>
   );
 }

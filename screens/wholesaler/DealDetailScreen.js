@@ -91,7 +91,11 @@ function StandingDeal({ deal, events }) {
       events={events}
       onRefresh={deal.status === "live" ? activity.retry : undefined}
     >
-      <DealStanding deal={deal} activity={activity.data} />
+      <DealStanding
+        deal={deal}
+        content={findLatestSubmission(events).content}
+        activity={activity.data}
+      />
     </Detail>
   );
 }

@@ -1,3 +1,4 @@
+import { contractsMigration } from "./contracts.js";
 import {
   bookedShowingsMigration,
   bookingDeadlinesMigration,
@@ -27,4 +28,5 @@ export const MIGRATIONS = [
   { number: 4, ...indexDeals },
   { number: 5, ...indexUsers },
   { number: 6, ...attributeDecisions },
+  { number: 7, ...contractsMigration },
 ];

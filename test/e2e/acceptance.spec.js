@@ -346,6 +346,7 @@ test("a deal travels from sign-up through review to a booked showing", async ({
   const { email } = await createUser(server, "reviewer");
   const reviewerPage = await openApp({ email, path: "/buyers" });
   await tapControl(reviewerPage, "Approve Bea Navarro");
+  await tapControl(reviewerPage, "Approve this buyer");
   await tapControl(reviewerPage, "Queue", "tab");
   await tapControl(reviewerPage, "Review next");
   await tapControl(reviewerPage, /^(Start|Continue|Review) report$/);

@@ -250,6 +250,7 @@ test("a denied buyer reads the reason, applies again and reaches the feed on app
   );
 
   await tapControl(reviewerPage, `Approve ${buyer.name}`);
+  await tapControl(reviewerPage, "Approve this buyer");
   await expect(getText(page, NO_MATCHES)).toBeVisible();
 });
 

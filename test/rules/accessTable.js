@@ -23,6 +23,7 @@ const SERVER_ONLY_PATHS = [
   "searchEntries/1",
   "signInCodes/1",
   "settings/unknown",
+  "submissionQuotas/wholesaler",
   "unknown/buyer",
   "users/buyer/unknown/1",
 ];
@@ -135,6 +136,26 @@ export const ACCESS_TABLE = [
       ...allowReads("buyer", ...REVIEWERS),
       listUnfiltered: REVIEWERS,
     },
+  },
+  {
+    path: "offers/live_buyer",
+    fields: {
+      dealId: "live",
+      buyerId: "buyer",
+      wholesalerId: "wholesaler",
+      chosenBy: null,
+    },
+    where: [["buyerId", "==", "buyer"]],
+    update: { chosenBy: "reviewer" },
+    allowed: {
+      ...allowReads("buyer", ...REVIEWERS),
+      listUnfiltered: REVIEWERS,
+    },
+  },
+  {
+    path: "complaints/live_buyer",
+    fields: { dealId: "live", buyerId: "buyer" },
+    allowed: allowReads(...REVIEWERS),
   },
   {
     path: "savedCriteria/1",

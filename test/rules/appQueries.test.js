@@ -5,6 +5,7 @@ import * as appSettings from "../../services/AppSettingsService.js";
 import * as deals from "../../services/DealService.js";
 import * as feed from "../../services/FeedService.js";
 import * as inbox from "../../services/InboxService.js";
+import * as offers from "../../services/OfferService.js";
 import * as reviews from "../../services/ReviewService.js";
 import * as showings from "../../services/ShowingService.js";
 import { buildCriteria } from "../support/server/index.js";
@@ -21,6 +22,7 @@ const SERVICES = {
   ...deals,
   ...feed,
   ...inbox,
+  ...offers,
   ...reviews,
   ...showings,
 };
@@ -52,6 +54,7 @@ const QUERIES = {
     ["buildTimelineQuery", "live"],
     ["buildOwnDealsQuery", "wholesaler"],
     ["buildOwnDealsByStatusQuery", "wholesaler", "submitted"],
+    ["buildOwnDealsAtAddressQuery", "wholesaler", "43215|418 alder st"],
     ["buildDealsToFixQuery", "wholesaler"],
   ],
   pendingBuyer: [
@@ -66,6 +69,8 @@ const QUERIES = {
     ]),
     ["buildQualificationQuery", "buyer"],
     ["buildSavedSearchesQuery", "buyer"],
+    ["buildOwnOfferQuery", "live", "buyer"],
+    ["buildOwnOffersQuery", "buyer"],
     ["buildDealQuery", "live"],
     ["buildReportQuery", "live"],
     ["buildReportViewQuery", "live", "buyer"],
@@ -87,9 +92,13 @@ const QUERIES = {
     ["buildUnansweredQuery"],
     ["buildOwnDealsQuery", "wholesaler"],
     ["buildUserQuery", "buyer"],
-    ["buildApplicantsQuery"],
+    ["buildApplicationsQuery", "pending"],
+    ["buildApplicationsQuery", "approved"],
+    ["buildDealOffersQuery", "live"],
+    ["buildComplaintsQuery", "live"],
     ["buildDealQuery", "live"],
     ["buildTimelineQuery", "live"],
+    ["buildDealsByStatusQuery", "fell_through"],
     ["buildDealsByStatusQuery", "sold"],
     ["buildReportQuery", "live"],
     ["buildLatestTransitionQuery"],

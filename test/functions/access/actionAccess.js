@@ -20,6 +20,7 @@ const REVIEWER = allowCallers(["reviewer"]);
 const DEAL_OWNER = allowCallers(["wholesaler"], {
   otherWholesaler: "not_found",
 });
+const OFFER_OWNER = allowCallers(["buyer"], { otherBuyer: "not_found" });
 const SHOWING_OWNER = allowCallers(["buyer"], { otherBuyer: "not_found" });
 
 /** For each action and caller: "ok", or the reason of the refusal. */
@@ -39,6 +40,7 @@ export const ACTION_ACCESS = {
     mapCallers(BUYERS, "application_open"),
   ),
   "accounts.decideBuyer": REVIEWER,
+  "accounts.withdrawApproval": REVIEWER,
 
   "deals.submit": allowCallers(WHOLESALERS),
   "deals.resubmit": DEAL_OWNER,
@@ -47,7 +49,12 @@ export const ACTION_ACCESS = {
   "deals.archive": DEAL_OWNER,
   "deals.moveClosingDate": DEAL_OWNER,
   "deals.activity": { ...DEAL_OWNER, reviewer: "ok" },
+  "deals.fileComplaint": allowCallers(APPROVED_BUYERS),
+  "deals.makeOffer": allowCallers(APPROVED_BUYERS),
+  "deals.withdrawOffer": OFFER_OWNER,
+  "deals.getReviewerContact": OFFER_OWNER,
   "deals.markUnderContract": REVIEWER,
+  "deals.markFellThrough": REVIEWER,
   "deals.markSold": REVIEWER,
 
   "reviews.claim": REVIEWER,

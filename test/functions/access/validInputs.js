@@ -8,10 +8,14 @@ import {
   buildDealContent,
   buildErrorReport,
   buildMediaKey,
+  buildOfferTerms,
   buildReport,
   buildSlotInput,
+  chooseOffer,
+  createApprovedBuyer,
   createId,
   createLiveDeal,
+  makeOffer,
   rejectDeal,
   REVIEWER_FIGURES,
   submitDeal,
@@ -70,10 +74,7 @@ const createRejectedDeal = async (server, users) =>
 
 async function createDealUnderContract(server, users) {
   const deal = await createLiveDeal(server, users);
-  await server.callAction(users.reviewer, "deals.markUnderContract", {
-    dealId: deal.id,
-  });
-  return deal;
+  return chooseOffer(server, deal, await makeOffer(server, users.buyer, deal));
 }
 
 async function createWindow(server, users) {
@@ -125,6 +126,11 @@ export const VALID_INPUTS = {
     status: "denied",
     explanation: "The letter is unsigned.",
   }),
+  "accounts.withdrawApproval": async (server, { reviewer }) => ({
+    buyerId: (await createApprovedBuyer(server, { reviewer })).uid,
+    round: 1,
+    explanation: "The statement was altered.",
+  }),
 
   "deals.submit": (server, users, caller) => ({
     dealId: createId("deal"),
@@ -147,7 +153,29 @@ export const VALID_INPUTS = {
     closingDate: getFutureDay(server),
   }),
   "deals.activity": prepareDeal(createLiveDeal),
-  "deals.markUnderContract": prepareDeal(createLiveDeal),
+  "deals.fileComplaint": prepareDeal(createLiveDeal, {
+    reason: "unavailable",
+    text: "The owner says that it has sold.",
+  }),
+  "deals.makeOffer": async (server, users, caller) => {
+    const { id: dealId } = await createLiveDeal(server, users);
+    await viewReport(server, caller, dealId);
+    return { dealId, ...buildOfferTerms(server) };
+  },
+  "deals.withdrawOffer": async (server, users) => {
+    const deal = await createLiveDeal(server, users);
+    await makeOffer(server, users.buyer, deal);
+    return { dealId: deal.id };
+  },
+  "deals.getReviewerContact": prepareDeal(createDealUnderContract),
+  "deals.markUnderContract": async (server, users) => {
+    const deal = await createLiveDeal(server, users);
+    const { buyerId, revision } = await makeOffer(server, users.buyer, deal);
+    return { dealId: deal.id, offer: { buyerId, revision } };
+  },
+  "deals.markFellThrough": prepareDeal(createDealUnderContract, {
+    explanation: "The lender pulled out.",
+  }),
   "deals.markSold": prepareDeal(createDealUnderContract),
 
   "reviews.claim": prepareDeal(submitDeal, { takeOver: false }),

@@ -139,7 +139,12 @@ describe("a reviewer", () => {
   });
 
   test("approves an applicant", async () => {
-    const app = await tapThrough("Rita", "buyers", "Approve Pat Lindqvist");
+    const app = await tapThrough(
+      "Rita",
+      "buyers",
+      "Approve Pat Lindqvist",
+      "Approve this buyer",
+    );
     expect(await getDocument(app, "users/pat")).toMatchObject({
       buyerStatus: "approved",
     });

@@ -7,6 +7,13 @@ const showingId = "showing-1";
 const CASES = [
   ["deal_accepted", "wholesaler", ["DealDetail", { dealId }]],
   ["deal_rejected", "wholesaler", ["DealDetail", { dealId }]],
+  ["deal_reported", "reviewer", ["DealRecord", { dealId }]],
+  ["deal_status_changed", "wholesaler", ["DealDetail", { dealId }]],
+  ["closing_reminder", "wholesaler", ["DealDetail", { dealId }]],
+  ["offer_invited", "buyer", ["MakeOffer", { dealId }]],
+  ["offer_received", "wholesaler", ["DealDetail", { dealId }]],
+  ["offer_received", "reviewer", ["DealOffers", { dealId }]],
+  ["offer_updated", "buyer", ["Offer", { dealId }]],
   ["new_match", "buyer", ["DealView", { dealId }]],
   ["showing_booked", "buyer", ["Showing", { showingId }]],
   ["showing_booked", "reviewer", ["DealCalendar", { dealId }]],

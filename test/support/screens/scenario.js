@@ -39,6 +39,8 @@ const DEALS = {
   submitted: findDemoDeal("412 Alder Row"),
   resubmitted: findDemoDeal("1937 Kestrel Ave"),
   draft: findDemoDeal("907 Thistledown Dr"),
+  underContract: findDemoDeal("3321 Pennyroyal Pl"),
+  fellThrough: findDemoDeal("5818 Drover Ln"),
   extremeSubmitted: defineExtremeDeal(14801, []),
   extremeRejected: defineExtremeDeal(14802, [
     [290, "rejectDeal", { reasons: ["price"] }],
@@ -47,6 +49,7 @@ const DEALS = {
     [290, "acceptDeal"],
     [290, "addTimes"],
     [9, "bookShowing", { buyer: "Jordan", dayOffset: 4, hour: 11 }],
+    [8, "makeOffer", { buyer: "Jordan", amount: 49_500_000, closesInDays: 9 }],
   ]),
 };
 

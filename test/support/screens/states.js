@@ -1,5 +1,6 @@
 import { BUYER_STATES } from "./buyerStates.js";
 import { ENTRY_STATES } from "./entryStates.js";
+import { OFFER_STATES } from "./offerStates.js";
 import { REVIEWER_STATES } from "./reviewerStates.js";
 import { WHOLESALER_STATES } from "./wholesalerStates.js";
 
@@ -10,6 +11,7 @@ import { WHOLESALER_STATES } from "./wholesalerStates.js";
  */
 export const SCREEN_STATES = [
   ...ENTRY_STATES,
+  ...OFFER_STATES,
   ...WHOLESALER_STATES,
   ...REVIEWER_STATES,
   ...BUYER_STATES,
