@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import {
   measureClockOffset,
   restoreClockOffset,
@@ -39,17 +40,33 @@ function useClockSync(isOnline) {
 function ConnectivityProvider({ children }) {
   const { backend, watchConnectivity } = useAdapters();
   const [isOnline, setIsOnline] = useState(true);
-  useEffect(
-    () =>
-      monitorConnection(
-        { backend, watchConnectivity, watchForeground },
-        setIsOnline,
-      ),
-    [backend, watchConnectivity],
-  );
+  const monitor = useRef(null);
+
+  useEffect(() => {
+    monitor.current = monitorConnection(
+      { backend, watchConnectivity, watchForeground },
+      setIsOnline,
+    );
+    return monitor.current.stop;
+  }, [backend, watchConnectivity]);
   useClockSync(isOnline);
+
+  /** Observes every touch without becoming its responder. */
+  function handleTouch() {
+    monitor.current.recordActivity();
+    return false;
+  }
+
   const value = useMemo(() => ({ isOnline }), [isOnline]);
-  return <ConnectivityContext value={value}>{children}</ConnectivityContext>;
+  return (
+    <ConnectivityContext value={value}>
+      <View style={styles.root} onStartShouldSetResponderCapture={handleTouch}>
+        {children}
+      </View>
+    </ConnectivityContext>
+  );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
 
 export { ConnectivityProvider, useConnectivity };

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { createDrafts } from "../services/DraftService";
+import { createUnsentEdits } from "../services/UnsentEditsService";
 import { createUploads } from "../services/UploadService";
 import { useAdapters } from "./AdaptersContext";
 import { useConnectivity } from "./ConnectivityContext";
@@ -9,30 +10,42 @@ import { useSession } from "./SessionContext";
 
 const [WorkContext, useWork] = createRequiredContext("Work");
 
-/** The signed-in user's drafts and uploads, which carry on whichever screen is open. */
+function createDraftStores(dependencies) {
+  const unsentEdits = createUnsentEdits(dependencies);
+  const drafts = createDrafts({
+    ...dependencies,
+    onMissedSubmission: unsentEdits.saveFromDraft,
+  });
+  const uploads = createUploads({ ...dependencies, drafts });
+  return { drafts, uploads, unsentEdits };
+}
+
+/** The signed-in user's drafts and uploads, which continue whichever screen is open. */
 function WorkProvider({ children }) {
   const adapters = useAdapters();
   const { uid, storage, profile, isProvisional } = useSession();
   const { isOnline } = useConnectivity();
-  const [work] = useState(() => {
-    const user = { ...adapters, uid, storage, role: profile.role };
-    const drafts = createDrafts(user);
-    return { drafts, uploads: createUploads({ ...user, drafts }) };
-  });
-  // An upload notes its arrival in its draft, so none starts before the drafts are in.
-  const draftsLoaded = useStore(work.drafts.store, (state) => state.loaded);
+  const [draftStores] = useState(() =>
+    createDraftStores({ ...adapters, uid, storage, role: profile.role }),
+  );
+  const { drafts, uploads, unsentEdits } = draftStores;
+  // An upload records its completion in its draft, so none starts before the drafts are loaded.
+  const areDraftsLoaded = useStore(drafts.store, (state) => state.loaded);
+  const canSync = isOnline && areDraftsLoaded && !isProvisional;
 
   useEffect(() => {
-    work.uploads.restore();
-    return work.drafts.start();
-  }, [work]);
+    uploads.restore();
+    unsentEdits.restore();
+    return drafts.start();
+  }, [drafts, uploads, unsentEdits]);
 
   useEffect(() => {
-    work.uploads.setOnline(isOnline && draftsLoaded && !isProvisional);
-    return () => work.uploads.setOnline(false);
-  }, [work, isOnline, draftsLoaded, isProvisional]);
+    drafts.setOnline(canSync);
+    uploads.setOnline(canSync);
+    return () => uploads.setOnline(false);
+  }, [drafts, uploads, canSync]);
 
-  return <WorkContext value={work}>{children}</WorkContext>;
+  return <WorkContext value={draftStores}>{children}</WorkContext>;
 }
 
 export { useWork, WorkProvider };

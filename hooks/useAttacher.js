@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { useFormContext } from "react-hook-form";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "zustand";
+import { formatCount } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
@@ -12,43 +12,71 @@ import {
   recoverPickedPhotos,
 } from "../services/PhotoService";
 import { DeviceWriteError } from "../services/UploadService";
+import { announce } from "../utils/announce";
 import { reportError } from "../utils/errors";
+import { useDraftList } from "./useDraft";
 
-/** Storage key of { draftId, fieldName, details }: the field that last opened the photo picker. */
+/** Storage key of { draftId, fieldName, details }: the field that last opened a picker. */
 const PICKER_TARGET = "picker-target";
 
 const PICKER_ERRORS = {
   library:
     "That couldn’t be opened. Choose only JPEG, PNG or HEIC photos that are saved on this device.",
   camera: "The camera didn’t open. Try again, or choose from your library.",
-  documents: "That couldn’t be opened. Choose only PDF, JPEG or PNG documents.",
+  files: "That couldn’t be opened. Choose only PDF, JPEG or PNG documents.",
 };
 
+const MAX_ANNOUNCED_REJECTIONS = 3;
+
+function announceRejections(messages) {
+  const otherCount = messages.length - MAX_ANNOUNCED_REJECTIONS;
+  const lines = messages.slice(0, MAX_ANNOUNCED_REJECTIONS);
+  if (otherCount > 0)
+    lines.push(
+      `${formatCount(otherCount, "more wasn’t", "more weren’t")} added.`,
+    );
+  announce(lines.join("\n"));
+}
+
+function useIsMountedRef() {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  return isMounted;
+}
+
 /**
- * Adds picked files, one at a time, to the list that the form holds under `name`.
- * Each that can't be added is named in `problems`, and the rest carry on.
+ * Adds picked files, one at a time, to the list that the draft's form holds under `name`.
+ * Each that can't be added is named in `problems`, and the rest continue.
  */
 function useAttacher(
   draft,
-  { name, maxCount, noun, findProblem, createEntry },
+  { name, maxCount, noun, pickFiles, findProblem, createEntry },
 ) {
-  const form = useFormContext();
+  const { storage } = useSession();
   const { uploads } = useWork();
+  const list = useDraftList(draft, name);
+  const isMounted = useIsMountedRef();
+  const [deniedSource, setDeniedSource] = useState(null);
+  const [pickerError, setPickerError] = useState(null);
   const batch = useStore(uploads.store, ({ batches }) => batches[draft.id]);
-  const setProgress = (pendingCount, problems) =>
-    uploads.setBatch(draft.id, { fieldName: name, pendingCount, problems });
+  const rejections = useStore(
+    uploads.store,
+    (state) => state.rejections[draft.id]?.[name],
+  );
 
   /** Resolves to why `file` was refused, or to null. */
   async function addFile(file, details) {
-    const problem = findProblem(file);
-    if (problem) return problem;
-    if (form.getValues(name).length >= maxCount)
+    const validationError = findProblem(file);
+    if (validationError) return validationError;
+    if (list.countEntries() >= maxCount)
       return `wasn’t added: the limit is ${maxCount} ${noun}`;
     try {
-      const entry = await createEntry(file, details);
-      form.setValue(name, [...form.getValues(name), entry], {
-        shouldValidate: form.getFieldState(name).invalid,
-      });
+      list.appendEntry(await createEntry(file, details));
       return null;
     } catch (error) {
       reportError(error.cause ?? error, "addFile");
@@ -61,37 +89,75 @@ function useAttacher(
   /** Resolves to true if `files` is not empty and every file was added. */
   async function addFiles(files, details) {
     if (files.length === 0) return false;
-    let problems = [];
+    let messages = [];
     for (const [index, file] of files.entries()) {
-      setProgress(files.length - index, problems);
-      const problem = await addFile(file, details);
-      if (problem) problems = [...problems, `${file.name} ${problem}.`];
+      uploads.setBatch(draft.id, { pendingCount: files.length - index });
+      const reason = await addFile(file, details);
+      if (reason) messages = [...messages, `${file.name} ${reason}.`];
+      uploads.setRejections(draft.id, name, messages);
     }
-    setProgress(0, problems);
-    return problems.length === 0;
+    uploads.setBatch(draft.id, null);
+    if (messages.length > 0 && !isMounted.current) announceRejections(messages);
+    return messages.length === 0;
+  }
+
+  function reportPickerError(error, source) {
+    reportError(error, "openPicker");
+    setPickerError(PICKER_ERRORS[source]);
+  }
+
+  /** Resolves to the picked files, or to none after a denial or an error. */
+  async function openPicker(source) {
+    setPickerError(null);
+    // iOS closes its picker before the chosen photos have loaded.
+    uploads.setBatch(draft.id, { isPicking: true, pendingCount: 0 });
+    try {
+      // A limit of 0 would mean none.
+      const selectionLimit = Math.max(1, maxCount - list.countEntries());
+      const files = await pickFiles(source, { selectionLimit });
+      setDeniedSource(files ? null : source);
+      return files ?? [];
+    } catch (error) {
+      reportPickerError(error, source);
+      return [];
+    } finally {
+      uploads.setBatch(draft.id, null);
+    }
+  }
+
+  async function addFrom(source, details) {
+    const target = { draftId: draft.id, fieldName: name, details };
+    // A full device is reported when the file is saved.
+    await storage
+      .write(PICKER_TARGET, target)
+      .catch((error) => reportError(error, "savePickerTarget"));
+    return addFiles(await openPicker(source), details);
   }
 
   return {
     addFiles,
-    reportPickerError(error, source) {
-      reportError(error, "openPicker");
-      setProgress(0, [PICKER_ERRORS[source]]);
+    reportPickerError,
+    attacher: {
+      addFrom,
+      noun,
+      denied: deniedSource,
+      problems: pickerError ? [pickerError] : (rejections ?? []),
+      isPicking: Boolean(batch?.isPicking),
+      preparing: batch?.pendingCount ?? 0,
     },
-    problems: batch?.fieldName === name ? batch.problems : [],
-    preparing: batch?.pendingCount ?? 0,
   };
 }
 
-/** `entryFor(key, details)` is what the form keeps for each photo. */
+/** `entryFor(key, details)` is what the form stores for each photo. */
 export function usePhotoAttacher(draft, { name, most, entryFor }) {
   const { device } = useAdapters();
   const { storage } = useSession();
   const { drafts, uploads } = useWork();
-  const [denied, setDenied] = useState(null);
-  const { addFiles, reportPickerError, ...progress } = useAttacher(draft, {
+  const { addFiles, reportPickerError, attacher } = useAttacher(draft, {
     name,
     maxCount: most,
     noun: "photos",
+    pickFiles: pickPhotos,
     findProblem: findPhotoProblem,
     createEntry: async (file, details) =>
       entryFor(
@@ -116,31 +182,16 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
   });
   useEffect(() => void recoverPhotos(), []);
 
-  async function addFrom(source, details) {
-    const target = { draftId: draft.id, fieldName: name, details };
-    // A full device is reported when the photo is saved.
-    await storage
-      .write(PICKER_TARGET, target)
-      .catch((error) => reportError(error, "savePickerTarget"));
-    try {
-      const files = await pickPhotos(source);
-      setDenied(files ? null : source);
-      return await addFiles(files ?? [], details);
-    } catch (error) {
-      reportPickerError(error, source);
-      return false;
-    }
-  }
-
-  return { ...progress, denied, addFrom };
+  return attacher;
 }
 
 export function useDocumentAttacher(draft, { name, kind, most }) {
   const { uploads } = useWork();
-  const { addFiles, reportPickerError, ...progress } = useAttacher(draft, {
+  const { attacher } = useAttacher(draft, {
     name,
     maxCount: most,
     noun: "documents",
+    pickFiles: pickDocuments,
     findProblem: documentProblem,
     createEntry: async (file, details) => ({
       key: await uploads.add(draft, {
@@ -152,10 +203,5 @@ export function useDocumentAttacher(draft, { name, kind, most }) {
       ...details,
     }),
   });
-  const add = (details) =>
-    pickDocuments().then(
-      (files) => addFiles(files, details),
-      (error) => reportPickerError(error, "documents"),
-    );
-  return { ...progress, add };
+  return attacher;
 }

@@ -1,11 +1,13 @@
-import { useIsFocused, usePreventRemove } from "@react-navigation/native";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState, useSyncExternalStore } from "react";
+import { get, set, useFormContext } from "react-hook-form";
 import { useStore } from "zustand";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useWork } from "../context/WorkContext";
-import { announce } from "../utils/announce";
 import useSchemaForm from "./useSchemaForm";
-import { useIsPreparingFiles } from "./useUploads";
+
+/** Maps a draft form's `control` to { part, initialValues, isMounted }. FormProvider passes on no custom property. */
+const formBindings = new WeakMap();
 
 const ignoreChanges = () => () => {};
 
@@ -22,15 +24,21 @@ function useWhileInView(select) {
 export function useDraftLoading(id) {
   const { drafts } = useWork();
   const { isOnline } = useConnectivity();
-  const ready = useStore(
+  const isStoreLoaded = useStore(drafts.store, ({ loaded }) => loaded);
+  const isKnown = useStore(
     drafts.store,
-    ({ loaded, heardServer, byId }) =>
-      loaded && (heardServer || !isOnline || id in byId),
+    ({ hasServerList, byId }) => hasServerList || id in byId,
   );
   // Once open, a form stays open when the signal comes and goes.
-  const [opened, setOpened] = useState(ready);
-  if (ready && !opened) setOpened(true);
-  return { status: opened ? "ready" : "loading", data: opened, retry() {} };
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && isStoreLoaded && (isKnown || !isOnline)) setIsReady(true);
+
+  useEffect(() => {
+    if (!isStoreLoaded) return undefined;
+    return drafts.watchDraft(id, () => setIsReady(true));
+  }, [drafts, id, isStoreLoaded]);
+
+  return { status: isReady ? "ready" : "loading", data: isReady, retry() {} };
 }
 
 export function useDraftValues(draft) {
@@ -46,45 +54,83 @@ export function useNewDealDrafts() {
     .sort((a, b) => b.savedAt - a.savedAt);
 }
 
+const cloneJson = (value) => JSON.parse(JSON.stringify(value));
+
+const savePart = (drafts, draft, { part, initialValues }, values) =>
+  drafts.save(draft, { [part]: values }, { [part]: initialValues });
+
 /** A form that saves itself as one part of a draft at each change, and follows changes made to that part elsewhere. */
 export function useDraftForm({ id, round }, part, { schema, initial }) {
-  const { drafts, uploads } = useWork();
+  const { drafts } = useWork();
   const form = useSchemaForm(
     schema,
     drafts.partsOf({ id, round })[part] ?? initial,
   );
-
-  // Picked files reach the draft through this form, so it has to stay mounted.
-  usePreventRemove(useIsPreparingFiles(id), () =>
-    announce("One moment: your files are being saved."),
-  );
-  useEffect(() => () => uploads.setBatch(id, null), [uploads, id]);
+  const [initialValues] = useState(() => cloneJson(initial));
 
   useEffect(() => {
-    let agreed = JSON.stringify(form.getValues());
-    const stopSaving = form.subscribe({
+    const draft = { id, round };
+    const binding = { part, initialValues, isMounted: true };
+    formBindings.set(form.control, binding);
+    let formJson = JSON.stringify(form.getValues());
+
+    function handleFormChange() {
+      const values = form.getValues();
+      const json = JSON.stringify(values);
+      if (json === formJson) return;
+      formJson = json;
+      savePart(drafts, draft, binding, values);
+    }
+
+    function handleDraftChange() {
+      const json = JSON.stringify(drafts.partsOf(draft)[part]);
+      if (!json || json === formJson) return;
+      formJson = json;
+      form.reset(JSON.parse(json));
+    }
+
+    const unsubscribeForm = form.subscribe({
       formState: { values: true },
-      callback() {
-        const values = form.getValues();
-        const text = JSON.stringify(values);
-        if (text === agreed) return;
-        agreed = text;
-        drafts.save({ id, round }, { [part]: values });
-      },
+      callback: handleFormChange,
     });
-    const stopFollowing = drafts.store.subscribe(({ byId }, before) => {
-      const text =
-        byId[id]?.values !== before.byId[id]?.values &&
-        JSON.stringify(drafts.partsOf({ id, round })[part]);
-      if (!text || text === agreed) return;
-      agreed = text;
-      form.reset(JSON.parse(text));
+    const unsubscribeDraft = drafts.store.subscribe(({ byId }, previous) => {
+      if (byId[id]?.values !== previous.byId[id]?.values) handleDraftChange();
     });
+    // The draft can change between the first render and this effect.
+    handleDraftChange();
     return () => {
-      stopSaving();
-      stopFollowing();
+      binding.isMounted = false;
+      unsubscribeForm();
+      unsubscribeDraft();
     };
-  }, [drafts, form, id, round, part]);
+  }, [drafts, form, id, round, part, initialValues]);
 
   return form;
+}
+
+/** The list `name` of the enclosing draft form. It stays usable after the form has closed, which a picker can outlast. */
+export function useDraftList(draft, name) {
+  const { drafts } = useWork();
+  const form = useFormContext();
+
+  function readValues() {
+    const { part, initialValues, isMounted } = formBindings.get(form.control);
+    if (isMounted) return form.getValues();
+    return cloneJson(drafts.partsOf(draft)[part] ?? initialValues);
+  }
+
+  function appendEntry(entry) {
+    const binding = formBindings.get(form.control);
+    const values = readValues();
+    const entries = [...get(values, name), entry];
+    if (binding.isMounted) {
+      const shouldValidate = form.getFieldState(name).invalid;
+      form.setValue(name, entries, { shouldValidate });
+    } else {
+      set(values, name, entries);
+      savePart(drafts, draft, binding, values);
+    }
+  }
+
+  return { appendEntry, countEntries: () => get(readValues(), name).length };
 }

@@ -3,22 +3,27 @@ import { useWork } from "../context/WorkContext";
 import useServerAction from "./useServerAction";
 import { usePendingUploads } from "./useUploads";
 
-/** A server action that sends a draft: only once its files have arrived, and the draft goes only if it succeeds. With `keepsDraft`, the caller removes it. */
-export default function useDraftAction(name, draftId, { keepsDraft } = {}) {
-  const { drafts } = useWork();
-  const action = useServerAction(name);
+/**
+ * Wraps a task that sends a draft: it runs only once the draft's files are uploaded, and
+ * discards the draft if it succeeds. With `keepsDraft`, the caller removes it.
+ */
+export function useDraftTask(task, draftId, { keepsDraft } = {}) {
+  const { drafts, uploads } = useWork();
   const pendingUploads = usePendingUploads(draftId);
 
   async function run(input) {
     if (pendingUploads.check(mediaKeysIn(input))) return { status: "failed" };
-    const result = await action.run(input);
-    if (result.status === "succeeded" && !keepsDraft) drafts.discard(draftId);
+    const result = await task.run(input);
+    if (result.status === "succeeded") {
+      uploads.clearRejections(draftId);
+      if (!keepsDraft) drafts.discard(draftId);
+    }
     return result;
   }
 
-  return {
-    run,
-    busy: action.busy,
-    error: pendingUploads.error ?? action.error,
-  };
+  return { run, busy: task.busy, error: pendingUploads.error ?? task.error };
+}
+
+export default function useDraftAction(name, draftId, options) {
+  return useDraftTask(useServerAction(name), draftId, options);
 }

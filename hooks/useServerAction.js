@@ -8,6 +8,7 @@ import useTask from "./useTask";
 /** After one of these the user is waiting for news, so the reason for a push permission prompt is clear. */
 export const ACTIONS_AWAITING_NOTIFICATION = [
   "accounts.apply",
+  "deals.makeOffer",
   "deals.resubmit",
   "deals.submit",
   "searches.save",

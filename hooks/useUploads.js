@@ -25,8 +25,32 @@ export function usePhotoUrl(key, { thumbnail }) {
   return data;
 }
 
-const getPreparingCount = ({ batches }, draftId) =>
-  batches[draftId]?.pendingCount ?? 0;
+/** A picker that has not returned counts as one file. */
+function getPreparingCount({ batches }, draftId) {
+  const batch = batches[draftId];
+  return batch?.isPicking ? 1 : (batch?.pendingCount ?? 0);
+}
+
+/** The messages about each file that the draft's latest picks refused. */
+export const useFileRejections = (draftId) =>
+  useStore(
+    useWork().uploads.store,
+    useShallow(({ rejections }) =>
+      Object.values(rejections[draftId] ?? {}).flat(),
+    ),
+  );
+
+/** How many files the draft lost when another device deleted it. */
+export function useDeletedFiles(draftId) {
+  const { drafts } = useWork();
+  const count = useStore(
+    drafts.store,
+    () => drafts.valuesOf(draftId).deletedFileCount ?? 0,
+  );
+  const dismiss = () =>
+    drafts.save(drafts.store.getState().byId[draftId], { deletedFileCount: 0 });
+  return { count, dismiss };
+}
 
 /** True while the draft has picked files that are not yet saved on the device. */
 export const useIsPreparingFiles = (draftId) =>

@@ -1,7 +1,10 @@
 import pTimeout from "p-timeout";
 import { isConnectionError, reportError } from "../utils/errors";
 
+// Each ping that is answered is a billed read, so an app that nobody touches pings less.
 const PING_INTERVAL_MS = 4000;
+const IDLE_PING_INTERVAL_MS = 60_000;
+const IDLE_AFTER_MS = 60_000;
 const OFFLINE_PING_INTERVAL_MS = 1000;
 const PING_TIMEOUT_MS = 7000;
 
@@ -18,8 +21,8 @@ async function isServerReachable(backend) {
 }
 
 /**
- * Calls `onChange(isOnline)` for each change from the initial true, and returns the stop function.
- * Online means that the device has a network and the server answers.
+ * Calls `onChange(isOnline)` for each change from the initial true. Online means that the
+ * device has a network and the server answers. Returns { recordActivity, stop }.
  *
  * It also restarts Firestore's streams. The SDK's React Native build is not told of
  * network changes, and would back off for up to 90 seconds.
@@ -34,6 +37,14 @@ export function monitorConnection(
   let hasNetwork = null;
   let pingTimer;
   let latestPing = null;
+  let lastActivityAt = Date.now();
+
+  const isIdle = () => Date.now() - lastActivityAt > IDLE_AFTER_MS;
+
+  function getPingInterval() {
+    if (!isOnline) return OFFLINE_PING_INTERVAL_MS;
+    return isIdle() ? IDLE_PING_INTERVAL_MS : PING_INTERVAL_MS;
+  }
 
   function setOnline(value) {
     if (value === isOnline) return;
@@ -49,10 +60,7 @@ export function monitorConnection(
     const isReachable = await ping;
     if (ping !== latestPing) return;
     setOnline(isReachable);
-    pingTimer = setTimeout(
-      pingServer,
-      isReachable ? PING_INTERVAL_MS : OFFLINE_PING_INTERVAL_MS,
-    );
+    pingTimer = setTimeout(pingServer, getPingInterval());
   }
 
   function stopPinging() {
@@ -76,17 +84,28 @@ export function monitorConnection(
 
   function handleForegroundChange(value) {
     isForeground = value;
+    lastActivityAt = Date.now();
     restartConnection();
   }
 
   pingServer();
   const unsubscribeNetwork = watchConnectivity(handleNetworkChange);
   const unsubscribeForeground = watchForeground(handleForegroundChange);
-  return () => {
-    stopPinging();
-    unsubscribeNetwork();
-    unsubscribeForeground();
-    // The next monitor starts online.
-    if (!isOnline) backend.reconnect();
+
+  return {
+    recordActivity() {
+      const wasIdle = isIdle();
+      lastActivityAt = Date.now();
+      if (!wasIdle || !isOnline) return;
+      stopPinging();
+      pingServer();
+    },
+    stop() {
+      stopPinging();
+      unsubscribeNetwork();
+      unsubscribeForeground();
+      // The next monitor starts online.
+      if (!isOnline) backend.reconnect();
+    },
   };
 }

@@ -1,81 +1,72 @@
-import { fillDraftDefaults } from "@gablemark/domain";
 import { createStore } from "zustand";
-import { reportError } from "../utils/errors";
-import mergeDraftValues from "./mergeDraftValues";
+import { REVIEW_DRAFT_TTL_MS } from "@gablemark/domain";
+import { isConnectionError, reportError } from "../utils/errors";
+import { getServerTime } from "./ClockService";
+import { createDraftSync } from "./DraftSync";
+import {
+  hasRemoteChanged,
+  parseParts,
+  toBase,
+  toSyncedDraft,
+} from "./rebaseDraft";
 
-const SYNC_AFTER_MS = 800;
-
-/** Where each role's drafts live, and the document that one becomes when it is sent. */
-const DRAFT_HOMES = {
-  wholesaler: { folder: "dealDrafts", becomes: "deals" },
-  buyer: { folder: "applicationDrafts", becomes: "buyerQualifications" },
-  reviewer: { folder: "reviewDrafts", becomes: null },
-};
-
-const NO_VALUES = {};
-const parsed = new WeakMap();
-
-/** Parsed once per saved copy, however many photo tiles and forms ask. */
-function parsedValues(draft) {
-  if (!draft || draft.discarded) return NO_VALUES;
-  if (!parsed.has(draft))
-    parsed.set(draft, fillDraftDefaults(JSON.parse(draft.values), draft.round));
-  return parsed.get(draft);
-}
-
-const toBase = ({ values, savedAt }) => ({ values, savedAt });
-
-/** Combines an unsynced `local` draft with the `remote` copy that another device saved. */
-function mergeDrafts(local, remote) {
-  const [older, newer] =
-    local.savedAt < remote.savedAt ? [local, remote] : [remote, local];
-  const values = mergeDraftValues({
-    base: parsedValues(local.base),
-    older: parsedValues(older),
-    newer: parsedValues(newer),
-  });
-  return {
-    ...local,
-    round: newer.round,
-    values: JSON.stringify(values),
-    savedAt: newer.savedAt + 1,
-    base: toBase(remote),
-  };
-}
+const SYNC_DELAY_MS = 800;
+const RETRY_DELAY_MS = 5000;
+const MAX_STORED_UNLISTED_DRAFTS = 50;
 
 /**
- * A user's drafts: saved to the device at once and to the server when it can be
- * reached. A draft is { id, round, values (JSON text), savedAt, synced, discarded }.
- * An unsynced one also has `base`, the server copy that it was edited from, and
- * `lastSentAt`, the savedAt of this device's latest write.
+ * By role. A draft with `submittedTo` becomes a document there, and belongs to one round.
+ * Drafts that no screen lists are loaded one at a time.
  */
-export function createDrafts({ backend, storage, uid, role }) {
-  const { folder, becomes } = DRAFT_HOMES[role];
-  const path = `users/${uid}/${folder}`;
+const DRAFT_KINDS = {
+  wholesaler: {
+    collection: "dealDrafts",
+    submittedTo: "deals",
+    isListed: true,
+    deletesFiles: true,
+  },
+  buyer: {
+    collection: "applicationDrafts",
+    submittedTo: "buyerQualifications",
+    isListed: true,
+    deletesFiles: true,
+  },
+  // A reviewer's photo may already be in a report that a colleague took over, so it is never deleted.
+  reviewer: { collection: "reviewDrafts", ttlMs: REVIEW_DRAFT_TTL_MS },
+};
+
+/** A user's drafts: saved to the device at once, and to the server when it can be reached. */
+export function createDrafts({
+  backend,
+  storage,
+  uid,
+  role,
+  onMissedSubmission,
+}) {
+  const kind = {
+    ...DRAFT_KINDS[role],
+    path: `users/${uid}/${DRAFT_KINDS[role].collection}`,
+  };
   const store = createStore(() => ({
     byId: {},
     loaded: false,
-    heardServer: false,
+    hasServerList: false,
     deviceFull: false,
+    latestRemoteDeletion: null,
   }));
   const timers = new Map();
-  const sending = new Set();
-  // False until the listener is current. A write that Firestore queued offline
-  // would overwrite another device's edits before they could be merged.
-  let canSync = false;
+  const pendingSyncs = new Map();
+  let isOnline = false;
 
-  const current = (id) => store.getState().byId[id];
-  const valuesOf = (id) => parsedValues(current(id));
+  const getDraft = (id) => store.getState().byId[id];
+  const listDrafts = () => Object.values(store.getState().byId);
 
-  /** A draft that becomes a document belongs to one round. A reviewer's carries over. */
-  const partsOf = ({ id, round }) =>
-    becomes && current(id)?.round !== round ? NO_VALUES : valuesOf(id);
-
-  function keep(draft) {
+  function putDraft(draft) {
     store.setState(({ byId }) => ({ byId: { ...byId, [draft.id]: draft } }));
     storage.write(`draft/${draft.id}`, draft).then(
-      () =>
-        store.getState().deviceFull && store.setState({ deviceFull: false }),
+      () => {
+        if (store.getState().deviceFull) store.setState({ deviceFull: false });
+      },
       (error) => {
         reportError(error, "saveDraft");
         store.setState({ deviceFull: true });
@@ -83,151 +74,174 @@ export function createDrafts({ backend, storage, uid, role }) {
     );
   }
 
-  function forget(id) {
-    store.setState(({ byId: { [id]: forgotten, ...byId } }) => ({ byId }));
-    storage.remove(`draft/${id}`);
+  function removeDraft(id) {
+    store.setState(({ byId: { [id]: removed, ...byId } }) => ({ byId }));
+    removeStoredDraft(id);
   }
 
-  /** Asks the server, since the draft may have been sent from another device or by a call whose reply was lost. */
-  const wasSent = async ({ id, round }) =>
-    Boolean(becomes) && (await backend.read(`${becomes}/${id}`))?.round > round;
-
-  async function sendDraft(draft) {
-    const { id, values, round, savedAt, discarded } = draft;
-    try {
-      if (discarded) {
-        await backend.remove(`${path}/${id}`);
-      } else {
-        keep({ ...draft, lastSentAt: savedAt });
-        await backend.set(`${path}/${id}`, { values, round, savedAt });
-      }
-    } catch (error) {
-      reportError(error, "sendDraft");
-      if ((await wasSent(draft)) && current(id)?.round === round) forget(id);
-      return;
-    }
-    if (!discarded) acknowledgeWrite(draft);
-    else if (current(id)?.savedAt === savedAt) forget(id);
+  function removeStoredDraft(id) {
+    storage
+      .remove(`draft/${id}`)
+      .catch((error) => reportError(error, "removeDraft"));
   }
 
-  /** Records that the server holds this copy, which this device wrote. */
-  function acknowledgeWrite({ id, values, round, savedAt }) {
-    const local = current(id);
-    if (!local || local.synced) return;
-    if (local.savedAt === savedAt)
-      keep({ id, values, round, savedAt, synced: true });
-    else if (savedAt > (local.base?.savedAt ?? 0))
-      keep({ ...local, base: { values, savedAt } });
-  }
+  const { syncDraft, wasSent } = createDraftSync({
+    backend,
+    kind,
+    localDrafts: { get: getDraft, put: putDraft, remove: removeDraft },
+    onMissedSubmission,
+    onRemoteDeletion: (id) => store.setState({ latestRemoteDeletion: { id } }),
+  });
 
-  /** Keeps at most one write in flight for each draft. */
-  async function syncDraft(id) {
-    const draft = current(id);
-    if (!canSync || !draft || draft.synced || sending.has(id)) return;
-    sending.add(id);
-    // A draft that couldn't be sent stays on the device, shown as unsynced.
-    await sendDraft(draft).catch((error) => reportError(error, "syncDraft"));
-    sending.delete(id);
-    if (current(id)?.savedAt !== draft.savedAt) scheduleSync(id);
-  }
-
-  function scheduleSync(id) {
-    const delay = current(id)?.discarded ? 0 : SYNC_AFTER_MS;
+  function queueSync(id) {
     clearTimeout(timers.get(id));
-    timers.set(
-      id,
-      setTimeout(() => syncDraft(id), delay),
+    const sync = Promise.allSettled([pendingSyncs.get(id)]).then(() =>
+      syncDraft(id),
     );
+    pendingSyncs.set(id, sync);
+    return sync;
   }
 
-  function updateDraft(id, fields) {
-    const previous = current(id);
-    keep({
+  /** A draft that fails to sync stays on the device, shown as unsynced. */
+  function syncInBackground(id) {
+    queueSync(id).catch((error) => {
+      reportError(error, "syncDraft");
+      if (isConnectionError(error)) scheduleSync(id, RETRY_DELAY_MS);
+    });
+  }
+
+  function syncIfOnline(id) {
+    if (isOnline) syncInBackground(id);
+  }
+
+  function scheduleSync(id, delayMs) {
+    clearTimeout(timers.get(id));
+    timers.set(id, setTimeout(syncIfOnline, delayMs, id));
+  }
+
+  /** The stored draft, unless it belongs to another round. */
+  function findDraft({ id, round }) {
+    const draft = getDraft(id);
+    return kind.submittedTo && draft?.round !== round ? undefined : draft;
+  }
+
+  function editDraft({ id, round }, { initialParts, ...fields }) {
+    const previous = findDraft({ id, round });
+    putDraft({
       id,
+      round,
       ...fields,
-      // Later than the copy it replaces, even if another device's clock runs ahead.
-      savedAt: Math.max(Date.now(), (previous?.savedAt ?? 0) + 1),
+      savedAt: getServerTime(),
       synced: false,
       base: previous?.synced ? toBase(previous) : previous?.base,
-      lastSentAt: previous?.lastSentAt,
+      initialParts: { ...initialParts, ...previous?.initialParts },
+      sentRevisions: previous?.sentRevisions,
     });
-    scheduleSync(id);
   }
 
-  function applyRemoteDraft(remote) {
-    const local = current(remote.id);
-    const replaceLocal = () => keep({ ...remote, synced: true });
+  /** A snapshot can trail this device's own writes, so it only starts a sync, which reads the latest copy. */
+  function handleRemoteDraft(id, remote) {
+    const local = getDraft(id);
+    if (!local && remote) putDraft(toSyncedDraft(remote));
+    else if (local && hasRemoteChanged(local, remote)) syncInBackground(id);
+  }
 
-    if (!local) {
-      replaceLocal();
-    } else if (becomes && remote.round !== local.round) {
-      if (remote.round > local.round) replaceLocal();
-    } else if (local.synced || local.discarded) {
-      if (remote.savedAt > local.savedAt) replaceLocal();
-    } else if (remote.savedAt === local.lastSentAt) {
-      acknowledgeWrite(remote);
-    } else if (remote.savedAt > (local.base?.savedAt ?? 0)) {
-      keep(mergeDrafts(local, remote));
-      scheduleSync(remote.id);
+  /** `onSettled` follows each confirmed snapshot, and a failure of the listener. */
+  const watchQuery = (query, onData, onSettled) =>
+    backend.watch(
+      query,
+      ({ data, confirmed }) => {
+        if (!confirmed) return;
+        onData(data);
+        onSettled();
+      },
+      (error) => {
+        reportError(error, "watchDrafts");
+        onSettled();
+      },
+    );
+
+  function handleRemoteList(remoteDrafts) {
+    const remoteById = new Map(remoteDrafts.map((draft) => [draft.id, draft]));
+    const ids = [...remoteDrafts, ...listDrafts()].map(({ id }) => id);
+    for (const id of new Set(ids)) handleRemoteDraft(id, remoteById.get(id));
+  }
+
+  async function loadStoredDrafts() {
+    const stored = await storage.readAll("draft/");
+    const byId = Object.fromEntries(stored.map((draft) => [draft.id, draft]));
+    const evicted = stored
+      .filter(({ synced }) => synced && !kind.isListed)
+      .sort((first, second) => second.savedAt - first.savedAt)
+      .slice(MAX_STORED_UNLISTED_DRAFTS);
+    for (const { id } of evicted) {
+      delete byId[id];
+      removeStoredDraft(id);
     }
-  }
-
-  /** A listener echoes this device's write before the server has accepted it. */
-  const isPendingWrite = ({ id, savedAt }) =>
-    sending.has(id) && savedAt === current(id)?.lastSentAt;
-
-  function setCanSync(value) {
-    const isResuming = value && !canSync;
-    canSync = value;
-    if (isResuming) Object.keys(store.getState().byId).forEach(syncDraft);
-    if (!store.getState().heardServer) store.setState({ heardServer: true });
-  }
-
-  function handleSnapshot({ data: remoteDrafts, confirmed }) {
-    if (confirmed) {
-      remoteDrafts
-        .filter((remote) => !isPendingWrite(remote))
-        .forEach(applyRemoteDraft);
-      for (const { id, synced } of Object.values(store.getState().byId)) {
-        if (synced && !remoteDrafts.some((remote) => remote.id === id))
-          forget(id);
-      }
-    }
-    setCanSync(confirmed);
+    store.setState({ byId, loaded: true });
   }
 
   return {
     store,
-    valuesOf,
-    partsOf,
     wasSent,
-    /** Merges named parts into a draft's values. */
-    save: ({ id, round }, parts) =>
-      updateDraft(id, {
-        round,
-        values: JSON.stringify({ ...partsOf({ id, round }), ...parts }),
-      }),
-    discard: (id) =>
-      current(id) &&
-      updateDraft(id, { round: current(id).round, discarded: true }),
+    deletesFiles: Boolean(kind.deletesFiles),
+    valuesOf: (id) => parseParts(getDraft(id)),
+    partsOf: (draft) => parseParts(findDraft(draft)),
+
+    /**
+     * Merges named parts into a draft's values. `initialParts` holds what a part that is
+     * saved for the first time was edited from, so that it merges field by field too.
+     */
+    save(draft, parts, initialParts = {}) {
+      const savedParts = parseParts(findDraft(draft));
+      const isFirstSave = ([name]) => name in parts && !(name in savedParts);
+      editDraft(draft, {
+        values: JSON.stringify({ ...savedParts, ...parts }),
+        initialParts: Object.fromEntries(
+          Object.entries(initialParts).filter(isFirstSave),
+        ),
+      });
+      scheduleSync(draft.id, SYNC_DELAY_MS);
+    },
+
+    discard(id) {
+      if (!getDraft(id)) return;
+      editDraft(getDraft(id), { discarded: true });
+      syncIfOnline(id);
+    },
+
+    /** Syncs one draft now. Rejects on failure. */
+    sync: queueSync,
+
+    setOnline(value) {
+      isOnline = value;
+      for (const { id, synced } of listDrafts()) {
+        if (!synced) syncIfOnline(id);
+      }
+    },
+
+    /** Follows a draft that is not listed. Call it once the store is `loaded`. Returns the unsubscribe function. */
+    watchDraft(id, onSettled) {
+      if (kind.isListed) return undefined;
+      return watchQuery(
+        { doc: `${kind.path}/${id}` },
+        (remote) => handleRemoteDraft(id, remote),
+        onSettled,
+      );
+    },
+
+    /** Returns the stop function. */
     start() {
-      const watching = storage.readAll("draft/").then((saved) => {
-        store.setState({
-          byId: Object.fromEntries(saved.map((draft) => [draft.id, draft])),
-          loaded: true,
-        });
-        // If the listener fails, the rules still refuse an older copy.
-        return backend.watch({ collection: path }, handleSnapshot, (error) => {
-          reportError(error, "watchDrafts");
-          setCanSync(true);
-        });
+      const watching = loadStoredDrafts().then(() => {
+        if (!kind.isListed) return undefined;
+        return watchQuery({ collection: kind.path }, handleRemoteList, () =>
+          store.setState({ hasServerList: true }),
+        );
       });
       return () => {
+        isOnline = false;
         timers.forEach((timer) => clearTimeout(timer));
-        watching.then((unsubscribe) => {
-          unsubscribe();
-          canSync = false;
-        });
+        watching.then((unsubscribe) => unsubscribe?.());
       };
     },
   };

@@ -1,12 +1,18 @@
 import { randomUUID } from "expo-crypto";
 import pRetry from "p-retry";
 import { createStore } from "zustand";
-import { mediaKey, mediaType, storedKeys } from "@gablemark/domain";
+import {
+  mediaKey,
+  mediaKeysIn,
+  mediaType,
+  storedKeys,
+} from "@gablemark/domain";
 import { reportError, settleAndReport } from "../utils/errors";
 
 const BACKOFF = { retries: 3, minTimeout: 500, factor: 2 };
 
-const STALL_TIMEOUT_MS = 90_000;
+/** Four attempts and their backoff take under two minutes. */
+const STALL_TIMEOUT_MS = 25_000;
 
 export class DeviceWriteError extends Error {}
 
@@ -38,29 +44,30 @@ function putWithTimeout(mediaStore, key, file, onProgress) {
  * until it has arrived. Its draft lists it under `files`, as true once sent, so
  * that another device knows not to submit it yet.
  *
- * `batches` maps a draft id to its latest pick, which outlives the form step that
- * started it: { fieldName, pendingCount (files not yet queued), problems }.
+ * Picking outlasts the form step that started it, so its state is here too, by draft id:
+ * batches     { isPicking, pendingCount (picked files that are not yet queued) }
+ * rejections  for each field's name, the messages about files that its latest pick refused
  */
-export function createUploads({
-  mediaStore,
-  device,
-  storage,
-  drafts,
-  uid,
-  role,
-}) {
-  const store = createStore(() => ({ byKey: {}, batches: {}, loaded: false }));
-  let online = false;
+export function createUploads({ mediaStore, device, storage, drafts, uid }) {
+  const store = createStore(() => ({
+    byKey: {},
+    batches: {},
+    rejections: {},
+    loaded: false,
+  }));
+  let isOnline = false;
   let isProcessingQueue = false;
 
-  const entries = () => Object.values(store.getState().byKey);
+  const listUploads = () => Object.values(store.getState().byKey);
   const isQueued = (key) => key in store.getState().byKey;
-  const show = (upload) =>
+  const putUpload = (upload) =>
     store.setState(({ byKey }) => ({
       byKey: { ...byKey, [upload.key]: upload },
     }));
-  const update = (key, fields) =>
-    isQueued(key) && show({ ...store.getState().byKey[key], ...fields });
+
+  function updateUpload(key, fields) {
+    if (isQueued(key)) putUpload({ ...store.getState().byKey[key], ...fields });
+  }
 
   const getDraftFiles = (draft) => drafts.partsOf(draft).files ?? {};
   const setUploaded = (draft, key, isUploaded) =>
@@ -90,7 +97,7 @@ export function createUploads({
           mimeType: mediaType(storedKey),
         };
         await putWithTimeout(mediaStore, storedKey, file, (fraction) =>
-          update(key, { progress: (index + fraction) / keys.length }),
+          updateUpload(key, { progress: (index + fraction) / keys.length }),
         );
       }
     } catch (cause) {
@@ -100,12 +107,12 @@ export function createUploads({
   }
 
   async function sendUpload({ key, draft }) {
-    update(key, { status: "uploading", progress: 0 });
+    updateUpload(key, { status: "uploading", progress: 0 });
     try {
       await pRetry(() => putFiles(key), BACKOFF);
     } catch (error) {
-      if (online) reportError(error.cause, "uploadFile");
-      update(key, { status: online ? "failed" : "waiting" });
+      if (isOnline) reportError(error.cause, "uploadFile");
+      updateUpload(key, { status: isOnline ? "failed" : "waiting" });
       return;
     }
     if (!isQueued(key)) {
@@ -118,32 +125,36 @@ export function createUploads({
   }
 
   async function processQueue() {
-    const next = entries().find(({ status }) => status === "waiting");
-    if (isProcessingQueue || !online || !next) return;
+    const next = listUploads().find(({ status }) => status === "waiting");
+    if (isProcessingQueue || !isOnline || !next) return;
     isProcessingQueue = true;
     await sendUpload(next).finally(() => (isProcessingQueue = false));
     processQueue();
   }
 
   function retry(key) {
-    update(key, { status: "waiting", progress: 0 });
+    updateUpload(key, { status: "waiting", progress: 0 });
     processQueue();
   }
 
-  /** Erases files added in this draft, unless it was sent meanwhile: submitted files are shared and stay. */
+  /**
+   * Deletes files that were added in this draft. The server's copy of the draft drops them
+   * first, so that no device can submit them. Submitted files are shared, and stay.
+   */
   async function deleteFiles(draft, keys) {
     await Promise.all(keys.map(dequeueUpload));
-    // A reviewer's photo may already be in a report that was handed on.
-    if (
-      keys.length === 0 ||
-      role === "reviewer" ||
-      (await drafts.wasSent(draft))
-    )
-      return;
-    await Promise.all(
-      keys.flatMap(storedKeys).map((stored) => mediaStore.remove(stored)),
-    );
+    if (keys.length === 0 || !drafts.deletesFiles) return;
+    await drafts.sync(draft.id);
+    if (await drafts.wasSent(draft)) return;
+    const { files, ...parts } = drafts.partsOf(draft);
+    const keysInUse = mediaKeysIn(parts);
+    await removeFromMediaStore(keys.filter((key) => !keysInUse.includes(key)));
   }
+
+  const removeFromMediaStore = (keys) =>
+    Promise.all(
+      keys.flatMap(storedKeys).map((storedKey) => mediaStore.remove(storedKey)),
+    );
 
   // A file that can't be erased now is only unused, and no reason to stop the user.
   const tryDeleteFiles = (draft, keys) =>
@@ -159,6 +170,19 @@ export function createUploads({
       store.setState(({ batches }) => ({
         batches: { ...batches, [draftId]: batch },
       })),
+    setRejections: (draftId, fieldName, messages) =>
+      store.setState(({ rejections }) => ({
+        rejections: {
+          ...rejections,
+          [draftId]: { ...rejections[draftId], [fieldName]: messages },
+        },
+      })),
+    clearRejections: (draftId) =>
+      store.setState(
+        ({ rejections: { [draftId]: removed, ...rejections } }) => ({
+          rejections,
+        }),
+      ),
     /** `uris` holds one file for each of the key's stored files. Resolves to the new key. */
     async add(draft, { kind, extension, uris }) {
       const key = mediaKey({
@@ -176,7 +200,7 @@ export function createUploads({
         throw new DeviceWriteError(`Could not store ${key}`, { cause });
       }
       setUploaded(draft, key, false);
-      show({ key, draft });
+      putUpload({ key, draft });
       retry(key);
       return key;
     },
@@ -186,19 +210,24 @@ export function createUploads({
         listDraftFileKeys(draft).filter((added) => added === key),
       ),
     removeAll: (draft) => tryDeleteFiles(draft, listDraftFileKeys(draft)),
+    /** For files that no draft or submission lists. */
+    async removeUnused(keys) {
+      await Promise.all(keys.map(dequeueUpload));
+      await settleAndReport([removeFromMediaStore(keys)], "deleteFiles");
+    },
     waitingUri: (stored) => device.fileUri(toLocalFileName(stored)),
     async restore() {
       const saved = await storage.readAll("upload/");
       saved.forEach((upload) =>
-        show({ ...upload, status: "waiting", progress: 0 }),
+        putUpload({ ...upload, status: "waiting", progress: 0 }),
       );
       store.setState({ loaded: true });
       processQueue();
     },
-    setOnline(isOnline) {
-      online = isOnline;
-      if (online)
-        entries()
+    setOnline(value) {
+      isOnline = value;
+      if (isOnline)
+        listUploads()
           .filter(({ status }) => status !== "uploading")
           .forEach(({ key }) => retry(key));
     },

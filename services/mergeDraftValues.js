@@ -1,43 +1,71 @@
-const isEqual = (first, second) =>
-  JSON.stringify(first) === JSON.stringify(second);
+/** The field that identifies a list entry: a file, an advice item, a comp or a market. */
+const ID_FIELDS = ["key", "reason", "address", "name"];
+
+const toJson = (value) => JSON.stringify(value);
+
+const isEqual = (first, second) => toJson(first) === toJson(second);
 
 const isRecord = (value) =>
   typeof value === "object" && value !== null && !Array.isArray(value);
 
-const isFileList = (value) =>
-  Array.isArray(value) && value.every((entry) => entry?.key);
-
-const includesFile = (files, { key }) => files.some((file) => file.key === key);
-
-/** Applies the additions and removals of `older` to `newer`. */
-function mergeFileLists({ base = [], older, newer }) {
-  const retained = newer.filter(
-    (file) => includesFile(older, file) || !includesFile(base, file),
+/** Returns a function from an entry to its id. Without a field that is unique in every list, the id is the whole entry. */
+function createIdGetter(lists) {
+  const isUniqueIn = (list, field) =>
+    new Set(list.map((entry) => entry?.[field]).filter(Boolean)).size ===
+    list.length;
+  const idField = ID_FIELDS.find((field) =>
+    lists.every((list) => isUniqueIn(list, field)),
   );
-  const added = older.filter(
-    (file) => !includesFile(base, file) && !includesFile(newer, file),
+  return idField ? (entry) => entry[idField] : toJson;
+}
+
+/** Applies both sides' additions, removals and edits. The order is `remote`'s unless `local` reordered. */
+function mergeLists(baseList, localList, remoteList) {
+  const lists = [baseList, localList, remoteList];
+  const getId = createIdGetter(lists);
+  const [base, local, remote] = lists.map(
+    (list) => new Map(list.map((entry) => [getId(entry), entry])),
   );
-  return [...retained, ...added];
+  const retainedIds = [...base.keys()].filter((id) => local.has(id));
+  const isReordered = !isEqual(
+    retainedIds,
+    [...local.keys()].slice(0, retainedIds.length),
+  );
+  const ids = isReordered
+    ? [...local.keys(), ...remote.keys()]
+    : [...remote.keys(), ...local.keys()];
+  const isRemoved = (id) => base.has(id) && !(local.has(id) && remote.has(id));
+
+  return [...new Set(ids)]
+    .filter((id) => !isRemoved(id))
+    .map((id) =>
+      mergeDraftValues({
+        base: base.get(id),
+        local: local.get(id),
+        remote: remote.get(id),
+      }),
+    );
 }
 
 /**
  * Three-way merge of two copies of a draft that were both edited from `base`.
- * Where both changed the same field, `newer` wins.
+ * Where both changed the same field, `local` wins, unless it removed the field.
  */
-export default function mergeDraftValues({ base, older, newer }) {
-  if (isEqual(older, base)) return newer;
-  if (isEqual(newer, base)) return older;
-  if (isFileList(older) && isFileList(newer))
-    return mergeFileLists({ base, older, newer });
-  if (!isRecord(older) || !isRecord(newer)) return newer;
+export default function mergeDraftValues({ base, local, remote }) {
+  if (isEqual(local, base)) return remote;
+  if (isEqual(remote, base)) return local;
+  if (Array.isArray(local) && Array.isArray(remote))
+    return mergeLists(base ?? [], local, remote);
+  if (local === undefined) return remote;
+  if (!isRecord(local) || !isRecord(remote)) return local;
 
   return Object.fromEntries(
-    Object.keys({ ...newer, ...older }).map((name) => [
+    Object.keys({ ...local, ...remote }).map((name) => [
       name,
       mergeDraftValues({
         base: base?.[name],
-        older: older[name],
-        newer: newer[name],
+        local: local[name],
+        remote: remote[name],
       }),
     ]),
   );

@@ -26,6 +26,7 @@ function DiscardDraftButton() {
   function handleDiscard() {
     setAsking(false);
     uploads.removeAll(draft);
+    uploads.clearRejections(draft.id);
     drafts.discard(draft.id);
     navigation.goBack();
   }

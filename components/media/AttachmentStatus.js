@@ -6,8 +6,14 @@ import AppText from "../common/AppText";
 import Notice from "../common/Notice";
 import { Row } from "../common/Stack";
 
+function describeProgress({ isPicking, preparing, noun }) {
+  if (preparing > 0) return `Preparing ${formatCount(preparing, "file")}…`;
+  return isPicking ? `Loading your ${noun}…` : null;
+}
+
 /** Wraps the buttons that add files: says what was refused, and stands in while they can't be used. */
-function AttachmentStatus({ attacher: { problems, preparing }, children }) {
+function AttachmentStatus({ attacher, children }) {
+  const progress = describeProgress(attacher);
   const { mediaStore } = useAdapters();
   if (!mediaStore) {
     return (
@@ -19,11 +25,11 @@ function AttachmentStatus({ attacher: { problems, preparing }, children }) {
   }
   return (
     <>
-      <Notice tone="danger" text={problems.join("\n")} />
-      {preparing > 0 ? (
+      <Notice tone="danger" text={attacher.problems.join("\n")} />
+      {progress ? (
         <Row role="status" style={{ minHeight: theme.size.button }}>
           <ActivityIndicator aria-hidden color={theme.color.action} />
-          <AppText>{`Preparing ${formatCount(preparing, "file")}…`}</AppText>
+          <AppText>{progress}</AppText>
         </Row>
       ) : (
         children

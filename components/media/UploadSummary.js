@@ -1,12 +1,40 @@
 import { formatCount } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
 import { useWork } from "../../context/WorkContext";
-import { useDraftUploads } from "../../hooks/useUploads";
+import {
+  useDeletedFiles,
+  useDraftUploads,
+  useFileRejections,
+} from "../../hooks/useUploads";
 import Notice from "../common/Notice";
 import TextButton from "../common/TextButton";
 
-/** How many of a draft's files have failed to upload or, with `showsPending`, have yet to. */
-function UploadSummary({ draftId, showsPending = false }) {
+function DeletedFilesNotice({ draftId }) {
+  const { count, dismiss } = useDeletedFiles(draftId);
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="caution"
+      text={`This draft was deleted on your other device, with ${formatCount(count, "file")}. What you typed here is kept. Add the files again.`}
+    >
+      <TextButton label="Dismiss" color="caution" onPress={dismiss} />
+    </Notice>
+  );
+}
+
+function RejectedFilesNotice({ draftId }) {
+  const messages = useFileRejections(draftId);
+  if (messages.length === 0) return null;
+  return (
+    <Notice
+      tone="caution"
+      title={`${formatCount(messages.length, "file isn’t", "files aren’t")} included`}
+      text={messages.join("\n")}
+    />
+  );
+}
+
+function ProgressNotice({ draftId, showsPending }) {
   const { uploads } = useWork();
   const { isOnline } = useConnectivity();
   const { failedKeys, pendingCount } = useDraftUploads(draftId);
@@ -38,6 +66,17 @@ function UploadSummary({ draftId, showsPending = false }) {
           : `${files} will upload when you have a signal.`
       }
     />
+  );
+}
+
+/** Names a draft's failed and deleted files. With `showsPending`, for a step that has no file field, also the pending and refused ones. */
+function UploadSummary({ draftId, showsPending = false }) {
+  return (
+    <>
+      <DeletedFilesNotice draftId={draftId} />
+      {showsPending && <RejectedFilesNotice draftId={draftId} />}
+      <ProgressNotice draftId={draftId} showsPending={showsPending} />
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import DealForm from "../../components/dealForm/DealForm";
+import SyncedDealForm from "../../components/dealForm/SyncedDealForm";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import { useDraftLoading } from "../../hooks/useDraft";
 
@@ -7,9 +7,9 @@ function NewDealScreen({ navigation, route }) {
   return (
     <LoadedScreen queryResult={useDraftLoading(dealId)} title="New deal">
       {() => (
-        <DealForm
+        <SyncedDealForm
           dealId={dealId}
-          onSent={() => navigation.replace("DealDetail", { dealId })}
+          onSubmitted={() => navigation.replace("DealDetail", { dealId })}
         />
       )}
     </LoadedScreen>

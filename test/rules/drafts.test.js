@@ -6,10 +6,13 @@ const { getBackend, writeDocuments } = setUpRulesProject();
 
 const MAX_VALUES_LENGTH = 200_000;
 
+const buildRevision = (overrides) =>
+  buildDraft({ revision: "first", baseRevision: null, ...overrides });
+
 const saveDraft = (user, relativePath, overrides) =>
   getBackend(user).set(
     `users/${user.uid}/${relativePath}`,
-    buildDraft(overrides),
+    buildRevision(overrides),
   );
 
 beforeEach(() => writeDocuments(buildProfiles()));
@@ -21,18 +24,45 @@ describe.each([
 ])("the fields of %s", (relativePath, user) => {
   const path = `users/${user.uid}/${relativePath}`;
 
-  beforeEach(() => writeDocuments({ [path]: buildDraft({ savedAt: 1_000 }) }));
+  beforeEach(() => writeDocuments({ [path]: null }));
 
   test("accepts values of the maximum length", () =>
     assertSucceeds(
       saveDraft(user, relativePath, { values: "x".repeat(MAX_VALUES_LENGTH) }),
     ));
 
-  test("accepts a repeated save", () =>
-    assertSucceeds(saveDraft(user, relativePath, { savedAt: 1_000 })));
+  test("accepts a first revision over a format 1 draft", async () => {
+    await writeDocuments({ [path]: buildDraft() });
+    await assertSucceeds(saveDraft(user, relativePath));
+  });
+
+  describe("over a stored revision", () => {
+    const saveRevision = (fields) =>
+      saveDraft(user, relativePath, { revision: "third", ...fields });
+
+    beforeEach(() =>
+      writeDocuments({
+        [path]: buildRevision({ revision: "second", baseRevision: "first" }),
+      }),
+    );
+
+    test("accepts a write based on it, whatever the device's clock", () =>
+      assertSucceeds(saveRevision({ baseRevision: "second", savedAt: 1 })));
+
+    test.each(["first", null])("rejects the stale base %j", (baseRevision) =>
+      assertFails(saveRevision({ baseRevision, savedAt: 9_000 })),
+    );
+
+    test("rejects a write that keeps the revision", () =>
+      assertFails(
+        saveRevision({ revision: "second", baseRevision: "second" }),
+      ));
+  });
 
   test.each([
-    ["an older copy", { savedAt: 999 }],
+    ["a base revision that was deleted", { baseRevision: "deleted" }],
+    ["a revision that is not a string", { revision: 1 }],
+    ["an expiresAt that is not a time", { expiresAt: "never" }],
     ["oversize values", { values: "x".repeat(MAX_VALUES_LENGTH + 1) }],
     ["values that are not a string", { values: { address: "418 Alder" } }],
     ["a round that is not an integer", { round: "0" }],
@@ -42,8 +72,8 @@ describe.each([
     assertFails(saveDraft(user, relativePath, overrides)),
   );
 
-  test.each(Object.keys(buildDraft()))("requires %s", (field) => {
-    const { [field]: omitted, ...draft } = buildDraft();
+  test.each(Object.keys(buildRevision()))("requires %s", (field) => {
+    const { [field]: omitted, ...draft } = buildRevision();
     return assertFails(getBackend(user).set(path, draft));
   });
 });
@@ -61,7 +91,10 @@ test.each([
 
 describe("deal drafts", () => {
   async function saveDraftOf(deal, { round }) {
-    await writeDocuments({ "deals/deal": deal });
+    await writeDocuments({
+      "deals/deal": deal,
+      "users/wholesaler/dealDrafts/deal": null,
+    });
     return saveDraft(USERS.wholesaler, "dealDrafts/deal", { round });
   }
 
@@ -99,7 +132,10 @@ describe("deal drafts", () => {
 
 describe("application drafts", () => {
   async function saveWithStatus(buyerStatus, draftId = "buyer") {
-    await writeDocuments(buildProfiles({ buyerStatus }));
+    await writeDocuments({
+      ...buildProfiles({ buyerStatus }),
+      [`users/buyer/applicationDrafts/${draftId}`]: null,
+    });
     return saveDraft(USERS.buyer, `applicationDrafts/${draftId}`);
   }
 

@@ -13,7 +13,7 @@ const NO_NETWORK = { isConnected: false, type: "none", details: null };
 let backend;
 let changes;
 let setAppState;
-let stopMonitor;
+let monitor;
 
 async function setNetwork(state) {
   NetInfo.addEventListener.mock.lastCall[0](state);
@@ -29,14 +29,14 @@ beforeEach(async () => {
     disconnect: jest.fn(),
     reconnect: jest.fn(),
   };
-  stopMonitor = monitorConnection(
+  monitor = monitorConnection(
     { backend, watchConnectivity, watchForeground },
     (isOnline) => changes.push(isOnline),
   );
   await setNetwork(WIFI);
 });
 
-afterEach(() => stopMonitor());
+afterEach(() => monitor.stop());
 
 test("a working connection is left alone", async () => {
   await advanceSeconds(60);
@@ -105,4 +105,23 @@ test("nothing is sent in the background", async () => {
   backend.ping.mockClear();
   await advanceSeconds(60);
   expect(backend.ping).not.toHaveBeenCalled();
+});
+
+describe("after a minute without a touch", () => {
+  beforeEach(async () => {
+    await advanceSeconds(65);
+    backend.ping.mockClear();
+  });
+
+  test("one ping is sent each minute", async () => {
+    await advanceSeconds(600);
+    expect(backend.ping).toHaveBeenCalledTimes(10);
+  });
+
+  test("the next touch finds an outage within 7 seconds", async () => {
+    backend.ping.mockImplementation(neverSettle);
+    monitor.recordActivity();
+    await advanceSeconds(7);
+    expect(changes).toEqual([false]);
+  });
 });

@@ -34,13 +34,16 @@ async function storeFile(key, { uri }) {
 async function startApp({ isOnline = true } = {}) {
   const storage = createUserStorage("wes");
   const user = { storage, uid: "wes", role: "wholesaler" };
-  const drafts = createDrafts({ ...user, backend: server.createClient() });
+  const backend = server.createClient();
+  const drafts = createDrafts({ ...user, backend, onMissedSubmission() {} });
   const uploads = createUploads({ ...user, mediaStore, device, drafts });
   const stop = drafts.start();
   await uploads.restore();
   await waitUntilIdle();
+  drafts.setOnline(true);
   uploads.setOnline(isOnline);
   return {
+    backend,
     storage,
     drafts,
     uploads,
@@ -149,9 +152,18 @@ describe("failures", () => {
     expect(storedFiles.has(key)).toBe(true);
   });
 
+  test("an upload that stays stalled fails in under two minutes", async () => {
+    mediaStore.put.mockReturnValue(new Promise(() => {}));
+    const app = await startApp();
+    const key = await app.addPhoto();
+    await jest.advanceTimersByTimeAsync(110_000);
+
+    expect(app.getUpload(key).status).toBe("failed");
+  });
+
   test("a slow request that reports progress does not time out", async () => {
     mediaStore.put.mockImplementationOnce((key, file, onProgress) => {
-      setTimeout(() => onProgress(0.5), 60_000);
+      setInterval(() => onProgress(0.5), 20_000);
       return new Promise(() => {});
     });
     const app = await startApp();
@@ -238,6 +250,18 @@ describe("removing a photo", () => {
     await waitUntilIdle();
 
     expect(storedFiles.size).toBe(0);
+  });
+
+  test("keeps the file while the server's draft still lists it", async () => {
+    const app = await startApp();
+    const key = await app.addPhoto();
+    app.drafts.save(DRAFT, { form: { photos: [{ key }] } });
+    await waitUntilIdle();
+    app.backend.setOnline(false);
+    app.drafts.save(DRAFT, { form: { photos: [] } });
+    await app.uploads.remove(DRAFT, key);
+
+    expect(storedFiles.has(key)).toBe(true);
   });
 
   test("keeps the file once another device has submitted it", async () => {

@@ -1,66 +1,76 @@
 const getId = (path) => path.split("/").at(-1);
 
-/** Models the dealDrafts collection and its security rules, for several clients. */
+const createError = (code) => Object.assign(new Error(code), { code });
+
+/** Models one user's drafts collection and its security rules, for several clients. */
 export function createDraftServer() {
   const drafts = new Map();
   const dealRounds = new Map();
   const emitters = new Set();
   const emitToAll = () => emitters.forEach((emitSnapshot) => emitSnapshot());
 
-  const isAllowed = (id, { round, savedAt }) =>
-    round === (dealRounds.get(id) ?? 0) &&
-    savedAt >= (drafts.get(id)?.savedAt ?? 0);
+  function isAllowed(path, { round, baseRevision }) {
+    const id = getId(path);
+    const isCurrentRound =
+      path.includes("/reviewDrafts/") || round === (dealRounds.get(id) ?? 0);
+    return (
+      isCurrentRound && baseRevision === (drafts.get(id)?.revision ?? null)
+    );
+  }
 
-  /** Like Firestore, a client queues writes offline and echoes them to its own listener. */
+  async function readDocument(path) {
+    const id = getId(path);
+    if (!path.startsWith("deals/")) return drafts.get(id) ?? null;
+    return dealRounds.has(id) ? { round: dealRounds.get(id) } : null;
+  }
+
+  function commitWrite({ path, fields }) {
+    const id = getId(path);
+    if (!fields) drafts.delete(id);
+    else if (isAllowed(path, fields)) drafts.set(id, { id, ...fields });
+    else throw createError("permission-denied");
+    emitToAll();
+  }
+
   function createClient() {
-    const pendingWrites = new Map();
-    const onlineCallbacks = [];
     let isOnline = true;
-    let listener;
-
-    const emitSnapshot = () =>
-      listener?.({
-        data: [
-          ...new Map([...(isOnline ? drafts : []), ...pendingWrites]).values(),
-        ],
-        confirmed: isOnline,
-      });
-    const waitUntilOnline = () =>
-      isOnline || new Promise((resolve) => onlineCallbacks.push(resolve));
-    emitters.add(emitSnapshot);
+    let shouldDropResponse = false;
 
     return {
       setOnline(value) {
         isOnline = value;
-        if (isOnline) onlineCallbacks.splice(0).forEach((resolve) => resolve());
-        // Queued writes reach the server before the listener has caught up.
-        setTimeout(emitSnapshot, 50);
-      },
-      watch(source, onSnapshot) {
-        listener = onSnapshot;
-        emitSnapshot();
-        return () => (listener = null);
-      },
-      set: jest.fn(async (path, fields) => {
-        const draft = { id: getId(path), ...fields };
-        pendingWrites.set(draft.id, draft);
-        emitSnapshot();
-        await waitUntilOnline();
-        const isAccepted = isAllowed(draft.id, draft);
-        if (isAccepted) drafts.set(draft.id, draft);
-        pendingWrites.delete(draft.id);
         emitToAll();
-        if (!isAccepted) throw new Error("permission-denied");
+      },
+      dropNextResponse() {
+        shouldDropResponse = true;
+      },
+      watch(query, onSnapshot) {
+        function emitSnapshot() {
+          const visible = isOnline ? drafts : new Map();
+          const data = query.doc
+            ? (visible.get(getId(query.doc)) ?? null)
+            : [...visible.values()];
+          onSnapshot({ data, confirmed: isOnline });
+        }
+        emitters.add(emitSnapshot);
+        emitSnapshot();
+        return () => emitters.delete(emitSnapshot);
+      },
+      transact: jest.fn(async (callback) => {
+        if (!isOnline) throw createError("unavailable");
+        const writes = [];
+        const result = await callback({
+          read: readDocument,
+          set: (path, fields) => writes.push({ path, fields }),
+          remove: (path) => writes.push({ path }),
+        });
+        writes.forEach(commitWrite);
+        if (shouldDropResponse) {
+          shouldDropResponse = false;
+          throw createError("unavailable");
+        }
+        return result;
       }),
-      async remove(path) {
-        await waitUntilOnline();
-        drafts.delete(getId(path));
-        emitToAll();
-      },
-      async read(path) {
-        const round = dealRounds.get(getId(path));
-        return round ? { round } : null;
-      },
     };
   }
 

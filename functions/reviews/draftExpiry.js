@@ -1,0 +1,22 @@
+import { REVIEW_DRAFT_TTL_MS } from "@gablemark/domain";
+import { readPaths, readQuery, transact } from "../lib/store.js";
+
+const DECISIONS = ["accept", "reject"];
+
+/** After a decision, sets the TTL of every reviewer's draft of the deal. Safe to repeat. */
+export async function scheduleReviewDraftExpiry(server, dealId, event) {
+  if (!DECISIONS.includes(event.action)) return;
+  const reviewers = await readQuery(
+    server,
+    server.db.collection("users").where("role", "==", "reviewer").select(),
+  );
+  const paths = reviewers.map(({ id }) => `users/${id}/reviewDrafts/${dealId}`);
+  const expiresAt = new Date(server.now + REVIEW_DRAFT_TTL_MS);
+
+  await transact(server, async (context) => {
+    const drafts = await readPaths(context, paths);
+    for (const [index, path] of paths.entries()) {
+      if (drafts[index]) context.tx.update(context.db.doc(path), { expiresAt });
+    }
+  });
+}

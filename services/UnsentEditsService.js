@@ -1,0 +1,69 @@
+import { createStore } from "zustand";
+import {
+  dealToForm,
+  describeUnsentEdits,
+  findLatestSubmission,
+} from "@gablemark/domain";
+import { buildTimelineQuery } from "./DealService";
+import mergeDraftValues from "./mergeDraftValues";
+import { getBaseParts, parseParts } from "./rebaseDraft";
+
+/**
+ * Edits to a deal's draft that were only on this device when another device submitted it.
+ * @typedef {object} UnsentEdits
+ * @property {string} id
+ * @property {string} dealId
+ * @property {string} address
+ * @property {string[]} lines One for each changed field.
+ * @property {object[]} photos
+ * @property {object[]} documents
+ */
+
+/** Stores UnsentEdits on the device until the user sends or discards them. */
+export function createUnsentEdits({ backend, storage }) {
+  const store = createStore(() => ({ byId: {} }));
+
+  const addToStore = (edits) =>
+    store.setState(({ byId }) => ({ byId: { ...byId, [edits.id]: edits } }));
+
+  return {
+    store,
+
+    /** Stores whatever `draft` changed that the submission lacks. */
+    async saveFromDraft(draft) {
+      const editedValues = parseParts(draft).deal;
+      if (!editedValues) return;
+      const { content, replies } = findLatestSubmission(
+        await backend.list(buildTimelineQuery(draft.id)),
+      );
+      const submittedValues = { ...dealToForm(content), replies };
+      const description = describeUnsentEdits(
+        submittedValues,
+        mergeDraftValues({
+          base: getBaseParts(draft).deal,
+          local: editedValues,
+          remote: submittedValues,
+        }),
+      );
+      if (!description) return;
+
+      const edits = {
+        ...description,
+        id: `${draft.id}/${draft.round}`,
+        dealId: draft.id,
+        address: content.address,
+      };
+      await storage.write(`unsent-edits/${edits.id}`, edits);
+      addToStore(edits);
+    },
+
+    async remove(id) {
+      await storage.remove(`unsent-edits/${id}`);
+      store.setState(({ byId: { [id]: removed, ...byId } }) => ({ byId }));
+    },
+
+    async restore() {
+      (await storage.readAll("unsent-edits/")).forEach(addToStore);
+    },
+  };
+}

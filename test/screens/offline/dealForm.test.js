@@ -1,0 +1,128 @@
+import {
+  fillFields,
+  renderApp,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { dealFormSchema } from "@gablemark/domain";
+import { DEAL_IDS } from "../../support/screens/scenario";
+import { dropFirstResponse } from "./support/network";
+
+const MISSED_EDITS_TITLE = "These edits missed the submission";
+
+/** Opens a complete, synced draft on its summary. The result acts as another device. */
+async function openCompleteDraft(options) {
+  const app = await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.submitted}`,
+    ...options,
+  });
+  await tapControl(/^Copy to a new draft/);
+  await waitUntilSettled();
+  const draftPath = [...app.db.documents.keys()].findLast((path) =>
+    path.includes("/dealDrafts/"),
+  );
+  const dealId = draftPath.split("/").at(-1);
+
+  async function runElsewhere(change) {
+    await act(change);
+    await waitUntilSettled();
+  }
+
+  return {
+    ...app,
+    dealId,
+    deleteElsewhere: () => runElsewhere(() => app.db.doc(draftPath).delete()),
+    submitElsewhere() {
+      const values = JSON.parse(app.db.documents.get(draftPath).values).deal;
+      const { content } = dealFormSchema(values, "2027-03-02").parse(values);
+      return runElsewhere(() =>
+        app.backend.call("deals.submit", { dealId, content }),
+      );
+    },
+  };
+}
+
+test("the form goes to the deal that another device submitted", async () => {
+  const { submitElsewhere } = await openCompleteDraft();
+  await submitElsewhere();
+
+  expect(screen.getByText("With our reviewers")).toBeVisible();
+  expect(screen.queryByText(MISSED_EDITS_TITLE)).toBeNull();
+});
+
+test("the form goes to the deal when the response to Submit is lost", async () => {
+  await openCompleteDraft({
+    backendOverrides: dropFirstResponse("deals.submit"),
+  });
+  await tapControl("Submit");
+
+  expect(screen.getByText("With our reviewers")).toBeVisible();
+});
+
+test("the form closes when another device deletes its draft", async () => {
+  const { deleteElsewhere } = await openCompleteDraft();
+  await deleteElsewhere();
+
+  expect(screen.queryByText("Check and send")).toBeNull();
+  expect(screen.getByText(/deleted on your other device/)).toBeOnTheScreen();
+});
+
+test("a deleted draft is not submitted by a device whose listener has stalled", async () => {
+  const { db, dealId, deleteElsewhere } = await openCompleteDraft({
+    backendOverrides: (backend) => ({
+      watch(query, onData, onError) {
+        if (!query.collection?.endsWith("/dealDrafts"))
+          return backend.watch(query, onData, onError);
+        onData({ data: [], confirmed: true });
+        return () => {};
+      },
+    }),
+  });
+  await deleteElsewhere();
+  await tapControl("Submit");
+
+  expect(db.documents.has(`deals/${dealId}`)).toBe(false);
+  expect(screen.getByText(/deleted on your other device/)).toBeOnTheScreen();
+});
+
+describe("an offline edit that missed the submission", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openCompleteDraft();
+    await app.setOnline(false);
+    await tapControl("Edit numbers");
+    await fillFields({ "Asking price": "99,500" });
+    await app.submitElsewhere();
+    await app.setOnline(true);
+  });
+
+  test("is named on the deal", () => {
+    expect(screen.getByText("Asking price: $99,500")).toBeVisible();
+  });
+
+  test("can be found from My Deals after a restart", async () => {
+    screen.unmount();
+    await renderApp({ user: "Dana", db: app.db });
+    await tapControl(/^Edits that weren’t sent/);
+
+    expect(screen.getByText("Asking price: $99,500")).toBeVisible();
+  });
+
+  test("is named before a sign-out", async () => {
+    screen.unmount();
+    await renderApp({ user: "Dana", db: app.db, path: "profile" });
+    await tapControl(/^Sign out/);
+
+    expect(screen.getByText(/edits to 412 Alder Row/)).toBeOnTheScreen();
+  });
+
+  test("can be discarded", async () => {
+    await tapControl("Discard these edits");
+    await tapControl("Discard");
+
+    expect(screen.queryByText(MISSED_EDITS_TITLE)).toBeNull();
+  });
+});
