@@ -90,16 +90,19 @@ service cloud.firestore {
         && mutesKinds(incoming().notificationSettings.muted.push)
         && mutesKinds(incoming().notificationSettings.muted.email);
 
-      // An older copy never overwrites a newer one.
+      // A write names the revision that it was based on, so it can't overwrite another device's unseen.
       function savesDraft(role) {
         return request.auth.uid == uid
           && hasRole(role)
-          && incoming().keys().hasOnly(['values', 'round', 'savedAt'])
+          && incoming().keys().hasOnly(['values', 'round', 'savedAt', 'revision', 'baseRevision', 'expiresAt'])
           && incoming().values is string
           && incoming().values.size() <= 200000
           && incoming().round is int
           && incoming().savedAt is int
-          && (resource == null || incoming().savedAt >= resource.data.savedAt);
+          && incoming().get('expiresAt', request.time) is timestamp
+          && incoming().revision.matches('[\\w-]{1,64}')
+          && incoming().revision != incoming().baseRevision
+          && incoming().baseRevision == (resource == null ? null : resource.data.get('revision', null));
       }
 
       // A draft names the round it grew from, so a late save can't revive a submitted one.

@@ -21,6 +21,7 @@ export default function useWorkingCopy(dealId, rejected) {
     draft,
     values,
     advice: rejection.advice,
-    edit: (fields) => drafts.save(draft, { deal: { ...values, ...fields } }),
+    edit: (fields) =>
+      drafts.save(draft, { deal: { ...values, ...fields } }, { deal: values }),
   };
 }

@@ -1,4 +1,4 @@
-import { ACTION_ERRORS } from "@gablemark/domain";
+import { ACTION_ERRORS, ActionError } from "@gablemark/domain";
 
 const CONNECTION_ERROR_CODES = [
   "unavailable",
@@ -25,6 +25,7 @@ export const isConnectionError = (error) =>
 
 /** Returns a key of ACTION_ERRORS, "unreachable" or "unexpected". */
 function getErrorReason(error) {
+  if (error instanceof ActionError) return error.reason;
   if (error?.details?.reason in ACTION_ERRORS) return error.details.reason;
   if (error?.code === "permission-denied") return "not_allowed";
   return isConnectionError(error) ? "unreachable" : "unexpected";

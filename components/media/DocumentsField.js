@@ -60,7 +60,7 @@ function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
                 }
                 icon="attach"
                 kind="outline"
-                onPress={() => attacher.add(kind && { kind })}
+                onPress={() => attacher.addFrom("files", kind && { kind })}
               />
             </>
           )}

@@ -19,6 +19,11 @@ import { readOpenWindows } from "../showings/availability.js";
 import { getClosingReminderTime } from "./closingDate.js";
 import { requireTimely } from "./datedRules.js";
 import {
+  draftRevisionField,
+  getDraftReads,
+  requireCurrentDraft,
+} from "./draftRevision.js";
+import {
   dealInput,
   moveDeal,
   readsDeal,
@@ -97,9 +102,13 @@ async function openRound(
 
 export const submit = {
   allowedRoles: [MOVES.submit.actor],
-  input: dealInput({ content: dealContentSchema }),
+  input: dealInput({
+    content: dealContentSchema,
+    draftRevision: draftRevisionField,
+  }),
   reads: (input, uid) => ({
     ...readsForRound(input),
+    ...getDraftReads(input, uid),
     quota: getSubmissionQuotaPath(uid),
   }),
   change(context, docs) {
@@ -115,6 +124,7 @@ export const submit = {
     };
     requireVisible({ ...docs, deal });
     requireMove(deal, "submit");
+    requireCurrentDraft(context, docs);
     requireSubmissionQuota(docs.quota);
     requireTimely(context, content);
     return openRound(context, { ...docs, deal }, "submit", { content });
@@ -127,10 +137,12 @@ export const resubmit = {
     version: versionField,
     content: dealContentSchema,
     replies: repliesSchema,
+    draftRevision: draftRevisionField,
   }),
   // A rejected deal's last two events are always the submission and its rejection.
-  reads: (input) => ({
+  reads: (input, uid) => ({
     ...readsForRound(input),
+    ...getDraftReads(input, uid),
     submission: `deals/${input.dealId}/events/${input.version - 1}`,
   }),
   change(context, docs) {
@@ -138,6 +150,7 @@ export const resubmit = {
     requireVisible(docs);
     requireMove(docs.deal, "resubmit");
     throwIf(docs.deal.version !== version, "deal_changed");
+    requireCurrentDraft(context, docs);
     requireTimely(context, content);
     const before = docs.submission.content;
     throwIf(

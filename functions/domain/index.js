@@ -22,6 +22,7 @@ export * from "./dealContent.js";
 export * from "./dealFieldRules.js";
 export * from "./dealForm.js";
 export * from "./digitGrouping.js";
+export * from "./drafts.js";
 export * from "./errorReports.js";
 export * from "./fields.js";
 export * from "./geo.js";

@@ -100,10 +100,13 @@
  * @property {string} id The id of its deal, or a buyer's uid.
  * @property {number} round The round that it was started from; 0 for a new deal.
  * @property {string} values JSON that maps each part's name to its form values.
- * @property {number} savedAt
+ * @property {number} savedAt For display only.
  * @property {boolean} synced True if the server holds these values.
+ * @property {string} [revision] Identifies the server's copy of a synced draft.
  * @property {boolean} [discarded] True until the server's copy is deleted too.
- * @property {object} [base] The server's copy that an unsynced draft was edited from.
+ * @property {?{ values: string, round: number, revision?: string }} [base] The server's copy that an unsynced draft was edited from.
+ * @property {object} [initialParts] What the parts that `base` lacks were edited from.
+ * @property {string[]} [sentRevisions] This device's writes that have had no response.
  */
 
 /**

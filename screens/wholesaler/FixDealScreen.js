@@ -1,5 +1,5 @@
 import { getRejectedRound } from "@gablemark/domain";
-import DealForm from "../../components/dealForm/DealForm";
+import SyncedDealForm from "../../components/dealForm/SyncedDealForm";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import useDealHistory from "../../hooks/useDealHistory";
 
@@ -13,12 +13,12 @@ function FixDealScreen({ navigation, route }) {
       title="Edit deal"
     >
       {({ round }) => (
-        <DealForm
+        <SyncedDealForm
           key={round}
           dealId={dealId}
           rejected={getRejectedRound(history.data.events, round)}
           openAt={{ field, reason }}
-          onSent={() => navigation.popTo("DealDetail", { dealId })}
+          onSubmitted={() => navigation.popTo("DealDetail", { dealId })}
         />
       )}
     </LoadedScreen>

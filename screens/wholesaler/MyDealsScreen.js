@@ -16,6 +16,7 @@ import TextButton from "../../components/common/TextButton";
 import CountFilter from "../../components/deals/CountFilter";
 import DraftRow from "../../components/deals/DraftRow";
 import MyDealRow from "../../components/deals/MyDealRow";
+import UnsentEditsList from "../../components/deals/UnsentEditsList";
 import ListScreen from "../../components/layout/ListScreen";
 import { useNewDealDrafts } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
@@ -207,6 +208,7 @@ function MyDealsScreen({ navigation }) {
           onOpen={handleOpen}
         />
       )}
+      {deals.length > 0 && <UnsentEditsList />}
     </ListScreen>
   );
 }

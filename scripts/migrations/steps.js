@@ -1,4 +1,5 @@
 import { contractsMigration } from "./contracts.js";
+import { reviewDraftExpiryMigration } from "./reviewDraftExpiry.js";
 import {
   bookedShowingsMigration,
   bookingDeadlinesMigration,
@@ -29,4 +30,5 @@ export const MIGRATIONS = [
   { number: 5, ...indexUsers },
   { number: 6, ...attributeDecisions },
   { number: 7, ...contractsMigration },
+  { number: 8, ...reviewDraftExpiryMigration },
 ];

@@ -48,7 +48,7 @@ const buildProfileRow = (uid) => ({
 const buildDraftRow = (uid, relativePath) => ({
   path: `users/${uid}/${relativePath}`,
   fields: buildDraft(),
-  update: { savedAt: 2_000 },
+  update: { revision: "first", baseRevision: null },
   allowed: { ...allowReads(uid), create: [uid], update: [uid], delete: [uid] },
 });
 

@@ -42,7 +42,7 @@ describe("an app below the minimum version", () => {
     const draftScreen = { user: "Owen", path: "drafts/first-draft" };
     const { db } = await renderApp({
       ...draftScreen,
-      backendOverrides: () => ({ set: () => new Promise(() => {}) }),
+      backendOverrides: () => ({ transact: () => new Promise(() => {}) }),
     });
     await fillFields({ "Street address": "9 Elm St" });
     await writeDocument(db, "settings/app", SETTINGS);

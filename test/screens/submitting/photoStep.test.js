@@ -133,10 +133,9 @@ describe("continuing while photos are being prepared", () => {
     };
   }
 
-  test("keeps the form open until they are in the draft", async () => {
+  test("adds them to the draft after the form has closed", async () => {
     const finishPreparation = await continueDuringPreparation({}, {});
     await tapControl(/^Back$/);
-    expect(screen.getByText("Help the reviewer")).toBeVisible();
 
     const app = await finishPreparation();
     expect(app.getSavedDeal().photos).toHaveLength(2);
@@ -155,13 +154,16 @@ describe("continuing while photos are being prepared", () => {
     await finishPreparation();
     await tapControl("Back a step");
 
-    expect(screen.getByText("huge.jpg is larger than 15 MB.")).toBeVisible();
+    // Once on the step, and once in a toast.
+    expect(screen.getAllByText("huge.jpg is larger than 15 MB.")).toHaveLength(
+      2,
+    );
   });
 });
 
 describe("after Android ends the app while the camera is open", () => {
   // renderApp starts from a fresh server, so the draft has to stay unsynced to outlive it.
-  const backendOverrides = () => ({ set: () => new Promise(() => {}) });
+  const backendOverrides = () => ({ transact: () => new Promise(() => {}) });
 
   beforeEach(async () => {
     picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
