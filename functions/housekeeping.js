@@ -1,6 +1,8 @@
 import { finishInterruptedClosings } from "./accounts/closing.js";
+import { removeScheduledFiles } from "./accounts/fileRemoval.js";
 import { remindOfClosingDates } from "./deals/closingDate.js";
 import { settleAll } from "./lib/settleAll.js";
+import { deleteExpiredNotifications } from "./notifications/expiry.js";
 import { remindReviewers } from "./reviews/reminders.js";
 import { remindBuyers } from "./showings/reminders.js";
 
@@ -9,5 +11,8 @@ export const runScheduledJobs = (server) =>
     remindReviewers(server),
     remindBuyers(server),
     remindOfClosingDates(server),
-    finishInterruptedClosings(server),
+    deleteExpiredNotifications(server),
+    finishInterruptedClosings(server).finally(() =>
+      removeScheduledFiles(server),
+    ),
   ]);

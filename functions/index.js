@@ -2,6 +2,7 @@ import {
   defineInt,
   defineSecret,
   defineString,
+  projectID,
 } from "firebase-functions/params";
 import { createFunctions } from "./createFunctions.js";
 import { firebaseApp } from "./lib/firebaseApp.js";
@@ -12,18 +13,23 @@ const smtpHost = defineString("SMTP_HOST");
 const smtpPort = defineInt("SMTP_PORT", { default: 587 });
 const smtpUser = defineString("SMTP_USER");
 const mailFrom = defineString("MAIL_FROM");
+const postalAddress = defineString("MAIL_POSTAL_ADDRESS");
 const smtpPassword = defineSecret("SMTP_PASSWORD");
 const codeSecret = defineSecret("SIGN_IN_CODE_SECRET");
 
-// Read at send time: settings have no values while a deploy loads this file,
+let mailer;
+
+// Created at the first send: settings have no values while a deploy loads this file,
 // and a secret has one only in the functions that it is bound to.
-const sendMail = (mail) =>
-  createMailer({
+function sendMail(mail) {
+  mailer ??= createMailer({
     host: smtpHost.value(),
     port: smtpPort.value(),
     auth: { user: smtpUser.value(), pass: smtpPassword.value() },
     from: mailFrom.value(),
-  }).send(mail);
+  });
+  return mailer.send(mail);
+}
 
 export const {
   accounts,
@@ -32,11 +38,17 @@ export const {
   searches,
   showings,
   places,
+  links,
   deliverNotification,
+  deliverAlert,
   followUpDealEvent,
   housekeeping,
 } = createFunctions({
   mailer: { send: sendMail },
+  getMailSettings: () => ({
+    linksUrl: `https://us-central1-${projectID.value()}.cloudfunctions.net/links`,
+    postalAddress: postalAddress.value(),
+  }),
   mediaStore: createMediaStore(firebaseApp),
   pushSender: createPushSender(firebaseApp),
   codeSecret: () => codeSecret.value(),

@@ -1,4 +1,8 @@
+import { randomUUID } from "expo-crypto";
 import { useAdapters } from "../context/AdaptersContext";
+
+/** The server accepts a used code again only with the same id, so this device can retry after a lost reply. */
+const SIGN_IN_REQUEST_ID = randomUUID();
 
 /** The two requests of a sign-in. Each rejects on failure, so run it in a task. */
 export default function useSignIn() {
@@ -6,10 +10,11 @@ export default function useSignIn() {
   return {
     requestCode: (email) => backend.call("accounts.requestCode", { email }),
     async signInWithCode(email, code) {
-      const { token } = await backend.call("accounts.verifyCode", {
-        email,
-        code,
-      });
+      const { token } = await backend.call(
+        "accounts.verifyCode",
+        { email, code },
+        SIGN_IN_REQUEST_ID,
+      );
       await backend.signIn(token);
     },
   };

@@ -1,24 +1,19 @@
 import { parseArgs } from "node:util";
 import {
-  contactSchema,
-  emailSchema,
   readDollars,
   readQuantity,
   standardFrom,
   standardSchema,
   typed,
 } from "@gablemark/domain";
+import { readPath } from "../functions/lib/store.js";
 import {
-  findAuthUser,
-  findOrCreateAuthUser,
-} from "../functions/accounts/authUsers.js";
-import {
-  deleteUser,
-  reinstateUser,
-  suspendUser,
-} from "../functions/accounts/closing.js";
-import { enroll } from "../functions/accounts/registration.js";
-import { readPath, readQuery } from "../functions/lib/store.js";
+  addReviewer,
+  deleteAccount,
+  reinstateAccount,
+  removeReviewer,
+  suspendAccount,
+} from "./commands/accounts.js";
 import { setMinVersion } from "./commands/setMinVersion.js";
 import { withdrawDeal } from "./commands/withdrawDeal.js";
 import { migrate } from "./migrations/runMigrations.js";
@@ -32,35 +27,6 @@ const STANDARD_OPTIONS = {
   "least-days-occupied": ["leastDaysOccupied", readQuantity("10")],
 };
 
-/** Falls back to the profile, since a client can delete its own Auth user. */
-async function findUserId(server, email) {
-  const authUser = await findAuthUser(server, email);
-  if (authUser) return authUser.uid;
-  const [user] = await readQuery(
-    server,
-    server.db.collection("users").where("email", "==", email),
-  );
-  if (!user) throw new Error(`No account uses ${email}.`);
-  return user.id;
-}
-
-const onAccount = (act, done, role) => ({
-  options: ["email"],
-  async run(server, options) {
-    const email = readOption(options, "email", emailSchema.shape.email);
-    const uid = await findUserId(server, email);
-    const user = await readPath(server, `users/${uid}`);
-    if (act !== deleteUser) {
-      if (!user) throw new Error(`${email} never finished signing up.`);
-      if (user.deletedAt) throw new Error(`${email} is being deleted.`);
-    }
-    if (role && user?.role !== role)
-      throw new Error(`${email} is not a ${role}.`);
-    await act(server, uid);
-    return `${email} ${done}.`;
-  },
-});
-
 /**
  * @typedef {object} Command
  * @property {string[]} options The options that take a value.
@@ -71,28 +37,11 @@ const onAccount = (act, done, role) => ({
  * @type {Record<string, Command>}
  */
 const COMMANDS = {
-  "add-reviewer": {
-    options: ["email", "name", "phone"],
-    async run(server, options) {
-      const email = readOption(options, "email", emailSchema.shape.email);
-      const name = readOption(options, "name", contactSchema.shape.name);
-      const phone = readOption(options, "phone", contactSchema.shape.phone);
-      await enroll(server, await findOrCreateAuthUser(server, email), {
-        role: "reviewer",
-        name,
-        phone,
-      });
-      return `${email} can now sign in as a reviewer.`;
-    },
-  },
-  "remove-reviewer": onAccount(
-    deleteUser,
-    "is no longer a reviewer, and the account is deleted",
-    "reviewer",
-  ),
-  suspend: onAccount(suspendUser, "is suspended"),
-  reinstate: onAccount(reinstateUser, "can sign in again"),
-  "delete-account": onAccount(deleteUser, "is deleted"),
+  "add-reviewer": addReviewer,
+  "remove-reviewer": removeReviewer,
+  suspend: suspendAccount,
+  reinstate: reinstateAccount,
+  "delete-account": deleteAccount,
   "withdraw-deal": withdrawDeal,
   migrate,
   "set-min-version": setMinVersion,

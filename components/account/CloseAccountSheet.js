@@ -12,7 +12,7 @@ const PROMPT = "Type DELETE to confirm";
 
 const CONSEQUENCES = {
   wholesaler: [
-    "Your drafts, notes and documents are deleted.",
+    "Your drafts, notes, messages, documents and photos are deleted. A deal that is sold or under contract keeps its photos.",
     "Your submitted and live deals are withdrawn, and their showings canceled.",
   ],
   buyer: [
@@ -27,23 +27,28 @@ const CONSEQUENCES = {
 
 function CloseAccountSheet({ onClose }) {
   const { profile } = useSession();
-  const [typed, setTyped] = useState("");
+  const [confirmation, setConfirmation] = useState("");
   const deletion = useDeleteAccount();
+  const isLastReviewer = deletion.error?.reason === "last_reviewer";
 
   // The session signs out by itself as soon as the server marks the account deleted.
   async function handleDelete() {
-    const { status } = await deletion.run();
+    const { status } = await deletion.run({
+      confirmsLastReviewer: isLastReviewer,
+    });
     if (status === "succeeded") announce("Your account is deleted.");
+    // Typed again, so that a double tap cannot skip the warning to the last reviewer.
+    if (status === "failed") setConfirmation("");
   }
 
   return (
     <ConfirmSheet
       title="Delete your account?"
       text="This can’t be undone."
-      confirmLabel="Delete my account"
+      confirmLabel={isLastReviewer ? "Delete anyway" : "Delete my account"}
       keepLabel="Keep my account"
       task={deletion}
-      disabled={typed.trim().toUpperCase() !== "DELETE"}
+      disabled={confirmation.trim().toUpperCase() !== "DELETE"}
       onConfirm={handleDelete}
       onClose={onClose}
     >
@@ -65,8 +70,8 @@ function CloseAccountSheet({ onClose }) {
           label={PROMPT}
           autoCapitalize="characters"
           autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
+          value={confirmation}
+          onChangeText={setConfirmation}
         />
       </FieldFrame>
     </ConfirmSheet>

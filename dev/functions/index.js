@@ -4,7 +4,13 @@ import { onCall } from "firebase-functions/v2/https";
 import { createFunctions } from "../../functions/createFunctions.js";
 import { firebaseApp } from "../../functions/lib/firebaseApp.js";
 import { createMailer } from "../../functions/lib/mailer.js";
-import { DEV_STACK, LOOPBACK, originOf, TEST_STACK } from "../stacks.js";
+import {
+  callableUrl,
+  DEV_STACK,
+  LOOPBACK,
+  originOf,
+  TEST_STACK,
+} from "../stacks.js";
 import { createServerClient } from "../standInClient.js";
 import { createRelayPushSender } from "./relayPushSender.js";
 
@@ -20,7 +26,9 @@ export const {
   searches,
   showings,
   places,
+  links,
   deliverNotification,
+  deliverAlert,
   followUpDealEvent,
   housekeeping,
 } = createFunctions({
@@ -29,18 +37,27 @@ export const {
     port: stack.ports.smtp,
     from: "Gablemark <no-reply@example.com>",
   }),
+  getMailSettings: () => ({
+    linksUrl: callableUrl(stack, "links"),
+    postalAddress: "Gablemark, 100 Example Street, Columbus, OH 43215",
+  }),
   mediaStore: { remove: standIns.removeFile },
   pushSender: createRelayPushSender(firebaseApp, standIns),
   codeSecret: () => "for-the-emulators-only",
 });
 
-/** The least that a callable which changes something can do: the bench's baseline. */
-export const bare = onCall(() => {
+function incrementBenchCounter({ runsQuery }) {
   const db = getFirestore();
   const counter = db.doc("bench/bare");
   return db.runTransaction(async (tx) => {
     const calls = ((await tx.get(counter)).get("calls") ?? 0) + 1;
+    // The emulator scans a collection to answer a query, so this reads one that actions query.
+    if (runsQuery)
+      await tx.get(db.collection("showings").where("dealId", "==", "none"));
     tx.set(counter, { calls });
     return { calls };
   });
-});
+}
+
+/** The least that a callable which changes something can do: the bench's baseline. */
+export const bare = onCall(({ data }) => incrementBenchCounter(data));

@@ -1,4 +1,4 @@
-export { deleteAccount } from "./closing.js";
+export { deleteAccount, listDeleted } from "./closing.js";
 export {
   attachPushToken,
   detachPushToken,

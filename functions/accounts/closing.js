@@ -1,13 +1,25 @@
 import { z } from "zod/v3";
-import { canChangeShowing, MOVES } from "@gablemark/domain";
+import {
+  canChangeShowing,
+  idField,
+  MAX_ACCOUNTS_PER_LOOKUP,
+  MOVES,
+  throwIf,
+} from "@gablemark/domain";
 import { moveDeal } from "../deals/moveDeal.js";
 import { settleAll } from "../lib/settleAll.js";
-import { readPath, readQuery, transact } from "../lib/store.js";
+import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
 import { lapseOffersOfAccount } from "../offers/accounts.js";
 import { releaseReviewerClaims } from "../reviews/claims.js";
 import { cancelShowing } from "../showings/cancelShowing.js";
-import { deleteAuthUser, nullOn } from "./authUsers.js";
+import {
+  deleteAuthUser,
+  ignoreMissingUser,
+  revokeSessions,
+} from "./authUsers.js";
 import { erasePersonalData } from "./erasure.js";
+import { removeScheduledFiles } from "./fileRemoval.js";
+import { listActiveReviewerIds } from "./reviewers.js";
 
 // Closing marks the user first, which shuts them out at once. Every later step
 // can be repeated, and housekeeping repeats them while `closing` is set.
@@ -41,47 +53,45 @@ async function cancelShowings(server, uid) {
   }
 }
 
-async function finishClosing(server, { id, deletedAt }) {
-  if (deletedAt) await deleteAuthUser(server, id);
-  await withdrawDeals(server, id);
-  await cancelShowings(server, id);
-  await lapseOffersOfAccount(server, id);
-  await releaseReviewerClaims(server, id);
-  if (deletedAt) await erasePersonalData(server, id);
-  await server.db.doc(`users/${id}`).update({ closing: false });
+async function finishClosing(server, user) {
+  const { id: uid, deletedAt } = user;
+  await revokeSessions(server, uid);
+  if (deletedAt) await deleteAuthUser(server, uid);
+  await withdrawDeals(server, uid);
+  await cancelShowings(server, uid);
+  await lapseOffersOfAccount(server, uid);
+  await releaseReviewerClaims(server, uid);
+  if (deletedAt) await erasePersonalData(server, user);
+  await server.db.doc(`users/${uid}`).update({ closing: false });
 }
 
-async function close(server, id, fields) {
+async function closeAccount(server, uid, fields) {
+  const path = `users/${uid}`;
   await server.db
-    .doc(`users/${id}`)
+    .doc(path)
     .set({ ...fields, pushToken: null, closing: true }, { merge: true });
-  await finishClosing(server, { id, ...fields });
+  await finishClosing(server, await readPath(server, path));
 }
 
-export const deleteUser = (server, id) =>
-  close(server, id, {
+export async function deleteUser(server, uid) {
+  await closeAccount(server, uid, {
     deletedAt: new Date(server.now),
     name: "",
     phone: "",
     email: "",
     searchTerms: null,
   });
-
-const setClaims = ({ auth }, id, claims) =>
-  auth.setCustomUserClaims(id, claims).catch(nullOn("user-not-found"));
-
-export async function suspendUser(server, id) {
-  // A MediaStore may check only the token, which a suspended user can still refresh.
-  await setClaims(server, id, null);
-  await close(server, id, { suspendedAt: new Date(server.now) });
+  await removeScheduledFiles(server, uid);
 }
 
-export async function reinstateUser(server, id) {
-  const { role } = await readPath(server, `users/${id}`);
-  await setClaims(server, id, { role });
-  await server.db
-    .doc(`users/${id}`)
-    .update({ suspendedAt: null, closing: false });
+export const suspendUser = (server, uid) =>
+  closeAccount(server, uid, { suspendedAt: new Date(server.now) });
+
+export async function reinstateUser(server, uid) {
+  const path = `users/${uid}`;
+  const { role } = await readPath(server, path);
+  await server.auth.setCustomUserClaims(uid, { role }).catch(ignoreMissingUser);
+  await server.db.doc(path).update({ suspendedAt: null, closing: false });
 }
 
 export async function finishInterruptedClosings(server) {
@@ -94,6 +104,27 @@ export async function finishInterruptedClosings(server) {
 
 export const deleteAccount = {
   allowedRoles: "signedIn",
-  input: z.strictObject({}),
-  run: (call) => deleteUser(call, call.uid),
+  input: z.strictObject({ confirmsLastReviewer: z.boolean().default(false) }),
+  async run(context, { user }) {
+    if (user?.role === "reviewer" && !context.input.confirmsLastReviewer) {
+      const reviewerIds = await listActiveReviewerIds(context);
+      throwIf(reviewerIds.length === 1, "last_reviewer");
+    }
+    await deleteUser(context, context.uid);
+  },
+};
+
+/** Lets a signed-out device learn which of the accounts whose drafts it holds were deleted. */
+export const listDeleted = {
+  allowedRoles: "anyone",
+  input: z.strictObject({
+    uids: z.array(idField).max(MAX_ACCOUNTS_PER_LOOKUP),
+  }),
+  async run(context) {
+    const paths = context.input.uids.map((uid) => `users/${uid}`);
+    const users = await readPaths(context, paths);
+    return {
+      uids: users.filter((user) => user?.deletedAt).map(({ id }) => id),
+    };
+  },
 };

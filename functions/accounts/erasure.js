@@ -1,87 +1,69 @@
+import { mediaKeysIn, mediaOwner } from "@gablemark/domain";
 import {
-  ERASED_CONTENT,
-  ERASED_PUBLIC_CONTENT,
-  mediaKeysIn,
-  mediaKind,
-  mediaOwner,
-  storedKeys,
-} from "@gablemark/domain";
-import { readPath, readQuery } from "../lib/store.js";
+  deleteDocuments,
+  deleteQueryResults,
+  forEachPage,
+} from "../lib/paging.js";
+import { countOf, readPaths } from "../lib/store.js";
 import { eraseOffersAndComplaints } from "../offers/accounts.js";
+import { eraseDeals, readContractedPhotoKeys } from "./dealErasure.js";
+import { scheduleFileRemoval } from "./fileRemoval.js";
 
-async function submissionsOf(server, uid) {
-  const deals = await readQuery(
-    server,
-    server.db.collection("deals").where("wholesalerId", "==", uid),
+/** A draft can hold 200,000 characters. */
+const DRAFT_PAGE_SIZE = 10;
+
+/** Those `keys` of a reviewer's draft that no decision used and no reviewer copied. */
+async function filterUnsharedKeys(server, dealId, keys) {
+  const decidedKeys = mediaKeysIn(
+    await readPaths(server, [`damageReports/${dealId}`, `reviews/${dealId}`]),
   );
-  const timelines = await Promise.all(
-    deals.map(async ({ id: dealId }) => {
-      const events = await readQuery(
-        server,
-        server.db.collection(`deals/${dealId}/events`),
-      );
-      return events
-        .filter(({ content }) => content)
-        .map((event) => ({ ...event, dealId }));
-    }),
+  const reviews = server.db.collection("reviews");
+  const copyCounts = await Promise.all(
+    keys.map((key) =>
+      countOf(reviews.where("photoKeysSeen", "array-contains", key)),
+    ),
   );
-  return timelines.flat();
+  return keys.filter(
+    (key, index) => !decidedKeys.includes(key) && copyCounts[index] === 0,
+  );
 }
 
-/** Every file of theirs except submitted photos, which reports and showings share. */
-async function eraseFiles(server, uid, submissions) {
-  const { db, mediaStore } = server;
-  const personal = await Promise.all([
-    readPath(server, `buyerQualifications/${uid}`),
-    readQuery(server, db.collection(`users/${uid}/dealDrafts`)),
-    readQuery(server, db.collection(`users/${uid}/applicationDrafts`)),
-  ]);
-  const submitted = new Set(mediaKeysIn(submissions));
-  const isShared = (key) => mediaKind(key) === "photo" && submitted.has(key);
-  // A draft is whatever its owner wrote, so it may name files that aren't theirs.
-  const keys = [...new Set([...mediaKeysIn(personal), ...submitted])].filter(
-    (key) => mediaOwner(key) === uid && !isShared(key),
-  );
-  for (const key of keys.flatMap(storedKeys)) await mediaStore?.remove(key);
-}
-
-/** Free text can hold a name or phone number. The figures stay, as the deal's history. */
-const eraseSubmission = ({ db }, { dealId, id, content }) =>
-  db
-    .batch()
-    .update(db.doc(`deals/${dealId}`), ERASED_PUBLIC_CONTENT)
-    .update(db.doc(`deals/${dealId}/events/${id}`), {
-      content: { ...content, ...ERASED_CONTENT },
-      replies: {},
-      // Format 1 copied the replies here.
-      earlier: [],
-    })
-    .commit();
-
-export async function erasePersonalData(server, uid) {
+/**
+ * Erases a deleted user's documents and schedules the removal of their files.
+ * It holds one page in memory, and is safe to interrupt and repeat.
+ */
+export async function erasePersonalData(server, { id: uid, role }) {
   const { db } = server;
-  await eraseOffersAndComplaints(server, uid);
-  const submissions = await submissionsOf(server, uid);
-  // Files go first: the documents below are the only record of their keys.
-  await eraseFiles(server, uid, submissions);
-  await Promise.all(
-    submissions.map((submission) => eraseSubmission(server, submission)),
-  );
+  const contractedKeys = await readContractedPhotoKeys(server, uid);
+  // A draft is whatever its owner wrote, so it may name files that aren't theirs.
+  const isErasable = (key) =>
+    mediaOwner(key) === uid && !contractedKeys.has(key);
 
-  const owned = [
-    ...(await db.doc(`users/${uid}`).listCollections()),
+  function listErasableKeys(document) {
+    const keys = mediaKeysIn(document).filter(isErasable);
+    return role === "reviewer"
+      ? filterUnsharedKeys(server, document.id, keys)
+      : keys;
+  }
+
+  async function deleteWithFiles(documents, refs) {
+    const keyLists = await Promise.all(documents.map(listErasableKeys));
+    await scheduleFileRemoval(server, keyLists.flat());
+    await deleteDocuments(server, refs);
+  }
+
+  await eraseOffersAndComplaints(server, uid);
+  await eraseDeals(server, uid, isErasable);
+  for (const query of [
     db.collection("buyerQualifications").where("userId", "==", uid),
+    ...(await db.doc(`users/${uid}`).listCollections()),
+  ]) {
+    await forEachPage(query, DRAFT_PAGE_SIZE, deleteWithFiles);
+  }
+  for (const query of [
     db.collection("savedCriteria").where("buyerId", "==", uid),
     db.collection("notifications").where("userId", "==", uid),
-  ];
-  const snapshots = await Promise.all(
-    owned.map((query) => query.select().get()),
-  );
-  const writer = db.bulkWriter();
-  await Promise.all([
-    ...snapshots.flatMap(({ docs }) =>
-      docs.map(({ ref }) => writer.delete(ref)),
-    ),
-    writer.close(),
-  ]);
+  ]) {
+    await deleteQueryResults(server, query);
+  }
 }

@@ -6,7 +6,7 @@ import {
   ROLES,
 } from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
-import { nullOn } from "./authUsers.js";
+import { ignoreMissingUser, listProfilesByEmail } from "./authUsers.js";
 
 /** Gives an Auth user their one role. Repeating it finishes an interrupted attempt. */
 export async function enroll(server, { uid, email }, { role, name, phone }) {
@@ -34,17 +34,21 @@ export async function enroll(server, { uid, email }, { role, name, phone }) {
 export const register = {
   allowedRoles: "signedIn",
   input: registrationSchema.extend({ role: keyOf(ROLES) }),
-  async run(call, { user }) {
+  async run(context, { user }) {
+    const { auth, uid, input } = context;
     // Only the operator creates a reviewer, but the app repeats this call for
     // any existing profile whose token lacks the role claim.
     throwIf(
-      call.input.role === "reviewer" && user?.role !== "reviewer",
+      input.role === "reviewer" && user?.role !== "reviewer",
       "not_allowed",
     );
-    const authUser = await call.auth
-      .getUser(call.uid)
-      .catch(nullOn("user-not-found"));
+    const authUser = await auth.getUser(uid).catch(ignoreMissingUser);
     throwIf(!authUser?.emailVerified, "signed_out");
-    await enroll(call, authUser, call.input);
+    if (!user) {
+      // Signing in again with this address leads to the account that has it.
+      const profiles = await listProfilesByEmail(context, authUser.email);
+      throwIf(profiles.length > 0, "signed_out");
+    }
+    await enroll(context, authUser, input);
   },
 };

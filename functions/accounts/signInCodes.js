@@ -1,110 +1,133 @@
-import { createHmac, randomInt, timingSafeEqual } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { FieldValue } from "firebase-admin/firestore";
+import { CODE_LENGTH, DAY, HOUR, throwIf } from "@gablemark/domain";
+import { createSignature, isSameSignature } from "../lib/signatures.js";
+import { readPath, readPaths, transact } from "../lib/store.js";
 import {
-  CODE_LENGTH,
-  CODE_RESEND_SECONDS,
-  DAY,
-  HOUR,
-  MINUTE,
-  throwIf,
-} from "@gablemark/domain";
-import { readPath, transact } from "../lib/store.js";
+  getAttemptErrorReason,
+  getCodeExpiry,
+  getSendErrorReason,
+  listRedeemableSends,
+  pruneSignInLog,
+} from "./signInLimits.js";
 
-export const CODE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
-const UNANSWERED_SENDS_PER_DAY = 10;
-const WRONG_TRIES_PER_DAY = 15;
-const CODES_PER_HOUR_FOR_EVERYONE = 2_000;
+// Codes, email addresses and IP addresses are stored only as HMACs.
 
-const digest = ({ codeSecret }, text) =>
-  createHmac("sha256", codeSecret()).update(text).digest();
+const getClientId = (context) =>
+  createSignature(context, "client", context.clientNetwork).slice(0, 16);
 
-const hashCode = (server, email, code) => digest(server, `${email} ${code}`);
+const getLogPath = (context, email) =>
+  `signInCodes/${createSignature(context, email)}`;
 
-// Keyed by a digest, so the collection holds no addresses.
-const pathFor = (server, email) =>
-  `signInCodes/${digest(server, email).toString("hex")}`;
+const getTotalCounterPath = ({ now }) =>
+  `mailTallies/${Math.floor(now / HOUR)}`;
 
-export async function issueCode(server, email) {
-  const { db, now } = server;
-  // Read outside the transaction, or every sign-in would queue on this one document.
-  const tallyPath = `mailTallies/${Math.floor(now / HOUR)}`;
-  const tally = await readPath(server, tallyPath);
-  throwIf(tally?.sent >= CODES_PER_HOUR_FOR_EVERYONE, "mail_busy");
+const getClientCounterPath = (context) =>
+  `${getTotalCounterPath(context)}_${getClientId(context)}`;
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
-  const path = pathFor(server, email);
-  const expiresAt = new Date(now + DAY);
-  await transact(server, async (call) => {
-    const stored = await readPath(call, path);
-    const day =
-      stored?.dayEndsAt > now
-        ? stored
-        : { dayEndsAt: now + DAY, unanswered: 0, wrongTries: 0 };
-    throwIf(
-      day.unanswered >= UNANSWERED_SENDS_PER_DAY ||
-        day.wrongTries >= WRONG_TRIES_PER_DAY,
-      "code_limit",
-    );
-    throwIf(
-      stored?.hash && now - stored.sentAt < CODE_RESEND_SECONDS * 1000,
-      "code_too_soon",
-    );
-    call.tx.set(db.doc(path), {
-      hash: hashCode(server, email, code),
-      sentAt: new Date(now),
-      triesLeft: TRIES_PER_CODE,
-      dayEndsAt: new Date(day.dayEndsAt),
-      unanswered: day.unanswered + 1,
-      wrongTries: day.wrongTries,
-      expiresAt,
+/** Runs `change(context, { log, clientId, clientCounter })` in a transaction. */
+const transactSignIn = (server, email, change) =>
+  transact(server, async (context) => {
+    const [storedLog, clientCounter] = await readPaths(context, [
+      getLogPath(context, email),
+      getClientCounterPath(context),
+    ]);
+    return change(context, {
+      log: pruneSignInLog(storedLog, context.now),
+      clientId: getClientId(context),
+      clientCounter,
     });
-    call.tx.set(
-      db.doc(tallyPath),
-      { sent: FieldValue.increment(1), expiresAt },
-      { merge: true },
-    );
   });
-  return code;
+
+function writeLog(context, email, log) {
+  const { db, tx, now } = context;
+  tx.set(db.doc(getLogPath(context, email)), {
+    ...log,
+    expiresAt: new Date(now + DAY),
+  });
 }
 
-/** For a code that could not be mailed: it shouldn't count against the address. */
-export const withdrawCode = (server, email, code) =>
-  transact(server, async (call) => {
-    const path = pathFor(server, email);
-    const stored = await readPath(call, path);
-    // The code may have been used or replaced while the mailer was pending.
-    if (!stored.hash?.equals(hashCode(server, email, code))) return;
-    call.tx.update(server.db.doc(path), {
-      hash: null,
-      unanswered: stored.unanswered - 1,
-    });
+function incrementCounter({ db, tx, now }, path, field, amount) {
+  tx.set(
+    db.doc(path),
+    { [field]: FieldValue.increment(amount), expiresAt: new Date(now + DAY) },
+    { merge: true },
+  );
+}
+
+function countSends(context, amount) {
+  incrementCounter(context, getClientCounterPath(context), "sent", amount);
+  incrementCounter(context, getTotalCounterPath(context), "sent", amount);
+}
+
+/** Stores and counts a new code. Resolves to `{ code, hash }`. */
+export async function issueCode(server, email) {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
+  const hash = createSignature(server, email, code);
+  // Read outside the transaction, or every sign-in would queue on this one document.
+  const totalCounter = await readPath(server, getTotalCounterPath(server));
+  await transactSignIn(server, email, (context, state) => {
+    const { log, clientId } = state;
+    const errorReason = getSendErrorReason(state, totalCounter, context.now);
+    throwIf(errorReason, errorReason);
+    const send = { hash, clientId, sentAt: context.now, isUnconfirmed: false };
+    writeLog(context, email, { ...log, sends: [...log.sends, send] });
+    countSends(context, 1);
+  });
+  return { code, hash };
+}
+
+/** Takes a code whose mail failed out of every count. It stays valid only if the mail `mayArrive`. */
+export const refundCode = (server, email, hash, { mayArrive }) =>
+  transactSignIn(server, email, (context, { log }) => {
+    const sends = mayArrive
+      ? log.sends.map((send) =>
+          send.hash === hash ? { ...send, isUnconfirmed: true } : send,
+        )
+      : log.sends.filter((send) => send.hash !== hash);
+    writeLog(context, email, { ...log, sends });
+    countSends(context, -1);
   });
 
-export async function redeemCode(server, email, code) {
-  const path = pathFor(server, email);
-  // The refusal is returned, not thrown, so that a wrong try is committed.
-  const refusal = await transact(server, async (call) => {
-    const stored = await readPath(call, path);
-    if (
-      !stored?.hash ||
-      stored.triesLeft === 0 ||
-      server.now - stored.sentAt > CODE_MINUTES * MINUTE
-    ) {
-      return "code_expired";
-    }
-    if (stored.wrongTries >= WRONG_TRIES_PER_DAY) return "code_limit";
-    const isRight = timingSafeEqual(stored.hash, hashCode(server, email, code));
-    call.tx.update(
-      server.db.doc(path),
-      isRight
-        ? { hash: null, unanswered: 0 }
-        : {
-            triesLeft: stored.triesLeft - 1,
-            wrongTries: stored.wrongTries + 1,
-          },
-    );
-    return isRight ? null : "code_wrong";
+/** Returns the error reason or null. It does not throw, so that a wrong attempt is committed. */
+function applyAttempt(context, state, { email, code }) {
+  const { now, requestId } = context;
+  const { log, clientId } = state;
+  const requestHash = createSignature(context, email, code, requestId);
+  // The retry of a request whose reply was lost.
+  if (log.redemption && isSameSignature(log.redemption.hash, requestHash))
+    return null;
+
+  const sends = listRedeemableSends(state, now);
+  if (sends.length === 0) return "code_expired";
+  const errorReason = getAttemptErrorReason(state);
+  if (errorReason) return errorReason;
+
+  const hash = createSignature(context, email, code);
+  const match = sends.find((send) => isSameSignature(send.hash, hash));
+  if (match) {
+    const redemption = requestId
+      ? { hash: requestHash, expiresAt: getCodeExpiry(match) }
+      : null;
+    writeLog(context, email, { ...log, sends: [], redemption });
+    return null;
+  }
+  const hashes = sends.map((send) => send.hash);
+  writeLog(context, email, {
+    ...log,
+    wrongAttempts: [
+      ...log.wrongAttempts,
+      { clientId, attemptedAt: now, hashes },
+    ],
   });
-  throwIf(refusal, refusal);
+  incrementCounter(context, getClientCounterPath(context), "wrong", 1);
+  return "code_wrong";
+}
+
+/** Uses the code up. Only a request with the same `requestId` can repeat it. */
+export async function redeemCode(server, { email, code }) {
+  const errorReason = await transactSignIn(server, email, (context, state) =>
+    applyAttempt(context, state, { email, code }),
+  );
+  throwIf(errorReason, errorReason);
 }

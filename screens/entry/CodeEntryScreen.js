@@ -16,12 +16,14 @@ import { announce } from "../../utils/announce";
 const SECOND = 1000;
 
 function CodeEntryScreen({ route }) {
-  const { email } = route.params;
+  const { email, wasSent } = route.params;
   const { requestCode, signInWithCode } = useSignIn();
   const now = useNow(SECOND);
-  const [sentAt, setSentAt] = useState(now);
+  const [sentAt, setSentAt] = useState(wasSent ? now : null);
   const [code, setCode] = useState("");
-  const wait = CODE_RESEND_SECONDS - Math.round((now - sentAt) / SECOND);
+  const waitSeconds = sentAt
+    ? CODE_RESEND_SECONDS - Math.round((now - sentAt) / SECOND)
+    : 0;
 
   const verify = useTask(async (enteredCode) => {
     try {
@@ -37,7 +39,7 @@ function CodeEntryScreen({ route }) {
     setSentAt(now);
     verify.clearError();
     announce("We sent a new code.");
-  });
+  }, "resendCode");
 
   function handleChange(enteredCode) {
     setCode(enteredCode);
@@ -49,10 +51,14 @@ function CodeEntryScreen({ route }) {
     <Screen lead title="Sign in or join">
       <Card gap="lg">
         <Column gap="xs">
-          <AppText variant="headline">Check your email</AppText>
+          <AppText variant="headline">
+            {sentAt ? "Check your email" : "Enter your code"}
+          </AppText>
           <AppText>
-            Enter the code we sent to <AppText variant="label">{email}</AppText>
-            .
+            {sentAt
+              ? "Enter the code we sent to "
+              : "Use the newest code in the mailbox of "}
+            <AppText variant="label">{email}</AppText>.
           </AppText>
         </Column>
         <CodeBoxes
@@ -69,14 +75,18 @@ function CodeEntryScreen({ route }) {
         />
         <TextButton
           centered
-          label={wait > 0 ? `Send a new code in ${wait} s` : "Send a new code"}
-          disabled={wait > 0 || resend.busy}
+          label={
+            waitSeconds > 0
+              ? `Send a new code in ${waitSeconds} s`
+              : "Send a new code"
+          }
+          disabled={waitSeconds > 0 || resend.busy}
           onPress={resend.run}
         />
       </Card>
       <Notice
         icon="mail-outline"
-        text="Nothing after a minute? Look in your spam folder, or go back and check the address."
+        text="No email? Look in your spam folder, or go back and check the address."
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import LegalLinks from "../../components/account/LegalLinks";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
 import { Column } from "../../components/common/Stack";
+import TextButton from "../../components/common/TextButton";
 import TextField from "../../components/fields/TextField";
 import BrandScreen from "../../components/layout/BrandScreen";
 import SendButton from "../../components/modals/SendButton";
@@ -18,13 +19,18 @@ import theme from "../../styles/theme";
 function EmailEntryScreen({ navigation }) {
   const { requestCode } = useSignIn();
   const form = useSchemaForm(emailSchema, { email: "" });
+  const openCodeEntry = (params) => navigation.navigate("CodeEntry", params);
   const request = useTask(async ({ email }) => {
-    await requestCode(email).catch((error) => {
-      // The code sent a moment ago still works, so carry on to it.
+    try {
+      await requestCode(email);
+      openCodeEntry({ email, wasSent: true });
+    } catch (error) {
+      // The code requested a moment ago can still be entered.
       if (error.details?.reason !== "code_too_soon") throw error;
-    });
-    navigation.navigate("CodeEntry", { email });
-  });
+      openCodeEntry({ email });
+    }
+  }, "requestCode");
+  const handleHasCode = form.handleSubmit(openCodeEntry);
   const handleSend = form.handleSubmit(request.run);
 
   return (
@@ -50,6 +56,7 @@ function EmailEntryScreen({ navigation }) {
             />
           </FormProvider>
           <SendButton task={request} label="Send code" onPress={handleSend} />
+          <TextButton centered label="I have a code" onPress={handleHasCode} />
         </Column>
       </Card>
       <LegalLinks />

@@ -8,7 +8,13 @@ jest.mock("../../functions/lib/runAction.js");
 const cloudFunctions = createFunctions({ secrets: ["ADAPTER_KEY"] });
 
 // `__endpoint` is the manifest entry that a deploy reads.
-test.each(["accounts", "deliverNotification", "housekeeping"])(
+test.each([
+  "accounts",
+  "links",
+  "deliverNotification",
+  "deliverAlert",
+  "housekeeping",
+])(
   "%s, which calls an adapter, is deployed with the secrets",
   (functionName) => {
     expect(
@@ -16,6 +22,15 @@ test.each(["accounts", "deliverNotification", "housekeeping"])(
     ).toEqual([{ key: "ADAPTER_KEY" }]);
   },
 );
+
+test("an action receives the client's address from the last hop", async () => {
+  await cloudFunctions.accounts.run({
+    data: { action: "requestCode" },
+    rawRequest: { headers: { "x-forwarded-for": "198.51.100.7, 192.0.2.1" } },
+  });
+
+  expect(runAction.mock.lastCall[0].clientNetwork).toBe("192.0.2.1");
+});
 
 describe("an unexpected error in an action", () => {
   const error = new TypeError("deal.photos is undefined");

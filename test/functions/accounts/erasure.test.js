@@ -37,9 +37,9 @@ async function uploadFile(owner, kind) {
   return key;
 }
 
-const saveDraft = (user, collection, values) =>
+const saveDraft = (user, collection, values, draftId = user.uid) =>
   server.db
-    .doc(`users/${user.uid}/${collection}/${user.uid}`)
+    .doc(`users/${user.uid}/${collection}/${draftId}`)
     .set({ values: JSON.stringify(values), round: 0, savedAt: 1 });
 
 const formatContact = ({ name, phone, email }) => `${name} ${phone} ${email}`;
@@ -78,7 +78,7 @@ async function addWholesalerHistory(wholesaler) {
     text,
     photoKeys: [photoKeys[0], await uploadFile(wholesaler, "photo")],
   });
-  return photoKeys;
+  return [];
 }
 
 async function addBuyerHistory(buyer) {
@@ -109,14 +109,19 @@ async function addBuyerHistory(buyer) {
 
 async function addReviewerHistory(reviewer) {
   const photoKeys = [await uploadFile(reviewer, "photo")];
-  await createLiveDeal(server, {
+  const deal = await createLiveDeal(server, {
     reviewer,
     report: { items: [{ system: "roof", rating: 2, cost: 9_000, photoKeys }] },
   });
-  await saveDraft(reviewer, "reviewDrafts", {
-    text: formatContact(reviewer),
-    photoKeys,
-  });
+  await saveDraft(
+    reviewer,
+    "reviewDrafts",
+    {
+      text: formatContact(reviewer),
+      photoKeys,
+    },
+    deal.id,
+  );
   return photoKeys;
 }
 
@@ -134,7 +139,10 @@ describe.each([
     user = await createUser(server, role, { name: createId("Name"), phone });
     sharedKeys = await addHistory(user);
     oldSession = await sessionFor(user.email);
-    await call(oldSession, "accounts", { action: "deleteAccount" });
+    await call(oldSession, "accounts", {
+      action: "deleteAccount",
+      input: { confirmsLastReviewer: true },
+    });
     dump = await dumpDatabase(server);
   });
 
@@ -167,7 +175,7 @@ describe.each([
     expect(remaining).toEqual([]);
   });
 
-  test("the file store keeps only the photos of deals and reports", async () => {
+  test("the file store keeps only the photos of published reports", async () => {
     const remaining = (await listFiles()).filter((key) =>
       key.includes(user.uid),
     );

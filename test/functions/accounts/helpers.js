@@ -31,13 +31,26 @@ export async function requestCode(server, email) {
 }
 
 /** Returns the payload of the custom token, which includes `uid`. */
-export async function verifyCode(server, email, code) {
-  const { token } = await server.callAction(null, "accounts.verifyCode", {
-    email,
-    code,
-  });
+export async function verifyCode(server, email, code, options) {
+  const { token } = await server.callAction(
+    null,
+    "accounts.verifyCode",
+    { email, code },
+    options,
+  );
   return JSON.parse(Buffer.from(token.split(".")[1], "base64url"));
 }
 
 export const signIn = async (server, email) =>
   verifyCode(server, email, await requestCode(server, email));
+
+export const buildWrongCodes = (code, count) =>
+  Array.from({ length: count }, (_, index) =>
+    String((Number(code) + index + 1) % 1e6).padStart(6, "0"),
+  );
+
+export async function enterWrongCodes(server, email, code, count) {
+  for (const wrongCode of buildWrongCodes(code, count)) {
+    await expectRefusal(verifyCode(server, email, wrongCode), "code_wrong");
+  }
+}

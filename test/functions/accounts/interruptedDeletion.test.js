@@ -1,10 +1,8 @@
 import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import { runCommand } from "../../../scripts/operatorCommands.js";
 import {
-  createPendingBuyer,
   createUser,
   getDeal,
-  getDocument,
   listDocuments,
   submitDeal,
 } from "../../support/server/index.js";
@@ -78,14 +76,4 @@ describe("a deletion interrupted before the Auth user is removed", () => {
       expect((await getProfile(server, wholesaler)).closing).toBe(true);
     },
   );
-});
-
-test("housekeeping erases a file that the media store failed to remove", async () => {
-  const buyer = await createPendingBuyer(server);
-  const path = `buyerQualifications/${buyer.uid}`;
-  const { documentKeys } = await getDocument(server, path);
-  await interruptDeletion(buyer, server.mediaStore, "remove");
-  await runScheduledJobs(server);
-  expect(server.mediaStore.calls).toEqual(documentKeys);
-  expect(await getDocument(server, path)).toBeNull();
 });

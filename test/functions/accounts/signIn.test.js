@@ -88,6 +88,34 @@ describe("a code", () => {
   });
 });
 
+describe("a correct code whose reply was lost", () => {
+  const options = { requestId: "request-1" };
+  let code, uid;
+
+  beforeEach(async () => {
+    code = await requestCode(server, email);
+    ({ uid } = await verifyCode(server, email, code, options));
+  });
+
+  test("signs in when it is retried", async () => {
+    expect((await verifyCode(server, email, code, options)).uid).toBe(uid);
+  });
+
+  test("is refused with another requestId", () =>
+    expectRefusal(
+      verifyCode(server, email, code, { requestId: "request-2" }),
+      "code_expired",
+    ));
+
+  test("is refused after the code's ten minutes", async () => {
+    server.advanceClock(10 * MINUTE + 1);
+    await expectRefusal(
+      verifyCode(server, email, code, options),
+      "code_expired",
+    );
+  });
+});
+
 describe("the address", () => {
   test("is trimmed and lower-cased in the mail", async () => {
     await requestCode(server, `  ${email.toUpperCase()}\n`);
@@ -167,7 +195,7 @@ describe("privacy", () => {
       code: "EENVELOPE",
     });
     await expectRefusal(requestCode(server, email), "mail_failed");
-    expect(logger.warn.mock.calls).toEqual([
+    expect(logger.error.mock.calls).toEqual([
       ["A sign-in code could not be mailed", { cause: "EENVELOPE" }],
     ]);
   });

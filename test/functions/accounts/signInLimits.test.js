@@ -1,7 +1,10 @@
+import { TimeoutError } from "p-timeout";
 import { DAY, HOUR, MINUTE } from "@gablemark/domain";
 import { signInCodeIn } from "../../../dev/standInClient.js";
-import { createId } from "../../support/server/index.js";
+import { createId, listDocuments } from "../../support/server/index.js";
 import {
+  buildWrongCodes,
+  enterWrongCodes,
   expectRefusal,
   getOutcome,
   requestCode,
@@ -22,23 +25,12 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const buildWrongCodes = (code, count) =>
-  Array.from({ length: count }, (_, index) =>
-    String((Number(code) + index + 1) % 1e6).padStart(6, "0"),
-  );
-
-async function enterWrongCodes(code, count) {
-  for (const wrongCode of buildWrongCodes(code, count)) {
-    await expectRefusal(verifyCode(server, email, wrongCode), "code_wrong");
-  }
-}
-
 /** Requests one code a minute and enters each entry's number of wrong ones. Returns the last code. */
 async function requestCodes(wrongAttemptCounts) {
   let code;
   for (const count of wrongAttemptCounts) {
     code = await requestCode(server, email);
-    await enterWrongCodes(code, count);
+    await enterWrongCodes(server, email, code, count);
     server.advanceClock(MINUTE);
   }
   return code;
@@ -170,6 +162,18 @@ describe("a failed mail", () => {
     expect(await getOutcome(signIn(server, email))).toBe("ok");
   });
 
+  test("counts toward neither hourly limit", async () => {
+    await requestFailingCode();
+    const counters = await listDocuments(server, "mailTallies");
+    expect(counters.slice(-2)).toMatchObject([{ sent: 0 }, { sent: 0 }]);
+  });
+
+  test("leaves the previous code working", async () => {
+    const code = await requestUnansweredCodes(1);
+    await requestFailingCode();
+    expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
+  });
+
   test("invalidates its code", async () => {
     const onSend = jest.fn();
     await requestFailingCode(onSend);
@@ -185,4 +189,13 @@ describe("a failed mail", () => {
     });
     expect(await getOutcome(verifyCode(server, email, newerCode))).toBe("ok");
   });
+});
+
+test("a code whose mail is not confirmed in time still works", async () => {
+  const send = jest
+    .spyOn(server.mailer, "send")
+    .mockRejectedValueOnce(new TimeoutError());
+  await expectRefusal(requestCode(server, email), "mail_slow");
+  const code = signInCodeIn(send.mock.lastCall[0]);
+  expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
 });

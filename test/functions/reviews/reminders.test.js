@@ -7,7 +7,12 @@ import {
   resubmitDeal,
   submitDeal,
 } from "../../support/server/index.js";
-import { getSortedUids, listRecipients, startServer } from "../helpers.js";
+import {
+  getSortedUids,
+  listNotifications,
+  listRecipients,
+  startServer,
+} from "../helpers.js";
 
 let server, reviewer, deal;
 
@@ -46,13 +51,24 @@ test("a later run doesn't repeat the reminder", async () => {
   expect(await listReminded()).toEqual([reviewer.uid]);
 });
 
-test("a run interrupted before it marked the deal doesn't repeat the reminder", async () => {
-  await runHousekeepingAfter(20 * HOUR);
-  await server.db.doc(`reviews/${deal.id}`).update({ reminded: false });
+test("two overlapping runs send one reminder", async () => {
+  server.advanceClock(20 * HOUR);
 
-  await runHousekeepingAfter(HOUR);
+  await Promise.all([runScheduledJobs(server), runScheduledJobs(server)]);
 
   expect(await listReminded()).toEqual([reviewer.uid]);
+});
+
+test("several deals share one reminder, which opens the oldest", async () => {
+  server.advanceClock(HOUR);
+  await submitDeal(server);
+  await submitDeal(server);
+
+  await runHousekeepingAfter(20 * HOUR);
+
+  expect(await listNotifications(server, "review_due")).toMatchObject([
+    { title: "3 deals have waited 20 hours", dealId: deal.id },
+  ]);
 });
 
 test("a decided deal gets no reminder", async () => {

@@ -1,0 +1,50 @@
+import { countOf, readPath } from "../lib/store.js";
+import { buildLongWaitingQuery } from "../reviews/reminders.js";
+import { isShowingNotificationCurrent } from "../showings/notifications.js";
+
+// Mail and push can be hours late after an outage, so each attempt first checks that
+// the notification is still true. The inbox keeps it either way, as dated history.
+
+/** Returns a check that the deal has `status`, in the round that the notification was about. */
+const createStatusCheck =
+  (status) =>
+  async (server, { dealId, sentAt }) => {
+    const deal = await readPath(server, `deals/${dealId}`);
+    return deal?.status === status && deal.submittedAt <= sentAt;
+  };
+
+const isDealSubmitted = createStatusCheck("submitted");
+
+async function areDealsStillWaiting(server, notification) {
+  const { sentAt, dealCount = 1 } = notification;
+  if (!(await isDealSubmitted(server, notification))) return false;
+  const query = buildLongWaitingQuery(server, sentAt).limit(dealCount);
+  return (await countOf(query)) === dealCount;
+}
+
+async function isLatestQualificationDecision(server, { userId, sentAt }) {
+  const qualification = await readPath(server, `buyerQualifications/${userId}`);
+  return qualification?.decidedAt === sentAt;
+}
+
+async function isLatestReport(server, { dealId, sentAt }) {
+  const report = await readPath(server, `damageReports/${dealId}`);
+  return report.publishedAt === sentAt;
+}
+
+/** A kind without a check reports something that stays true. */
+const CHECKS_BY_KIND = {
+  deal_accepted: createStatusCheck("live"),
+  deal_rejected: createStatusCheck("rejected"),
+  new_match: createStatusCheck("live"),
+  qualification_decided: isLatestQualificationDecision,
+  report_corrected: isLatestReport,
+  review_due: areDealsStillWaiting,
+};
+
+export async function isNotificationCurrent(server, notification) {
+  const check = notification.showingId
+    ? isShowingNotificationCurrent
+    : CHECKS_BY_KIND[notification.kind];
+  return check ? check(server, notification) : true;
+}
