@@ -1,29 +1,12 @@
 import { useState } from "react";
-import useSWRImmutable from "swr/immutable";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { formatCount, thumbnailKey } from "@gablemark/domain";
-import { useAdapters } from "../context/AdaptersContext";
+import { formatCount } from "@gablemark/domain";
 import { useWork } from "../context/WorkContext";
 
 /** { status, progress } while this device is still sending the file. */
 export const useUpload = (key) =>
   useStore(useWork().uploads.store, ({ byKey }) => byKey[key]);
-
-/** Where to load a photo from: the device while it waits, then the store. */
-export function usePhotoUrl(key, { thumbnail }) {
-  const { mediaStore } = useAdapters();
-  const { uploads } = useWork();
-  const isWaiting = useStore(uploads.store, ({ byKey }) => key in byKey);
-  const knowsUploads = useStore(uploads.store, ({ loaded }) => loaded);
-  const stored = thumbnail ? thumbnailKey(key) : key;
-  const { data } = useSWRImmutable(
-    knowsUploads && ["photo", stored, isWaiting],
-    () => (isWaiting ? uploads.waitingUri(stored) : mediaStore?.getUrl(stored)),
-    { keepPreviousData: true },
-  );
-  return data;
-}
 
 /** A picker that has not returned counts as one file. */
 function getPreparingCount({ batches }, draftId) {

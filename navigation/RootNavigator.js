@@ -2,6 +2,7 @@ import { SWRConfig } from "swr";
 import { InboxProvider } from "../context/InboxContext";
 import { useSession } from "../context/SessionContext";
 import { WorkProvider } from "../context/WorkContext";
+import useEraseDeletedAccounts from "../hooks/useEraseDeletedAccounts";
 import useRequiredUpdate from "../hooks/useRequiredUpdate";
 import LaunchScreen from "../screens/entry/LaunchScreen";
 import ShutOutScreen from "../screens/entry/ShutOutScreen";
@@ -20,6 +21,7 @@ const LOOKUPS = {
 function RootNavigator() {
   const { status, uid, profile } = useSession();
   const requiredUpdate = useRequiredUpdate();
+  useEraseDeletedAccounts();
   // Unmounts WorkProvider, so an outdated app neither syncs nor removes a draft.
   if (requiredUpdate) return <UpdateRequiredScreen {...requiredUpdate} />;
   if (status === "signedOut" || status === "joining")

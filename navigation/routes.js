@@ -17,6 +17,7 @@ import ShowingScreen from "../screens/buyer/ShowingScreen";
 import CodeEntryScreen from "../screens/entry/CodeEntryScreen";
 import ContactDetailsScreen from "../screens/entry/ContactDetailsScreen";
 import EmailEntryScreen from "../screens/entry/EmailEntryScreen";
+import MailLinkScreen from "../screens/entry/MailLinkScreen";
 import RoleChoiceScreen from "../screens/entry/RoleChoiceScreen";
 import AddTimesScreen from "../screens/reviewer/AddTimesScreen";
 import AdviceScreen from "../screens/reviewer/AdviceScreen";
@@ -47,6 +48,7 @@ const route = (path, component, title, icon) => ({
 
 const Profile = route("profile", ProfileScreen, "Profile", "person");
 const Inbox = route("inbox", InboxScreen, "Inbox");
+const MailLink = route("open", MailLinkScreen, "Open link");
 
 /** Every screen, by who may see it. The navigators and the links are both built from this. */
 const ROUTES = {
@@ -72,6 +74,7 @@ const ROUTES = {
       DealDetail: route("my-deals/:dealId", DealDetailScreen, "Deal"),
       FixDeal: route("my-deals/:dealId/edit", FixDealScreen, "Edit deal"),
       Inbox,
+      MailLink,
     },
   },
   reviewer: {
@@ -116,6 +119,7 @@ const ROUTES = {
       ),
       AddTimes: route("calendar/:dealId/add", AddTimesScreen, "Add times"),
       Inbox,
+      MailLink,
     },
   },
   applicant: {
@@ -123,7 +127,7 @@ const ROUTES = {
       Feed: route("deals", QualificationScreen, "Deals", "home"),
       Profile,
     },
-    stack: { Inbox },
+    stack: { Inbox, MailLink },
   },
   buyer: {
     tabs: {
@@ -156,6 +160,7 @@ const ROUTES = {
       Offer: route("offers/:dealId", OfferScreen, "Your offer"),
       Showing: route("showings/:showingId", ShowingScreen, "Showing"),
       Inbox,
+      MailLink,
     },
   },
 };

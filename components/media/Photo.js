@@ -1,14 +1,14 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { usePhotoUrl } from "../../hooks/useUploads";
+import usePhotoSource from "../../hooks/usePhotoSource";
 import theme from "../../styles/theme";
 import Icon from "../common/Icon";
 
 function StoredImage({ photoKey, full, fit, label }) {
-  const uri = usePhotoUrl(photoKey, { thumbnail: !full });
-  return uri ? (
+  const sourceProps = usePhotoSource(photoKey, { thumbnail: !full });
+  return sourceProps.source?.uri ? (
     <Image
-      source={{ uri }}
+      {...sourceProps}
       recyclingKey={photoKey}
       accessibilityLabel={label}
       contentFit={fit}

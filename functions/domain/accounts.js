@@ -30,6 +30,7 @@ export const FUNDS_TYPES = {
 
 export const CODE_LENGTH = 6;
 export const CODE_RESEND_SECONDS = 60;
+export const MAX_ACCOUNTS_PER_LOOKUP = 20;
 export const MOST_MARKETS = 10;
 export const MOST_DOCUMENTS = 5;
 

@@ -28,11 +28,15 @@ export const ACTION_ERRORS = {
 
   code_too_soon: [
     "resource-exhausted",
-    "We just sent a code. Wait a minute before asking for another.",
+    "Wait a minute before asking for another code.",
   ],
   code_limit: [
     "resource-exhausted",
     "Too many tries for this address today. Try again tomorrow.",
+  ],
+  network_limit: [
+    "resource-exhausted",
+    "Too many sign-ins from this network. Switch between Wi-Fi and mobile data, or try again in an hour.",
   ],
   mail_busy: [
     "resource-exhausted",
@@ -42,6 +46,10 @@ export const ACTION_ERRORS = {
     "unavailable",
     "We couldn’t send the email. Check the address and try again.",
   ],
+  mail_slow: [
+    "unavailable",
+    "We couldn’t confirm that the email went out. If it arrives, its code will work.",
+  ],
   code_wrong: [
     "invalid-argument",
     "That code isn’t right. Check the latest email and try again.",
@@ -49,6 +57,10 @@ export const ACTION_ERRORS = {
   code_expired: [
     "failed-precondition",
     "That code no longer works. Ask for a new one.",
+  ],
+  last_reviewer: [
+    "failed-precondition",
+    "You’re the only reviewer. Until another is added, nobody will answer deals, buyers or offers, or host showings.",
   ],
   role_taken: [
     "failed-precondition",

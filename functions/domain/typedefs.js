@@ -142,7 +142,9 @@
  * @property {string} [uid] The caller; undefined when signed out.
  * @property {string} [requestId] The same for each retry of a request.
  * @property {object} input Parsed by the action's schema.
+ * @property {string} [clientNetwork] The caller's IPv4 address or IPv6 prefix.
  * @property {object} mailer
+ * @property {() => { linksUrl: string, postalAddress: string }} getMailSettings
  * @property {?object} mediaStore
  * @property {?object} pushSender
  */

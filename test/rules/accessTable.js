@@ -15,6 +15,7 @@ const HIDDEN_STATUSES = [
 const SERVER_ONLY_PATHS = [
   "demand/live",
   "errorCounters/1",
+  "fileRemovals/1",
   "holds/buyer",
   "accessReleases/buyer",
   "mailTallies/1",

@@ -31,6 +31,7 @@ export const ACTION_ACCESS = {
   "accounts.getTime": allowCallers(ANYONE),
   "accounts.detachPushToken": allowCallers(ANYONE),
   "accounts.markInboxRead": allowCallers(WITH_ROLE),
+  "accounts.listDeleted": allowCallers(ANYONE),
   "accounts.register": allowCallers(SIGNED_IN),
   "accounts.signOut": allowCallers(SIGNED_IN),
   "accounts.deleteAccount": allowCallers(SIGNED_IN),

@@ -4,7 +4,8 @@ export const ENTRY_STATES = [
   ...defineStates({ audience: "signedOut" }, [
     ["email", "sign-in", "six-digit code"],
     ["email-invalid", "sign-in", "email address", tapOn("Send code")],
-    ["code", "sign-in/noah%40gablemark.test", "noah@gablemark.test"],
+    ["code", "sign-in/noah%40gablemark.test?wasSent=true", "Check your email"],
+    ["code-earlier", "sign-in/sid%40gablemark.test", "Enter your code"],
   ]),
   ...defineStates({ audience: "joining", user: "Noah" }, [
     ["role", "join", "Which are you?"],
@@ -23,4 +24,14 @@ export const ENTRY_STATES = [
     ["denied", "deals", "more than 90 days old"],
     ["form", "deals", "Target markets", tapOn("Apply again")],
   ]),
+  ...Object.entries({
+    applicant: "Priya",
+    buyer: "Jordan",
+    wholesaler: "Dana",
+    reviewer: "Renee",
+  }).flatMap(([audience, user]) =>
+    defineStates({ audience, user }, [
+      ["mail-link-refused", "open?kind=unknown", "can’t open that link"],
+    ]),
+  ),
 ];

@@ -48,6 +48,10 @@ export function createTestServer({
     })),
     mediaStore: createRecordingAdapter("remove", (key) => key),
     codeSecret: () => "test-secret",
+    getMailSettings: () => ({
+      linksUrl: "https://links.example.com",
+      postalAddress: "100 Example Street, Columbus, OH 43215",
+    }),
 
     get now() {
       return frozenTime ?? Date.now();
