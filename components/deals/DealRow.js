@@ -4,15 +4,7 @@ import { Row } from "../common/Stack";
 import Photo from "../media/Photo";
 
 /** A deal in a list: its cover, its address and a line of chips. */
-function DealRow({
-  coverKey,
-  address,
-  detail,
-  summary,
-  remark,
-  children,
-  ...row
-}) {
+function DealRow({ coverKey, address, detail, remark, children, ...row }) {
   return (
     <ListRow
       strong
@@ -22,7 +14,6 @@ function DealRow({
       subtitle={detail}
       {...row}
     >
-      {summary}
       <Row gap="xs" wrap>
         {children}
       </Row>

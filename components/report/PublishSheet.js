@@ -8,7 +8,7 @@ import {
   spread,
   summarizeReport,
 } from "@gablemark/domain";
-import useToday from "../../hooks/useToday";
+import usePropertyToday from "../../hooks/usePropertyToday";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Notice from "../common/Notice";
@@ -28,7 +28,7 @@ function PublishSheet({
   listOpenMustFixes = () => [],
   ...sheet
 }) {
-  const today = useToday();
+  const today = usePropertyToday(deal);
   const { totalRepairs } = summarizeReport(report.items);
   const buyerSpread = spread({
     arv: report.assessedArv,
@@ -61,6 +61,10 @@ function PublishSheet({
           <ReportChangeList changes={changes} />
         </Notice>
       )}
+      {changes?.some(({ system }) => system) &&
+        publishedForm.summary === report.summary && (
+          <AppText>{`The summary still reads: “${report.summary}”`}</AppText>
+        )}
       <FactList
         facts={[
           { label: "As-is value", value: formatDollars(report.asIsValue) },

@@ -2,34 +2,19 @@ import { useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import {
-  asTyped,
-  formatDollars,
   isSystemBlank,
   listRepairPresets,
   readSystemForm,
-  SOUND_PRESET,
   SYSTEMS,
 } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import Icon from "../common/Icon";
-import OptionPill from "../common/OptionPill";
-import { Strip } from "../common/PillGroup";
 import { Column, Row } from "../common/Stack";
 import Tappable from "../common/Tappable";
+import PresetTiles, { applyPreset, isPresetOf } from "./PresetTiles";
 import SystemSummary, { SYSTEM_ICONS } from "./SystemSummary";
-
-export const getPresetLabel = (preset) =>
-  preset === SOUND_PRESET
-    ? preset.label
-    : `${preset.label} ${formatDollars(preset.cost)}`;
-
-export function applyPreset({ setValue }, system, { rating, cost }) {
-  const options = { shouldValidate: true };
-  setValue(`systems.${system}.rating`, rating, options);
-  setValue(`systems.${system}.cost`, asTyped(cost), options);
-}
 
 function UnratedSystem({ system, status, isError }) {
   return (
@@ -59,15 +44,12 @@ function SystemRow({ system, sqft, showErrors, failedKeys, onOpen }) {
   const values = useDebouncedWatch(({ systems }) => systems[system]);
   const [startedBlank] = useState(() => isSystemBlank(values));
   const { item, errors } = readSystemForm(system, values);
-  const { label } = SYSTEMS[system];
   const presets = listRepairPresets(system, sqft);
-  const isSelected = ({ rating, cost }) =>
-    item?.rating === rating && item?.cost === cost;
   // The presets stay after a tap, or the next row's would slide under the finger.
   const showPresets =
     startedBlank &&
     !values.notApplicable &&
-    (!item || presets.some(isSelected));
+    (!item || presets.some((preset) => isPresetOf(values, preset)));
 
   return (
     <Column gap="sm" style={styles.row}>
@@ -87,22 +69,12 @@ function SystemRow({ system, sqft, showErrors, failedKeys, onOpen }) {
         </AppText>
       )}
       {showPresets && (
-        <Strip role="group" aria-label={`${label} presets`}>
-          {presets.map((preset) => (
-            <OptionPill
-              key={preset.label}
-              role="button"
-              label={getPresetLabel(preset)}
-              spokenLabel={
-                preset === SOUND_PRESET
-                  ? `${label} is sound`
-                  : `${label}: ${getPresetLabel(preset)}`
-              }
-              selected={isSelected(preset)}
-              onPress={() => applyPreset(form, system, preset)}
-            />
-          ))}
-        </Strip>
+        <PresetTiles
+          system={system}
+          presets={presets}
+          isSelected={(preset) => isPresetOf(values, preset)}
+          onSelect={(preset) => applyPreset(form, system, preset)}
+        />
       )}
     </Column>
   );

@@ -1,6 +1,5 @@
 import { useFormContext, useWatch } from "react-hook-form";
-import { listRepairPresets, parseDollars, SYSTEMS } from "@gablemark/domain";
-import OptionPill from "../common/OptionPill";
+import { listRepairPresets, SYSTEMS } from "@gablemark/domain";
 import PillButton from "../common/PillButton";
 import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
@@ -9,9 +8,9 @@ import MoneyField from "../fields/MoneyField";
 import TextField from "../fields/TextField";
 import ToggleField from "../fields/ToggleField";
 import Sheet from "../modals/Sheet";
+import PresetTiles, { applyPreset, isPresetOf } from "./PresetTiles";
 import RatingField from "./RatingField";
 import SystemPhotos from "./SystemPhotos";
-import { applyPreset, getPresetLabel } from "./SystemRow";
 
 const SYSTEM_ORDER = Object.keys(SYSTEMS);
 
@@ -24,12 +23,10 @@ function SystemSheet({ system, deal, draft, error, onOpenSystem, onClose }) {
 
   /** A preset's rating replaces none, or another preset's, but not one that the reviewer chose. */
   function handlePreset(preset) {
-    const { rating, cost } = form.getValues(name);
+    const values = form.getValues(name);
+    const { rating } = values;
     const isOwnRating =
-      rating !== null &&
-      !presets.some(
-        (each) => each.rating === rating && each.cost === parseDollars(cost),
-      );
+      rating !== null && !presets.some((each) => isPresetOf(values, each));
     applyPreset(form, system, isOwnRating ? { ...preset, rating } : preset);
   }
 
@@ -61,16 +58,11 @@ function SystemSheet({ system, deal, draft, error, onOpenSystem, onClose }) {
         <>
           <RatingField name={`${name}.rating`} label="Condition" />
           <MoneyField name={`${name}.cost`} label="Repair cost" />
-          <Row wrap>
-            {presets.map((preset) => (
-              <OptionPill
-                key={preset.label}
-                role="button"
-                label={preset.cost === 0 ? "None $0" : getPresetLabel(preset)}
-                onPress={() => handlePreset(preset)}
-              />
-            ))}
-          </Row>
+          <PresetTiles
+            system={system}
+            presets={presets}
+            onSelect={handlePreset}
+          />
           <TextField name={`${name}.notes`} label="Notes" optional multiline />
           <SystemPhotos
             name={`${name}.photoKeys`}

@@ -1,5 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatCount, formatDollars } from "@gablemark/domain";
+import {
+  formatCount,
+  formatDollars,
+  getDisplayStatus,
+} from "@gablemark/domain";
 import { useCopyEarlierReport } from "../../hooks/useHandOver";
 import useNow from "../../hooks/useNow";
 import { announce } from "../../utils/announce";
@@ -40,7 +44,7 @@ export function EarlierSubmissionRow({ submission, currentDeal, onPress }) {
       onPress={onPress}
     >
       <Row wrap>
-        <StatusChip status={deal.status} />
+        <StatusChip status={getDisplayStatus(deal)} />
         <AppText variant="caption">
           {joinWithDots(
             formatDollars(deal.askingPrice),

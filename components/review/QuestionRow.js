@@ -1,3 +1,4 @@
+import { getDisplayStatus } from "@gablemark/domain";
 import usePerson from "../../hooks/usePerson";
 import { displayCity, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
@@ -16,7 +17,7 @@ function QuestionRow({ review, now, onPress }) {
       detail={joinWithDots(displayCity(review), wholesaler?.name)}
       onPress={onPress}
     >
-      <StatusChip status={review.status} />
+      <StatusChip status={getDisplayStatus(review)} />
       <AppText variant="caption">{`Asked ${displayAgo(review.lastMessageAt, now)}`}</AppText>
     </DealRow>
   );

@@ -1,5 +1,5 @@
+import { StyleSheet } from "react-native";
 import {
-  isClosingTooSoon,
   describeClosing,
   formatDollars,
   getClaimHolder,
@@ -14,16 +14,19 @@ import {
 } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
 import usePerson from "../../hooks/usePerson";
+import theme from "../../styles/theme";
 import { displayCity, joinWithDots } from "../../utils/deals";
 import { firstName } from "../../utils/people";
 import { displayWait, localDay } from "../../utils/times";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
-import DealRow from "../deals/DealRow";
+import { Column, Row } from "../common/Stack";
+import Tappable from "../common/Tappable";
+import Photo from "../media/Photo";
 
 const CONVERSATION_CHIPS = {
   wholesaler: { label: "Waiting on wholesaler", tone: "neutral" },
-  reviewer: { label: "Unanswered question", tone: "info" },
+  reviewer: { label: "Unanswered question", tone: "caution" },
 };
 
 function PriceGap({ review, reviewPolicy }) {
@@ -64,66 +67,75 @@ function HolderChip({ review, now }) {
   );
 }
 
+function WaitChip({ submittedAt, now }) {
+  const wait = displayWait(now - submittedAt);
+  if (!isOverdue(submittedAt, now)) return <Chip label={wait} />;
+  return <Chip label={joinWithDots(wait, "Overdue")} tone="alarm" />;
+}
+
+function describeConcerns(review, today) {
+  const { closingDate, wasSubmittedBefore, isDuplicate } = review;
+  return joinWithDots(
+    REASONS[getTopFlagReason(review)]?.label,
+    wasSubmittedBefore && !isDuplicate && "Submitted before",
+    closingDate !== null &&
+      closingDate <= getClosingSoonLimit(today) &&
+      describeClosing(closingDate, today),
+  );
+}
+
 function QueueRow({ review, reviewPolicy, now, onPress }) {
-  const { closingDate, round, submittedAt, waitingOn } = review;
+  const { round, waitingOn } = review;
   const wholesaler = usePerson(review.wholesalerId);
-  const today = localDay(now);
-  const isLate = isOverdue(submittedAt, now);
-  const flagReason = getTopFlagReason(review);
+  const concerns = describeConcerns(review, localDay(now));
   const [startedReport] = listStartedReports(review);
 
   return (
-    <DealRow
-      testID="queue-row"
-      coverKey={review.coverKey}
-      address={review.address}
-      detail={joinWithDots(displayCity(review), wholesaler?.name)}
-      summary={
-        "arvEstimate" in review && (
-          <PriceGap review={review} reviewPolicy={reviewPolicy} />
-        )
-      }
-      trailing={null}
-      onPress={onPress}
-    >
-      {/* Always first, so that no address or other chip moves it. */}
-      <Chip
-        label={joinWithDots(
-          displayWait(now - submittedAt),
-          isLate && "Overdue",
+    <Tappable testID="queue-row" style={styles.row} onPress={() => onPress()}>
+      <Row gap="md">
+        <Photo photoKey={review.coverKey} />
+        <Column gap="hair" grow>
+          <AppText variant="title" numberOfLines={2}>
+            {review.address}
+          </AppText>
+          <AppText variant="caption" numberOfLines={2}>
+            {joinWithDots(displayCity(review), wholesaler?.name)}
+          </AppText>
+          {/* A row of format 1 has no estimates until it is migrated. */}
+          {"arvEstimate" in review && (
+            <PriceGap review={review} reviewPolicy={reviewPolicy} />
+          )}
+          {concerns !== "" && (
+            <AppText variant="tag" color="caution">
+              {concerns}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      {/* The wait comes first, so that no address or other chip moves it. */}
+      <Row gap="xs" wrap>
+        <WaitChip submittedAt={review.submittedAt} now={now} />
+        {round > 1 && (
+          <Chip
+            label={review.isRevision ? "Was live" : `Round ${round}`}
+            tone="good"
+          />
         )}
-        tone={isLate ? "alarm" : "neutral"}
-      />
-      {round > 1 && (
-        <Chip
-          label={review.isRevision ? "Was live" : `Round ${round}`}
-          tone="good"
-        />
-      )}
-      {flagReason && <Chip label={REASONS[flagReason].label} tone="caution" />}
-      {review.wasSubmittedBefore && !review.isDuplicate && (
-        <Chip label="Submitted before" tone="caution" />
-      )}
-      {closingDate !== null && closingDate <= getClosingSoonLimit(today) && (
-        <Chip
-          label={describeClosing(closingDate, today)}
-          tone={
-            isClosingTooSoon({ deal: review, reviewPolicy, today })
-              ? "caution"
-              : "neutral"
-          }
-        />
-      )}
-      {waitingOn && <Chip {...CONVERSATION_CHIPS[waitingOn]} />}
-      <HolderChip review={review} now={now} />
-      {startedReport && (
-        <Chip
-          label={`Report ${startedReport.systemsDone} of ${SYSTEM_COUNT}`}
-          tone="info"
-        />
-      )}
-    </DealRow>
+        <HolderChip review={review} now={now} />
+        {startedReport && (
+          <Chip
+            label={`Report ${startedReport.systemsDone} of ${SYSTEM_COUNT}`}
+            tone="info"
+          />
+        )}
+        {waitingOn && <Chip {...CONVERSATION_CHIPS[waitingOn]} />}
+      </Row>
+    </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: theme.space.sm, paddingVertical: theme.space.md },
+});
 
 export default QueueRow;

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDollars } from "@gablemark/domain";
+import { formatDollars, getDisplayStatus } from "@gablemark/domain";
 import { displayPlace, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
+import ClosingChip from "../deals/ClosingChip";
 import DealRow from "../deals/DealRow";
 import StatusChip from "../deals/StatusChip";
 
@@ -18,7 +19,8 @@ function RecordRow({ deal, now }) {
       detail={joinWithDots(displayPlace(deal), formatDollars(deal.askingPrice))}
       onPress={() => navigation.navigate(screen, { dealId: deal.id })}
     >
-      <StatusChip status={deal.status} />
+      <StatusChip status={getDisplayStatus(deal)} />
+      <ClosingChip deal={deal} onlyWhenPassed />
       <AppText variant="caption">{displayAgo(deal.updatedAt, now)}</AppText>
     </DealRow>
   );

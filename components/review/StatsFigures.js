@@ -12,8 +12,8 @@ function describeNextTries(nextTries) {
     };
   const { count, accepted } = nextTries;
   return {
-    title: `${displayShare(accepted, count)} accepted on the next try`,
-    text: `${accepted} of ${formatCount(count, "rejected deal")} that came back in the last 30 days.`,
+    title: `${displayShare(accepted, count)} accepted next try`,
+    text: `${accepted} of ${formatCount(count, "deal")} resubmitted after our advice, over the last 30 days.`,
   };
 }
 

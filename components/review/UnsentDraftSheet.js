@@ -2,10 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import {
   applyReportChanges,
+  formatDollars,
   listReportChanges,
   listRoundPartNames,
   mergeCarriedReport,
+  parseDollars,
   readReportForm,
+  readReviewValues,
+  SYSTEM_COUNT,
 } from "@gablemark/domain";
 import {
   useCorrectionDraft,
@@ -14,7 +18,7 @@ import {
 import { useDraftValues } from "../../hooks/useDraft";
 import { useCurrentReport } from "../../hooks/useReport";
 import useReviewCase from "../../hooks/useReviewCase";
-import useReviewDraft from "../../hooks/useReviewDraft";
+import UnsentAdvice from "../advice/UnsentAdvice";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Loaded from "../common/Loaded";
@@ -33,14 +37,14 @@ import SystemList from "../report/SystemList";
 function CorrectionPicker({ deal, report, unsentForm, onClose }) {
   const navigation = useNavigation();
   const correction = useCorrectionDraft(deal, report);
-  const [skippedLabels, setSkippedLabels] = useState([]);
+  const [chosenLabels, setChosenLabels] = useState([]);
   const currentForm = correction.readForm();
   const proposedForm = mergeCarriedReport({
     carried: unsentForm,
     unsent: currentForm,
   });
   const changes = listReportChanges(currentForm, proposedForm);
-  const isChosen = ({ label }) => !skippedLabels.includes(label);
+  const isChosen = ({ label }) => chosenLabels.includes(label);
 
   function handleUse() {
     correction.saveForm(
@@ -52,7 +56,8 @@ function CorrectionPicker({ deal, report, unsentForm, onClose }) {
 
   if (changes.length === 0) return null;
   return (
-    <Section title="Where yours differs from the published report">
+    <Section title="Where yours differs">
+      <AppText>Choose what should replace the published report’s.</AppText>
       <ReportChangeList
         changes={changes}
         renderControl={(change) => (
@@ -60,7 +65,7 @@ function CorrectionPicker({ deal, report, unsentForm, onClose }) {
             label={`Use ${change.label}`}
             value={isChosen(change)}
             onChange={() =>
-              setSkippedLabels(toggled(skippedLabels, change.label))
+              setChosenLabels(toggled(chosenLabels, change.label))
             }
           />
         )}
@@ -74,16 +79,32 @@ function CorrectionPicker({ deal, report, unsentForm, onClose }) {
   );
 }
 
-function DraftContents({ reviewCase, onClose }) {
-  const { deal } = reviewCase;
-  const { figures, report } = useReviewDraft(reviewCase).readValues();
+function DraftContents({ reviewCase, parts, onClose }) {
+  const { deal, review, round } = reviewCase;
+  // What the round's decision left is a colleague's work, not this draft's.
+  const { figures, report } = readReviewValues({
+    parts,
+    round,
+    review: { ...review, carriedFigures: null, carriedReport: null },
+  });
   const publishedReport = useCurrentReport(deal.id).data;
-  const { items } = readReportForm(report).report;
-  const facts = [
-    ["After-repair value", report.assessedArv || figures.arv],
-    ["Repairs", figures.repairs],
-    ["As-is value", report.asIsValue],
-  ].map(([label, amount]) => amount && { label, value: `$${amount}` });
+  const {
+    report: { items },
+    systemsDone,
+    totalRepairs,
+  } = readReportForm(report);
+  const amounts = {
+    "As-is value": parseDollars(report.asIsValue),
+    "After-repair value": parseDollars(figures.arv),
+    Repairs:
+      systemsDone === SYSTEM_COUNT
+        ? totalRepairs
+        : parseDollars(figures.repairs),
+  };
+  const facts = Object.entries(amounts).map(
+    ([label, amount]) =>
+      amount !== null && { label, value: formatDollars(amount) },
+  );
 
   return (
     <>
@@ -102,6 +123,7 @@ function DraftContents({ reviewCase, onClose }) {
           <SystemList items={items} />
         </Section>
       )}
+      <UnsentAdvice reviewCase={reviewCase} />
     </>
   );
 }
@@ -157,7 +179,11 @@ function UnsentDraftSheet({ dealId, round, onClose }) {
     >
       <Loaded queryResult={useReviewCase(dealId, round)}>
         {(reviewCase) => (
-          <DraftContents reviewCase={reviewCase} onClose={onClose} />
+          <DraftContents
+            reviewCase={reviewCase}
+            parts={parts}
+            onClose={onClose}
+          />
         )}
       </Loaded>
     </Sheet>

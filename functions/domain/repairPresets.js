@@ -31,7 +31,7 @@ const PRESETS = {
   ],
   interior: [
     { label: "Cosmetic", rating: 3, costPerSqft: 17.5 },
-    { label: "With kitchen and baths", rating: 2, costPerSqft: 37.5 },
+    { label: "Remodel", rating: 2, costPerSqft: 37.5 },
   ],
   exterior: [
     { label: "Paint", rating: 3, cost: 5_500 },

@@ -38,13 +38,6 @@ const BLANK_SYSTEM = {
   notApplicable: false,
 };
 
-export const SOUND_SYSTEM = {
-  rating: 4,
-  cost: "0",
-  unseen: false,
-  notApplicable: false,
-};
-
 /** A null `summary` is drafted from the systems, and follows them. */
 export const BLANK_REPORT_FORM = {
   systems: mapSystems(() => BLANK_SYSTEM),

@@ -2,9 +2,11 @@ import { FieldValue } from "firebase-admin/firestore";
 import { z } from "zod/v3";
 import {
   asTyped,
+  getReviewPartName,
   idField,
   mapSystems,
   pickReportFigures,
+  readReviewValues,
   reportDraftSchema,
   SYSTEM_COUNT,
   throwIf,
@@ -66,14 +68,15 @@ export const copyColleagueReport = {
   change(context, { review, draft }) {
     throwIf(!review, "not_found");
     const parts = JSON.parse(draft?.values ?? "{}");
-    const parsed = reportDraftSchema.safeParse(parts[`report${review.round}`]);
+    const { round } = review;
+    throwIf(!parts[getReviewPartName("report", round)], "report_unavailable");
+    const values = readReviewValues({ parts, round, review });
+    // The rules don't check a draft's shape.
+    const parsed = reportDraftSchema.safeParse(values.report);
     throwIf(!parsed.success, "report_unavailable");
     const report = omitPendingPhotos(parsed.data, parts.files);
     allowReportPhotos(context, report);
-    const repairs =
-      parts[`figures${review.round}`]?.repairs ??
-      asTyped(review.carriedFigures?.repairs);
-    return { figures: { arv: report.assessedArv, repairs }, report };
+    return { figures: values.figures, report };
   },
 };
 

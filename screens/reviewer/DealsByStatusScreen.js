@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { DEAL_STATUSES } from "@gablemark/domain";
+import { DISPLAY_STATUSES } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import PillGroup from "../../components/common/PillGroup";
@@ -12,17 +12,18 @@ import useDealsByStatus from "../../hooks/useDealsByStatus";
 import useNow from "../../hooks/useNow";
 import useReviewStats from "../../hooks/useReviewStats";
 
-const HOW_DEALS_GET_THERE = {
+const EMPTY_TEXTS = {
   live: "Deals you accept from the queue appear here.",
   under_contract: "Open a live deal to mark it once a buyer signs.",
   sold: "Open a deal under contract to mark it once it closes.",
+  fell_through: "Deals whose contract did not close appear here.",
   rejected: "Deals waiting on their wholesaler’s fixes appear here.",
   withdrawn: "Deals that wholesalers take back appear here.",
 };
 
-const STATUSES = Object.keys(HOW_DEALS_GET_THERE).map((value) => ({
+const STATUSES = Object.keys(EMPTY_TEXTS).map((value) => ({
   value,
-  label: DEAL_STATUSES[value].label,
+  label: DISPLAY_STATUSES[value].label,
 }));
 
 function DealsByStatusScreen({ navigation }) {
@@ -42,7 +43,7 @@ function DealsByStatusScreen({ navigation }) {
         <EmptyState
           icon="home-outline"
           title="None right now"
-          text={HOW_DEALS_GET_THERE[status]}
+          text={EMPTY_TEXTS[status]}
         />
       }
     >

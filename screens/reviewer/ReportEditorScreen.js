@@ -24,7 +24,7 @@ function Acceptance({ reviewCase, navigation }) {
 
   return (
     <ReportEditor
-      deal={submission.content}
+      deal={{ ...submission.content, timeZone: deal.timeZone }}
       reviewPolicy={reviewCase.reviewPolicy}
       draft={reviewDraft.draft}
       part={reviewDraft.getPartName("report")}

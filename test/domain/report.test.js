@@ -8,12 +8,11 @@ import {
   reportItemSchema,
   reportSchema,
   reportToForm,
-  SOUND_SYSTEM,
   spread,
   summarizeReport,
   SYSTEMS,
 } from "../../functions/domain/index.js";
-import { getErrors, TODAY } from "./fixtures.js";
+import { SOUND_SYSTEM, getErrors, TODAY } from "./fixtures.js";
 
 const SYSTEM_NAMES = Object.keys(SYSTEMS);
 
