@@ -151,3 +151,6 @@ export function getErrors(schema, input) {
 }
 
 export const PROPERTY_OPTIONS = { seed: 20270112, numRuns: 300 };
+
+/** Completes one system of a report form. */
+export const SOUND_SYSTEM = { rating: 4, cost: "0" };

@@ -3,10 +3,9 @@ import {
   mergeCarriedReport,
   prefillReport,
   readReportForm,
-  SOUND_SYSTEM,
   SYSTEMS,
 } from "@gablemark/domain";
-import { buildReportForm } from "./fixtures.js";
+import { SOUND_SYSTEM, buildReportForm } from "./fixtures.js";
 
 describe("mergeCarriedReport", () => {
   const carried = buildReportForm({

@@ -1,5 +1,6 @@
-import { buildAdviceFormSchema, SOUND_SYSTEM } from "@gablemark/domain";
+import { buildAdviceFormSchema } from "@gablemark/domain";
 import {
+  SOUND_SYSTEM,
   buildAdviceForm,
   buildContext,
   buildReportForm,
