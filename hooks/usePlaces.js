@@ -1,12 +1,24 @@
+import { useAdapters } from "../context/AdaptersContext";
 import useLookup from "./useLookup";
+import useTask from "./useTask";
 
-/** Keeps the previous results while the next ones load. `text` is null for no search. */
-export const usePlaceSearch = (text) =>
-  useLookup("places.search", text && { text });
+const MAX_SEARCH_LENGTH = 300;
 
-/** Retries by itself, since the pin depends on it. `zip` is null for no search. */
-export const useZipSearch = (zip) =>
-  useLookup("places.search", zip && { text: zip }, undefined, {
+const buildSearchInput = (text) => ({
+  text: text.trim().slice(-MAX_SEARCH_LENGTH),
+});
+
+/** `text` is null for no search. Results never outlive the text that they match. */
+export const usePlaceSearch = (text, { shouldRetryOnError = false } = {}) =>
+  useLookup("places.search", text && buildSearchInput(text), undefined, {
     keepPreviousData: false,
-    shouldRetryOnError: true,
+    shouldRetryOnError,
   });
+
+/** A task whose `run(text)` searches once, for text that was submitted without choosing a suggestion. */
+export function usePlaceSearchTask() {
+  const { backend } = useAdapters();
+  return useTask((text) =>
+    backend.call("places.search", buildSearchInput(text)),
+  );
+}

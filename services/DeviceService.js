@@ -1,6 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { openBrowserAsync } from "expo-web-browser";
+import { Platform, Share } from "react-native";
+import { mediaType } from "@gablemark/domain";
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 // Found by name each time, since the document directory's path changes when the app is updated.
 const getUploadDirectory = () =>
@@ -13,7 +18,22 @@ function deleteIfExists(file) {
   if (file.exists) file.delete();
 }
 
-/** The phone's files and share sheet. */
+/** Android's web views show no PDF, so a viewer app gets read access to a copy in our cache. */
+async function openInViewerApp({ key, url }) {
+  getSharedDirectory().create({ idempotent: true });
+  const file = await File.downloadFileAsync(
+    url,
+    new File(getSharedDirectory(), key.split("/").at(-1)),
+    { idempotent: true },
+  );
+  await startActivityAsync("android.intent.action.VIEW", {
+    data: file.contentUri,
+    type: mediaType(key),
+    flags: FLAG_GRANT_READ_URI_PERMISSION,
+  });
+}
+
+/** The phone's files, document viewer and share sheet. The entry point adds `flattenImage`. */
 const device = {
   /** Copies a picked file out of the cache, which the system may empty. */
   async keepFile(uri, name) {
@@ -24,6 +44,12 @@ const device = {
     getUploadFile(name).exists ? getUploadFile(name).uri : null,
   dropFile: async (name) => deleteIfExists(getUploadFile(name)),
   dropTemporary: async (uri) => deleteIfExists(new File(uri)),
+
+  /** Shows a private document without adding it to the browser's history or downloads. */
+  openDocument: ({ key, url }) =>
+    Platform.OS === "ios"
+      ? openBrowserAsync(url)
+      : openInViewerApp({ key, url }),
 
   shareText: ({ title, text }) => Share.share({ title, message: text }),
   async shareFile({ name, mimeType, text }) {

@@ -2,9 +2,19 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { Platform } from "react-native";
 import { MOST_FILE_BYTES } from "@gablemark/domain";
+import { settleAndReport } from "../utils/errors";
 
-const FULL = { edge: 2048, compress: 0.8 };
-const THUMBNAIL = { edge: 640, compress: 0.45 };
+const MAX_EDGE = 2048;
+/** A deal card's width on a 3× screen. */
+const MAX_THUMBNAIL_WIDTH = 1080;
+const MIN_THUMBNAIL_EDGE = 640;
+/** Keeps a thumbnail within a quarter of its photo's bytes. */
+const MAX_THUMBNAIL_SCALE = 0.6;
+
+const FULL_ENCODING = { format: SaveFormat.JPEG, compress: 0.8 };
+const THUMBNAIL_ENCODING = { format: SaveFormat.JPEG, compress: 0.45 };
+const LOSSLESS_ENCODING = { format: SaveFormat.PNG };
+
 const PHOTO_FORMAT = /[/.](jpe?g|png|hei[cf])$/i;
 const PERMISSION_ERROR_CODE = /^ERR_.*PERMISSIONS?$/;
 
@@ -21,12 +31,13 @@ const toPickedPhotos = (result) =>
   );
 
 // The system picker shares only the chosen photos, so it needs no permission.
-async function openLibrary() {
+async function openLibrary(selectionLimit) {
   return toPickedPhotos(
     await ImagePicker.launchImageLibraryAsync({
       mediaTypes: ["images"],
       allowsMultipleSelection: true,
       orderedSelection: true,
+      selectionLimit,
     }),
   );
 }
@@ -43,10 +54,15 @@ async function openCamera() {
   );
 }
 
-/** `source` is "library" or "camera". Resolves to the picked photos, or to null when access is denied. */
-export async function pickPhotos(source) {
+/**
+ * `source` is "library" or "camera", and `selectionLimit` is at least 1. Resolves to the
+ * picked photos, or to null when access is denied.
+ */
+export async function pickPhotos(source, { selectionLimit } = {}) {
   try {
-    return await (source === "camera" ? openCamera() : openLibrary());
+    return await (source === "camera"
+      ? openCamera()
+      : openLibrary(selectionLimit));
   } catch (error) {
     // Before Android 10 the camera also asks for storage, and rejects if that is denied.
     if (PERMISSION_ERROR_CODE.test(error.code)) return null;
@@ -64,33 +80,28 @@ export function findPhotoProblem({ size, format, width }) {
   if (size > MOST_FILE_BYTES) return "is larger than 15 MB";
   if (width > 0) return null;
   if (!/hei[cf]$/i.test(format)) return "can’t be read as a photo";
-  const deviceName = Platform.OS === "web" ? "browser" : "phone";
-  return `is a HEIC photo, which this ${deviceName} can’t open. Save it as a JPEG first`;
+  return "is a HEIC photo, which this device can’t open. Save it as a JPEG first";
 }
 
-/** Appends the URI of each file that it creates to `temporaryUris`. */
-async function encodeJpeg(
-  { uri, width, height },
-  { edge, compress },
-  temporaryUris,
-) {
-  const scale = Math.min(1, edge / Math.max(width, height));
+const getFullScale = ({ width, height }) => MAX_EDGE / Math.max(width, height);
+
+const getThumbnailScale = ({ width, height }) =>
+  Math.max(
+    Math.min(MAX_THUMBNAIL_WIDTH / width, MAX_THUMBNAIL_SCALE),
+    MIN_THUMBNAIL_EDGE / Math.max(width, height),
+  );
+
+/** Never upscales. Resolves to the new file's { uri, width, height }. */
+async function encodeImage({ uri, width, height }, scale, encoding) {
   const context = ImageManipulator.manipulate(uri);
-  if (scale < 1)
-    context.resize(width >= height ? { width: edge } : { height: edge });
-  // JPEG has no transparency. Only the browser's manipulator can choose what replaces it.
-  context.extent?.({
-    width: Math.round(width * scale),
-    height: Math.round(height * scale),
-    backgroundColor: "white",
-  });
+  if (scale < 1) {
+    const longEdge = Math.round(Math.max(width, height) * scale);
+    context.resize(
+      width >= height ? { width: longEdge } : { height: longEdge },
+    );
+  }
   const image = await context.renderAsync().finally(() => context.release());
-  if (image.uri) temporaryUris.push(image.uri);
-  const saved = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress })
-    .finally(() => image.release());
-  temporaryUris.push(saved.uri);
-  return saved;
+  return image.saveAsync(encoding).finally(() => image.release());
 }
 
 /**
@@ -98,12 +109,40 @@ async function encodeJpeg(
  * the picker's copy. Re-encoding also turns the photo upright and drops its GPS position.
  */
 export async function downscalePhoto(picked, device, onEncoded) {
-  const temporaryUris = [picked.uri];
+  const temporaryUris = new Set([picked.uri]);
+
+  async function encodeTemporary(image, getScale, encoding) {
+    const file = await encodeImage(image, getScale(image), encoding);
+    temporaryUris.add(file.uri);
+    return file;
+  }
+
+  // JPEG has no transparency, and Android encodes a transparent pixel as black.
+  async function removeTransparency(image) {
+    const resized = await encodeTemporary(
+      image,
+      getFullScale,
+      LOSSLESS_ENCODING,
+    );
+    const uri = await device.flattenImage(resized.uri);
+    temporaryUris.add(uri);
+    return { ...resized, uri };
+  }
+
   try {
-    const full = await encodeJpeg(picked, FULL, temporaryUris);
-    const thumbnail = await encodeJpeg(full, THUMBNAIL, temporaryUris);
+    const isPng = /png$/i.test(picked.format);
+    const opaque = isPng ? await removeTransparency(picked) : picked;
+    const full = await encodeTemporary(opaque, getFullScale, FULL_ENCODING);
+    const thumbnail = await encodeTemporary(
+      full,
+      getThumbnailScale,
+      THUMBNAIL_ENCODING,
+    );
     return await onEncoded([thumbnail.uri, full.uri]);
   } finally {
-    await Promise.allSettled(temporaryUris.map(device.dropTemporary));
+    await settleAndReport(
+      [...temporaryUris].map(device.dropTemporary),
+      "deleteTemporaryPhoto",
+    );
   }
 }

@@ -28,7 +28,12 @@ function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: "100%",
+    fontVariant: ["tabular-nums"],
+  },
   grow: { flex: 1 },
 });
 

@@ -53,6 +53,7 @@ function PillButton({
 const styles = StyleSheet.create({
   pill: {
     minHeight: theme.size.button,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: theme.space.sm,

@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     alignSelf: "flex-start",
+    flexShrink: 1,
     maxWidth: "100%",
     gap: theme.space.xs,
   },

@@ -15,10 +15,10 @@ import useToday from "../../hooks/useToday";
 import Intro from "../common/Intro";
 import PillButton from "../common/PillButton";
 import DraftStatus from "../layout/DraftStatus";
-import Footer from "../layout/Footer";
 import Screen from "../layout/Screen";
 import SendFooter from "../layout/SendFooter";
 import StepLine from "../layout/StepLine";
+import AddressSplitter from "./AddressSplitter";
 import { DealFormContext } from "./DealFormContext";
 import DiscardDraftButton from "./DiscardDraftButton";
 import EvidenceStep from "./EvidenceStep";
@@ -26,6 +26,7 @@ import NumbersStep from "./NumbersStep";
 import PhotosStep from "./PhotosStep";
 import PlaceStep from "./PlaceStep";
 import PropertyStep from "./PropertyStep";
+import StepFooter from "./StepFooter";
 import SummaryStep from "./SummaryStep";
 import ZipFollower from "./ZipFollower";
 
@@ -159,20 +160,21 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
         {back}
       </SendFooter>
     ) : (
-      <Footer>
+      <StepFooter key={step} step={step}>
         {back}
         <PillButton
           label={rejected ? "Done" : "Continue"}
           grow
           onPress={handleContinue}
         />
-      </Footer>
+      </StepFooter>
     );
 
   return (
     <FormProvider {...form}>
       <DealFormContext value={{ draft, rejected, focus, goTo, goToField }}>
         <ZipFollower />
+        {step !== "place" && <AddressSplitter />}
         <Screen
           title={
             rejected

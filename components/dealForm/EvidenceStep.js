@@ -1,59 +1,23 @@
 import { useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import {
-  asTyped,
-  compFormSchema,
   isItemFixed,
   MOST_COMPS,
   readDealForm,
   REASONS,
 } from "@gablemark/domain";
-import useToday from "../../hooks/useToday";
 import { useCheckWorkingCopy } from "../../hooks/useWorkingCopy";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import PillButton from "../common/PillButton";
 import RowGroup from "../common/RowGroup";
-import { Row } from "../common/Stack";
 import CompRow from "../deals/CompRow";
-import DayField from "../fields/DayField";
+import CompSheet from "../deals/CompSheet";
 import FieldFrame from "../fields/FieldFrame";
-import MoneyField from "../fields/MoneyField";
-import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
 import DocumentsField from "../media/DocumentsField";
-import FormSheet from "../modals/FormSheet";
 import AdviceBeside from "./AdviceBeside";
 import { useDealForm } from "./DealFormContext";
-
-function CompSheet({ comp = {}, onSave, onClose }) {
-  const today = useToday();
-  const { address = "", soldOn = null, price, sqft, miles } = comp;
-  return (
-    <FormSheet
-      title="Comparable sale"
-      schema={compFormSchema}
-      values={{
-        address,
-        soldOn,
-        price: asTyped(price),
-        sqft: asTyped(sqft),
-        miles: asTyped(miles),
-      }}
-      submitLabel="Save comp"
-      onSubmit={onSave}
-      onClose={onClose}
-    >
-      <TextField name="address" label="Address" autoCapitalize="words" />
-      <MoneyField name="price" label="Sale price" />
-      <Row gap="md" align="flex-start">
-        <NumberField name="sqft" label="Square feet" groupsDigits grow />
-        <NumberField name="miles" label="Miles away" inputMode="decimal" grow />
-      </Row>
-      <DayField name="soldOn" label="Date sold" to={today} />
-    </FormSheet>
-  );
-}
 
 function CompsField({ sqft }) {
   const {

@@ -13,21 +13,19 @@ import { usePhotoAttacher } from "../../hooks/useAttacher";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
-import OptionPill from "../common/OptionPill";
 import Section from "../common/Section";
-import { Row } from "../common/Stack";
 import PhotoSources from "../media/PhotoSources";
 import PhotoTile, { PhotoGrid } from "../media/PhotoTile";
 import { photoName } from "../media/PhotoViewer";
 import UploadSummary from "../media/UploadSummary";
-import Sheet from "../modals/Sheet";
 import AdviceBeside from "./AdviceBeside";
 import { useDealForm } from "./DealFormContext";
+import ExpectedShots from "./ExpectedShots";
 import PhotoOptionsSheet from "./PhotoOptionsSheet";
 
 function PhotosStep() {
   const { uploads } = useWork();
-  const { draft, rejected, focus } = useDealForm();
+  const { draft, rejected } = useDealForm();
   const {
     field: { value: photos, onChange },
     fieldState,
@@ -42,16 +40,13 @@ function PhotosStep() {
   const advised = listRaisedItems(rejected?.events ?? []).find(
     ({ reason }) => reason === "photos",
   );
-  const wanted = advised
+  const expectedShots = advised
     ? findPendingShots({
         item: advised,
         before: advised.before,
         after: { photos },
       })
     : findMissingShots({ propertyType, photos });
-  const [shooting, setShooting] = useState(
-    focus.reason === "photos" ? wanted[0] : null,
-  );
   const [openedKey, setOpenedKey] = useState(null);
 
   function handleRemove(key) {
@@ -68,26 +63,11 @@ function PhotosStep() {
         <PhotoSources attacher={attacher} />
       </Card>
       <UploadSummary draftId={draft.id} />
-      {wanted.length > 0 && (
-        <Section
-          title={
-            advised ? "The reviewer asked for" : "Shots reviewers look for"
-          }
-        >
-          <Row wrap>
-            {wanted.map((shot) => (
-              <OptionPill
-                key={shot}
-                role="button"
-                label={SHOTS[shot].label}
-                spokenLabel={`Add a photo: ${SHOTS[shot].label}`}
-                trailingIcon="add"
-                onPress={() => setShooting(shot)}
-              />
-            ))}
-          </Row>
-        </Section>
-      )}
+      <ExpectedShots
+        title={advised ? "The reviewer asked for" : "Shots reviewers look for"}
+        shots={expectedShots}
+        attacher={attacher}
+      />
       {photos.length > 0 && (
         <Section
           title={`${photos.length} of ${MOST_PHOTOS} photos`}
@@ -96,18 +76,18 @@ function PhotosStep() {
           }
         >
           <PhotoGrid>
-            {photos.map((photo, at) => (
+            {photos.map((photo, index) => (
               <PhotoTile
                 key={photo.key}
                 draftId={draft.id}
                 photoKey={photo.key}
-                name={photoName(photo, at)}
+                name={photoName(photo, index)}
                 caption={SHOTS[photo.shot]?.label ?? "Add label"}
                 captionColor={photo.shot ? "ink" : "action"}
                 badge={
                   advised?.photoKeys.includes(photo.key)
                     ? "Retake"
-                    : at === 0 && "Cover"
+                    : index === 0 && "Cover"
                 }
                 onPress={() => setOpenedKey(photo.key)}
               />
@@ -116,19 +96,6 @@ function PhotosStep() {
         </Section>
       )}
 
-      {shooting && (
-        <Sheet
-          title={`Add a photo: ${SHOTS[shooting].label}`}
-          onClose={() => setShooting(null)}
-        >
-          <AppText>{`Show ${SHOTS[shooting].ask}.`}</AppText>
-          <PhotoSources
-            attacher={attacher}
-            details={shooting}
-            onDone={(added) => added && setShooting(null)}
-          />
-        </Sheet>
-      )}
       {photos.some(({ key }) => key === openedKey) && (
         <PhotoOptionsSheet
           photos={photos}

@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
-import { milesBetween } from "@gablemark/domain";
-import { useAdapters } from "../../context/AdaptersContext";
-import { useLocateDevice } from "../../hooks/usePosition";
+import { describeUncoveredArea, milesBetween } from "@gablemark/domain";
 import theme from "../../styles/theme";
-import { displayMiles, WHOLE_COUNTRY } from "../../utils/deals";
+import { displayCity, displayMiles } from "../../utils/deals";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
@@ -14,74 +12,21 @@ import { Column } from "../common/Stack";
 import TextButton from "../common/TextButton";
 import { pinAccuracy } from "../deals/PropertySections";
 import PinnedMap from "../map/PinnedMap";
-import Sheet from "../modals/Sheet";
-import { useZipPlace } from "./ZipFollower";
+import PinSheet from "../map/PinSheet";
+import { useZip, useZipPlace } from "./ZipFollower";
 
 const FAR_FROM_ZIP_MILES = 25;
 
-const describeMissingPin = (zipPlace) =>
-  zipPlace === null
-    ? "We don’t know that ZIP code. Check it, or place the pin yourself."
-    : "The pin appears once we’ve looked up the ZIP code.";
-
-function PinSheet({ start, onPlace, onClose }) {
-  const { MapView } = useAdapters();
-  const [pin, setPin] = useState(start);
-  const [region, setRegion] = useState(
-    start ? { ...start, radiusMiles: 2 } : WHOLE_COUNTRY,
-  );
-  const [isLost, setIsLost] = useState(false);
-
-  const locate = useLocateDevice();
-
-  async function handleLocate() {
-    const { status, data: position } = await locate.run();
-    if (status === "alreadyRunning") return;
-    setIsLost(!position);
-    if (!position) return;
-    setPin(position);
-    setRegion({ ...position, radiusMiles: 0.5 });
-  }
-
+/** `zipPlace` is as `useZipPlace` returns it. */
+function describePin({ pin, pinPlaced, zip, zipPlace }) {
+  if (pin && zipPlace && !pinPlaced)
+    return `The pin marks the center of ZIP code ${zipPlace.zip} (${displayCity(zipPlace)}).`;
+  if (pin) return pinAccuracy(pinPlaced);
+  if (zipPlace !== null)
+    return "The pin appears once we’ve looked up the ZIP code.";
   return (
-    <Sheet
-      title="Tap the map where it is"
-      holdsWork={pin !== start}
-      footer={
-        <PillButton
-          label="Put the pin here"
-          disabled={pin === start}
-          onPress={() => onPlace(pin)}
-        />
-      }
-      onClose={onClose}
-    >
-      <Card flush>
-        <MapView
-          accessibilityLabel="Map for placing the pin"
-          region={region}
-          pins={
-            pin
-              ? [{ id: "property", ...pin, accessibilityLabel: "The property" }]
-              : []
-          }
-          onPress={setPin}
-          style={styles.placingMap}
-        />
-      </Card>
-      <TextButton
-        centered
-        icon="locate"
-        label={locate.busy ? "Finding you…" : "I’m at the property"}
-        onPress={handleLocate}
-      />
-      {isLost && (
-        <Notice
-          tone="caution"
-          text="We couldn’t get your position. Tap the map instead, or allow location in Settings."
-        />
-      )}
-    </Sheet>
+    describeUncoveredArea(zip) ??
+    "We don’t know that ZIP code. Check it, or place the pin yourself."
   );
 }
 
@@ -92,16 +37,17 @@ function PinField() {
     fieldState,
   } = useController({ name: "lat" });
   const [lng, pinPlaced] = useWatch({ name: ["lng", "pinPlaced"] });
+  const zip = useZip();
   const zipPlace = useZipPlace();
-  const [placingFrom, setPlacingFrom] = useState(undefined);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const pin = lat === null || lng === null ? null : { lat, lng };
   const milesFromZip = pin && zipPlace ? milesBetween(pin, zipPlace) : 0;
 
-  function handlePlace(placed) {
-    Object.entries({ pinPlaced: true, ...placed }).forEach(([name, value]) =>
-      setValue(name, value, { shouldValidate: true }),
-    );
-    setPlacingFrom(undefined);
+  function handlePlace(position) {
+    setValue("pinPlaced", true);
+    setValue("lat", position.lat);
+    setValue("lng", position.lng);
+    setIsSheetOpen(false);
   }
 
   return (
@@ -111,9 +57,7 @@ function PinField() {
         {fieldState.error ? (
           <Notice tone="danger" text={fieldState.error.message} />
         ) : (
-          <AppText>
-            {pin ? pinAccuracy(pinPlaced) : describeMissingPin(zipPlace)}
-          </AppText>
+          <AppText>{describePin({ pin, pinPlaced, zip, zipPlace })}</AppText>
         )}
         {pinPlaced && milesFromZip > FAR_FROM_ZIP_MILES && (
           <Notice
@@ -131,14 +75,14 @@ function PinField() {
           label={pin ? "Move the pin" : "Place the pin by hand"}
           icon="location-outline"
           kind="outline"
-          onPress={() => setPlacingFrom(pin)}
+          onPress={() => setIsSheetOpen(true)}
         />
       </Column>
-      {placingFrom !== undefined && (
+      {isSheetOpen && (
         <PinSheet
-          start={placingFrom}
+          start={pin}
           onPlace={handlePlace}
-          onClose={() => setPlacingFrom(undefined)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </Card>
@@ -147,7 +91,6 @@ function PinField() {
 
 const styles = StyleSheet.create({
   caption: { padding: theme.space.lg },
-  placingMap: { height: theme.size.map },
 });
 
 export default PinField;

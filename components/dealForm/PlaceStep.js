@@ -1,24 +1,43 @@
 import { useState } from "react";
-import { useFormContext } from "react-hook-form";
-import { readZip } from "@gablemark/domain";
+import { useFormContext, useWatch } from "react-hook-form";
+import { mayContainPlace, readZip } from "@gablemark/domain";
 import Card from "../common/Card";
 import { Row } from "../common/Stack";
+import NumberField from "../fields/NumberField";
 import PlaceSuggestions from "../fields/PlaceSuggestions";
 import TextField from "../fields/TextField";
+import AddressSplitter from "./AddressSplitter";
 import PinField from "./PinField";
+import ZipNotice from "./ZipNotice";
 
-// A street alone has nothing to complete; a comma or a closing ZIP means the city came too.
-const HOLDS_A_PLACE = /,\s*\p{L}{3}|\s\d{5}(-?\d{4})?\s*$/u;
+/** For each field, whether its text has anything to complete. */
+const SEARCH_CONDITIONS = {
+  address: mayContainPlace,
+  city: () => true,
+  zip: (text) => !readZip(text).value,
+};
+
+function FieldSuggestions({ name, onChoose }) {
+  const text = useWatch({ name });
+  if (!SEARCH_CONDITIONS[name](text)) return null;
+  return (
+    <PlaceSuggestions
+      text={text}
+      otherwise="Type the rest yourself and place the pin by hand."
+      onChoose={onChoose}
+    />
+  );
+}
 
 function PlaceStep() {
   const form = useFormContext();
-  const [typing, setTyping] = useState(null);
+  const [editedField, setEditedField] = useState(null);
 
   function handleChoose({ street, city, state, zip, lat, lng, wholeCity }) {
     const hasCloserPin =
       form.getValues("pinPlaced") ||
       (wholeCity && readZip(form.getValues("zip")).value);
-    const found = {
+    const values = {
       city,
       state,
       ...(street && { address: street }),
@@ -26,60 +45,51 @@ function PlaceStep() {
       ...(!wholeCity && { zip }),
       ...(!hasCloserPin && { lat, lng }),
     };
-    Object.entries(found).forEach(([name, value]) =>
-      form.setValue(name, value, { shouldValidate: true }),
-    );
-    setTyping(null);
+    for (const [name, value] of Object.entries(values))
+      form.setValue(name, value);
+    setEditedField(null);
     if (wholeCity) form.setFocus("zip");
   }
 
-  const completes = (name, when = () => true) => ({
+  const getFieldProps = (name) => ({
     name,
-    onChanged: (text) => setTyping(when(text) ? { name, text } : null),
+    autoCorrect: false,
+    onFocus: () => setEditedField((field) => (field === name ? field : null)),
+    onChanged: () => setEditedField(name),
   });
-  const suggestions = (name) =>
-    typing?.name === name && (
-      <PlaceSuggestions
-        text={typing.text}
-        otherwise="Type the rest yourself and place the pin by hand."
-        onChoose={handleChoose}
-      />
+  const renderSuggestions = (name) =>
+    editedField === name && (
+      <FieldSuggestions name={name} onChoose={handleChoose} />
     );
 
   return (
     <>
+      {editedField !== "address" && <AddressSplitter />}
       <Card>
         <TextField
-          {...completes("address", (text) => HOLDS_A_PLACE.test(text))}
+          {...getFieldProps("address")}
           label="Street address"
           placeholder="Type it, or paste a full address"
           autoCapitalize="words"
-          autoCorrect={false}
         />
-        {suggestions("address")}
+        {renderSuggestions("address")}
         <TextField
-          {...completes("city")}
+          {...getFieldProps("city")}
           label="City"
           autoCapitalize="words"
-          autoCorrect={false}
         />
-        {suggestions("city")}
+        {renderSuggestions("city")}
         <Row gap="md" align="flex-start">
           <TextField
-            name="state"
+            {...getFieldProps("state")}
             label="State"
             autoCapitalize="characters"
-            autoCorrect={false}
             grow
           />
-          <TextField
-            {...completes("zip", (text) => !readZip(text).value)}
-            label="ZIP code"
-            inputMode="numeric"
-            grow
-          />
+          <NumberField {...getFieldProps("zip")} label="ZIP code" grow />
         </Row>
-        {suggestions("zip")}
+        {renderSuggestions("zip")}
+        <ZipNotice />
       </Card>
       <PinField />
     </>

@@ -1,13 +1,53 @@
-import { useWatch } from "react-hook-form";
-import { FACTS, OCCUPANCIES, PROPERTY_TYPES } from "@gablemark/domain";
+import { useFormContext, useWatch } from "react-hook-form";
+import {
+  FACTS,
+  OCCUPANCIES,
+  PROPERTY_TYPES,
+  splitBedsAndBaths,
+} from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import { Row } from "../common/Stack";
 import ChoiceField from "../fields/ChoiceField";
+import LotSizeField from "../fields/LotSizeField";
 import NumberField from "../fields/NumberField";
 import PickerField from "../fields/PickerField";
 import TextField from "../fields/TextField";
 import AdviceBeside from "./AdviceBeside";
+
+function HouseFields() {
+  const { getValues, setValue } = useFormContext();
+
+  function copyBaths(bedsText) {
+    const rooms = splitBedsAndBaths(bedsText);
+    if (rooms) setValue("baths", rooms.baths);
+  }
+
+  function removeBathsFromBeds() {
+    const rooms = splitBedsAndBaths(getValues("beds"));
+    if (rooms) setValue("beds", rooms.beds);
+  }
+
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <NumberField
+          name="beds"
+          label="Beds"
+          grow
+          onChanged={copyBaths}
+          onBlur={removeBathsFromBeds}
+        />
+        <NumberField name="baths" label="Baths" inputMode="decimal" grow />
+      </Row>
+      <Row gap="md" align="flex-start">
+        <NumberField name="sqft" label="Square feet" groupsDigits grow />
+        <NumberField name="yearBuilt" label="Year built" grow />
+      </Row>
+      <LotSizeField name="lotSqft" hint="The lot size is optional." />
+    </>
+  );
+}
 
 function PropertyStep() {
   const isLand = useWatch({ name: "propertyType" }) === "land";
@@ -20,21 +60,7 @@ function PropertyStep() {
           label="Property type"
           options={optionsOf(PROPERTY_TYPES)}
         />
-        {!isLand && (
-          <Row gap="md" align="flex-start">
-            <NumberField name="beds" label="Beds" grow />
-            <NumberField name="baths" label="Baths" inputMode="decimal" grow />
-          </Row>
-        )}
-        <Row gap="md" align="flex-start">
-          <NumberField
-            name="sqft"
-            label={isLand ? "Lot square feet" : "Square feet"}
-            groupsDigits
-            grow
-          />
-          {!isLand && <NumberField name="yearBuilt" label="Year built" grow />}
-        </Row>
+        {isLand ? <LotSizeField name="sqft" /> : <HouseFields />}
         <ChoiceField
           name="occupancy"
           label="Occupancy"

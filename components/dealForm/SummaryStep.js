@@ -4,6 +4,7 @@ import {
   dealFormSchema,
   listFlags,
   buildReviewContext,
+  describeMissingFields,
   LEAST_PHOTOS,
   readDealForm,
   REASONS,
@@ -32,6 +33,7 @@ import PhotoMosaic from "../media/PhotoMosaic";
 import PhotoRow from "../media/PhotoRow";
 import UploadSummary from "../media/UploadSummary";
 import { useDealForm } from "./DealFormContext";
+import ZipNotice from "./ZipNotice";
 
 /** The reviewer's own checks, on the wholesaler's figures and nobody else's deal. */
 function LikelyQuestions({ content }) {
@@ -74,24 +76,25 @@ function LikelyQuestions({ content }) {
   );
 }
 
-function FactsCard({ facts }) {
+function FactsCard({ facts, emptyText }) {
+  if (!facts.some(Boolean) && !emptyText) return null;
   return (
     <Card>
       {facts.some(Boolean) ? (
         <FactList facts={facts} />
       ) : (
-        <AppText color="muted">Nothing yet.</AppText>
+        <AppText color="muted">{emptyText}</AppText>
       )}
     </Card>
   );
 }
 
 function PhotosCard({ photos }) {
+  if (photos.length === 0) return null;
   if (photos.length >= LEAST_PHOTOS) return <PhotoMosaic photos={photos} />;
   return (
     <Card>
       <PhotoRow photos={photos} />
-      <AppText color="muted">{`${formatCount(LEAST_PHOTOS - photos.length, "photo")} to go.`}</AppText>
     </Card>
   );
 }
@@ -122,8 +125,9 @@ function NumbersCards({ deal }) {
   );
 }
 
-function Part({ title, step, children }) {
+function StepSection({ title, step, children }) {
   const { goTo } = useDealForm();
+  const values = useWatch();
   return (
     <Section
       title={title}
@@ -135,6 +139,7 @@ function Part({ title, step, children }) {
         />
       }
     >
+      <Notice tone="caution" text={describeMissingFields(values, step)} />
       {children}
     </Section>
   );
@@ -165,24 +170,26 @@ function SummaryStep() {
       ) : (
         complete && <LikelyQuestions content={complete.content} />
       )}
-      <Part title="Photos" step="photos">
+      <StepSection title="Photos" step="photos">
         <PhotosCard photos={deal.photos} />
-      </Part>
-      <Part title="Address" step="place">
-        <Card>
-          <AppText color={place ? "ink" : "muted"}>
-            {place || "Nothing yet."}
-          </AppText>
-        </Card>
-      </Part>
-      <Part title="Property" step="property">
+      </StepSection>
+      <StepSection title="Address" step="place">
+        {place !== "" && (
+          <Card>
+            <AppText color="ink">{place}</AppText>
+            <ZipNotice />
+          </Card>
+        )}
+      </StepSection>
+      <StepSection title="Property" step="property">
         <FactsCard facts={propertyFacts(deal)} />
-      </Part>
-      <Part title="Numbers" step="numbers">
+      </StepSection>
+      <StepSection title="Numbers" step="numbers">
         <NumbersCards deal={deal} />
-      </Part>
-      <Part title="Evidence" step="evidence">
+      </StepSection>
+      <StepSection title="Evidence" step="evidence">
         <FactsCard
+          emptyText="Nothing yet."
           facts={[
             documents.length > 0 && {
               label: "Documents",
@@ -195,7 +202,7 @@ function SummaryStep() {
             Boolean(accessNote) && { label: "Access note", value: "Written" },
           ]}
         />
-      </Part>
+      </StepSection>
     </>
   );
 }

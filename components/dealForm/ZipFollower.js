@@ -1,15 +1,17 @@
 import { useEffect, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { readZip } from "@gablemark/domain";
-import { useZipSearch } from "../../hooks/usePlaces";
+import { usePlaceSearch } from "../../hooks/usePlaces";
 
-const useZip = () =>
+export const useZip = () =>
   useWatch({ name: "zip", compute: (text) => readZip(text).value ?? null });
 
 /** The place that the form's ZIP code names: null when there is none, undefined until that is known. */
 export function useZipPlace() {
   const zip = useZip();
-  const { status, data, isLoading } = useZipSearch(zip);
+  const { status, data, isLoading } = usePlaceSearch(zip, {
+    shouldRetryOnError: true,
+  });
   return zip && status === "ready" && !isLoading
     ? (data.places.find((place) => place.zip === zip) ?? null)
     : undefined;
@@ -21,32 +23,30 @@ export function useZipPlace() {
  * return on any.
  */
 function ZipFollower() {
-  const { getValues, setValue, getFieldState } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const zip = useZip();
   const place = useZipPlace();
   const pinPlaced = useWatch({ name: "pinPlaced" });
   const lastResolved = useRef({ zip, lat: getValues("lat") });
 
   useEffect(() => {
-    const setField = (name, value) =>
-      setValue(name, value, { shouldValidate: getFieldState(name).invalid });
     // Until a new ZIP resolves, no pin is better than the previous ZIP's.
     const isPinStale =
       zip !== null &&
       zip !== lastResolved.current.zip &&
       getValues("lat") === lastResolved.current.lat;
     if (!pinPlaced && (place !== undefined || isPinStale)) {
-      setField("lat", place?.lat ?? null);
-      setField("lng", place?.lng ?? null);
+      setValue("lat", place?.lat ?? null);
+      setValue("lng", place?.lng ?? null);
     }
     if (!place) return;
     for (const name of ["city", "state"]) {
       const text = getValues(name).trim();
       if (text === "" || text === lastResolved.current[name])
-        setField(name, place[name]);
+        setValue(name, place[name]);
     }
     lastResolved.current = place;
-  }, [zip, place, pinPlaced, getValues, setValue, getFieldState]);
+  }, [zip, place, pinPlaced, getValues, setValue]);
 
   return null;
 }

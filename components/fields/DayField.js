@@ -1,12 +1,21 @@
+import { endOfDay } from "date-fns/endOfDay";
+import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { formatDay } from "@gablemark/domain";
-import PillButton from "../common/PillButton";
-import Sheet from "../modals/Sheet";
+import { useAdapters } from "../../context/AdaptersContext";
+import useToday from "../../hooks/useToday";
+import { localDay } from "../../utils/times";
 import FieldButton from "./FieldButton";
 import FieldFrame from "./FieldFrame";
-import MonthGrid from "./MonthGrid";
 
+function clampDay(day, minDay, maxDay) {
+  if (minDay && day < minDay) return minDay;
+  if (maxDay && day > maxDay) return maxDay;
+  return day;
+}
+
+/** Chooses a calendar day, no earlier than `from` and no later than `to`. */
 function DayField({
   name,
   label,
@@ -17,14 +26,16 @@ function DayField({
   shownValue = null,
   error,
 }) {
+  const { DateTimePicker } = useAdapters();
+  const today = useToday();
   const { field, fieldState } = useController({ name });
-  const [open, setOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const day = field.value ?? shownValue;
   const message = error ?? fieldState.error?.message;
 
-  function handleChange(chosen) {
-    field.onChange(chosen);
-    setOpen(false);
+  function saveDay(chosenDay) {
+    field.onChange(chosenDay);
+    setIsOpen(false);
   }
 
   return (
@@ -35,19 +46,19 @@ function DayField({
         placeholder="Choose a date"
         icon="calendar-outline"
         invalid={Boolean(message)}
-        onPress={() => setOpen(true)}
+        onPress={() => setIsOpen(true)}
       />
-      {open && (
-        <Sheet title={label} onClose={() => setOpen(false)}>
-          <MonthGrid value={day} from={from} to={to} onChange={handleChange} />
-          {optional && day && (
-            <PillButton
-              label="Clear the date"
-              kind="outline"
-              onPress={() => handleChange(null)}
-            />
-          )}
-        </Sheet>
+      {isOpen && (
+        <DateTimePicker
+          title={label}
+          mode="date"
+          value={parseISO(clampDay(day || today, from, to))}
+          minimumDate={from ? parseISO(from) : undefined}
+          maximumDate={to ? endOfDay(parseISO(to)) : undefined}
+          onChoose={(date) => saveDay(localDay(date))}
+          onClear={optional && day ? () => saveDay(null) : undefined}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </FieldFrame>
   );

@@ -1,26 +1,21 @@
-import { Linking } from "react-native";
 import { DOCUMENT_KINDS } from "@gablemark/domain";
-import { useAdapters } from "../../context/AdaptersContext";
-import useTask from "../../hooks/useTask";
+import useOpenDocument from "../../hooks/useOpenDocument";
+import useUploadDisplay from "../../hooks/useUploadDisplay";
 import AppText from "../common/AppText";
 import FillMeter from "../common/FillMeter";
 import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
-import useUploadDisplay from "../../hooks/useUploadDisplay";
 
 /** A private document that opens on a tap. In a form it has a `draftId`, its upload's state and a way to remove it. */
 function DocumentRow({ document: { key, name, kind }, draftId, onRemove }) {
-  const { mediaStore } = useAdapters();
   const upload = useUploadDisplay(draftId, key);
-  const open = useTask(async () =>
-    Linking.openURL(await mediaStore.getUrl(key)),
-  );
-  const failed = Boolean(upload?.retry);
+  const open = useOpenDocument(key);
+  const hasFailed = Boolean(upload?.retry);
 
   return (
     <ListRow
-      icon={failed ? "alert-circle" : "document-text-outline"}
-      iconColor={failed ? "danger" : "action"}
+      icon={hasFailed ? "alert-circle" : "document-text-outline"}
+      iconColor={hasFailed ? "danger" : "action"}
       title={name}
       subtitle={DOCUMENT_KINDS[kind]?.label}
       onPress={upload ? upload.retry : open.run}
@@ -36,7 +31,7 @@ function DocumentRow({ document: { key, name, kind }, draftId, onRemove }) {
       }
     >
       {upload?.text && (
-        <AppText variant="caption" color={failed ? "danger" : "muted"}>
+        <AppText variant="caption" color={hasFailed ? "danger" : "muted"}>
           {upload.text}
         </AppText>
       )}

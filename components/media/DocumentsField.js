@@ -4,13 +4,13 @@ import { DOCUMENT_KINDS, MOST_DOCUMENTS } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { useDocumentAttacher } from "../../hooks/useAttacher";
 import { optionsOf } from "../../utils/deals";
-import PillButton from "../common/PillButton";
 import PillGroup from "../common/PillGroup";
 import RowGroup from "../common/RowGroup";
 import { Column } from "../common/Stack";
 import FieldFrame from "../fields/FieldFrame";
 import AttachmentStatus from "./AttachmentStatus";
 import DocumentRow from "./DocumentRow";
+import DocumentSources from "./DocumentSources";
 
 /** A form's `documents`. With a `firstKind`, each is filed under a kind chosen before it is picked. */
 function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
@@ -41,30 +41,24 @@ function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
             />
           ))}
         </RowGroup>
-        <AttachmentStatus attacher={attacher}>
-          {field.value.length < MOST_DOCUMENTS && (
-            <>
-              {kind && (
-                <PillGroup
-                  label="Kind of document"
-                  options={optionsOf(DOCUMENT_KINDS)}
-                  value={kind}
-                  onChange={setKind}
-                />
-              )}
-              <PillButton
-                label={
-                  kind
-                    ? `Attach ${DOCUMENT_KINDS[kind].label.toLowerCase()}`
-                    : "Attach a document"
-                }
-                icon="attach"
-                kind="outline"
-                onPress={() => attacher.addFrom("files", kind && { kind })}
+        {field.value.length < MOST_DOCUMENTS ? (
+          <DocumentSources
+            attacher={attacher}
+            details={kind && { kind }}
+            label={kind && `Attach ${DOCUMENT_KINDS[kind].label.toLowerCase()}`}
+          >
+            {kind && (
+              <PillGroup
+                label="Kind of document"
+                options={optionsOf(DOCUMENT_KINDS)}
+                value={kind}
+                onChange={setKind}
               />
-            </>
-          )}
-        </AttachmentStatus>
+            )}
+          </DocumentSources>
+        ) : (
+          <AttachmentStatus attacher={attacher} />
+        )}
       </Column>
     </FieldFrame>
   );

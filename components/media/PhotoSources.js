@@ -1,29 +1,13 @@
-import { Linking } from "react-native";
-import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
-import TextButton from "../common/TextButton";
 import AttachmentStatus from "./AttachmentStatus";
+import PermissionNotice from "./PermissionNotice";
 
-const DENIED = {
-  camera:
-    "Gablemark isn’t allowed to use the camera. Allow it in Settings, or choose photos you already have.",
-  library:
-    "Gablemark isn’t allowed to see your photos. Allow it in Settings, or use the camera.",
-};
-
-/** `details` travel with each photo that is picked. */
-function PhotoSources({ attacher, details, onDone }) {
-  const addFrom = (source) => attacher.addFrom(source, details).then(onDone);
+/** In a sheet, leave the sheet open afterward: iOS can freeze if a modal unmounts while the picker is closing. */
+function PhotoSources({ attacher }) {
   return (
     <AttachmentStatus attacher={attacher}>
-      <Notice tone="caution" text={DENIED[attacher.denied]}>
-        <TextButton
-          label="Open settings"
-          color="caution"
-          onPress={() => Linking.openSettings()}
-        />
-      </Notice>
+      <PermissionNotice deniedSource={attacher.denied} />
       <Row wrap>
         <PillButton
           label="Library"
@@ -31,7 +15,7 @@ function PhotoSources({ attacher, details, onDone }) {
           icon="images-outline"
           kind="outline"
           grow
-          onPress={() => addFrom("library")}
+          onPress={() => attacher.addFrom("library")}
         />
         <PillButton
           label="Camera"
@@ -39,7 +23,7 @@ function PhotoSources({ attacher, details, onDone }) {
           icon="camera-outline"
           kind="outline"
           grow
-          onPress={() => addFrom("camera")}
+          onPress={() => attacher.addFrom("camera")}
         />
       </Row>
     </AttachmentStatus>

@@ -1,4 +1,4 @@
-import { FormProvider, useController } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 import {
   applicationFormSchema,
   asTyped,
@@ -7,58 +7,18 @@ import {
 } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
 import { useDraftForm } from "../../hooks/useDraft";
+import { usePlaceSearchTask } from "../../hooks/usePlaces";
 import { useSendApplication } from "../../hooks/useQualification";
 import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import Intro from "../common/Intro";
 import Notice from "../common/Notice";
-import OptionPill from "../common/OptionPill";
-import { Column, Row } from "../common/Stack";
 import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
-import PlaceSearch from "../fields/PlaceSearch";
-import { placeName } from "../fields/PlaceSuggestions";
 import DocumentsField from "../media/DocumentsField";
 import SendButton from "../modals/SendButton";
 import { documentsOf } from "./ApplicationFacts";
-
-function MarketsField() {
-  const {
-    field: { value: markets, onChange },
-    fieldState,
-  } = useController({ name: "markets" });
-  const without = (name) => markets.filter((market) => market.name !== name);
-  return (
-    <Column gap="sm">
-      <PlaceSearch
-        label="Target markets"
-        placeholder="Add a city or ZIP"
-        error={fieldState.error?.message}
-        onChoose={(place) =>
-          onChange([
-            ...without(placeName(place)),
-            { name: placeName(place), lat: place.lat, lng: place.lng },
-          ])
-        }
-      />
-      {markets.length > 0 && (
-        <Row wrap>
-          {markets.map(({ name }) => (
-            <OptionPill
-              key={name}
-              role="button"
-              selected
-              label={name}
-              spokenLabel={`Remove ${name}`}
-              trailingIcon="close"
-              onPress={() => onChange(without(name))}
-            />
-          ))}
-        </Row>
-      )}
-    </Column>
-  );
-}
+import MarketsField, { addMarket } from "./MarketsField";
 
 /** `earlier` is a denied application to start from. */
 function ApplicationForm({ earlier }) {
@@ -69,6 +29,7 @@ function ApplicationForm({ earlier }) {
     schema: applicationFormSchema,
     initial: earlier
       ? {
+          ...BLANK_APPLICATION_FORM,
           fundsType: earlier.fundsType,
           maxPurchase: asTyped(earlier.maxPurchase),
           markets: earlier.marketPlaces,
@@ -78,6 +39,18 @@ function ApplicationForm({ earlier }) {
   });
   const apply = useSendApplication();
   const hasErrors = Object.keys(form.formState.errors).length > 0;
+  const placeSearch = usePlaceSearchTask();
+
+  /** A market that was typed but not chosen is added if it matches exactly one place. */
+  async function handleApply() {
+    const query = form.getValues("marketQuery").trim();
+    if (query) {
+      const { status, data } = await placeSearch.run(query);
+      if (status === "alreadyRunning") return;
+      if (data?.places.length === 1) addMarket(form, data.places[0]);
+    }
+    await form.handleSubmit(apply.run)();
+  }
 
   return (
     <FormProvider {...form}>
@@ -115,7 +88,8 @@ function ApplicationForm({ earlier }) {
       <SendButton
         task={apply}
         label="Apply"
-        onPress={form.handleSubmit(apply.run)}
+        busy={placeSearch.busy || apply.busy}
+        onPress={handleApply}
       />
     </FormProvider>
   );

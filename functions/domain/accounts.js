@@ -98,12 +98,20 @@ export const BLANK_APPLICATION_FORM = {
   fundsType: null,
   maxPurchase: "",
   markets: [],
+  marketQuery: "",
   documents: [],
 };
 
-export const applicationFormSchema = applicationSchema.extend({
-  maxPurchase: typedDollars(applicationSchema.shape.maxPurchase),
-});
+export const applicationFormSchema = applicationSchema
+  .extend({
+    maxPurchase: typedDollars(applicationSchema.shape.maxPurchase),
+    marketQuery: z
+      .string()
+      .trim()
+      .max(0, "Choose this market from the list, or clear it.")
+      .optional(),
+  })
+  .transform(({ marketQuery, ...application }) => application);
 
 /** Why a reviewer denied a buyer or cancelled a showing. */
 export const explanationSchema = z.strictObject({

@@ -15,12 +15,15 @@ import {
 } from "./fields.js";
 import { mediaKeyField } from "./media.js";
 import { spread } from "./money.js";
+import { describeUncoveredArea, findState } from "./states.js";
+import { SQUARE_FEET_PER_ACRE } from "./typing.js";
 import {
   DOCUMENT_KINDS,
   OCCUPANCIES,
   PROPERTY_TYPES,
   SHOTS,
 } from "./vocabulary.js";
+import { formatList } from "./words.js";
 
 export const LEAST_PHOTOS = 3;
 export const MOST_PHOTOS = 30;
@@ -35,12 +38,36 @@ const ranged = (whenMissing, least, most, whenOutside) =>
     .min(least, whenOutside)
     .max(most, whenOutside);
 
-const sqft = ranged(
-  "Enter the square feet.",
-  100,
-  100_000,
-  "Enter 100 to 100,000 square feet.",
-).int("Use whole square feet.");
+const MAX_SQFT = 100_000;
+const MAX_ACRES = Math.floor((MAX_SQFT * 100) / SQUARE_FEET_PER_ACRE) / 100;
+
+const createSqftField = (rangeMessage) =>
+  ranged("Enter the square feet.", 100, MAX_SQFT, rangeMessage).int(
+    "Use whole square feet.",
+  );
+
+const sqft = createSqftField("Enter 100 to 100,000 square feet.");
+
+export const landSqftField = createSqftField(
+  `Enter 100 to 100,000 square feet, which is ${MAX_ACRES} acres.`,
+);
+
+const stateField = z.string().transform((text, context) => {
+  const state = findState(text);
+  if (state?.isCovered) return state.code;
+  context.addIssue({
+    code: "custom",
+    message: describeUncoveredArea(text) ?? "Enter a US state, like OH.",
+  });
+  return z.NEVER;
+});
+
+/** Listings write 1.75 for a bath with no tub, and 2.1 for two full baths and one half bath. */
+function describeHalfSteps(baths) {
+  const candidates = [Math.floor(baths * 2) / 2, Math.ceil(baths * 2) / 2];
+  if (String(baths).endsWith(".2")) candidates.push(Math.ceil(baths));
+  return `Baths go in steps of 0.5. Enter ${formatList(candidates, "or")}.`;
+}
 
 export const compSchema = z.strictObject({
   address: lineField(120, "Enter the address."),
@@ -54,11 +81,7 @@ export const compSchema = z.strictObject({
 export const DEAL_FIELDS = {
   address: lineField(120, "Enter the street address."),
   city: lineField(60, "Enter the city."),
-  state: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .regex(/^[A-Z]{2}$/, "Use the state’s two letters."),
+  state: stateField,
   zip: z.string({ message: "Enter the ZIP code." }).regex(/^\d{5}$/),
   lat: latField(NO_POSITION),
   lng: lngField(NO_POSITION),
@@ -69,9 +92,18 @@ export const DEAL_FIELDS = {
   ),
   baths: ranged("Enter the baths.", 0, 50, "Enter 0 to 50 baths.").refine(
     (baths) => Number.isInteger(baths * 2),
-    "Baths go in steps of 0.5, like 2 or 2.5.",
+    (baths) => ({ message: describeHalfSteps(baths) }),
   ),
   sqft,
+  lotSqft: ranged(
+    "Enter the lot size.",
+    100,
+    50_000_000,
+    "Enter 100 to 50,000,000 square feet.",
+  )
+    .int("Use whole square feet.")
+    .nullable()
+    .default(null),
   yearBuilt: ranged(
     "Enter the year built.",
     1800,
@@ -116,8 +148,8 @@ export const DEAL_FIELDS = {
     .default([]),
 };
 
-/** Land stores no rooms as 0, since a range filter drops a document that lacks the field. */
-export const LAND_FACTS = { beds: 0, baths: 0, yearBuilt: null };
+/** Land stores no rooms as 0, since a range filter drops a document that lacks the field. Its `sqft` is the lot. */
+export const LAND_FACTS = { beds: 0, baths: 0, yearBuilt: null, lotSqft: null };
 
 export const dealContentSchema = z.discriminatedUnion("propertyType", [
   z.strictObject({

@@ -5,25 +5,33 @@ import {
   DATED_RULES,
   DEAL_FIELDS,
   LAND_FACTS,
+  landSqftField,
+  LEAST_PHOTOS,
 } from "./dealContent.js";
+import { listDealFields } from "./dealFieldRules.js";
 import { dayField, readLeniently, typed, typedDollars } from "./fields.js";
 import {
   asTyped,
   readDollars,
+  readLotSize,
+  readMonthlyRent,
   readQuantity,
   readSquareFeet,
   readZip,
+  splitBedsAndBaths,
 } from "./typing.js";
+import { formatCount, formatList } from "./words.js";
 
 const NUMBER_READERS = {
   beds: readQuantity("3", "beds"),
   baths: readQuantity("1.5", "baths"),
   sqft: readSquareFeet,
+  lotSqft: readLotSize,
   yearBuilt: readQuantity("1968"),
   askingPrice: readDollars,
   arvEstimate: readDollars,
   repairEstimate: readDollars,
-  monthlyRent: readDollars,
+  monthlyRent: readMonthlyRent,
   contractPrice: readDollars,
 };
 
@@ -41,13 +49,26 @@ const TYPED_FIELDS = {
 // What was typed for a house stays in the form, in case "Land" was a slip.
 const TYPED_LAND_FIELDS = {
   ...TYPED_FIELDS,
+  sqft: typed(readLotSize, landSqftField),
   ...mapEntries({ ...LAND_FACTS, monthlyRent: null }, (value) =>
     z.unknown().transform(() => value),
   ),
 };
 
-const fieldsFor = (values) =>
-  values.propertyType === "land" ? TYPED_LAND_FIELDS : TYPED_FIELDS;
+/** The schema of each field. Beds written as "3/2" give the baths too. */
+function getFieldSchemas(values) {
+  if (values.propertyType === "land") return TYPED_LAND_FIELDS;
+  const rooms = splitBedsAndBaths(values.beds);
+  if (!rooms) return TYPED_FIELDS;
+  return {
+    ...TYPED_FIELDS,
+    beds: z.preprocess(() => rooms.beds, TYPED_FIELDS.beds),
+    baths: z.preprocess(
+      (text) => text.trim() || rooms.baths,
+      TYPED_FIELDS.baths,
+    ),
+  };
+}
 
 export const BLANK_DEAL_FORM = {
   ...mapEntries(DEAL_FIELDS, () => ""),
@@ -65,7 +86,7 @@ export const BLANK_DEAL_FORM = {
 
 /** Reads the form into { content, replies }, as the server takes them. */
 export function dealFormSchema(values, today) {
-  const fields = fieldsFor(values);
+  const fields = getFieldSchemas(values);
   const dated = mapEntries(DATED_RULES, (rule, name) =>
     fields[name].superRefine((value, context) => {
       const message = rule(value, today);
@@ -79,13 +100,45 @@ export function dealFormSchema(values, today) {
 
 /** The form as deal content so far: a field that is blank or wrong is null. */
 export function readDealForm(values) {
-  const { photos, comps, documents, ...singles } = fieldsFor(values);
+  const { photos, comps, documents, ...singles } = getFieldSchemas(values);
   return {
     ...readLeniently(singles, values),
     photos: values.photos,
     comps: values.comps,
     documents: values.documents,
   };
+}
+
+const REQUIRED_FIELD_LABELS = {
+  address: "street address",
+  city: "city",
+  state: "state",
+  zip: "ZIP code",
+  lat: "map pin",
+  propertyType: "property type",
+  beds: "beds",
+  baths: "baths",
+  sqft: "square feet",
+  yearBuilt: "year built",
+  occupancy: "occupancy",
+  askingPrice: "asking price",
+  arvEstimate: "after-repair value",
+  repairEstimate: "repairs",
+};
+
+/** Names the required fields of a form step that are blank or invalid. Null when there are none. */
+export function describeMissingFields(values, step) {
+  const schemas = getFieldSchemas(values);
+  const isValid = (name) => schemas[name].safeParse(values[name]).success;
+  const labels = listDealFields((rule) => rule.step === step)
+    .filter((name) => name in REQUIRED_FIELD_LABELS && !isValid(name))
+    // A ZIP code brings its pin.
+    .filter((name) => name !== "lat" || isValid("zip"))
+    .map((name) => REQUIRED_FIELD_LABELS[name]);
+  const missingPhotoCount = LEAST_PHOTOS - values.photos.length;
+  if (step === "photos" && missingPhotoCount > 0)
+    labels.push(formatCount(missingPhotoCount, "photo"));
+  return labels.length > 0 ? `Still needed: ${formatList(labels)}.` : null;
 }
 
 export const dealToForm = (content) => ({

@@ -53,17 +53,22 @@ export function displayCity(postalName) {
   );
 }
 
-/** The text's words in plain lower case, each with where it starts. */
-export function wordsOf(text) {
-  return Array.from(text.matchAll(/[\p{L}\d][\p{L}\p{M}\d'’]*/gu), (found) => ({
-    start: found.index,
-    word: found[0]
-      .normalize("NFKD")
-      .replace(/[\p{M}'’]/gu, "")
-      .toLowerCase(),
-  }));
+/** The text's words in lower case without accents, each with its start index. */
+export function listWords(text) {
+  return Array.from(
+    text.matchAll(/[\p{L}\d][\p{L}\p{M}\d'’‘]*/gu),
+    (match) => ({
+      start: match.index,
+      word: match[0]
+        .normalize("NFKD")
+        .replace(/[\p{M}'’‘ʻ]/gu, "")
+        .toLowerCase(),
+    }),
+  );
 }
 
 /** Equal for "St. Louis" and "saint louis", or "O'Fallon" and "O Fallon". */
-export const nameKey = (words) =>
-  words.map(({ word }) => LONG_FORMS.get(word) ?? word).join("");
+export const buildNameKey = (text) =>
+  listWords(text)
+    .map(({ word }) => LONG_FORMS.get(word) ?? word)
+    .join("");

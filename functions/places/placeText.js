@@ -1,76 +1,117 @@
-import { nameKey, wordsOf } from "./cityNames.js";
+import { isDirection, isStreetSuffix } from "@gablemark/domain";
+import { buildNameKey, listWords } from "./cityNames.js";
 
-const MOST_STATE_WORDS = 3;
-const MOST_CITY_WORDS = 5;
+const MAX_STATE_WORDS = 3;
+const MAX_CITY_WORDS = 5;
 
 const COUNTRY = /[ ,]+(?:u\.?s\.?a?|united states(?: of america)?)$/i;
+const HYPHEN_BEFORE_ZIP = /(?<=\p{L}{2}) ?[-–] ?(?=\d{5}(?:-\d{4})?$)/u;
 const TRAILING_ZIP =
   /(?<![\d#/-])(?:(\d{5})(?: ?[-–] ?\d{0,4}| ?\d{4})?|(\d{3,4})-?\d{4}|(\d{1,4}))$/;
 /** Words after which a number belongs to the street address. */
-const TAKES_A_NUMBER =
+const UNIT_DESIGNATOR =
   /(?:#|\b(?:apt|apartment|unit|suite|ste|box|lot)\.?) ?$/i;
-/** A part after a comma that goes on with the street, such as "Suite A". */
+/** A part after a comma that continues the street, such as "Suite A". */
 const STREET_PART =
-  /[\d#]|^(?:apt|apartment|unit|suite|ste\.? \w|bldg|floor|[ns]\.?[ew])\b/i;
+  /[\d#]|^(?:apt|apartment|unit|suite|ste\.? \w|bldg|floor|[ns]\.?[ew])\b|^(?:rear|front|upper|lower)$/i;
 const NO_STREET_NAME = /^[^\p{L}]*(?:[nsew]|north|south|east|west)?\.?$/iu;
+
+// Only suffixes that seldom occur inside a name: "Hill" or "Park" may be part of a city's.
 const STREET_END =
-  /^.*\b(?:ave|avenue|blvd|cir|ct|court|dr|drive|ln|lane|pkwy|pl|rd|road|st|street|ter|trl|way|(?:apt|unit|suite|ste|lot|route|hwy)\.? \S+)\b\.?(?: [ns][ew]\b)?(?: ?# ?\S+)?(?= [^\d#]{8,}$)/i;
+  /^.*\b(?:ave|avenue|blvd|cir|ct|court|dr|drive|ln|lane|pkwy|pl|rd|road|st|street|ter|trl|way|(?:apt|unit|suite|ste|lot|route|hwy)\.? \S+)\b\.?(?: [ns][ew]\b)?(?: ?# ?\S+)?/i;
+const STREET_BEFORE_CITY = new RegExp(
+  `${STREET_END.source}(?= [^\\d#]{8,}$)`,
+  "i",
+);
 
-const trimEnd = (text) => text.replace(/[ ,]+$/, "");
+const trimSeparators = (text) => text.replace(/^[ ,]+|[ ,]+$/g, "");
 
-/** Parts the text from the ZIP, or the start of one, that ends it. */
+/** Separates the text from the ZIP, or the start of one, that ends it. */
 export function splitZip(text) {
-  const line = text.replace(/[ ,.;]+$/, "").replace(COUNTRY, "");
-  const found = TRAILING_ZIP.exec(line);
-  const before = line.slice(0, found?.index);
-  if (!found || TAKES_A_NUMBER.test(before)) return { rest: line, digits: "" };
-  return { rest: trimEnd(before), digits: found[1] ?? found[2] ?? found[3] };
+  const line = text
+    .replace(/[ ,.;]+$/, "")
+    .replace(COUNTRY, "")
+    .replace(HYPHEN_BEFORE_ZIP, " ");
+  const match = TRAILING_ZIP.exec(line);
+  const prefix = line.slice(0, match?.index);
+  if (!match || UNIT_DESIGNATOR.test(prefix)) return { rest: line, digits: "" };
+  return {
+    rest: trimSeparators(prefix),
+    digits: match[1] ?? match[2] ?? match[3],
+  };
 }
 
 /**
- * Each way to read a state, or the start of one, off the end of the text,
- * longest first. The last reading takes none: "Port Washington" is a city.
+ * Each way to parse a state, or the start of one, from the end of the text, longest
+ * first, as { rest, stateText, codes, isExact, followsComma }. The last one parses no
+ * state, since "Port Washington" is a city.
  */
-export function stateReadings(text, states) {
-  const words = wordsOf(text).slice(-MOST_STATE_WORDS);
-  const readings = words.flatMap(({ start }, index) => {
-    const tail = words.slice(index);
-    const typed = tail.map(({ word }) => word).join("");
-    const named = states.filter(
-      ({ code, key }) => code === typed.toUpperCase() || key === nameKey(tail),
+export function listStateSplits(text, states) {
+  const words = listWords(text).slice(-MAX_STATE_WORDS);
+  const splits = words.flatMap(({ start }, index) => {
+    const stateText = text.slice(start);
+    const letters = words
+      .slice(index)
+      .map(({ word }) => word)
+      .join("");
+    const nameKey = buildNameKey(stateText);
+    const exactMatches = states.filter(
+      ({ code, key }) => code === letters.toUpperCase() || key === nameKey,
     );
-    const exact = named.length > 0;
-    const matches = exact
-      ? named
-      : states.filter(({ key }) => key.startsWith(typed));
-    const codes = matches.map(({ code }) => code);
-    return codes.length > 0
-      ? { rest: trimEnd(text.slice(0, start)), codes, exact }
-      : [];
+    const isExact = exactMatches.length > 0;
+    const matches = isExact
+      ? exactMatches
+      : states.filter(({ key }) => key.startsWith(letters));
+    if (matches.length === 0) return [];
+    return {
+      rest: trimSeparators(text.slice(0, start)),
+      stateText,
+      codes: matches.map(({ code }) => code),
+      isExact,
+      followsComma: /, ?$/.test(text.slice(0, start)),
+    };
   });
-  return [...readings, { rest: text, codes: null, exact: false }];
+  return [...splits, { rest: text, codes: null, isExact: false }];
 }
 
+/** Whether a split's state could instead end the street, as in "12 Maple Ct" or "120 N Virginia". */
+export function mayEndStreet({ rest, stateText, followsComma }) {
+  if (followsComma || !/\d/.test(rest) || STREET_END.test(rest)) return false;
+  const word = listWords(stateText)
+    .map((entry) => entry.word)
+    .join("");
+  return word.length > 2 || isStreetSuffix(word) || isDirection(word);
+}
+
+export const looksLikeStreet = (text) =>
+  /\d/.test(text) || isStreetSuffix(listWords(text).at(-1)?.word);
+
 /**
- * Each way to part a street from the city after it, longest city first.
- * A comma settles it, and `marked` says so.
+ * Each way to separate a street from the city after it, longest city first, as
+ * { street, cityText, followsComma }. A comma leaves only one.
  */
-export function streetReadings(text) {
-  const comma = text.lastIndexOf(",");
-  const marked = comma > 0 && !STREET_PART.test(text.slice(comma + 1).trim());
-  const starts = marked
-    ? [comma + 1]
-    : wordsOf(text)
-        .slice(-MOST_CITY_WORDS)
+export function listStreetSplits(text) {
+  const commaIndex = text.lastIndexOf(",");
+  const followsComma =
+    commaIndex > 0 && !STREET_PART.test(text.slice(commaIndex + 1).trim());
+  const cityStarts = followsComma
+    ? [commaIndex + 1]
+    : listWords(text)
+        .slice(-MAX_CITY_WORDS)
         .map(({ start }) => start);
-  return starts
+  return cityStarts
     .map((start) => ({
-      street: trimEnd(text.slice(0, start)),
-      city: text.slice(start),
-      marked,
+      street: trimSeparators(text.slice(0, start)),
+      cityText: text.slice(start).trim(),
+      followsComma,
     }))
     .filter(({ street }) => !NO_STREET_NAME.test(street));
 }
 
-/** Cuts after the street's type or unit, for a city that the table lacks. */
-export const dropUnknownCity = (text) => STREET_END.exec(text)?.[0] ?? text;
+/** Cuts after the street's suffix or unit, for a city that the table lacks. */
+export const dropUnknownCity = (text) =>
+  STREET_BEFORE_CITY.exec(text)?.[0] ?? text;
+
+/** Removes two letters after a city's comma, whether or not they are a state. */
+export const dropStateCode = (text) =>
+  text.replace(/(,[^,]+), ?[a-z]{2}$/i, "$1");

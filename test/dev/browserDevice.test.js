@@ -3,6 +3,6 @@ import device from "../../services/DeviceService";
 
 test("the browser's device has every method of the phone's", () => {
   expect(Object.keys(createBrowserDevice({})).sort()).toEqual(
-    Object.keys(device).sort(),
+    [...Object.keys(device), "flattenImage"].sort(),
   );
 });

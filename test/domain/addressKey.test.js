@@ -1,10 +1,15 @@
 import * as fc from "fast-check";
-import { addressKey } from "../../functions/domain/addressKey.js";
+import streetTypes from "street-types";
+import {
+  buildAddressKey,
+  isSameAddress,
+  listWordSpellings,
+} from "../../functions/domain/index.js";
 
 const SEEDED = { seed: 412, numRuns: 500 };
-const keyOf = (address, zip = "43211") => addressKey({ address, zip });
+const getKey = (address, zip = "43211") => buildAddressKey({ address, zip });
 
-describe("addressKey", () => {
+describe("buildAddressKey", () => {
   test.each([
     ["412 Alder Street", "  412  ALDER st. "],
     ["88 North Fifth Avenue", "88 N. 5th Ave"],
@@ -18,9 +23,18 @@ describe("addressKey", () => {
     ["3 McKinley Ave", "3 Mc Kinley Av"],
     ["61 Saint Clair Dr", "61 St. Clair Drive"],
     ["20 Cañon Way", "20 Canon Way"],
+    ["12 Oak Ridge", "12 Oak Rdg"],
+    ["12 Oak Ridge", "12 Oakridge"],
+    ["12 Oak Hill Rd", "12 Oakhill Road"],
+    ["12 Lake View Dr", "12 Lk Vw Dr"],
+    ["12 Elm St B", "12 Elm St Apt B"],
+    ["12 Elm St N B", "12 Elm St N #B"],
+    ["12 Elm St E2", "12 Elm St Unit E-2"],
+    ["12 Broadway 4B", "12 Broadway, No. 4B"],
+    ["12 No. 5th St", "12 N 5th St"],
     ["12½ Elm St", "12 1/2 Elm St"],
   ])("%s is the same home as %s", (one, other) => {
-    expect(keyOf(one)).toBe(keyOf(other));
+    expect(getKey(one)).toBe(getKey(other));
   });
 
   test.each([
@@ -32,26 +46,46 @@ describe("addressKey", () => {
     ["15 Tern Ct Apt 4A", "15 Tern Ct Apt 4B"],
     ["15 Tern Ct E", "15 Tern Ct Apt E"],
     ["12 Elm St", "12 1/2 Elm St"],
+    ["12 Elm St", "12 Elm St B"],
+    ["12 Elm St A", "12 Elm St B"],
+    ["12 Oak Hill", "12 Oak Hills"],
     ["7 State St", "7 S Tate St"],
   ])("%s is not %s", (one, other) => {
-    expect(keyOf(one)).not.toBe(keyOf(other));
+    expect(getKey(one)).not.toBe(getKey(other));
   });
 
   test.each(["02108-1234", " 02108 ", "021081234", "2108", 2108])(
     "reads the ZIP %p as 02108",
     (zip) => {
-      expect(keyOf("1 Elm Street", zip)).toBe("02108|1 elm st");
+      expect(getKey("1 Elm Street", zip)).toBe("02108|1 elm st");
     },
   );
 
+  test("every USPS suffix equals its abbreviation", () => {
+    const mismatches = streetTypes.filter(
+      ({ suffix, standardAbbr }) =>
+        getKey(`12 Oak ${suffix}`) !== getKey(`12 Oak ${standardAbbr}`),
+    );
+    expect(streetTypes).toHaveLength(206);
+    expect(mismatches).toEqual([]);
+  });
+
+  test("every USPS abbreviation gives a key of its own", () => {
+    const abbreviations = new Set(
+      streetTypes.map(({ standardAbbr }) => standardAbbr),
+    );
+    const keys = [...abbreviations].map((text) => getKey(`12 Oak ${text}`));
+    expect(new Set(keys).size).toBe(abbreviations.size);
+  });
+
   test("another ZIP is another home", () => {
-    expect(keyOf("1 Elm St", "43211")).not.toBe(keyOf("1 Elm St", "43212"));
+    expect(getKey("1 Elm St", "43211")).not.toBe(getKey("1 Elm St", "43212"));
   });
 
   test("capitals and surrounding spaces never matter", () => {
     fc.assert(
       fc.property(fc.string(), (text) => {
-        expect(keyOf(` ${text.toUpperCase()} `)).toBe(keyOf(text));
+        expect(getKey(` ${text.toUpperCase()} `)).toBe(getKey(text));
       }),
       SEEDED,
     );
@@ -60,8 +94,8 @@ describe("addressKey", () => {
   test("the house number always matters, whatever follows it", () => {
     fc.assert(
       fc.property(fc.nat(), fc.string({ unit: "binary" }), (number, text) => {
-        expect(keyOf(`${number} ${text}`)).not.toBe(
-          keyOf(`${number + 1} ${text}`),
+        expect(getKey(`${number} ${text}`)).not.toBe(
+          getKey(`${number + 1} ${text}`),
         );
       }),
       SEEDED,
@@ -71,7 +105,20 @@ describe("addressKey", () => {
   test.each([" ", "#", "1 ", "apt ", "n."])(
     "copes with %p repeated",
     (piece) => {
-      expect(keyOf(`apt${piece.repeat(100_000)}x`)).toMatch(/^43211\|/);
+      expect(getKey(`apt${piece.repeat(100_000)}x`)).toMatch(/^43211\|/);
     },
   );
+});
+
+test("isSameAddress ignores a key that an earlier release stored", () => {
+  const content = { address: "12 Oak Ridge", zip: "43215" };
+  const deal = { ...content, addressKey: "43215|12 oakridge" };
+  expect(isSameAddress(deal, content)).toBe(true);
+});
+
+test.each([
+  ["street", ["saint", "st", "str", "street", "strt"]],
+  ["elm", ["elm"]],
+])("listWordSpellings(%j) is %j", (word, expected) => {
+  expect(listWordSpellings(word).sort()).toEqual(expected);
 });

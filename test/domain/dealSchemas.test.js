@@ -148,7 +148,7 @@ describe("dealFormSchema", () => {
 
   test.each([
     ["photos", "Add at least 3 photos.", buildPhotos(2)],
-    ["baths", "Baths go in steps of 0.5, like 2 or 2.5.", "2.25"],
+    ["baths", "Baths go in steps of 0.5. Enter 2 or 2.5.", "2.25"],
     ["askingPrice", "Use whole dollars, without cents.", "135,000.50"],
     ["yearBuilt", "The year built can’t be in the future.", "2028"],
     [

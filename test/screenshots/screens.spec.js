@@ -9,7 +9,12 @@ import {
 } from "../e2e/support/screenStates.js";
 import { buildPath } from "../support/screens/scenario.js";
 import { SCREEN_STATES } from "../support/screens/states.js";
-import { captureAtEachWidth, captureWithLargeType } from "./capture.js";
+import {
+  captureAtEachWidth,
+  captureAtPhoneDensity,
+  captureWithKeyboard,
+  captureWithLargeType,
+} from "./capture.js";
 
 const LISTEN_URL = /Firestore\/Listen\/channel/;
 
@@ -80,6 +85,15 @@ for (const [user, states] of groupStatesByUser(SCREEN_STATES)) {
       await showState(page, state, scenario);
       await captureAtEachWidth(page, state.name);
       await captureWithLargeType(page, state.name);
+      await captureWithKeyboard(page, state.name);
+    }
+  });
+
+  test(`3x density for ${user ?? "a visitor"}`, async ({ openApp }) => {
+    const page = await openAppAs(openApp, user, { deviceScaleFactor: 3 });
+    for (const state of states) {
+      await showState(page, state, scenario);
+      await captureAtPhoneDensity(page, state.name);
     }
   });
 }

@@ -1,5 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { createStore, del, get, set } from "idb-keyval";
+import { flattenImage } from "./browserFlattenImage";
 
 /** The browser's twin of services/DeviceService.js. */
 export function createBrowserDevice({ announce }) {
@@ -29,6 +30,10 @@ export function createBrowserDevice({ announce }) {
       forgetUrl(name);
     },
     dropTemporary: async (uri) => URL.revokeObjectURL(uri),
+    flattenImage,
+    async openDocument({ url }) {
+      window.open(url, "_blank", "noopener");
+    },
     async shareText({ title, text }) {
       if (!(await setStringAsync(text))) {
         throw new Error("The browser refused access to the clipboard.");

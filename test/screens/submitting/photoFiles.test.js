@@ -7,12 +7,15 @@ import {
 } from "./support/photoMocks";
 import { Platform } from "react-native";
 import { MOST_FILE_BYTES } from "@gablemark/domain";
-import device from "../../../services/DeviceService";
+import phoneDevice from "../../../services/DeviceService";
+import flattenImage from "../../../services/flattenImage";
 import {
   downscalePhoto,
   findPhotoProblem,
   pickPhotos,
 } from "../../../services/PhotoService";
+
+const device = { ...phoneDevice, flattenImage };
 
 async function pickPhoto(asset = {}) {
   picker.launchImageLibraryAsync.mockResolvedValue(buildPickerResult(asset));
@@ -24,8 +27,8 @@ const readImages = (uris) => uris.map(readImage);
 
 describe("downscalePhoto", () => {
   test.each([
-    ["landscape", [4032, 3024], [2048, 1536], [640, 480]],
-    ["portrait", [3024, 4032], [1536, 2048], [480, 640]],
+    ["landscape", [4032, 3024], [2048, 1536], [1080, 810]],
+    ["portrait", [3024, 4032], [1536, 2048], [922, 1229]],
     ["small", [600, 400], [600, 400], [600, 400]],
   ])(
     "encodes a %s photo of %j at %j and %j",
@@ -43,11 +46,23 @@ describe("downscalePhoto", () => {
     },
   );
 
-  test("releases every bitmap and cache file, the original included", async () => {
-    await downscalePhoto(await pickPhoto(), device, readImages);
-    expect(liveNativeObjects.size).toBe(0);
-    expect(listCacheFiles()).toEqual([]);
+  test("puts a PNG on white before it becomes a JPEG", async () => {
+    const picked = await pickPhoto({ mimeType: "image/png" });
+    const expected = { format: "jpeg", background: { r: 1, g: 1, b: 1 } };
+    expect(await downscalePhoto(picked, device, readImages)).toMatchObject([
+      expected,
+      expected,
+    ]);
   });
+
+  test.each(["image/jpeg", "image/png"])(
+    "releases every bitmap and cache file of an %s, the original included",
+    async (mimeType) => {
+      await downscalePhoto(await pickPhoto({ mimeType }), device, readImages);
+      expect(liveNativeObjects.size).toBe(0);
+      expect(listCacheFiles()).toEqual([]);
+    },
+  );
 
   test("deletes its cache files when saving fails", async () => {
     const result = downscalePhoto(await pickPhoto(), device, () =>
@@ -83,7 +98,7 @@ describe("findPhotoProblem", () => {
     [{ fileSize: MOST_FILE_BYTES + 1 }, "is larger than 15 MB"],
     [{ mimeType: "image/gif" }, "isn’t a JPEG, PNG or HEIC photo"],
     [{ width: -1 }, "can’t be read as a photo"],
-    [{ width: -1, mimeType: "image/heic" }, "which this phone can’t open"],
+    [{ width: -1, mimeType: "image/heic" }, "which this device can’t open"],
   ])("refuses %j", async (asset, expected) => {
     expect(findPhotoProblem(await pickPhoto(asset))).toContain(expected);
   });

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { Images } from "react-native-nitro-image";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-image-picker", () => ({
@@ -14,10 +15,20 @@ jest.mock("expo-image-picker", () => ({
 }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+}));
+jest.mock("react-native-nitro-image", () => ({
+  Images: { loadFromFileAsync: jest.fn(), createBlankImageAsync: jest.fn() },
 }));
 
 export const picker = ImagePicker;
+
+/** Leaves the next call of `mock` pending, as an open picker does. Returns the function that resolves it. */
+export function deferResult(mock) {
+  let resolveResult;
+  mock.mockReturnValueOnce(new Promise((resolve) => (resolveResult = resolve)));
+  return resolveResult;
+}
 
 /** Native contexts and bitmaps that have not been released. */
 export const liveNativeObjects = new Set();
@@ -67,7 +78,7 @@ function createManipulatorContext(uri) {
   return createNativeObject({
     resize: (size) => (targetSize = size),
     async renderAsync() {
-      const { width, height } = readImage(uri);
+      const { width, height, background } = readImage(uri);
       const scale = targetSize.width / width || targetSize.height / height || 1;
       const size = {
         width: Math.round(width * scale),
@@ -76,14 +87,32 @@ function createManipulatorContext(uri) {
       return createNativeObject({
         saveAsync: async ({ format }) => ({
           ...size,
-          uri: writeImage({ ...size, format }),
+          uri: writeImage({ ...size, format, background }),
         }),
       });
     },
   });
 }
 
+const createNitroImage = (metadata) =>
+  createNativeObject({
+    ...metadata,
+    dispose() {
+      this.release();
+    },
+    renderIntoAsync: async () => createNitroImage(metadata),
+    saveToTemporaryFileAsync: async () =>
+      writeImage(metadata).replace("file://", ""),
+  });
+
 beforeEach(() => {
+  Images.loadFromFileAsync.mockImplementation(async (uri) =>
+    createNitroImage(readImage(uri)),
+  );
+  Images.createBlankImageAsync.mockImplementation(
+    async (width, height, hasAlpha, background) =>
+      createNitroImage({ width, height, background }),
+  );
   [...listCacheFiles(), ...listQueuedFiles()].forEach((file) => file.delete());
   liveNativeObjects.clear();
   ImageManipulator.manipulate.mockImplementation(createManipulatorContext);

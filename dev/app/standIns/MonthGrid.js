@@ -7,12 +7,12 @@ import { startOfMonth } from "date-fns/startOfMonth";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatDay } from "@gablemark/domain";
-import theme from "../../styles/theme";
-import { localDay } from "../../utils/times";
-import AppText from "../common/AppText";
-import IconButton from "../common/IconButton";
-import { Row } from "../common/Stack";
-import Tappable from "../common/Tappable";
+import theme from "../../../styles/theme";
+import { localDay } from "../../../utils/times";
+import AppText from "../../../components/common/AppText";
+import IconButton from "../../../components/common/IconButton";
+import { Row } from "../../../components/common/Stack";
+import Tappable from "../../../components/common/Tappable";
 
 const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 

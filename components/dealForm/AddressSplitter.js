@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { mayContainPlace, splitPastedAddress } from "@gablemark/domain";
+import { usePlaceSearch } from "../../hooks/usePlaces";
+
+/**
+ * Moves the city, state and ZIP code of a full address in the street field into their
+ * own fields. Mount it whenever that field is not being edited.
+ */
+function AddressSplitter() {
+  const { getValues, setValue } = useFormContext();
+  const address = useWatch({ name: "address" });
+  const { data } = usePlaceSearch(mayContainPlace(address) ? address : null, {
+    shouldRetryOnError: true,
+  });
+
+  useEffect(() => {
+    const parts = data && splitPastedAddress(getValues(), data.places);
+    for (const [name, value] of Object.entries(parts ?? {}))
+      setValue(name, value);
+  }, [data, getValues, setValue]);
+
+  return null;
+}
+
+export default AddressSplitter;

@@ -1,0 +1,66 @@
+import { useController, useFormContext, useWatch } from "react-hook-form";
+import Icon from "../common/Icon";
+import OptionPill from "../common/OptionPill";
+import { Column, Row } from "../common/Stack";
+import PlaceSuggestions, { placeName } from "../fields/PlaceSuggestions";
+import TextField from "../fields/TextField";
+
+const SEARCH_ICON = <Icon name="search" color="ink" size="iconSmall" />;
+
+const removeMarket = (markets, name) =>
+  markets.filter((market) => market.name !== name);
+
+/** Adds a search result to the application's markets, and clears the search text. */
+export function addMarket(form, place) {
+  const name = placeName(place);
+  form.setValue("markets", [
+    ...removeMarket(form.getValues("markets"), name),
+    { name, lat: place.lat, lng: place.lng },
+  ]);
+  form.setValue("marketQuery", "");
+}
+
+function MarketsField() {
+  const form = useFormContext();
+  const {
+    field: { value: markets, onChange },
+    fieldState,
+  } = useController({ name: "markets" });
+  const query = useWatch({ name: "marketQuery" });
+  return (
+    <Column gap="sm">
+      <TextField
+        name="marketQuery"
+        label="Target markets"
+        placeholder="Add a city or ZIP"
+        prefix={SEARCH_ICON}
+        error={query ? undefined : fieldState.error?.message}
+        autoCorrect={false}
+        autoCapitalize="words"
+      />
+      {Boolean(query) && (
+        <PlaceSuggestions
+          text={query}
+          onChoose={(place) => addMarket(form, place)}
+        />
+      )}
+      {markets.length > 0 && (
+        <Row wrap>
+          {markets.map(({ name }) => (
+            <OptionPill
+              key={name}
+              role="button"
+              selected
+              label={name}
+              spokenLabel={`Remove ${name}`}
+              trailingIcon="close"
+              onPress={() => onChange(removeMarket(markets, name))}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export default MarketsField;
