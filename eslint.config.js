@@ -80,6 +80,25 @@ const zones = [
   },
 ];
 
+/** Built-ins that Node and Chromium have and the app's Hermes lacks. */
+const MISSING_IN_HERMES = {
+  globals: ["FinalizationRegistry", "SharedArrayBuffer", "WebAssembly"],
+  properties: [
+    { property: "toSorted" },
+    { object: "Array", property: "fromAsync" },
+    { object: "Map", property: "groupBy" },
+    { object: "Object", property: "groupBy" },
+    ...[
+      "DisplayNames",
+      "ListFormat",
+      "PluralRules",
+      "RelativeTimeFormat",
+      "Segmenter",
+    ].map((property) => ({ object: "Intl", property })),
+  ],
+};
+const HERMES_MESSAGE = "Hermes lacks this, so it would crash on a phone.";
+
 const FIREBASE = "^@?firebase($|[/-])";
 
 const forbidImports = (message, regexes) => ({
@@ -142,6 +161,25 @@ export default defineConfig([
           selector: "Identifier[name='backend']",
           message: USE_RESOURCE_HOOK,
         },
+      ],
+    },
+  },
+  {
+    files: filesIn([...APP, "functions/domain"]),
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "__DEV__",
+        ...["document", "localStorage", ...MISSING_IN_HERMES.globals].map(
+          (name) => ({ name, message: HERMES_MESSAGE }),
+        ),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_IN_HERMES.properties.map((entry) => ({
+          ...entry,
+          message: HERMES_MESSAGE,
+        })),
       ],
     },
   },

@@ -7,6 +7,7 @@ import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { getFirestore } from "firebase/firestore";
 import { getFunctions } from "firebase/functions";
 import App from "./App";
+import SystemDateTimePicker from "./components/fields/SystemDateTimePicker";
 import MapboxMap, { configureMapbox } from "./components/map/MapboxMap";
 import { createBackend } from "./services/BackendService";
 import { watchConnectivity } from "./services/ConnectivityService";
@@ -16,6 +17,7 @@ import {
   reportUncaughtErrors,
 } from "./services/ErrorReportService";
 import sharePdf from "./services/PdfService";
+import flattenImage from "./services/flattenImage";
 
 // Expo inlines a setting only where its name is written out in full.
 const settings = {
@@ -54,9 +56,10 @@ function createAdapters() {
       backend: createBackend(firebase),
       appVersion,
     }),
+    DateTimePicker: SystemDateTimePicker,
     MapView: MapboxMap,
-    device,
     sharePdf,
+    device: { ...device, flattenImage },
     watchConnectivity,
     links: {
       supportEmail: settings.SUPPORT_EMAIL,

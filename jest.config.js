@@ -9,7 +9,7 @@ export default {
   testTimeout: 60_000,
   maxWorkers: MAX_WORKERS,
   projects: [
-    nodeProject("domain", ["domain/**/*.test.js"]),
+    nodeProject("domain", ["domain/**/*.test.js", "config/*.test.js"]),
     ...phoneProjects(["screens/**/*.test.js", "dev/*.test.js"]),
   ],
 };

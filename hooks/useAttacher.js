@@ -4,7 +4,12 @@ import { formatCount } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
-import { documentProblem, pickDocuments } from "../services/DocumentService";
+import {
+  findDocumentProblem,
+  pickDocuments,
+  prepareDocument,
+  recoverPickedDocuments,
+} from "../services/DocumentService";
 import {
   downscalePhoto,
   findPhotoProblem,
@@ -55,10 +60,10 @@ function useIsMountedRef() {
  */
 function useAttacher(
   draft,
-  { name, maxCount, noun, pickFiles, findProblem, createEntry },
+  { name, maxCount, noun, pickFiles, recoverFiles, findProblem, createEntry },
 ) {
   const { storage } = useSession();
-  const { uploads } = useWork();
+  const { drafts, uploads } = useWork();
   const list = useDraftList(draft, name);
   const isMounted = useIsMountedRef();
   const [deniedSource, setDeniedSource] = useState(null);
@@ -134,30 +139,40 @@ function useAttacher(
     return addFiles(await openPicker(source), details);
   }
 
+  // The pending result can be read only once, so it is left for the field that asked for it.
+  const recoverPendingFiles = useEffectEvent(async () => {
+    const target = await storage.read(PICKER_TARGET);
+    if (!target) return;
+    const isTarget = target.draftId === draft.id && target.fieldName === name;
+    const targetExists = target.draftId in drafts.store.getState().byId;
+    if (targetExists && !isTarget) return;
+    await recoverFiles().then(
+      (files) => addFiles(files, target.details),
+      (error) => reportPickerError(error, "library"),
+    );
+  });
+  useEffect(() => void recoverPendingFiles(), []);
+
   return {
-    addFiles,
-    reportPickerError,
-    attacher: {
-      addFrom,
-      noun,
-      denied: deniedSource,
-      problems: pickerError ? [pickerError] : (rejections ?? []),
-      isPicking: Boolean(batch?.isPicking),
-      preparing: batch?.pendingCount ?? 0,
-    },
+    addFrom,
+    noun,
+    denied: deniedSource,
+    problems: pickerError ? [pickerError] : (rejections ?? []),
+    isPicking: Boolean(batch?.isPicking),
+    preparing: batch?.pendingCount ?? 0,
   };
 }
 
 /** `entryFor(key, details)` is what the form stores for each photo. */
 export function usePhotoAttacher(draft, { name, most, entryFor }) {
   const { device } = useAdapters();
-  const { storage } = useSession();
-  const { drafts, uploads } = useWork();
-  const { addFiles, reportPickerError, attacher } = useAttacher(draft, {
+  const { uploads } = useWork();
+  return useAttacher(draft, {
     name,
     maxCount: most,
     noun: "photos",
     pickFiles: pickPhotos,
+    recoverFiles: recoverPickedPhotos,
     findProblem: findPhotoProblem,
     createEntry: async (file, details) =>
       entryFor(
@@ -167,41 +182,24 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
         details,
       ),
   });
-
-  // The pending result can be read only once, so it is left for the field that asked for it.
-  const recoverPhotos = useEffectEvent(async () => {
-    const target = await storage.read(PICKER_TARGET);
-    if (!target) return;
-    const isTarget = target.draftId === draft.id && target.fieldName === name;
-    const targetExists = target.draftId in drafts.store.getState().byId;
-    if (targetExists && !isTarget) return;
-    await recoverPickedPhotos().then(
-      (files) => addFiles(files, target.details),
-      (error) => reportPickerError(error, "library"),
-    );
-  });
-  useEffect(() => void recoverPhotos(), []);
-
-  return attacher;
 }
 
 export function useDocumentAttacher(draft, { name, kind, most }) {
+  const { device } = useAdapters();
   const { uploads } = useWork();
-  const { attacher } = useAttacher(draft, {
+  return useAttacher(draft, {
     name,
     maxCount: most,
     noun: "documents",
     pickFiles: pickDocuments,
-    findProblem: documentProblem,
+    recoverFiles: recoverPickedDocuments,
+    findProblem: findDocumentProblem,
     createEntry: async (file, details) => ({
-      key: await uploads.add(draft, {
-        kind,
-        extension: file.extension,
-        uris: [file.uri],
-      }),
+      key: await prepareDocument(file, device, (uris) =>
+        uploads.add(draft, { kind, extension: file.extension, uris }),
+      ),
       name: file.name,
       ...details,
     }),
   });
-  return attacher;
 }

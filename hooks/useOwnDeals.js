@@ -1,4 +1,4 @@
-import { addressKey } from "@gablemark/domain";
+import { buildAddressKey } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
 import {
   buildDealsToFixQuery,
@@ -26,7 +26,7 @@ export function useOwnDuplicate({ address, zip }) {
   const { uid } = useSession();
   const { data } = useSubscription(
     address && zip
-      ? buildOwnDealsAtAddressQuery(uid, addressKey({ address, zip }))
+      ? buildOwnDealsAtAddressQuery(uid, buildAddressKey({ address, zip }))
       : null,
   );
   return data?.find((deal) => !deal.archived && !deal.fellThrough);

@@ -1,11 +1,7 @@
 import { DEV_STACK, TEST_STACK } from "../stacks";
 import BrowserApp from "./browser/BrowserApp";
 import { shareHistoryWithParent } from "./browser/frameHistory";
-import {
-  hidePickerTriggers,
-  ignoreNativeDriverWarning,
-  freezeDocumentTitle,
-} from "./browser/libraryShims";
+import { installLibraryShims } from "./browser/libraryShims";
 import { normalizePickerFileTypes } from "./browser/pickerFileTypes";
 import { startTab, takeParam } from "./browser/startTab";
 import Workbench from "./browser/Workbench";
@@ -22,9 +18,7 @@ const hasPanel =
 const frame = window.frameElement;
 const wide = matchMedia("(min-width: 820px)");
 
-freezeDocumentTitle();
-hidePickerTriggers();
-ignoreNativeDriverWarning();
+installLibraryShims();
 normalizePickerFileTypes();
 if (frame) shareHistoryWithParent();
 else if (hasPanel) wide.addEventListener("change", () => location.reload());

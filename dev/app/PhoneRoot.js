@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 // eslint-disable-next-line import/named -- only the package's React Native build exports it
 import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
+import SystemDateTimePicker from "../../components/fields/SystemDateTimePicker";
 import { watchConnectivity } from "../../services/ConnectivityService";
 import device from "../../services/DeviceService";
 import sharePdf from "../../services/PdfService";
@@ -21,10 +22,12 @@ const { origin, fileServer, session, sharedAdapters } = connect({
 
 const adapters = {
   ...sharedAdapters,
+  DateTimePicker: SystemDateTimePicker,
   mediaStore: createPhoneMediaStore(fileServer),
   pushSender: createPhonePushSender({ origin }),
-  device,
   sharePdf,
+  // Expo Go lacks the native module that puts a transparent image on white.
+  device: { ...device, flattenImage: async (uri) => uri },
   watchConnectivity,
 };
 

@@ -13,7 +13,7 @@ import { sceneFor } from "./scene.js";
 import { picture } from "./svg.js";
 import { TEXTURES } from "./textures.js";
 
-const THUMBNAIL_WIDTH = 640;
+const THUMBNAIL_WIDTH = 1080;
 const JPEG = { quality: 86 };
 
 const SHOTS = {

@@ -1,5 +1,6 @@
 import {
-  addressKey,
+  buildAddressKey,
+  isSameAddress,
   diffContent,
   DEAL_FIELDS,
   dealContentSchema,
@@ -62,8 +63,7 @@ async function openRound(
   // Times and access instructions suit one house, either vacant or occupied.
   const clearsTimes =
     wasLive &&
-    (addressKey(deal) !== addressKey(content) ||
-      deal.occupancy !== content.occupancy);
+    (!isSameAddress(deal, content) || deal.occupancy !== content.occupancy);
   const staleWindows = clearsTimes
     ? await readOpenWindows(context, deal.id)
     : [];
@@ -74,7 +74,7 @@ async function openRound(
       wholesalerId: uid,
       round,
       timeZone,
-      addressKey: addressKey(content),
+      addressKey: buildAddressKey(content),
       spread: dealSpread({ ...deal, ...content }),
       submissionVersion: deal.version + 1,
       reportVersion: deal.reportVersion,

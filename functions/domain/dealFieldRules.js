@@ -41,6 +41,7 @@ export const DEAL_FIELD_RULES = {
   baths:          { audience: "public",  step: "property", erasure: "keep",  comparison: compareAs("Baths") },
   sqft:           { audience: "public",  step: "property", erasure: "keep",  comparison: compareAs("Square feet", groupDigits) },
   yearBuilt:      { audience: "public",  step: "property", erasure: "keep",  comparison: compareAs("Year built") },
+  lotSqft:        { audience: "public",  step: "property", erasure: "keep",  comparison: compareAs("Lot size", groupDigits) },
   occupancy:      { audience: "public",  step: "property", erasure: "keep",  comparison: compareAs("Occupancy", formatOccupancy) },
   notes:          { audience: "public",  step: "property", erasure: "clear", comparison: compareAs("Notes") },
   askingPrice:    { audience: "public",  step: "numbers",  erasure: "keep",  comparison: compareAs("Asking price", formatDollars) },

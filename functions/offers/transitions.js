@@ -1,4 +1,4 @@
-import { addressKey, formatDollars } from "@gablemark/domain";
+import { formatDollars, isSameAddress } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
 import {
   readChosenOffers,
@@ -59,8 +59,7 @@ const OFFER_TRANSITIONS = {
 /** The offers that `action` will change. Runs no query when there can be none. */
 export async function readAffectedOffers(context, deal, action, changes) {
   if (deal.reportVersion === 0 || !OFFER_TRANSITIONS[action]) return [];
-  if (action === "resubmit" && addressKey(deal) === addressKey(changes))
-    return [];
+  if (action === "resubmit" && isSameAddress(deal, changes)) return [];
   return deal.status === "under_contract"
     ? readChosenOffers(context, deal.id)
     : readPendingOffers(context, "dealId", deal.id);

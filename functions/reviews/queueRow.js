@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import {
-  addressKey,
+  isSameAddress,
   buildReviewContext,
   listSuggestedReasons,
   standardFrom,
@@ -47,7 +47,7 @@ export function buildQueueRow(
   { deal, content, action, timeZone, settings },
 ) {
   const round = deal.round + 1;
-  const isNewAddress = round === 1 || addressKey(deal) !== addressKey(content);
+  const isNewAddress = round === 1 || !isSameAddress(deal, content);
   return {
     ...summarizeSubmission(
       { content, action, submittedAt: now },

@@ -1,3 +1,4 @@
+import { addressKeysMigration } from "./addressKeys.js";
 import { contractsMigration } from "./contracts.js";
 import { reviewDraftExpiryMigration } from "./reviewDraftExpiry.js";
 import {
@@ -31,4 +32,5 @@ export const MIGRATIONS = [
   { number: 6, ...attributeDecisions },
   { number: 7, ...contractsMigration },
   { number: 8, ...reviewDraftExpiryMigration },
+  { number: 9, ...addressKeysMigration },
 ];

@@ -10,7 +10,7 @@ const PUBLIC_CALLS = [
   ["summarizeReport", [{ cost: 900, rating: 3 }], { items: [{ cost: 900, rating: 3, bigTicket: false }], totalRepairs: 900 }],
   ["spread", { arv: 205_000, askingPrice: 135_000, repairs: 44_000 }, 26_000],
   ["calculatePriceCeiling", { arv: 205_000, repairs: 44_000, percent: 75 }, 109_750],
-  ["addressKey", { address: "1 Elm Street", zip: "02108" }, "02108|1 elm st"],
+  ["buildAddressKey", { address: "1 Elm Street", zip: "02108" }, "02108|1 elm st"],
   ["monthlyPayment", { principal: 300_000, annualRatePercent: 6.5, years: 30 }, 1_896],
   ["flipProfit", { arv: 200_000, price: 100_000, repairs: 30_000, buyingCosts: 2_000, holdingCosts: 3_000, financingCosts: 4_000, sellingPercent: 8 }, 45_000],
   ["listBookableStarts", { occupancy: "vacant", windows: [{ start: START, end: START + domain.SLOT, fixedSlot: false }], takenStarts: [], now: NOW }, [START]],

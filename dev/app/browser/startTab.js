@@ -4,6 +4,7 @@ import {
 } from "firebase/auth";
 import { connect } from "../connect";
 import { createConnectivityWatcher } from "../standIns/browserConnectivity";
+import BrowserDateTimePicker from "../standIns/BrowserDateTimePicker";
 import { createBrowserDevice } from "../standIns/browserDevice";
 import { createBrowserMediaStore } from "../standIns/browserMediaStore";
 import { printInBrowser } from "../standIns/browserPdf";
@@ -36,6 +37,7 @@ export async function startTab(stack) {
 
   const adapters = {
     ...sharedAdapters,
+    DateTimePicker: BrowserDateTimePicker,
     watchConnectivity: createConnectivityWatcher(origin),
     mediaStore: createBrowserMediaStore(fileServer),
     pushSender: createBrowserPushSender({

@@ -1,5 +1,5 @@
 import { dequal } from "dequal";
-import { addressKey } from "../addressKey.js";
+import { buildAddressKey } from "../addressKey.js";
 import { findCompFaults, valueFromComps } from "../comps.js";
 import { formatDollars } from "../money.js";
 import { formatCount, formatList, joinSentences } from "../words.js";
@@ -14,7 +14,10 @@ function assessComps({ comps, sqft }, today) {
   const usableComps = new Map(
     comps
       .filter((comp) => findCompFaults(comp, { sqft, today }).length === 0)
-      .map((comp) => [addressKey({ address: comp.address, zip: "" }), comp]),
+      .map((comp) => [
+        buildAddressKey({ address: comp.address, zip: "" }),
+        comp,
+      ]),
   );
   return {
     usableComps,

@@ -1,4 +1,5 @@
 export * from "./controls";
+export * from "./dateTimePicker";
 export * from "./errors";
 export * from "./nativeChecks";
 export * from "./renderApp";

@@ -4,6 +4,7 @@ import { act, render } from "@testing-library/react-native";
 import { Linking, View } from "react-native";
 import App from "../../../App";
 import appConfig from "../../../app.config.js";
+import SystemDateTimePicker from "../../../components/fields/SystemDateTimePicker";
 import { createSeedServer } from "../../../dev/seed/seedServer.js";
 import { buildPath, getEmail, seedScenario } from "../screens/scenario.js";
 import { createMemoryBackend } from "./memoryBackend";
@@ -61,6 +62,7 @@ export async function waitUntilSettled() {
 const createAdapters = () => ({
   appVersion: appConfig.version,
   errorReporter: (error, operation) => errorReports.push({ operation, error }),
+  DateTimePicker: SystemDateTimePicker,
   MapView: ({ accessibilityLabel }) => <View aria-label={accessibilityLabel} />,
   mediaStore: {
     put: jest.fn(async () => {}),
@@ -79,6 +81,8 @@ const createAdapters = () => ({
     fileUri: async (name) => `file:///uploads/${name}`,
     dropFile: async () => {},
     dropTemporary: async () => {},
+    flattenImage: async (uri) => uri,
+    openDocument: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
     deleteSharedFiles: async () => {},

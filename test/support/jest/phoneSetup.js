@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import "./androidPickers";
 import "./treeOrder";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -11,3 +12,4 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));

@@ -64,19 +64,7 @@ export const WHOLESALER_STATES = [
     ["form-property", `${EDIT_FIELD}beds`, "Year built"],
     ["form-picker", `${EDIT_FIELD}beds`, "Townhouse", tapOn(/^Property type/)],
     ["form-numbers", `${EDIT_FIELD}askingPrice`, "Must fix: Ask $"],
-    [
-      "form-date",
-      `${EDIT_FIELD}askingPrice`,
-      "Clear the date",
-      tapOn(/^Closing date/),
-    ],
     ["form-photos", `${EDIT_FIELD}photos`, "10 of 30 photos"],
-    [
-      "form-photo-add",
-      `${EDIT_FIELD}photos`,
-      "Show the electrical panel",
-      tapOn("Add a photo: Panel"),
-    ],
     [
       "form-photo-options",
       `${EDIT_FIELD}photos`,
