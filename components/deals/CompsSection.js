@@ -9,7 +9,7 @@ function CompsSection({ content: { comps, sqft } }) {
   const value = valueFromComps({ comps, sqft, today: useToday() });
   if (comps.length === 0) return null;
   return (
-    <Section title="Comparable sales">
+    <Section title="Submitted comps">
       <RowGroup>
         {comps.map((comp, at) => (
           <CompRow key={at} comp={comp} sqft={sqft} />

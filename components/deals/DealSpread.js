@@ -1,5 +1,12 @@
 import { useSession } from "../../context/SessionContext";
+import { usePublishedValuation } from "../../hooks/useValuation";
+import FrozenCompsButton from "../valuation/FrozenCompsButton";
 import SpreadCard from "./SpreadCard";
+
+function PublishedComps({ deal }) {
+  const { data: valuation } = usePublishedValuation(deal.id);
+  return <FrozenCompsButton valuation={valuation} arv={deal.assessedArv} />;
+}
 
 /** On the assessed figures once a report exists, and the wholesaler's until then. */
 function DealSpread({ deal, header, children }) {
@@ -17,6 +24,7 @@ function DealSpread({ deal, header, children }) {
         deal.reportVersion > 0 ? "On our assessed figures." : estimateSource
       }
     >
+      {deal.reportVersion > 0 && <PublishedComps deal={deal} />}
       {children}
     </SpreadCard>
   );

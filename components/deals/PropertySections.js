@@ -22,22 +22,21 @@ export const pinAccuracy = (pinPlaced) =>
     ? "The pin was placed by hand."
     : "The pin is approximate: it marks the center of the ZIP code.";
 
+const formatArea = (sqft) => `${groupDigits(sqft)} sq ft`;
+
 /** Skips what isn't known, so it serves a half-filled form too. */
 export function propertyFacts(deal) {
   const isLand = deal.propertyType === "land";
-  const fact = (label, value, show = String) =>
-    value !== null && { label, value: show(value) };
+  const buildFact = (label, value, format = String) =>
+    value !== null && { label, value: format(value) };
   return [
-    fact("Type", deal.propertyType, (type) => PROPERTY_TYPES[type].label),
-    !isLand && fact("Beds", deal.beds),
-    !isLand && fact("Baths", deal.baths),
-    fact(
-      isLand ? "Lot size" : "Size",
-      deal.sqft,
-      (sqft) => `${groupDigits(sqft)} sq ft`,
-    ),
-    fact("Year built", deal.yearBuilt),
-    fact(
+    buildFact("Type", deal.propertyType, (type) => PROPERTY_TYPES[type].label),
+    !isLand && buildFact("Beds", deal.beds),
+    !isLand && buildFact("Baths", deal.baths),
+    buildFact(isLand ? "Lot size" : "Size", deal.sqft, formatArea),
+    buildFact("Lot size", deal.lotSqft, formatArea),
+    buildFact("Year built", deal.yearBuilt),
+    buildFact(
       "Occupancy",
       deal.occupancy,
       (occupancy) => OCCUPANCIES[occupancy].label,

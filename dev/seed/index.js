@@ -1,4 +1,5 @@
 import { DEMO_DEALS } from "./deals/index.js";
+import { seedSales } from "./sales.js";
 import { seedAccounts } from "./seedAccounts.js";
 import { seedDeal } from "./seedDeal.js";
 import { createSeedServer } from "./seedServer.js";
@@ -18,6 +19,7 @@ async function markOldNotificationsRead(server) {
 export async function seedDatabase({ putFile }) {
   const server = createSeedServer({ putFile });
   const userIds = await seedAccounts(server);
+  await seedSales(server, DEMO_DEALS);
   for (const [index, deal] of DEMO_DEALS.entries()) {
     await seedDeal({ ...server, userIds }, { ...deal, index });
   }

@@ -1,9 +1,10 @@
+import { calculateMedian } from "./valuation/statistics.js";
 import { formatCount } from "./words.js";
 
-const MOST_MILES = 1;
+const MAX_MILES = 1;
 const MAX_AGE_MONTHS = 6;
-const MOST_SIZE_PERCENT = 20;
-const LEAST_USABLE = 3;
+const MAX_SIZE_PERCENT = 20;
+const MIN_USABLE_COUNT = 3;
 
 /** Counts calendar months, since six of them are anywhere from 181 to 184 days. */
 function isSaleTooOld(soldOn, today) {
@@ -19,9 +20,9 @@ function isSaleTooOld(soldOn, today) {
 export function findCompFaults(comp, { sqft, today }) {
   const sizePercent = (Math.abs(comp.sqft - sqft) * 100) / sqft;
   return [
-    comp.miles > MOST_MILES && `is ${formatCount(comp.miles, "mile")} away`,
+    comp.miles > MAX_MILES && `is ${formatCount(comp.miles, "mile")} away`,
     isSaleTooOld(comp.soldOn, today) && "sold over six months ago",
-    sizePercent > MOST_SIZE_PERCENT &&
+    sizePercent > MAX_SIZE_PERCENT &&
       `is ${Math.ceil(sizePercent)}% ${comp.sqft > sqft ? "larger" : "smaller"}`,
   ].filter(Boolean);
 }
@@ -30,11 +31,7 @@ export function findCompFaults(comp, { sqft, today }) {
 export function valueFromComps({ comps, sqft, today }) {
   const rates = comps
     .filter((comp) => findCompFaults(comp, { sqft, today }).length === 0)
-    .map((comp) => comp.price / comp.sqft)
-    .sort((a, b) => a - b);
-  if (rates.length < LEAST_USABLE) return null;
-  const middle = (rates.length - 1) / 2;
-  return Math.round(
-    ((rates[Math.floor(middle)] + rates[Math.ceil(middle)]) / 2) * sqft,
-  );
+    .map((comp) => comp.price / comp.sqft);
+  if (rates.length < MIN_USABLE_COUNT) return null;
+  return Math.round(calculateMedian(rates) * sqft);
 }

@@ -1,0 +1,34 @@
+import { formatDollars, joinSentences } from "@gablemark/domain";
+import AppText from "../common/AppText";
+import RowGroup from "../common/RowGroup";
+import { Column } from "../common/Stack";
+import SaleRow from "./SaleRow";
+
+/** The sales behind a decision's after-repair value, `arv`. Renders nothing without a `valuation`. */
+function FrozenComps({ valuation, arv }) {
+  if (!valuation) return null;
+  const { value, comps } = valuation;
+  const subject =
+    comps.length === 1
+      ? "this sale points"
+      : `these ${comps.length} sales point`;
+  return (
+    <Column gap="xs">
+      <AppText>
+        {joinSentences(
+          `Adjusted to match the property, ${subject} to ${formatDollars(value)}.`,
+          Boolean(arv) &&
+            arv !== value &&
+            `Our review uses an after-repair value of ${formatDollars(arv)}.`,
+        )}
+      </AppText>
+      <RowGroup bare>
+        {comps.map((comp) => (
+          <SaleRow key={comp.id} sale={comp} />
+        ))}
+      </RowGroup>
+    </Column>
+  );
+}
+
+export default FrozenComps;

@@ -1,0 +1,83 @@
+import { StyleSheet } from "react-native";
+import {
+  ADJUSTMENTS,
+  formatDay,
+  formatDollars,
+  groupDigits,
+} from "@gablemark/domain";
+import theme from "../../styles/theme";
+import { displayMiles, joinWithDots } from "../../utils/deals";
+import AppText from "../common/AppText";
+import { Column, Row } from "../common/Stack";
+
+export const getSaleName = ({ address, zip }) =>
+  address ?? (zip ? `A sale in ${zip}` : "A nearby sale");
+
+/** Lines break only between the parts. */
+const joinUnbroken = (...parts) =>
+  joinWithDots(...parts.map((part) => part && part.replaceAll(" ", "\u00a0")));
+
+const formatFacts = ({ sqft, beds, baths, yearBuilt, lotSqft }) =>
+  joinUnbroken(
+    `${groupDigits(sqft)} sq ft`,
+    beds && `${beds} bd`,
+    baths && `${baths} ba`,
+    yearBuilt && `built ${yearBuilt}`,
+    lotSqft && `${groupDigits(lotSqft)} sq ft lot`,
+  );
+
+function formatAdjustments(adjustments) {
+  const parts = Object.entries(ADJUSTMENTS).map(([name, { label }]) => {
+    const amount = adjustments[name];
+    return (
+      amount !== 0 &&
+      `${label} ${amount > 0 ? "+" : ""}${formatDollars(amount)}`
+    );
+  });
+  return joinUnbroken(...parts) || "No adjustments";
+}
+
+/** An AdjustedSale: what it sold for, and how that becomes a price for this property. */
+function SaleRow({ sale, isStruck, control }) {
+  const struckStyle = isStruck && styles.struck;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Column accessible gap="hair" grow style={styles.details}>
+        <Row align="flex-start">
+          <AppText variant="label" grow style={struckStyle}>
+            {getSaleName(sale)}
+          </AppText>
+          <AppText variant="label" style={[styles.fixed, struckStyle]}>
+            {formatDollars(sale.adjustedPrice)}
+          </AppText>
+        </Row>
+        <AppText variant="caption" color="body">
+          {joinUnbroken(
+            `Sold ${formatDollars(sale.price)}`,
+            formatDay(sale.soldOn),
+            displayMiles(sale.miles),
+          )}
+        </AppText>
+        <AppText variant="caption">{formatFacts(sale)}</AppText>
+        <AppText variant="caption" color="action">
+          {formatAdjustments(sale.adjustments)}
+        </AppText>
+        <AppText variant="tag" color={sale.weight ? "body" : "muted"}>
+          {joinWithDots(
+            sale.weight ? `Counts for ${sale.weight}%` : "Not counted",
+            sale.source === "reviewer" && "Entered by a reviewer",
+          )}
+        </AppText>
+      </Column>
+      {control}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingVertical: theme.space.md },
+  struck: { textDecorationLine: "line-through", color: theme.color.muted },
+  fixed: { flexShrink: 0 },
+});
+
+export default SaleRow;

@@ -1,0 +1,55 @@
+import {
+  buildRoundEstimate,
+  buildSubject,
+  DAY,
+  getZonedDay,
+  throwIf,
+  valuationPinField,
+  versionField,
+} from "@gablemark/domain";
+import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { readNearbySales } from "./nearbySales.js";
+
+const ESTIMATE_TTL_MS = 30 * DAY;
+
+/** One document for each round and pin, so a colleague's pin never replaces the sales that a reviewer saw. */
+export function getEstimatePath({ dealId, version, pin }) {
+  const position = pin ? `${pin.lat}_${pin.lng}` : "submitted";
+  return `estimates/${dealId}_${version}_${position}`;
+}
+
+/** Returns the RoundEstimate of the submission with `version`. Only the first call reads the sales. */
+export const estimate = {
+  allowedRoles: ["reviewer"],
+  input: dealInput({
+    version: versionField,
+    pin: valuationPinField.default(null),
+  }),
+  reads: (input) => ({
+    ...readsDeal(input),
+    review: `reviews/${input.dealId}`,
+    submission: `deals/${input.dealId}/events/${input.version}`,
+    storedEstimate: getEstimatePath(input),
+  }),
+  async run(context, { deal, review, submission, storedEstimate }) {
+    const { db, now, input } = context;
+    throwIf(!submission?.content, "not_found");
+    if (storedEstimate) {
+      const { id, expiresAt, ...roundEstimate } = storedEstimate;
+      return roundEstimate;
+    }
+
+    const subject = buildSubject(submission.content, input.pin);
+    const today = getZonedDay(deal.timeZone, now);
+    const roundEstimate = buildRoundEstimate({
+      subject,
+      today,
+      sales: await readNearbySales(context, subject, today),
+      retainedIds: review.carriedCompSelection?.saleIds ?? [],
+    });
+    await db
+      .doc(getEstimatePath(input))
+      .set({ ...roundEstimate, expiresAt: new Date(now + ESTIMATE_TTL_MS) });
+    return roundEstimate;
+  },
+};

@@ -1,0 +1,68 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { applyCompSelection, DEFAULT_COMP_SELECTION } from "@gablemark/domain";
+import { useWork } from "../context/WorkContext";
+import { buildValuationQuery } from "../services/ValuationService";
+import { getDealCacheKey } from "./useDeal";
+import useLookup from "./useLookup";
+import useSubscription from "./useSubscription";
+
+/**
+ * The reviewer's CompSelection, which starts from the previous decision's and is saved in their draft.
+ * @param {import("./useReviewCase").ReviewCase} reviewCase
+ */
+export function useCompSelection({ deal, review, round, submission }) {
+  const { drafts } = useWork();
+  const draft = { id: deal.id, round };
+  const partName = `compSelection${round}`;
+
+  function readSelection() {
+    const selection =
+      drafts.partsOf(draft)[partName] ??
+      review.carriedCompSelection ??
+      DEFAULT_COMP_SELECTION;
+    // The wholesaler may have placed the pin since a reviewer did.
+    return submission.content.pinPlaced
+      ? { ...selection, pin: null }
+      : selection;
+  }
+
+  // Selected as JSON, so that edits to the draft's other parts cause no render.
+  const json = useStore(drafts.store, () => JSON.stringify(readSelection()));
+  return {
+    selection: useMemo(() => JSON.parse(json), [json]),
+    updateSelection: (changes) =>
+      drafts.save(draft, { [partName]: { ...readSelection(), ...changes } }),
+  };
+}
+
+/**
+ * A round's estimate, and the valuation that the reviewer's selection gives. Both are
+ * null while loading and with too few sales. `queryResult` holds the RoundEstimate.
+ * @param {import("./useReviewCase").ReviewCase} reviewCase
+ */
+export function useValuation(reviewCase, { shouldRefresh = false } = {}) {
+  const { selection } = useCompSelection(reviewCase);
+  const queryResult = useLookup(
+    "reviews.estimate",
+    {
+      dealId: reviewCase.deal.id,
+      version: reviewCase.submission.version,
+      pin: selection.pin,
+    },
+    null,
+    { keepPreviousData: false, revalidateIfStale: shouldRefresh },
+  );
+  const roundEstimate = queryResult.data;
+  const valuation = useMemo(
+    () => (roundEstimate ? applyCompSelection(roundEstimate, selection) : null),
+    [roundEstimate, selection],
+  );
+  return { estimate: roundEstimate?.estimate ?? null, valuation, queryResult };
+}
+
+/** The comps that were frozen when the deal was accepted. */
+export const usePublishedValuation = (dealId) =>
+  useSubscription(buildValuationQuery(dealId), {
+    cacheKey: getDealCacheKey(dealId, "valuation"),
+  });

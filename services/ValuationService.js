@@ -1,0 +1,3 @@
+export const buildValuationQuery = (dealId) => ({
+  doc: `valuations/${dealId}`,
+});
