@@ -166,6 +166,10 @@ service cloud.firestore {
       }
     }
 
+    match /valuations/{dealId} {
+      allow get: if seesListing(dealId) || isSelf(get(dealPath(dealId)).data.wholesalerId);
+    }
+
     match /reportViews/{viewId} {
       allow get: if endsWithOwnUid(viewId);
       allow create, update: if isApprovedBuyer()

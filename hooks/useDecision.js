@@ -5,6 +5,7 @@ import { useWork } from "../context/WorkContext";
 import useDraftAction from "./useDraftAction";
 import useObservedTask from "./useObservedTask";
 import useReviewAdvice from "./useReviewAdvice";
+import { useCompSelection } from "./useValuation";
 
 /** Sends "accept" or "reject" for the round on screen. */
 export default function useDecision(decision, reviewCase) {
@@ -14,6 +15,7 @@ export default function useDecision(decision, reviewCase) {
   const { uid } = useSession();
   const { drafts } = useWork();
   const reviewAdvice = useReviewAdvice(reviewCase);
+  const { selection } = useCompSelection(reviewCase);
 
   function handleDecided() {
     drafts.discard(dealId);
@@ -39,6 +41,7 @@ export default function useDecision(decision, reviewCase) {
   const run = (fields) =>
     task.run({
       dealId,
+      compSelection: selection,
       version: submission.version,
       verdicts: reviewAdvice.getVerdicts(),
       ...fields,

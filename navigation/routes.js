@@ -23,6 +23,7 @@ import AddTimesScreen from "../screens/reviewer/AddTimesScreen";
 import AdviceScreen from "../screens/reviewer/AdviceScreen";
 import ApplicantsScreen from "../screens/reviewer/ApplicantsScreen";
 import CalendarScreen from "../screens/reviewer/CalendarScreen";
+import CompsScreen from "../screens/reviewer/CompsScreen";
 import CorrectReportScreen from "../screens/reviewer/CorrectReportScreen";
 import DealCalendarScreen from "../screens/reviewer/DealCalendarScreen";
 import DealOffersScreen from "../screens/reviewer/DealOffersScreen";
@@ -92,6 +93,7 @@ const ROUTES = {
         ReportEditorScreen,
         "Damage Report",
       ),
+      Comps: route("queue/:dealId/:round/comps", CompsScreen, "Comps"),
       Advice: route("queue/:dealId/:round/advice", AdviceScreen, "Advice"),
       Decided: route(
         "decided/:dealId/:decision",

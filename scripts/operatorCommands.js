@@ -14,6 +14,11 @@ import {
   removeReviewer,
   suspendAccount,
 } from "./commands/accounts.js";
+import {
+  importSales,
+  listImports,
+  removeImport,
+} from "./commands/salesCommands.js";
 import { setMinVersion } from "./commands/setMinVersion.js";
 import { withdrawDeal } from "./commands/withdrawDeal.js";
 import { migrate } from "./migrations/runMigrations.js";
@@ -43,6 +48,9 @@ const COMMANDS = {
   reinstate: reinstateAccount,
   "delete-account": deleteAccount,
   "withdraw-deal": withdrawDeal,
+  "import-sales": importSales,
+  "list-imports": listImports,
+  "remove-import": removeImport,
   migrate,
   "set-min-version": setMinVersion,
   "set-standard": {

@@ -7,6 +7,7 @@ import {
 import { followUpDealEvent } from "../../functions/deals/followUp.js";
 import { storeContract, storePhotos } from "./dealContent.js";
 import { buildReport, getTotalRepairs } from "./report.js";
+import { chooseComps } from "./sales.js";
 
 // Each step takes the `replay` of one deal, which tracks its current content and version.
 
@@ -87,11 +88,12 @@ export async function rejectDeal(
     version,
     figures: { arv: deal.arv, repairs: getTotalRepairs(deal.repairs) },
     advice: { items, praise },
+    compSelection: await chooseComps(replay, hoursAgo),
     reportDraft: reportToForm(buildReport(deal, content, today)),
   });
 }
 
-export function acceptDeal(replay, { hoursAgo }) {
+export async function acceptDeal(replay, { hoursAgo }) {
   const { deal, content, version } = replay;
   const report = buildReport(
     deal,
@@ -102,7 +104,7 @@ export function acceptDeal(replay, { hoursAgo }) {
     replay,
     { actor: deal.reviewer, hoursAgo },
     "reviews.accept",
-    { version, report },
+    { version, report, compSelection: await chooseComps(replay, hoursAgo) },
   );
 }
 

@@ -55,5 +55,12 @@ export * from "./stored.js";
 export * from "./time.js";
 export * from "./typing.js";
 export * from "./unsentWork.js";
+export {
+  estimateValue,
+  getEarliestSaleDay,
+  listComparableTypes,
+} from "./valuation/estimate.js";
+export { ADJUSTMENTS } from "./valuation/features.js";
+export * from "./valuation/selection.js";
 export * from "./vocabulary.js";
 export * from "./words.js";

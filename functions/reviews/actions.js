@@ -11,3 +11,4 @@ export { accept, correctReport } from "./publishing.js";
 export { reject } from "./rejecting.js";
 export { earlierSubmissions } from "./sameAddress.js";
 export { search } from "./search.js";
+export { estimate } from "../valuation/estimates.js";

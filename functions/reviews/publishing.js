@@ -1,4 +1,5 @@
 import {
+  compSelectionSchema,
   formatDollars,
   joinSentences,
   listReportChanges,
@@ -20,6 +21,11 @@ import {
 } from "../deals/moveDeal.js";
 import { notify } from "../notifications/notify.js";
 import { readFutureShowings } from "../showings/cancelShowing.js";
+import {
+  freezeValuation,
+  publishValuation,
+  readsEstimate,
+} from "../valuation/freezing.js";
 import { NO_CLAIM } from "./claims.js";
 import {
   aboutDeal,
@@ -94,22 +100,30 @@ export const accept = {
     version: versionField,
     report: reportSchema,
     verdicts: verdictsSchema,
+    compSelection: compSelectionSchema,
   }),
-  reads: readsCaseAndReport,
+  reads: (input) => ({ ...readsCaseAndReport(input), ...readsEstimate(input) }),
   async change(context, docs) {
     requireUndecided(context, docs);
     const { deal } = docs;
     const { changes, event, review } = assessReport(context, docs);
+    const valuation = freezeValuation(context, docs);
     const result = await moveDeal(context, deal, "accept", {
       changes: {
         ...changes,
         ...decidedBy(context),
         liveAt: new Date(context.now),
       },
-      event: { ...event, verdicts: context.input.verdicts },
-      review: { ...review, ...NO_CLAIM, reasonsRaisedOn: {} },
+      event: { ...event, valuation, verdicts: context.input.verdicts },
+      review: {
+        ...review,
+        ...NO_CLAIM,
+        reasonsRaisedOn: {},
+        carriedCompSelection: context.input.compSelection,
+      },
     });
     publishReport(context, docs);
+    publishValuation(context, deal.id, valuation);
     tallyDecision(context, docs, { accepted: true });
     notify(context, {
       ...aboutDeal(deal),

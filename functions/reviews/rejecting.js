@@ -2,6 +2,7 @@ import {
   adviceSchema,
   buildReviewContext,
   composeAdvice,
+  compSelectionSchema,
   figuresSchema,
   formatAdvice,
   formatCount,
@@ -19,6 +20,7 @@ import { dealInput, moveDeal } from "../deals/moveDeal.js";
 import { getZonedDay } from "../lib/propertyTime.js";
 import { readQuery } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
+import { freezeValuation, readsEstimate } from "../valuation/freezing.js";
 import {
   aboutDeal,
   decidedBy,
@@ -82,10 +84,12 @@ export const reject = {
     figures: figuresSchema.default({ arv: null, repairs: null }),
     reportDraft: reportDraftSchema.nullable().default(null),
     verdicts: verdictsSchema,
+    compSelection: compSelectionSchema,
   }),
   reads: (input) => ({
     ...readsCase(input),
     ...readsDemand(input),
+    ...readsEstimate(input),
     submission: `deals/${input.dealId}/events/${input.version}`,
     settings: "settings/review",
   }),
@@ -115,9 +119,15 @@ export const reject = {
         advice: formatAdvice(advice),
         adviceSummary: { outlook: advice.outlook, mustFix: mustFixCount },
       },
-      event: { advice, verdicts, reviewerId: context.uid },
+      event: {
+        advice,
+        verdicts,
+        valuation: freezeValuation(context, docs),
+        reviewerId: context.uid,
+      },
       review: {
         claimedUntil: null,
+        carriedCompSelection: context.input.compSelection,
         carriedFigures: reviewContext.figures,
         carriedReport: reportDraft ?? review.carriedReport,
         reasonsRaisedOn: noteReasons(context, review, reasons),

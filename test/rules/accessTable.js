@@ -16,12 +16,15 @@ const SERVER_ONLY_PATHS = [
   "demand/live",
   "errorCounters/1",
   "fileRemovals/1",
+  "estimates/live_1_submitted",
   "holds/buyer",
   "accessReleases/buyer",
   "mailTallies/1",
   "migrations/1",
   "receipts/buyer_book_1",
   "searchEntries/1",
+  "sales/1",
+  "salesImports/1",
   "signInCodes/1",
   "settings/unknown",
   "submissionQuotas/wholesaler",
@@ -67,6 +70,10 @@ const buildDealRow = (status, buyers) => ({
 });
 
 const buildListingRows = (dealId, buyers) => [
+  {
+    path: `valuations/${dealId}`,
+    allowed: { get: ["wholesaler", ...buyers, ...REVIEWERS] },
+  },
   {
     path: `damageReports/${dealId}`,
     fields: { dealId },

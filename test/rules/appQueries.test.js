@@ -8,6 +8,7 @@ import * as inbox from "../../services/InboxService.js";
 import * as offers from "../../services/OfferService.js";
 import * as reviews from "../../services/ReviewService.js";
 import * as showings from "../../services/ShowingService.js";
+import * as valuations from "../../services/ValuationService.js";
 import { buildCriteria } from "../support/server/index.js";
 import { buildDeal, buildProfiles, USERS } from "./fixtures.js";
 import { isAllowed, setUpRulesProject } from "./rulesProject.js";
@@ -25,6 +26,7 @@ const SERVICES = {
   ...offers,
   ...reviews,
   ...showings,
+  ...valuations,
 };
 
 const NOW = Date.parse("2027-01-08T12:00:00Z");
@@ -73,6 +75,7 @@ const QUERIES = {
     ["buildOwnOffersQuery", "buyer"],
     ["buildDealQuery", "live"],
     ["buildReportQuery", "live"],
+    ["buildValuationQuery", "live"],
     ["buildReportViewQuery", "live", "buyer"],
     ["buildWindowsQuery", "live", NOW],
     ["buildTakenSlotsQuery", "live", NOW],

@@ -69,6 +69,7 @@ export const ACTION_ACCESS = {
   "reviews.search": REVIEWER,
   "reviews.evidence": REVIEWER,
   "reviews.demand": REVIEWER,
+  "reviews.estimate": REVIEWER,
   "reviews.addNote": REVIEWER,
   "reviews.accept": REVIEWER,
   "reviews.reject": REVIEWER,

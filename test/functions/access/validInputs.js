@@ -211,6 +211,10 @@ export const VALID_INPUTS = {
     repairs: 44_000,
     target: 109_750,
   }),
+  "reviews.estimate": prepareDeal(submitDeal, {
+    version: 1,
+    pin: { lat: 39.97, lng: -83 },
+  }),
   "reviews.addNote": prepareDeal(submitDeal, { text: "Check the title." }),
   "reviews.accept": prepareDeal(submitDeal, {
     version: 1,

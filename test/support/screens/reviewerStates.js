@@ -39,6 +39,15 @@ export const REVIEWER_STATES = defineStates(
       `queue/${DEAL_IDS.resubmitted}/2/advice`,
       "Still open from round 1",
     ],
+    ["comps", `${REVIEW}/1/comps`, "for typical condition"],
+    [
+      "comps-renovated",
+      `${REVIEW}/1/comps`,
+      "Use $205,000 as the ARV",
+      tapOn("Renovated end", "radio"),
+    ],
+    ["comps-none", `${EXTREME}/1/comps`, "Too few sales nearby"],
+    ["comps-own-sale", `${REVIEW}/1/comps`, "Save comp", tapOn("Enter a sale")],
     ["report-blank", `${REVIEW}/1/report`, "$0 in repairs"],
     [
       "report-system",

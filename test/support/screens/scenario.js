@@ -1,6 +1,7 @@
 import { MOST_PRICE } from "@gablemark/domain";
 import { defineDeal } from "../../../dev/seed/deals/defineDeal.js";
 import { DEMO_DEALS } from "../../../dev/seed/deals/index.js";
+import { seedSales } from "../../../dev/seed/sales.js";
 import { seedAccounts } from "../../../dev/seed/seedAccounts.js";
 import { seedDeal } from "../../../dev/seed/seedDeal.js";
 import { enroll } from "../../../functions/accounts/registration.js";
@@ -94,6 +95,7 @@ export async function seedScenario(server) {
     ...(await seedAccounts(server)),
     ...(await seedExtraAccounts(server)),
   };
+  await seedSales(server, [DEALS.submitted, DEALS.live, DEALS.overpriced]);
   for (const [index, deal] of Object.values(DEALS).entries()) {
     await seedDeal({ ...server, userIds }, { ...deal, index });
   }
