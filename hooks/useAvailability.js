@@ -1,5 +1,5 @@
-import { useState } from "react";
 import {
+  buildBookableWindowsQuery,
   buildDealsWithoutTimesQuery,
   buildTakenSlotsQuery,
   buildWindowsQuery,
@@ -9,21 +9,23 @@ import usePaged from "./usePaged";
 import useServerAction from "./useServerAction";
 import useSubscription from "./useSubscription";
 
-/** The query results for a deal's open windows and taken slots. */
-export function useAvailability(dealId) {
-  const [openedAt] = useState(Date.now);
-  return {
-    windows: useSubscription(buildWindowsQuery(dealId, openedAt)),
-    taken: useSubscription(buildTakenSlotsQuery(dealId, openedAt)),
-  };
-}
+/** A deal's windows in the days that can be booked. */
+export const useBookableWindows = (dealId) =>
+  useSubscription(buildBookableWindowsQuery(dealId, useMountTime()));
 
+/** All of a deal's future windows, in pages. */
+export const useOpenWindows = (dealId, firstPage) =>
+  usePaged(buildWindowsQuery(dealId, useMountTime()), { firstPage });
+
+/** A deal's booked `{ start }`s, ascending. They name no buyer. */
 export const useTakenSlots = (dealId) =>
   useSubscription(buildTakenSlotsQuery(dealId, useMountTime()));
 
 export const useDealsWithoutTimes = () =>
-  usePaged(buildDealsWithoutTimesQuery(useNow()), { firstPage: 4 });
+  usePaged(buildDealsWithoutTimesQuery(useNow()), { firstPage: 10 });
 
 export const useAddTimes = () => useServerAction("showings.addTimes");
 
 export const useRemoveTime = () => useServerAction("showings.removeTime");
+
+export const useCloseSlot = () => useServerAction("showings.closeSlot");

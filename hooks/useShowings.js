@@ -7,7 +7,7 @@ import {
   buildShowingQuery,
   buildUpcomingShowingsQuery,
 } from "../services/ShowingService";
-import useLookup from "./useLookup";
+import { useMountTime } from "./useNow";
 import usePaged from "./usePaged";
 import useServerAction from "./useServerAction";
 import useSubscription from "./useSubscription";
@@ -18,7 +18,7 @@ const AGENDA_QUERY_BUILDERS = {
 };
 
 export const useShowing = (showingId) =>
-  useSubscription(buildShowingQuery(showingId), {
+  useSubscription(showingId ? buildShowingQuery(showingId) : null, {
     cacheKey: `showing/${showingId}`,
   });
 
@@ -27,10 +27,14 @@ export const useOwnShowings = () =>
     cacheKey: "showings/latest",
   });
 
+/** Stays loading unless a buyer is signed in. */
 export function useUpcomingShowings() {
-  const [openedAt] = useState(Date.now);
+  const { uid, profile } = useSession();
+  const mountTime = useMountTime();
   return useSubscription(
-    buildUpcomingShowingsQuery(useSession().uid, openedAt),
+    profile?.role === "buyer"
+      ? buildUpcomingShowingsQuery(uid, mountTime)
+      : null,
     { cacheKey: "showings/upcoming" },
   );
 }
@@ -39,18 +43,31 @@ export function useUpcomingShowings() {
 export const useAgenda = (listName, dealId) =>
   usePaged(AGENDA_QUERY_BUILDERS[listName](dealId));
 
-/** `showingId` is null for a showing that has no access. */
-export const useAccessInstructions = (showingId) =>
-  useLookup("showings.access", showingId && { showingId });
-
 export const useBookShowing = ({ isRescheduling }) =>
   useServerAction(isRescheduling ? "showings.reschedule" : "showings.book");
 
-export const useCancelShowing = () => useServerAction("showings.cancel");
+/**
+ * A task that cancels `showing` only at `start`, the time that it had on mounting.
+ * `changeStart` accepts a time that it has moved to since.
+ */
+function useCancellation(actionName, showing) {
+  const task = useServerAction(actionName);
+  const [start, setStart] = useState(showing.start);
+  return {
+    ...task,
+    start,
+    run: (fields) => task.run({ ...fields, showingId: showing.id, start }),
+    changeStart(newStart) {
+      task.clearError();
+      setStart(newStart);
+    },
+  };
+}
 
-export const useCallOffShowing = () => useServerAction("showings.callOff");
+export const useCancelShowing = (showing) =>
+  useCancellation("showings.cancel", showing);
+
+export const useCallOffShowing = (showing) =>
+  useCancellation("showings.callOff", showing);
 
 export const useRecordOutcome = () => useServerAction("showings.recordOutcome");
-
-export const useSaveAccessInstructions = () =>
-  useServerAction("showings.setAccess");

@@ -1,11 +1,11 @@
-import { FEED_SORTS, searchBox } from "@gablemark/domain";
+import { FEED_SORTS, searchBox, WHOLE_WORLD } from "@gablemark/domain";
 
 export const FEED_PAGE = 30;
 
 const ANY = Number.MAX_SAFE_INTEGER;
 
 /** Every range is always there, wide open when unset, so that six indexes serve every filter. */
-export function buildFeedQuery(criteria, sort) {
+export function buildFeedQuery(criteria, sort, bounds = WHOLE_WORLD) {
   const box = searchBox(criteria);
   const { field, direction } = FEED_SORTS[sort];
   return {
@@ -15,10 +15,10 @@ export function buildFeedQuery(criteria, sort) {
       ...(criteria.propertyTypes.length > 0
         ? [["propertyType", "in", criteria.propertyTypes]]
         : []),
-      ["lat", ">=", box.south],
-      ["lat", "<=", box.north],
-      ["lng", ">=", box.west],
-      ["lng", "<=", box.east],
+      ["lat", ">=", Math.max(box.south, bounds.south)],
+      ["lat", "<=", Math.min(box.north, bounds.north)],
+      ["lng", ">=", Math.max(box.west, bounds.west)],
+      ["lng", "<=", Math.min(box.east, bounds.east)],
       ["askingPrice", ">=", criteria.minPrice ?? 0],
       ["askingPrice", "<=", criteria.maxPrice ?? ANY],
       ["beds", ">=", criteria.minBeds ?? 0],

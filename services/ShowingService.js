@@ -1,64 +1,87 @@
-import { HOUR, SLOT } from "@gablemark/domain";
+import { BOOKING_DAYS, DAY, SLOT } from "@gablemark/domain";
 
-export const buildWindowsQuery = (dealId, since) => ({
+const buildHorizonFilter = (now) => [
+  "start",
+  "<=",
+  new Date(now + BOOKING_DAYS * DAY),
+];
+
+export const buildWindowsQuery = (dealId, now) => ({
   collection: "availabilityWindows",
   where: [
     ["dealId", "==", dealId],
-    ["end", ">", new Date(since)],
+    ["end", ">", new Date(now)],
   ],
   orderBy: ["end", "asc"],
 });
 
-export const buildTakenSlotsQuery = (dealId, since) => ({
+export function buildBookableWindowsQuery(dealId, now) {
+  const query = buildWindowsQuery(dealId, now);
+  return { ...query, where: [...query.where, buildHorizonFilter(now)] };
+}
+
+export const buildTakenSlotsQuery = (dealId, now) => ({
   collection: "bookedSlots",
   where: [
     ["dealId", "==", dealId],
-    ["start", ">", new Date(since)],
+    ["start", ">", new Date(now)],
+    buildHorizonFilter(now),
   ],
+  orderBy: ["start", "asc"],
 });
 
 export const buildShowingQuery = (showingId) => ({
   doc: `showings/${showingId}`,
 });
 
-const showings = (direction, ...where) => ({
+const buildShowingsQuery = (direction, ...filters) => ({
   collection: "showings",
-  where: where.filter(Boolean),
+  where: filters.filter(Boolean),
   orderBy: ["start", direction],
 });
 
 export const buildOwnShowingsQuery = (uid) =>
-  showings("desc", ["buyerId", "==", uid]);
+  buildShowingsQuery("desc", ["buyerId", "==", uid]);
 
 /** Includes one that is under way. */
-export const buildUpcomingShowingsQuery = (uid, since) =>
-  showings(
+export const buildUpcomingShowingsQuery = (uid, now) =>
+  buildShowingsQuery(
     "asc",
     ["buyerId", "==", uid],
     ["status", "==", "booked"],
-    ["start", ">", new Date(since - SLOT)],
+    ["start", ">", new Date(now - SLOT)],
   );
 
 /** Without a `dealId`, these two cover every deal. */
 export const buildBookedShowingsQuery = (dealId) =>
-  showings("asc", dealId && ["dealId", "==", dealId], [
+  buildShowingsQuery("asc", dealId && ["dealId", "==", dealId], [
     "status",
     "==",
     "booked",
   ]);
 
 export const buildClosedShowingsQuery = (dealId) =>
-  showings("desc", dealId && ["dealId", "==", dealId], [
+  buildShowingsQuery("desc", dealId && ["dealId", "==", dealId], [
     "status",
     "in",
     ["cancelled", "completed", "no_show"],
   ]);
 
-/** Rounded to the hour, so that the listener isn't restarted at each tick of the clock. */
+/** The showings, of any status, whose buyer has read the deal's access instructions. */
+export const buildAccessReadsQuery = (dealId) => ({
+  collection: "showings",
+  where: [
+    ["dealId", "==", dealId],
+    ["accessReadAt", ">", new Date(0)],
+  ],
+  orderBy: ["accessReadAt", "desc"],
+});
+
+/** Deadlines lie on the slot grid, so rounding `now` to it restarts the listener only when the result can change. */
 export const buildDealsWithoutTimesQuery = (now) => ({
   collection: "reviews",
   where: [
     ["status", "==", "live"],
-    ["timesEndAt", "<=", new Date(now - (now % HOUR))],
+    ["timesEndAt", "<=", new Date(now - (now % SLOT))],
   ],
 });

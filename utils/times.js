@@ -1,6 +1,12 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { formatCount, DAY, HOUR, MINUTE } from "@gablemark/domain";
+import {
+  DAY,
+  describeShowingChange,
+  formatCount,
+  HOUR,
+  MINUTE,
+} from "@gablemark/domain";
 
 export const localDay = (time) => format(time, "yyyy-MM-dd");
 
@@ -9,9 +15,9 @@ export const displayClock = (time) => format(time, "h:mm a");
 export const displayDate = (time) => format(time, "EEE, MMM d");
 
 /** "10:00 to 10:30 AM" */
-export function displayRange({ start, end }) {
-  const sameHalf = format(start, "a") === format(end, "a");
-  return `${format(start, sameHalf ? "h:mm" : "h:mm a")} to ${displayClock(end)}`;
+function displayRange({ start, end }) {
+  const isSameHalfOfDay = format(start, "a") === format(end, "a");
+  return `${format(start, isSameHalfOfDay ? "h:mm" : "h:mm a")} to ${displayClock(end)}`;
 }
 
 export function displayRelativeDate(time, now) {
@@ -47,14 +53,45 @@ export const displayZone = (time, timeZone) =>
     .split(" ")
     .at(-1);
 
+/** The zone in force during the daytime of `day`, anywhere in the United States. */
+export const displayZoneOnDay = (day, timeZone) =>
+  displayZone(Date.parse(`${day}T20:00Z`), timeZone);
+
 /** "9:00 AM CST at the property", with the weekday if that differs too. Null when the device's clock reads the same. */
-export function displayPropertyClock(time, timeZone) {
+function displayPropertyClock(time, timeZone) {
   const clock = formatInZone(time, timeZone, CLOCK);
   const weekday = formatInZone(time, timeZone, { weekday: "short" });
   const isSameDay = weekday === format(time, "EEE");
   if (isSameDay && clock === displayClock(time)) return null;
   const propertyTime = isSameDay ? clock : `${weekday} ${clock}`;
   return `${propertyTime} ${displayZone(time, timeZone)} at the property`;
+}
+
+/**
+ * The rule for every time of a showing: the device's clock and its zone on that date,
+ * then the property's clock if that reads differently.
+ */
+function appendZones(text, time, timeZone) {
+  const deviceTime = `${text} ${displayZone(time)}`;
+  const propertyTime = displayPropertyClock(time, timeZone);
+  return propertyTime ? `${deviceTime} (${propertyTime})` : deviceTime;
+}
+
+/** "7:00 to 7:30 AM PST (10:00 AM EST at the property)" */
+export const displayZonedRange = (range, timeZone) =>
+  appendZones(displayRange(range), range.start, timeZone);
+
+/** "Sat, Jan 9, 7:00 AM PST (10:00 AM EST at the property)" */
+export const displayZonedMoment = (time, timeZone) =>
+  appendZones(`${displayDate(time)}, ${displayClock(time)}`, time, timeZone);
+
+/** The stored body of a showing's notification is in the property's zone, for mail. */
+export function displayNotificationBody(notification) {
+  const { body, showingChange } = notification;
+  if (!showingChange) return body;
+  return describeShowingChange(notification, (time) =>
+    displayZonedMoment(time, showingChange.timeZone),
+  );
 }
 
 /** 570 is "9:30 AM". */

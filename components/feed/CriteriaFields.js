@@ -55,11 +55,12 @@ function LocationFields() {
   );
 
   function setPlace(place) {
-    setValue("placeQuery", "");
+    const options = { shouldDirty: true };
+    setValue("placeQuery", "", options);
     clearErrors("placeQuery");
-    setValue("criteria.placeName", place ? placeName(place) : "");
-    setValue("criteria.centerLat", place?.lat ?? null);
-    setValue("criteria.centerLng", place?.lng ?? null);
+    setValue("criteria.placeName", place ? placeName(place) : "", options);
+    setValue("criteria.centerLat", place?.lat ?? null, options);
+    setValue("criteria.centerLng", place?.lng ?? null, options);
   }
 
   if (!name)

@@ -13,6 +13,7 @@ import Card from "../common/Card";
 import Chip from "../common/Chip";
 import { Column, Row } from "../common/Stack";
 import Tappable from "../common/Tappable";
+import ClosingChip from "../deals/ClosingChip";
 import Photo from "../media/Photo";
 
 /** `origin` is where its distance is measured from, if anywhere. */
@@ -22,6 +23,9 @@ function DealCard({ deal, origin, onPress }) {
       <Card flush>
         <View style={styles.cover}>
           <Photo photoKey={deal.photoKeys[0]} style={StyleSheet.absoluteFill} />
+          <View style={styles.closing}>
+            <ClosingChip deal={deal} onlyWhenPassed />
+          </View>
           <LinearGradient
             colors={[theme.color.clear, theme.color.shade]}
             style={styles.overlay}
@@ -64,6 +68,7 @@ function DealCard({ deal, origin, onPress }) {
 
 const styles = StyleSheet.create({
   cover: { width: "100%", aspectRatio: 2, justifyContent: "flex-end" },
+  closing: { position: "absolute", top: theme.space.md, left: theme.space.lg },
   overlay: {
     flexDirection: "row",
     alignItems: "center",

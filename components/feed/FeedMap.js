@@ -1,108 +1,103 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Supercluster from "supercluster";
 import {
-  formatCount,
   formatDollars,
+  isInBox,
+  matches,
   milesBetween,
   MOST_RADIUS_MILES,
   searchCircle,
 } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
+import useFeed from "../../hooks/useFeed";
 import theme from "../../styles/theme";
-import { displaySize, shortDollars } from "../../utils/deals";
+import { displaySize } from "../../utils/deals";
 import Chip from "../common/Chip";
 import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import RowGroup from "../common/RowGroup";
 import TextButton from "../common/TextButton";
+import ClosingChip from "../deals/ClosingChip";
 import DealRow from "../deals/DealRow";
+import { findUncoveringRegion } from "../map/mapGeometry";
 import Sheet from "../modals/Sheet";
+import EmptyViewNotice from "./EmptyViewNotice";
+import useDealPins from "./useDealPins";
 import useFeedCamera from "./useFeedCamera";
 
-export const NO_MATCHES = "No deals match — widen your filters.";
+const MAX_COUNTED_DEALS = 30;
+const MAX_EXPANSION_ZOOM = 14;
 
-// Deals that share a ZIP code's center never part, so they stay one cluster and open as a list.
-const CLUSTERING = { radius: 56, maxZoom: 22 };
-const CLOSEST_USEFUL_ZOOM = 14;
+/** Keeps the card clear of the map's own scale and attribution. */
+const CARD_OFFSET = theme.size.target;
 
-function pinOf(
-  {
-    id,
-    geometry: {
-      coordinates: [lng, lat],
-    },
-    properties: { cluster, point_count: count, deal },
-  },
-  chosenId,
-) {
-  return cluster
-    ? {
-        id: `cluster-${id}`,
-        clusterId: id,
-        lat,
-        lng,
-        cluster,
-        label: String(count),
-        accessibilityLabel: formatCount(count, "deal"),
-      }
-    : {
-        id: deal.id,
-        lat,
-        lng,
-        label: shortDollars(deal.askingPrice),
-        accessibilityLabel: `${deal.address}, ${formatDollars(deal.askingPrice)}`,
-        selected: deal.id === chosenId,
-      };
-}
+const MapDealRow = ({ deal, onPress }) => (
+  <DealRow
+    coverKey={deal.photoKeys[0]}
+    address={deal.address}
+    detail={displaySize(deal)}
+    onPress={onPress}
+  >
+    <Chip label={formatDollars(deal.askingPrice)} tone="ink" />
+    <Chip
+      label={`${formatDollars(deal.spread)} spread`}
+      tone={deal.spread < 0 ? "danger" : "good"}
+    />
+    <ClosingChip deal={deal} onlyWhenPassed />
+  </DealRow>
+);
 
-/** `center` is where to start when the search names no place. */
-function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
+/** The matching deals in view. `center` is where to start when the search names no place. */
+function FeedMap({ criteria, sort, center, onCriteria, onOpen }) {
   const { MapView } = useAdapters();
   const circle = searchCircle(criteria);
   const { region, view, hasMoved, moveTo, handleRegionChange, markSearched } =
     useFeedCamera({ circle, center });
-  const [chosenIds, setChosenIds] = useState([]);
-  const chosen = feed.deals.filter(({ id }) => chosenIds.includes(id));
+  const feed = useFeed(criteria, sort, {
+    bounds: view?.bounds ?? null,
+    firstPage: MAX_COUNTED_DEALS + 1,
+  });
+  const [tappedDeal, setTappedDeal] = useState(null);
+  const [clusterDeals, setClusterDeals] = useState(null);
+  const isTruncated = feed.hasMore || feed.canLookFurther;
+  const isComplete = feed.confirmed && !isTruncated;
+  const selectedDeal = tappedDeal && findSelectedDeal();
+  if (tappedDeal && !selectedDeal) setTappedDeal(null);
+  const pins = useDealPins(feed.deals, view, selectedDeal);
 
-  const index = useMemo(
-    () =>
-      new Supercluster(CLUSTERING).load(
-        feed.deals.map((deal) => ({
-          type: "Feature",
-          properties: { deal },
-          geometry: { type: "Point", coordinates: [deal.lng, deal.lat] },
-        })),
-      ),
-    [feed.deals],
-  );
-  const { west, south, east, north } = view?.bounds ?? {};
-  const pins = view
-    ? index
-        .getClusters([west, south, east, north], Math.floor(view.zoom))
-        .map((feature) => pinOf(feature, chosenIds[0]))
-    : [];
+  function findSelectedDeal() {
+    if (!isInBox(view.bounds, tappedDeal) || !matches(criteria, tappedDeal))
+      return null;
+    const loadedDeal = feed.deals.find(({ id }) => id === tappedDeal.id);
+    // A move can push the deal out of a truncated result while it is still in view.
+    return loadedDeal ?? (isComplete ? null : tappedDeal);
+  }
 
-  function handlePin({ id, clusterId, lat, lng }) {
-    if (clusterId === undefined) return setChosenIds([id]);
-    const zoom = index.getClusterExpansionZoom(clusterId);
-    if (zoom > CLOSEST_USEFUL_ZOOM)
-      return setChosenIds(
-        index
-          .getLeaves(clusterId, Infinity)
-          .map(({ properties }) => properties.deal.id),
-      );
-    return moveTo({
-      lat,
-      lng,
-      radiusMiles: view.radiusMiles / 2 ** (zoom + 0.25 - view.zoom),
-    });
+  function handlePinPress({ lat, lng, cluster, deals, expansionZoom }) {
+    setTappedDeal(cluster ? null : deals[0]);
+    if (!cluster) return;
+    if (expansionZoom > MAX_EXPANSION_ZOOM) {
+      setClusterDeals(deals);
+    } else {
+      const scale = 2 ** (expansionZoom + 0.25 - view.zoom);
+      moveTo({ lat, lng, radiusMiles: view.radiusMiles / scale });
+    }
+  }
+
+  function handleCardLayout({ nativeEvent: { layout } }) {
+    const coveredHeight = CARD_OFFSET + layout.height;
+    const uncoveringRegion = findUncoveringRegion(
+      view,
+      selectedDeal,
+      coveredHeight,
+    );
+    if (uncoveringRegion) moveTo(uncoveringRegion);
   }
 
   function handleSearchHere() {
-    const { lat, lng } = view;
+    const { lat, lng, bounds } = view;
     const milesToCorner = Math.ceil(
-      milesBetween(view, { lat: south, lng: east }),
+      milesBetween(view, { lat: bounds.south, lng: bounds.east }),
     );
     const radiusMiles = Math.min(MOST_RADIUS_MILES, milesToCorner);
     markSearched({ lat, lng, radiusMiles });
@@ -115,33 +110,10 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
     });
   }
 
-  function handleShowNearest() {
-    const [{ lat, lng }] = [...feed.deals].sort(
-      (a, b) => milesBetween(view, a) - milesBetween(view, b),
-    );
-    moveTo({ lat, lng, radiusMiles: view.radiusMiles });
-  }
-
-  function handleOpen(deal) {
-    setChosenIds([deal.id]);
+  function openFromCluster(deal) {
+    setClusterDeals(null);
     onOpen(deal);
   }
-
-  const rows = chosen.map((deal) => (
-    <DealRow
-      key={deal.id}
-      coverKey={deal.photoKeys[0]}
-      address={deal.address}
-      detail={displaySize(deal)}
-      onPress={() => handleOpen(deal)}
-    >
-      <Chip label={formatDollars(deal.askingPrice)} tone="ink" />
-      <Chip
-        label={`${formatDollars(deal.spread)} spread`}
-        tone={deal.spread < 0 ? "danger" : "good"}
-      />
-    </DealRow>
-  ));
 
   return (
     <View style={styles.fill}>
@@ -150,56 +122,80 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
         region={region}
         circle={circle ?? undefined}
         pins={pins}
-        onPinPress={handlePin}
-        onPress={() => setChosenIds([])}
+        onPinPress={handlePinPress}
+        onPress={() => setTappedDeal(null)}
         onRegionChange={handleRegionChange}
         style={styles.fill}
       />
-      {hasMoved && (
-        <PillButton
-          label="Search this area"
-          icon="refresh"
-          style={styles.searchHere}
-          onPress={handleSearchHere}
-        />
-      )}
-      <View style={styles.notes}>
-        {feed.hasMore && (
-          <Notice
-            text={`The map shows the first ${formatCount(feed.deals.length, "deal")}. There may be more.`}
-          >
-            <TextButton label="Show more" onPress={feed.loadMore} />
-          </Notice>
-        )}
-        {view &&
-          pins.length === 0 &&
-          feed.deals.length > 0 &&
-          !feed.hasMore && (
-            <Notice text="The matching deals are outside this view.">
-              <TextButton
-                label="Show the nearest"
-                onPress={handleShowNearest}
-              />
-            </Notice>
-          )}
-        {feed.status === "ready" &&
-          !feed.hasMore &&
-          feed.deals.length === 0 && (
-            <Notice tone="caution" text={NO_MATCHES} />
-          )}
-        {feed.status === "failed" && (
-          <Notice tone="danger" text="The deals didn’t load.">
-            <TextButton label="Try again" color="danger" onPress={feed.retry} />
-          </Notice>
-        )}
-        {rows.length === 1 && <RowGroup>{rows}</RowGroup>}
-      </View>
-      {rows.length > 1 && (
-        <Sheet
-          title={`${rows.length} deals here`}
-          onClose={() => setChosenIds([])}
+      {selectedDeal ? (
+        <View
+          key={selectedDeal.id}
+          testID="map-card"
+          style={[styles.overlay, styles.bottom]}
+          onLayout={handleCardLayout}
         >
-          <RowGroup bare>{rows}</RowGroup>
+          <RowGroup>
+            <MapDealRow
+              deal={selectedDeal}
+              onPress={() => onOpen(selectedDeal)}
+            />
+          </RowGroup>
+        </View>
+      ) : (
+        <>
+          <View style={[styles.overlay, styles.top]}>
+            {isTruncated && (
+              <View>
+                <Chip
+                  tone="ink"
+                  label={`${Math.min(feed.deals.length, MAX_COUNTED_DEALS)}+ deals here. Zoom in for more.`}
+                />
+              </View>
+            )}
+            {hasMoved && (
+              <PillButton
+                label="Search this area"
+                icon="search"
+                style={styles.floating}
+                onPress={handleSearchHere}
+              />
+            )}
+          </View>
+          <View style={[styles.overlay, styles.bottom]}>
+            {isComplete && feed.deals.length === 0 && (
+              <EmptyViewNotice
+                criteria={criteria}
+                sort={sort}
+                view={view}
+                onMove={moveTo}
+              />
+            )}
+            {feed.status === "failed" && (
+              <Notice tone="danger" text="The deals didn’t load.">
+                <TextButton
+                  label="Try again"
+                  color="danger"
+                  onPress={feed.retry}
+                />
+              </Notice>
+            )}
+          </View>
+        </>
+      )}
+      {clusterDeals && (
+        <Sheet
+          title={`${clusterDeals.length} deals here`}
+          onClose={() => setClusterDeals(null)}
+        >
+          <RowGroup bare>
+            {clusterDeals.map((deal) => (
+              <MapDealRow
+                key={deal.id}
+                deal={deal}
+                onPress={() => openFromCluster(deal)}
+              />
+            ))}
+          </RowGroup>
         </Sheet>
       )}
     </View>
@@ -208,21 +204,16 @@ function FeedMap({ feed, criteria, center, onCriteria, onOpen }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  searchHere: {
-    position: "absolute",
-    top: theme.space.md,
-    alignSelf: "center",
-    boxShadow: theme.shadow.floating,
-  },
-  // Clear of the map's own scale and attribution.
-  notes: {
+  overlay: {
     ...theme.column,
     position: "absolute",
-    bottom: theme.size.target,
     gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
     pointerEvents: "box-none",
   },
+  top: { top: theme.space.md, alignItems: "center" },
+  bottom: { bottom: CARD_OFFSET },
+  floating: { boxShadow: theme.shadow.floating },
 });
 
 export default FeedMap;

@@ -9,7 +9,7 @@ import {
   ShapeSource,
   StyleURL,
 } from "@rnmapbox/maps";
-import { useMemo, useRef, useState } from "react";
+import { useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import theme from "../../styles/theme";
 import MapFrame from "./MapFrame";
@@ -23,13 +23,13 @@ const CIRCLE_EDGE = {
   lineWidth: theme.space.hair,
 };
 /** How far from where it was sent, in degrees and zoom, a camera may come to rest. */
-const SLACK = { lat: 1e-5, lng: 1e-5, zoom: 0.01 };
+const CAMERA_TOLERANCE = { lat: 1e-5, lng: 1e-5, zoom: 0.01 };
 
-const stopAt = ({ lat, lng, zoom }) => ({
+const toCameraStop = ({ lat, lng, zoom }) => ({
   centerCoordinate: [lng, lat],
   zoomLevel: zoom,
 });
-const positionOf = ([lng, lat]) => ({ lat, lng });
+const toPosition = ([lng, lat]) => ({ lat, lng });
 
 export async function configureMapbox(accessToken) {
   // Android opens a map to reach the telemetry switch, so the token goes first.
@@ -48,7 +48,7 @@ export async function configureMapbox(accessToken) {
  * - `interactive={false}` makes a still picture that lets the page scroll.
  * - `onPress({ lat, lng })` and `onPinPress(pin)` report taps.
  * - `onRegionChange({ lat, lng, radiusMiles, zoom, bounds, byUser })` follows
- *   the first layout and the end of every movement.
+ *   each change of size and the end of every movement.
  */
 function MapboxMap({
   region,
@@ -61,42 +61,46 @@ function MapboxMap({
   accessibilityLabel,
   style,
 }) {
-  const [stop, setStop] = useState(null);
-  const rested = useRef(null);
-  const expected = useRef(null);
+  const cameraRef = useRef(null);
+  const idleCamera = useRef(null);
+  const expectedCamera = useRef(null);
   const { opening, handleLayout, report } = useMapFrame({
     region,
     onRegionChange,
     moveCamera: (camera, animationDuration) => {
-      expected.current = camera;
-      setStop({
-        ...stopAt(camera),
+      expectedCamera.current = camera;
+      // Through the ref, because the native side ignores a prop that repeats its last value.
+      cameraRef.current.setCamera({
+        ...toCameraStop(camera),
         animationMode: "easeTo",
         animationDuration,
       });
     },
   });
-  const openingStop = useMemo(() => opening && stopAt(opening), [opening]);
+  const openingStop = useMemo(
+    () => opening && toCameraStop(opening),
+    [opening],
+  );
   const handlePinPress = interactive ? onPinPress : undefined;
 
   // Mapbox's own gesture flag is off again by the time a fling ends, so a move
   // is the user's when the camera rests somewhere that we didn't send it.
   const handleIdle = ({ properties: { center, zoom } }) => {
-    const camera = { ...positionOf(center), zoom };
+    const camera = { ...toPosition(center), zoom };
     const differsFrom = (other) =>
-      Object.keys(SLACK).some(
-        (key) => Math.abs(camera[key] - other[key]) > SLACK[key],
+      Object.keys(CAMERA_TOLERANCE).some(
+        (key) => Math.abs(camera[key] - other[key]) > CAMERA_TOLERANCE[key],
       );
     // The map also falls idle after loading tiles.
-    if (!differsFrom(rested.current ?? opening)) return;
-    const byUser = differsFrom(expected.current ?? opening);
-    rested.current = camera;
-    expected.current = camera;
+    if (!differsFrom(idleCamera.current ?? opening)) return;
+    const byUser = differsFrom(expectedCamera.current ?? opening);
+    idleCamera.current = camera;
+    expectedCamera.current = camera;
     report(camera, byUser);
   };
 
   const handlePress = ({ geometry }) => {
-    if (interactive) onPress?.(positionOf(geometry.coordinates));
+    if (interactive) onPress?.(toPosition(geometry.coordinates));
   };
 
   return (
@@ -110,6 +114,8 @@ function MapboxMap({
         <MapView
           style={StyleSheet.absoluteFill}
           styleURL={StyleURL.Street}
+          // Android's default SurfaceView ignores rounded corners and draws over sheets.
+          surfaceView={false}
           projection="mercator"
           scrollEnabled={interactive}
           zoomEnabled={interactive}
@@ -123,7 +129,7 @@ function MapboxMap({
           onMapIdle={handleIdle}
         >
           <Camera
-            {...stop}
+            ref={cameraRef}
             defaultSettings={openingStop}
             minZoomLevel={MIN_ZOOM}
             maxZoomLevel={MAX_ZOOM}

@@ -9,6 +9,7 @@ const RADIANS = Math.PI / 180;
 /** The share of a view's shorter side that its region's circle takes up. */
 const REGION_FILL = 0.9;
 const RING_POINTS = 72;
+const PIN_HALF_HEIGHT = 22;
 
 export const MIN_ZOOM = 1.5;
 export const MAX_ZOOM = 17;
@@ -61,6 +62,24 @@ export function regionOf(camera, size) {
       west: southwest.lng,
     },
   };
+}
+
+/**
+ * The region that centers a pin at `position` above the bottom `coveredHeight` points
+ * of `view`, which comes from `regionOf`. Null if the pin is clear of them already.
+ */
+export function findUncoveringRegion(view, position, coveredHeight) {
+  const getOffsetFromTop = (lat) =>
+    (toWorld({ lat, lng: 0 }).y -
+      toWorld({ lat: view.bounds.north, lng: 0 }).y) *
+    worldPoints(view.zoom);
+  const clearHeight = getOffsetFromTop(view.bounds.south) - coveredHeight;
+  const pinOffset = getOffsetFromTop(position.lat);
+  if (pinOffset + PIN_HALF_HEIGHT <= clearHeight) return null;
+
+  const center = positionFrom(view, 0, pinOffset - clearHeight / 2);
+  const scale = milesPerPoint({ ...view, ...center }) / milesPerPoint(view);
+  return { ...center, radiusMiles: view.radiusMiles * scale };
 }
 
 /** A circle on the globe as a closed ring of `[lng, lat]`. */

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import theme from "../../styles/theme";
 import { cameraFor, regionOf } from "./mapGeometry";
@@ -12,6 +12,7 @@ export default function useMapFrame({ region, onRegionChange, moveCamera }) {
   const [size, setSize] = useState(null);
   const [opening, setOpening] = useState(null);
   const [target, setTarget] = useState(null);
+  const reportedCamera = useRef(null);
   const regionKey = [
     region.lat,
     region.lng,
@@ -26,28 +27,33 @@ export default function useMapFrame({ region, onRegionChange, moveCamera }) {
   const move = useEffectEvent(moveCamera);
   useEffect(() => {
     if (!target?.camera) return undefined;
-    let current = true;
+    let isCurrent = true;
     AccessibilityInfo.isReduceMotionEnabled().then((reduced) => {
-      if (current) move(target.camera, reduced ? 0 : theme.motion.slow);
+      if (isCurrent) move(target.camera, reduced ? 0 : theme.motion.slow);
     });
     return () => {
-      current = false;
+      isCurrent = false;
     };
   }, [target]);
 
-  const report = (camera, byUser, within = size) =>
-    onRegionChange?.({ ...regionOf(camera, within), byUser });
+  function report(camera, byUser, mapSize = size) {
+    reportedCamera.current = camera;
+    onRegionChange?.({ ...regionOf(camera, mapSize), byUser });
+  }
 
-  const handleLayout = ({ nativeEvent: { layout } }) => {
+  function handleLayout({ nativeEvent: { layout } }) {
+    const { width, height } = layout;
     // A screen hidden behind another is laid out with no size.
-    if (!layout.width || !layout.height) return;
-    setSize({ width: layout.width, height: layout.height });
-    if (opening) return;
-    const camera = cameraFor(region, layout);
-    setOpening(camera);
-    setTarget({ regionKey });
+    if (!width || !height) return;
+    if (width === size?.width && height === size.height) return;
+    setSize({ width, height });
+    const camera = reportedCamera.current ?? cameraFor(region, layout);
+    if (!opening) {
+      setOpening(camera);
+      setTarget({ regionKey });
+    }
     report(camera, false, layout);
-  };
+  }
 
   return { size, opening, handleLayout, report };
 }

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { isHeld } from "@gablemark/domain";
+import { useLacksAccessInstructions } from "../../hooks/useAccessInstructions";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
 import { useAgenda } from "../../hooks/useShowings";
@@ -30,13 +32,25 @@ const LISTS = {
 };
 
 function Booking({ showing, now, onPress }) {
-  const needsOutcome = showing.status === "booked" && showing.start <= now;
+  const lacksInstructions = useLacksAccessInstructions(
+    isHeld(showing, now) ? showing.dealId : null,
+  );
+
+  function getRemark() {
+    if (lacksInstructions) return "No access instructions yet";
+    if (showing.status === "booked" && showing.start <= now)
+      return "Mark completed or no-show";
+    if (showing.status === "cancelled" && showing.accessReadAt)
+      return "Had read the access instructions";
+    return null;
+  }
+
   return (
     <ShowingRow
       showing={showing}
       now={now}
-      who={usePerson(showing.buyerId)?.name}
-      remark={needsOutcome && "Mark completed or no-show"}
+      buyerName={usePerson(showing.buyerId)?.name}
+      remark={getRemark()}
       onPress={onPress}
     />
   );
@@ -50,6 +64,10 @@ function AgendaScreen({ dealId, children, ...screen }) {
   const [openedId, setOpenedId] = useState(null);
   const showings = useAgenda(list, dealId);
   const opened = showings.data?.find(({ id }) => id === openedId);
+
+  // A slow save can finish after another booking's sheet has been opened.
+  const closeSheet = (showingId) =>
+    setOpenedId((currentId) => (currentId === showingId ? null : currentId));
 
   function handleOpenDeal() {
     setOpenedId(null);
@@ -81,10 +99,11 @@ function AgendaScreen({ dealId, children, ...screen }) {
       />
       {opened && (
         <BookingSheet
+          key={opened.id}
           showing={opened}
           now={now}
           onOpenDeal={!dealId && handleOpenDeal}
-          onClose={() => setOpenedId(null)}
+          onClose={() => closeSheet(opened.id)}
         />
       )}
     </ListScreen>

@@ -1,22 +1,28 @@
 import { useState } from "react";
-import { formatCount, overlaps, SLOT } from "@gablemark/domain";
-import { useRemoveTime } from "../../hooks/useAvailability";
-import useNow from "../../hooks/useNow";
-import { joinWithDots } from "../../utils/deals";
 import {
-  displayPropertyClock,
-  displayRange,
-  displayRelativeDate,
-} from "../../utils/times";
+  formatCount,
+  getBookingDeadline,
+  getSlotRange,
+  isAfterClosing,
+  overlaps,
+} from "@gablemark/domain";
+import {
+  useOpenWindows,
+  useRemoveTime,
+  useTakenSlots,
+} from "../../hooks/useAvailability";
+import useNow from "../../hooks/useNow";
+import { displayRelativeDate, displayZonedRange } from "../../utils/times";
 import Chip from "../common/Chip";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import ListRow from "../common/ListRow";
+import Loaded from "../common/Loaded";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import ConfirmSheet from "../modals/ConfirmSheet";
 
-const SHOWN_AT_FIRST = 4;
+const FIRST_PAGE_SIZE = 5;
 
 function RemoveTimeSheet({ window: { id, name, bookings }, onClose }) {
   const removal = useRemoveTime();
@@ -39,71 +45,79 @@ function RemoveTimeSheet({ window: { id, name, bookings }, onClose }) {
   );
 }
 
-function OpenTimes({ windows, taken, timeZone }) {
+function WindowChip({ window, deal, now }) {
+  if (window.bookings > 0)
+    return <Chip label={`${window.bookings} booked`} tone="good" />;
+  if (isAfterClosing(deal, window.start))
+    return <Chip label="After closing" tone="caution" />;
+  if (getBookingDeadline(deal, [window]) < now)
+    return <Chip label="Too soon" tone="caution" />;
+  return null;
+}
+
+function OpenTimes({ deal }) {
   const now = useNow();
-  const [showsAll, setShowsAll] = useState(false);
-  const [removingId, setRemovingId] = useState(null);
-  const open = windows
+  const windowsResult = useOpenWindows(deal.id, FIRST_PAGE_SIZE);
+  const takenSlots = useTakenSlots(deal.id).data ?? [];
+  const [removedId, setRemovedId] = useState(null);
+  const windows = (windowsResult.data ?? [])
     .filter(({ end }) => end > now)
     .map((window) => ({
       ...window,
-      name: `${displayRelativeDate(window.start, now)}, ${displayRange(window)}`,
-      bookings: taken.filter(
-        ({ start }) =>
-          start > now && overlaps({ start, end: start + SLOT }, window),
+      name: `${displayRelativeDate(window.start, now)}, ${displayZonedRange(window, deal.timeZone)}`,
+      bookings: takenSlots.filter(
+        ({ start }) => start > now && overlaps(getSlotRange(start), window),
       ).length,
     }));
-  const removing = open.find(({ id }) => id === removingId);
-  const hidden = showsAll ? 0 : open.length - SHOWN_AT_FIRST;
+  // A full page's last row is held back, so that "Show more" always has one to show.
+  const visibleWindows = windowsResult.hasMore ? windows.slice(0, -1) : windows;
+  const removedWindow = windows.find(({ id }) => id === removedId);
+
+  const renderRows = () => (
+    <RowGroup>
+      {visibleWindows.map((window) => (
+        <ListRow
+          key={window.id}
+          title={displayRelativeDate(window.start, now)}
+          subtitle={displayZonedRange(window, deal.timeZone)}
+          trailing={<WindowChip window={window} deal={deal} now={now} />}
+          control={
+            <IconButton
+              icon="trash-outline"
+              label={`Remove ${window.name}`}
+              color="muted"
+              onPress={() => setRemovedId(window.id)}
+            />
+          }
+        />
+      ))}
+      {windowsResult.hasMore && (
+        <ListRow
+          title="Show more"
+          titleColor="action"
+          trailing={<Icon name="chevron-down" size="iconSmall" />}
+          onPress={windowsResult.loadMore}
+        />
+      )}
+      {windows.length === 0 && !windowsResult.hasMore && (
+        <ListRow
+          icon="alert-circle"
+          iconColor="caution"
+          title="No times yet, so nobody can book."
+        />
+      )}
+    </RowGroup>
+  );
 
   return (
     <Section title="Open times">
-      <RowGroup>
-        {(hidden > 0 ? open.slice(0, SHOWN_AT_FIRST) : open).map(
-          ({ id, name, start, end, bookings }) => (
-            <ListRow
-              key={id}
-              title={displayRelativeDate(start, now)}
-              subtitle={joinWithDots(
-                displayRange({ start, end }),
-                displayPropertyClock(start, timeZone),
-              )}
-              trailing={
-                bookings > 0 && (
-                  <Chip label={`${bookings} booked`} tone="good" />
-                )
-              }
-              control={
-                <IconButton
-                  icon="trash-outline"
-                  label={`Remove ${name}`}
-                  color="muted"
-                  onPress={() => setRemovingId(id)}
-                />
-              }
-            />
-          ),
-        )}
-        {hidden > 0 && (
-          <ListRow
-            title={`Show ${hidden} more`}
-            titleColor="action"
-            trailing={<Icon name="chevron-down" size="iconSmall" />}
-            onPress={() => setShowsAll(true)}
-          />
-        )}
-        {open.length === 0 && (
-          <ListRow
-            icon="alert-circle"
-            iconColor="caution"
-            title="No times yet, so nobody can book."
-          />
-        )}
-      </RowGroup>
-      {removing && (
+      <Loaded queryResult={windowsResult} rows={1}>
+        {renderRows}
+      </Loaded>
+      {removedWindow && (
         <RemoveTimeSheet
-          window={removing}
-          onClose={() => setRemovingId(null)}
+          window={removedWindow}
+          onClose={() => setRemovedId(null)}
         />
       )}
     </Section>

@@ -1,5 +1,5 @@
 import { isHeld } from "@gablemark/domain";
-import { displayPropertyClock, displayRange } from "../../utils/times";
+import { displayZonedRange } from "../../utils/times";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import DealRow from "../deals/DealRow";
@@ -13,26 +13,22 @@ export const ShowingChip = ({ showing, now }) =>
     <StatusChip status={showing.status} />
   );
 
-function ShowingRow({ showing, now, date, who, remark, onPress }) {
-  const { coverKey, address, start, timeZone } = showing;
-  const when = [
-    date,
-    displayRange(showing),
-    displayPropertyClock(start, timeZone),
-  ];
+function ShowingRow({ showing, now, date, buyerName, remark, onPress }) {
+  const { coverKey, address, timeZone } = showing;
+  const range = displayZonedRange(showing, timeZone);
   return (
     <DealRow
       testID="showing-row"
       coverKey={coverKey}
       address={address}
-      detail={when.filter(Boolean).join("\n")}
+      detail={date ? `${date}\n${range}` : range}
       remark={remark}
       onPress={onPress}
     >
       <ShowingChip showing={showing} now={now} />
-      {Boolean(who) && (
+      {Boolean(buyerName) && (
         <AppText variant="caption" color="ink">
-          {who}
+          {buyerName}
         </AppText>
       )}
     </DealRow>

@@ -1,9 +1,15 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { daysBetween, plusDays } from "@gablemark/domain";
+import { listDaysBetween } from "@gablemark/domain";
 import { sectionsBy } from "../../utils/sections";
-import { displayClock, localDay, partOfDay } from "../../utils/times";
+import {
+  displayClock,
+  displayZone,
+  localDay,
+  partOfDay,
+} from "../../utils/times";
+import AppText from "../common/AppText";
 import { Strip } from "../common/PillGroup";
 import Section from "../common/Section";
 import DayTile from "./DayTile";
@@ -13,21 +19,23 @@ import TimePill from "./TimePill";
 const isOpen = ({ errorReason }) => !errorReason;
 
 function describeDay(slots) {
-  const open = slots.filter(isOpen).length;
-  if (open > 0) return `${open} open`;
+  const openCount = slots.filter(isOpen).length;
+  if (openCount > 0) return `${openCount} open`;
   if (slots.length === 0) return "None";
-  return slots.every(({ errorReason }) => errorReason === "slot_taken")
-    ? "Full"
-    : "Too soon";
+  return slots.some(({ errorReason }) => errorReason === "slot_needs_notice")
+    ? "Too soon"
+    : "Full";
 }
 
-function getSlotLabels({ start, errorReason }, ownStarts) {
+function getSlotLabels({ start, errorReason, heldShowing }, dealId) {
   const clock = displayClock(start);
-  const shortClock = format(start, "h:mm");
-  if (ownStarts.includes(start))
-    return { label: `${shortClock} · Yours`, spokenLabel: `${clock}, yours` };
-  if (errorReason === "slot_taken")
-    return { label: `${shortClock} · Taken`, spokenLabel: `${clock}, taken` };
+  const labelWith = (tag) => ({
+    label: `${format(start, "h:mm")} · ${tag}`,
+    spokenLabel: `${clock}, ${tag.toLowerCase()}`,
+  });
+  if (heldShowing)
+    return labelWith(heldShowing.dealId === dealId ? "Yours" : "Busy");
+  if (errorReason === "slot_taken") return labelWith("Taken");
   if (errorReason === "slot_needs_notice")
     return { label: clock, spokenLabel: `${clock}, under 48 hours away` };
   return { label: clock };
@@ -35,15 +43,12 @@ function getSlotLabels({ start, errorReason }, ownStarts) {
 
 /** Adds the empty days between `slotDays`, unless they would outnumber them and push them off screen. */
 function listDays(slotDays) {
-  const dayCount = daysBetween(slotDays[0], slotDays.at(-1)) + 1;
-  if (dayCount > 2 * slotDays.length) return slotDays;
-  return Array.from({ length: dayCount }, (_, index) =>
-    plusDays(slotDays[0], index),
-  );
+  const allDays = listDaysBetween(slotDays[0], slotDays.at(-1));
+  return allDays.length > 2 * slotDays.length ? slotDays : allDays;
 }
 
-/** Days, then that day's times, starting on the first day with an open slot. `ownStarts` are the buyer's bookings. */
-function SlotPicker({ slots, ownStarts, chosenStart, onChoose }) {
+/** Days, then that day's times, starting on the first day with an open slot. `slots` come from useSlotBooking. */
+function SlotPicker({ dealId, slots, selectedStart, onSelect }) {
   const [pickedDay, setPickedDay] = useState(null);
   const daySections = sectionsBy(slots, ({ start }) => localDay(start));
   const getSlotsOn = (day) =>
@@ -53,10 +58,10 @@ function SlotPicker({ slots, ownStarts, chosenStart, onChoose }) {
       ? pickedDay
       : localDay((slots.find(isOpen) ?? slots[0]).start);
 
-  function handleChoose(start) {
+  function handleSelect(start) {
     // Keeps this day selected if its last open slot is then taken.
     setPickedDay(selectedDay);
-    onChoose(start);
+    onSelect(start);
   }
 
   return (
@@ -77,15 +82,23 @@ function SlotPicker({ slots, ownStarts, chosenStart, onChoose }) {
       </Section>
       {sectionsBy(getSlotsOn(selectedDay), ({ start }) => partOfDay(start)).map(
         ({ title, rows }) => (
-          <Section key={title} title={title}>
+          <Section
+            key={title}
+            title={title}
+            action={
+              <AppText variant="caption">
+                {displayZone(rows.at(-1).start)}
+              </AppText>
+            }
+          >
             <Grid columnCount={3} role="radiogroup" aria-label={title}>
               {rows.map((slot) => (
                 <TimePill
                   key={slot.start}
-                  {...getSlotLabels(slot, ownStarts)}
+                  {...getSlotLabels(slot, dealId)}
                   dimmed={!isOpen(slot)}
-                  selected={slot.start === chosenStart && isOpen(slot)}
-                  onPress={() => handleChoose(slot.start)}
+                  selected={slot.start === selectedStart && isOpen(slot)}
+                  onPress={() => handleSelect(slot.start)}
                 />
               ))}
             </Grid>

@@ -84,18 +84,5 @@ export default function useDrawnCamera({ region, onRegionChange }) {
     },
   };
 
-  const handleResize = (event) => {
-    const { width, height } = event.nativeEvent.layout;
-    const resized =
-      size && width > 0 && (width !== size.width || height !== size.height);
-    handleLayout(event);
-    if (resized && !settle.isPending()) settle(false);
-  };
-
-  return {
-    camera: moved ?? opening,
-    size,
-    controls,
-    handleLayout: handleResize,
-  };
+  return { camera: moved ?? opening, size, controls, handleLayout };
 }

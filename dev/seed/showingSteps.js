@@ -1,8 +1,5 @@
-import { plusDays, SLOT_MINUTES } from "@gablemark/domain";
-import {
-  getZonedDay,
-  getZonedInstant,
-} from "../../functions/lib/propertyTime.js";
+import { getZonedDay, plusDays, SLOT_MINUTES } from "@gablemark/domain";
+import { getZonedInstant } from "../../functions/lib/propertyTime.js";
 import { readPath } from "../../functions/lib/store.js";
 import { readOpenWindows } from "../../functions/showings/availability.js";
 
@@ -83,4 +80,28 @@ export async function bookShowing(
       "showings.recordOutcome",
       { showingId, status: outcome },
     );
+  return showingId;
+}
+
+/** Opens and books a slot in the next 24 hours, just outside the usual times, and reads its access instructions. */
+export async function bookImminentShowing(replay, { hoursAgo, buyer }) {
+  const { dealId, callAction } = replay;
+  const { timeZone, reviewerId } = await readDeal(replay);
+  const today = getDay(replay, timeZone, 0);
+  const isMorningPast =
+    replay.getTime(0) >= getZonedInstant(timeZone, today, 9.5 * 60);
+  const slot = isMorningPast
+    ? { dayOffset: 1, hour: 9.5 }
+    : { dayOffset: 0, hour: 16 };
+  await callAction({ uid: reviewerId, hoursAgo }, "showings.addTimes", {
+    dealId,
+    days: [plusDays(today, slot.dayOffset)],
+    ranges: [toFixedSlot(slot.hour)],
+  });
+  const showingId = await bookShowing(replay, { hoursAgo, buyer, ...slot });
+  await callAction(
+    { uid: replay.userIds[buyer], hoursAgo: 0 },
+    "showings.access",
+    { showingId },
+  );
 }

@@ -61,6 +61,13 @@ export const FEED_SORTS = {
   },
 };
 
+/** Negative if `first` comes before `second` in `sort`, a key of FEED_SORTS. */
+export function compareDeals(sort, first, second) {
+  const { field, direction } = FEED_SORTS[sort];
+  const difference = first[field] - second[field];
+  return direction === "asc" ? difference : -difference;
+}
+
 const amount = dollarsField("an amount", 0, MOST_PRICE).nullable();
 
 const criteriaWith = (money) =>
@@ -128,6 +135,9 @@ export function searchBox(criteria) {
   const circle = searchCircle(criteria);
   return circle ? boxAround(circle) : WHOLE_WORLD;
 }
+
+export const isInBox = ({ south, north, west, east }, { lat, lng }) =>
+  lat >= south && lat <= north && lng >= west && lng <= east;
 
 export function matchesProperty(criteria, deal) {
   const circle = searchCircle(criteria);

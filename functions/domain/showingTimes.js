@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
 import { allDistinct, dayField } from "./fields.js";
-import { SLOT_MINUTES } from "./slots.js";
+import { BOOKING_DAYS, SLOT_MINUTES } from "./slots.js";
+import { listDaysBetween, plusDays } from "./time.js";
 
 export const MAX_DAYS_OPEN_AHEAD = 60;
 const MAX_RANGES_PER_DAY = 30;
@@ -12,6 +13,14 @@ const minuteOfDayField = z
   .min(0)
   .max(24 * 60)
   .multipleOf(SLOT_MINUTES, "Choose a time on the hour or half hour.");
+
+/** The part of the day that the form offers, in minutes since midnight. */
+export const SHOWING_HOURS = { from: 7 * 60, to: 21 * 60 };
+
+const showingHourField = minuteOfDayField.refine(
+  (minute) => minute >= SHOWING_HOURS.from && minute <= SHOWING_HOURS.to,
+  "Choose a time from 7:00 AM to 9:00 PM.",
+);
 
 const ENDS_AFTER_START = [
   ({ from, to }) => from < to,
@@ -49,7 +58,7 @@ export const createTimesSchema = (extraFields) =>
 /** By occupancy. Each parses the Add times form to `{ days, ranges }`. */
 export const TIMES_FORM_SCHEMAS = {
   vacant: z
-    .object({ days: daysField, from: minuteOfDayField, to: minuteOfDayField })
+    .object({ days: daysField, from: showingHourField, to: showingHourField })
     .refine(...ENDS_AFTER_START)
     .transform(({ days, ...range }) => ({ days, ranges: [range] })),
   occupied: z
@@ -63,3 +72,14 @@ export const TIMES_FORM_SCHEMAS = {
     }))
     .refine(...FITS_ONE_CALL),
 };
+
+/**
+ * The days of "Every day until closing". They start tomorrow, or for an occupied house
+ * where its notice ends. Without a closing date, they cover the days that can be booked.
+ */
+export function listDaysUntilClosing({ occupancy, closingDate }, today) {
+  const firstDay = plusDays(today, occupancy === "occupied" ? 2 : 1);
+  const maxDay = plusDays(today, MAX_DAYS_OPEN_AHEAD - 1);
+  const lastDay = closingDate ?? plusDays(today, BOOKING_DAYS);
+  return listDaysBetween(firstDay, lastDay < maxDay ? lastDay : maxDay);
+}

@@ -1,3 +1,5 @@
+import { z } from "zod/v3";
+import { explanationSchema } from "./accounts.js";
 import { HOUR } from "./time.js";
 
 export const MAX_SHOWINGS_PER_DEAL = 2;
@@ -9,6 +11,11 @@ export const SHOWING_STATUSES = {
   completed: { label: "Completed" },
   no_show: { label: "No-show" },
 };
+
+/** A reviewer's cancellation. `closesSlot` also stops the half hour from being booked again. */
+export const callOffSchema = explanationSchema.extend({
+  closesSlot: z.boolean().default(false),
+});
 
 export const isHeld = (showing, now) =>
   showing.status === "booked" && showing.end > now;

@@ -35,6 +35,12 @@ export const plusDays = (day, count) => utcDay(Date.parse(day) + count * DAY);
 export const daysBetween = (from, to) =>
   (Date.parse(to) - Date.parse(from)) / DAY;
 
+/** Includes both ends. Empty if `lastDay` is before `firstDay`. */
+export const listDaysBetween = (firstDay, lastDay) =>
+  Array.from({ length: daysBetween(firstDay, lastDay) + 1 }, (_, index) =>
+    plusDays(firstDay, index),
+  );
+
 /** "Jan 19, 2027" */
 export function formatDay(day) {
   const [year, month, date] = day.split("-").map(Number);

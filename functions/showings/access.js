@@ -88,7 +88,11 @@ async function releaseInstructions(context, { id, dealId }) {
     countRelease(context, releases, showing);
     tx.update(db.doc(`showings/${id}`), { accessReadAt: new Date(now) });
   }
-  return { instructions: review.accessInstructions, fetchedAt: now };
+  return {
+    instructions: review.accessInstructions,
+    accessRevision: showing.accessRevision,
+    fetchedAt: now,
+  };
 }
 
 /** Uses `run`, because the result of a `change` is stored and would copy the lockbox code. */

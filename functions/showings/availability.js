@@ -56,25 +56,36 @@ function resolveWindow({ timeZone, occupancy }, day, { from, to }) {
   return { day, from, to, start, end };
 }
 
+const findOverlappedWindow = (window, allWindows) =>
+  allWindows.find((other) => other !== window && overlaps(other, window));
+
 function findWindowError(window, { deal, allWindows, now }) {
   const { start, end } = window;
   if (start === null || end === null) return "time_skipped";
   if (end - SLOT <= now) return "slot_past";
   if (start > now + MAX_DAYS_OPEN_AHEAD * DAY) return "times_too_far";
   if (isAfterClosing(deal, start)) return "slot_after_closing";
-  if (allWindows.some((other) => other !== window && overlaps(other, window)))
-    return "times_overlap";
+  if (findOverlappedWindow(window, allWindows)) return "times_overlap";
   return null;
 }
 
-/** The error's details hold the first invalid time, and every day that has one. */
+/** The error's details hold the first invalid time, any window that it overlaps, and every day that has an invalid time. */
 function requireValidWindows(windows, conditions) {
   const invalidWindows = windows.filter((window) =>
     findWindowError(window, conditions),
   );
   if (invalidWindows.length === 0) return;
   const [first] = invalidWindows;
-  throw new ActionError(findWindowError(first, conditions), {
+  const reason = findWindowError(first, conditions);
+  const overlapped =
+    reason === "times_overlap"
+      ? findOverlappedWindow(first, conditions.allWindows)
+      : null;
+  throw new ActionError(reason, {
+    overlappedWindow: overlapped && {
+      start: overlapped.start,
+      end: overlapped.end,
+    },
     invalidTime: { day: first.day, from: first.from, to: first.to },
     invalidDays: [...new Set(invalidWindows.map(({ day }) => day))],
   });

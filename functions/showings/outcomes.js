@@ -1,6 +1,7 @@
 import { z } from "zod/v3";
-import { explanationSchema, throwIf } from "@gablemark/domain";
+import { callOffSchema, throwIf } from "@gablemark/domain";
 import { readPath } from "../lib/store.js";
+import { inviteOffer } from "../offers/notifications.js";
 import { removeSlot } from "./availability.js";
 import { cancelShowing } from "./cancelShowing.js";
 import { releaseHold } from "./holds.js";
@@ -32,10 +33,7 @@ export const cancel = {
 
 export const callOff = {
   allowedRoles: ["reviewer"],
-  input: cancelInput.extend({
-    ...explanationSchema.shape,
-    closesSlot: z.boolean().default(false),
-  }),
+  input: cancelInput.extend(callOffSchema.shape),
   reads: readsShowing,
   async change(context, docs) {
     const { showing } = docs;
@@ -53,11 +51,15 @@ export const recordOutcome = {
   allowedRoles: ["reviewer"],
   input: showingInput({ status: z.enum(["completed", "no_show"]) }),
   reads: readsShowing,
-  change(context, { showing }) {
+  async change(context, { showing }) {
     const { db, tx, now, input } = context;
     throwIf(!showing, "not_found");
     throwIf(showing.status === "cancelled", "showing_closed");
     throwIf(showing.start > now, "showing_not_started");
+    if (input.status === "completed") {
+      const deal = await readPath(context, `deals/${showing.dealId}`);
+      inviteOffer(context, showing, deal);
+    }
     tx.update(db.doc(`showings/${showing.id}`), { status: input.status });
     releaseHold(context, showing);
   },

@@ -1,39 +1,23 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { formatCount, NO_CRITERIA, searchCircle } from "@gablemark/domain";
-import AppText from "../../components/common/AppText";
-import EmptyState from "../../components/common/EmptyState";
-import PillButton from "../../components/common/PillButton";
+import { searchCircle } from "@gablemark/domain";
 import Skeleton from "../../components/common/Skeleton";
-import DealCard from "../../components/feed/DealCard";
 import FeedControls from "../../components/feed/FeedControls";
-import FeedMap, { NO_MATCHES } from "../../components/feed/FeedMap";
-import ListScreen from "../../components/layout/ListScreen";
+import FeedList from "../../components/feed/FeedList";
+import FeedMap from "../../components/feed/FeedMap";
 import Page from "../../components/layout/Page";
 import ScreenFrame from "../../components/layout/ScreenFrame";
 import { useDealCacheWriter } from "../../hooks/useDeal";
-import useFeed, { useFeedCriteria, useFeedSort } from "../../hooks/useFeed";
+import { useFeedCriteria, useFeedSort } from "../../hooks/useFeed";
 import usePosition from "../../hooks/usePosition";
 import { useOwnQualification } from "../../hooks/useQualification";
-import { activeFilters, joinWithDots, WHOLE_COUNTRY } from "../../utils/deals";
+import { WHOLE_COUNTRY } from "../../utils/deals";
 
 const STARTING_MILES = 12;
 
-/** "12 deals · distance from Columbus, OH". A stored copy has no count, since it may be partial. */
-function describeResults({ deals, confirmed, hasMore }, origin) {
-  const count = hasMore
-    ? `${deals.length}+ deals`
-    : formatCount(deals.length, "deal");
-  return joinWithDots(
-    confirmed ? count : "Last seen",
-    origin && `distance from ${origin.name}`,
-  );
-}
-
-function Feed({ onOpen, ...choices }) {
+function Feed({ scrollKey, onOpen, ...choices }) {
   const { criteria, onCriteria, sort } = choices;
   const [view, setView] = useState("list");
-  const feed = useFeed(criteria, sort);
   // The map is where location earns its prompt; the list uses it only once it is allowed.
   const [mayAsk, setMayAsk] = useState(false);
   if (view === "map" && !mayAsk) setMayAsk(true);
@@ -51,8 +35,8 @@ function Feed({ onOpen, ...choices }) {
           <Page lead>{controls}</Page>
         </View>
         <FeedMap
-          feed={feed}
           criteria={criteria}
+          sort={sort}
           center={
             home
               ? { lat: home.lat, lng: home.lng, radiusMiles: STARTING_MILES }
@@ -65,48 +49,31 @@ function Feed({ onOpen, ...choices }) {
     );
   }
   return (
-    <ListScreen
-      home
-      loose
-      title="Deals"
-      queryResult={feed}
-      sections={[{ title: describeResults(feed, origin), rows: feed.deals }]}
-      renderRow={(deal) => (
-        <DealCard deal={deal} origin={origin} onPress={() => onOpen(deal)} />
-      )}
-      empty={
-        <EmptyState
-          icon="search"
-          title={NO_MATCHES}
-          text="Or save this search, and we’ll tell you when a deal fits it."
-        >
-          {activeFilters(criteria).length > 0 && (
-            <PillButton
-              label="Clear all filters"
-              kind="outline"
-              onPress={() => onCriteria(NO_CRITERIA)}
-            />
-          )}
-        </EmptyState>
-      }
+    <FeedList
+      criteria={criteria}
+      sort={sort}
+      origin={origin}
+      scrollKey={scrollKey}
+      onCriteria={onCriteria}
+      onOpen={onOpen}
     >
       {controls}
-      {feed.deals.length > 0 && (
-        <AppText variant="caption">
-          Spread is after-repair value less price and repairs.
-        </AppText>
-      )}
-    </ListScreen>
+    </FeedList>
   );
 }
 
-function FeedScreen({ navigation }) {
+function FeedScreen({ navigation, route }) {
   const [criteria, setCriteria] = useFeedCriteria();
   const [sort, setSort] = useFeedSort();
-  const storeListing = useDealCacheWriter();
+  const cacheDeal = useDealCacheWriter();
+  // Opening a saved search replaces `route.params`, even if its criteria are already applied.
+  const scrollKey = useMemo(
+    () => [criteria, sort, route.params],
+    [criteria, sort, route.params],
+  );
 
   function handleOpen(deal) {
-    storeListing(deal);
+    cacheDeal(deal);
     navigation.navigate("DealView", { dealId: deal.id });
   }
 
@@ -125,6 +92,7 @@ function FeedScreen({ navigation }) {
       onCriteria={setCriteria}
       sort={sort}
       onSort={setSort}
+      scrollKey={scrollKey}
       onOpen={handleOpen}
     />
   );

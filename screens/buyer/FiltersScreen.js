@@ -10,14 +10,17 @@ import Footer from "../../components/layout/Footer";
 import Screen from "../../components/layout/Screen";
 import { useFeedCriteria } from "../../hooks/useFeed";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import { toTab } from "../../utils/destinations";
 
 function Filters({ criteria, onApply }) {
   const form = useSchemaForm(filtersFormSchema, {
     criteria: criteriaToForm(criteria),
+    placeQuery: "",
   });
   return (
     <Screen
       title="Filters"
+      hasUnsavedChanges={form.formState.isDirty}
       footer={
         <Footer>
           <PillButton
@@ -43,9 +46,9 @@ function Filters({ criteria, onApply }) {
 function FiltersScreen({ navigation }) {
   const [criteria, setCriteria] = useFeedCriteria();
 
-  function handleApply(chosen) {
-    setCriteria(chosen);
-    navigation.goBack();
+  function handleApply(newCriteria) {
+    setCriteria(newCriteria);
+    navigation.navigate(...toTab("Feed"));
   }
 
   return criteria ? (

@@ -6,10 +6,24 @@ import Intro from "../../components/common/Intro";
 import PillButton from "../../components/common/PillButton";
 import ListScreen from "../../components/layout/ListScreen";
 import ShowingRow from "../../components/showings/ShowingRow";
+import useCalendarEvent from "../../hooks/useCalendarEvent";
 import useNow from "../../hooks/useNow";
 import { useOwnShowings, useUpcomingShowings } from "../../hooks/useShowings";
 import { toTab } from "../../utils/destinations";
-import { displayClock, displayRelativeDate } from "../../utils/times";
+import { displayRelativeDate, displayZonedRange } from "../../utils/times";
+
+function OwnShowingRow({ showing, now, onPress }) {
+  const { outdatedStart } = useCalendarEvent(showing, now);
+  return (
+    <ShowingRow
+      showing={showing}
+      now={now}
+      date={displayRelativeDate(showing.start, now)}
+      remark={outdatedStart && "Update your calendar"}
+      onPress={onPress}
+    />
+  );
+}
 
 function MyShowingsScreen({ navigation }) {
   const now = useNow();
@@ -42,10 +56,9 @@ function MyShowingsScreen({ navigation }) {
         { title: "Past and canceled", rows: past },
       ]}
       renderRow={(showing) => (
-        <ShowingRow
+        <OwnShowingRow
           showing={showing}
           now={now}
-          date={displayRelativeDate(showing.start, now)}
           onPress={() => handleOpen(showing)}
         />
       )}
@@ -68,7 +81,7 @@ function MyShowingsScreen({ navigation }) {
           </AppText>
           <Intro
             title={displayRelativeDate(next.start, now)}
-            text={`${displayClock(next.start)} at ${next.address}, ${next.city}`}
+            text={`${displayZonedRange(next, next.timeZone)}\n${next.address}, ${next.city}`}
           />
           <PillButton
             label="Access and directions"

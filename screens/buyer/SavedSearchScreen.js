@@ -21,6 +21,7 @@ import {
   useSaveSearch,
 } from "../../hooks/useSavedSearches";
 import useSchemaForm from "../../hooks/useSchemaForm";
+import { toTab } from "../../utils/destinations";
 
 function SearchEditor({ search, onDone }) {
   const { id: searchId, label, notify } = search;
@@ -28,6 +29,7 @@ function SearchEditor({ search, onDone }) {
     label,
     notify,
     criteria: criteriaToForm(criteriaOf(search)),
+    placeQuery: "",
   });
   const save = useSaveSearch();
   const removal = useDeleteSearch();
@@ -46,6 +48,7 @@ function SearchEditor({ search, onDone }) {
   return (
     <Screen
       title="Edit search"
+      hasUnsavedChanges={form.formState.isDirty && !save.busy}
       action={
         <IconButton
           icon="trash-outline"
@@ -87,6 +90,12 @@ function SavedSearchScreen({ navigation, route }) {
   const searches = useSavedSearches();
   const search =
     searches.data?.find(({ id }) => id === route.params.searchId) ?? null;
+
+  function handleDone() {
+    // After a slow save, the user may be on another screen.
+    if (navigation.isFocused()) navigation.navigate(...toTab("SavedSearches"));
+  }
+
   return (
     <LoadedScreen
       queryResult={{ ...searches, data: search }}
@@ -107,7 +116,7 @@ function SavedSearchScreen({ navigation, route }) {
             criteriaOf(search),
           ])}
           search={search}
-          onDone={() => navigation.goBack()}
+          onDone={handleDone}
         />
       )}
     </LoadedScreen>

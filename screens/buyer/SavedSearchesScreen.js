@@ -87,7 +87,7 @@ function SavedSearchesScreen({ navigation }) {
 
   function handleApply(search) {
     setCriteria(criteriaOf(search));
-    openFeed();
+    navigation.navigate("Feed", { searchId: search.id });
   }
 
   return (

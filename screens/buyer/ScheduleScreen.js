@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import {
-  hasReadReport,
-  isHeld,
-  MAX_SHOWINGS_PER_DEAL,
-  listOfferedSlots,
-  overlaps,
-  SLOT,
+  canChangeShowing,
+  formatDay,
+  getSlotRange,
+  isAfterClosing,
+  joinSentences,
 } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import EmptyState from "../../components/common/EmptyState";
@@ -18,11 +18,13 @@ import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import PlaceCard from "../../components/showings/PlaceCard";
 import SlotPicker from "../../components/showings/SlotPicker";
-import { useAvailability } from "../../hooks/useAvailability";
+import { useBookableWindows, useTakenSlots } from "../../hooks/useAvailability";
 import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
 import { useReportView } from "../../hooks/useReportView";
-import { useBookShowing, useUpcomingShowings } from "../../hooks/useShowings";
+import { useShowing, useUpcomingShowings } from "../../hooks/useShowings";
+import useSlotBooking from "../../hooks/useSlotBooking";
+import { joinWithDots } from "../../utils/deals";
 import { toTab } from "../../utils/destinations";
 import { getActionErrorMessage } from "../../utils/errors";
 import {
@@ -30,134 +32,123 @@ import {
   combineQueryResults,
 } from "../../utils/queryResults";
 import {
-  displayClock,
   displayDate,
-  displayPropertyClock,
-  displayRange,
-  displayZone,
+  displayZonedMoment,
+  displayZonedRange,
 } from "../../utils/times";
 
-const rangeFrom = (start) => ({ start, end: start + SLOT });
+const getTitle = (isRescheduling) =>
+  isRescheduling ? "Reschedule showing" : "Schedule showing";
 
-const getTitle = (showingId) =>
-  showingId ? "Reschedule showing" : "Schedule showing";
-
-function ChosenTime({ start, timeZone }) {
-  const atProperty = start && displayPropertyClock(start, timeZone);
+function SelectedTime({ slot, timeZone }) {
+  const isBookable = Boolean(slot) && !slot.errorReason;
   return (
     <Column gap="none" grow>
       <AppText variant="title" color="card">
-        {start ? displayDate(start) : "Choose a time"}
+        {isBookable ? displayDate(slot.start) : "Choose a time"}
       </AppText>
-      {Boolean(start) && (
+      {isBookable && (
         <AppText variant="caption" color="onInk">
-          {displayRange(rangeFrom(start))}
-        </AppText>
-      )}
-      {Boolean(atProperty) && (
-        <AppText variant="caption" color="onInk">
-          {atProperty}
+          {displayZonedRange(getSlotRange(slot.start), timeZone)}
         </AppText>
       )}
     </Column>
   );
 }
 
-function Schedule({
-  deal,
-  view,
-  windows,
-  taken,
-  booked,
-  showingId,
-  navigation,
-}) {
-  const now = useNow();
-  const booking = useBookShowing({ isRescheduling: Boolean(showingId) });
-  const [start, setStart] = useState(null);
-  const isOccupied = deal.occupancy === "occupied";
-  const heldShowings = booked.filter((showing) => isHeld(showing, now));
-  const dealShowings = heldShowings.filter(({ dealId }) => dealId === deal.id);
-  const rescheduled = dealShowings.find(({ id }) => id === showingId);
-  const atLimit = !showingId && dealShowings.length >= MAX_SHOWINGS_PER_DEAL;
-  const hasRead = hasReadReport(view, deal);
+function SlotErrorNotice({ slot: { errorReason, heldShowing }, dealId }) {
+  if (heldShowing?.dealId === dealId)
+    return <PinnedNotice tone="good" text="You have this time booked." />;
+  return (
+    <PinnedNotice
+      tone="caution"
+      text={
+        heldShowing
+          ? `You’re due at ${heldShowing.address} then. Choose another time.`
+          : getActionErrorMessage(errorReason)
+      }
+    />
+  );
+}
 
-  // While their own booking is on its way, the slot it takes isn't "taken".
-  const takenStarts = taken
-    .map((slot) => slot.start)
-    .filter((each) => !(booking.busy && each === start));
-  const slots = listOfferedSlots({
-    occupancy: deal.occupancy,
-    windows,
-    takenStarts,
-    now,
-  });
-  const tapped = slots.find((slot) => slot.start === start);
-  const chosen = tapped?.errorReason ? null : tapped;
-  const ownStarts = dealShowings
-    .map((showing) => showing.start)
-    .filter((ownStart) => takenStarts.includes(ownStart));
-  const isOwnSlot = ownStarts.includes(start);
-
-  // The listener reports the booking even when the reply to Confirm is lost.
-  const [submission, setSubmission] = useState(null);
-  const confirmedId =
-    submission?.showingId ??
-    dealShowings.find((showing) => showing.start === submission?.start)?.id;
-  useEffect(() => {
-    if (confirmedId) navigation.popTo("Showing", { showingId: confirmedId });
-  }, [navigation, confirmedId]);
-
-  function getWarning() {
-    if (!tapped || booking.busy || booking.error) return null;
-    if (isOwnSlot) return "You have this time booked.";
-    if (tapped.errorReason) return getActionErrorMessage(tapped.errorReason);
-    const clash = heldShowings.find((showing) =>
-      overlaps(showing, rangeFrom(start)),
-    );
+/** What has become of the showing that the buyer set out to reschedule. */
+function OriginalShowingNotice({ showing, now }) {
+  if (canChangeShowing(showing, now))
     return (
-      clash &&
-      `You’re due at ${clash.address} at ${displayClock(clash.start)} too.`
+      <Notice
+        icon="calendar-outline"
+        text={`You keep ${displayZonedMoment(showing.start, showing.timeZone)} until you confirm a new time.`}
+      />
     );
-  }
+  return (
+    <Notice
+      tone="caution"
+      title={
+        showing.status === "cancelled"
+          ? "Your showing was canceled"
+          : "Your showing has started, so it can’t move"
+      }
+      text={joinSentences(
+        showing.cancelReason,
+        "Choose a time to book another.",
+      )}
+    />
+  );
+}
 
-  function handleChoose(tappedStart) {
-    booking.clearError();
-    setStart(tappedStart);
-  }
+const NoSlots = ({ deal, now }) =>
+  isAfterClosing(deal, now) ? (
+    <EmptyState
+      icon="calendar-outline"
+      tone="caution"
+      title="The closing date has passed"
+      text="Showings can be booked again if the wholesaler extends their contract."
+    />
+  ) : (
+    <EmptyState
+      icon="calendar-outline"
+      title="No showing times yet"
+      text="We’re arranging access. Times for the next 14 days appear here as soon as they open."
+    />
+  );
 
-  async function handleConfirm() {
-    setSubmission({ start });
-    const result = await booking.run({
-      dealId: deal.id,
-      windowId: chosen.windowId,
-      start,
-      ...(showingId && { showingId }),
-    });
-    if (result.status === "succeeded") setSubmission({ start, ...result.data });
-  }
+function Schedule({ originalShowing, navigation, ...resources }) {
+  const { deal } = resources;
+  const now = useNow();
+  const isFocused = useIsFocused();
+  const movedShowing =
+    originalShowing && canChangeShowing(originalShowing, now)
+      ? originalShowing
+      : null;
+  const booking = useSlotBooking({ ...resources, movedShowing, now });
+  const { slots, selectedSlot, confirmedId } = booking;
+  const isOccupied = deal.occupancy === "occupied";
+
+  useEffect(() => {
+    if (confirmedId && isFocused)
+      navigation.popTo("Showing", { showingId: confirmedId });
+  }, [navigation, confirmedId, isFocused]);
 
   return (
     <Screen
       lead
-      title={getTitle(showingId)}
+      title={getTitle(movedShowing)}
       subtitle={deal.address}
       notice={
-        <PinnedNotice
-          tone={isOwnSlot ? "good" : "caution"}
-          text={getWarning()}
-        />
+        selectedSlot?.errorReason && (
+          <SlotErrorNotice slot={selectedSlot} dealId={deal.id} />
+        )
       }
       footer={
         slots.length > 0 && (
           <SendFooter
-            task={booking}
+            task={booking.task}
             label="Confirm"
             grow={false}
-            disabled={!chosen || atLimit || !hasRead}
-            onPress={handleConfirm}
+            disabled={!booking.canConfirm}
+            onPress={booking.confirm}
           >
-            <ChosenTime start={chosen?.start} timeZone={deal.timeZone} />
+            <SelectedTime slot={selectedSlot} timeZone={deal.timeZone} />
           </SendFooter>
         )
       }
@@ -167,13 +158,13 @@ function Schedule({
         title={
           isOccupied ? "Occupied: set times only" : "Vacant: pick any time"
         }
-        detail={`30 minutes · times are ${displayZone(now)}`}
+        detail={joinWithDots(
+          "30 minutes",
+          deal.closingDate && `until ${formatDay(deal.closingDate)}`,
+        )}
       >
-        {rescheduled && (
-          <Notice
-            icon="calendar-outline"
-            text={`You keep ${displayDate(rescheduled.start)} at ${displayClock(rescheduled.start)} until you confirm a new time.`}
-          />
+        {originalShowing && (
+          <OriginalShowingNotice showing={originalShowing} now={now} />
         )}
         {isOccupied && (
           <Notice
@@ -183,7 +174,7 @@ function Schedule({
           />
         )}
       </PlaceCard>
-      {!hasRead && (
+      {!booking.hasRead && (
         <Notice tone="caution" text={getActionErrorMessage("report_unread")}>
           <TextButton
             label="Open the latest report"
@@ -192,7 +183,7 @@ function Schedule({
           />
         </Notice>
       )}
-      {atLimit && !booking.busy && (
+      {booking.isAtLimit && (
         <Notice
           tone="caution"
           text={`${getActionErrorMessage("showing_limit")} The limit keeps times free for other buyers.`}
@@ -207,22 +198,18 @@ function Schedule({
       {slots.length > 0 ? (
         <>
           <SlotPicker
+            dealId={deal.id}
             slots={slots}
-            ownStarts={ownStarts}
-            chosenStart={start}
-            onChoose={handleChoose}
+            selectedStart={selectedSlot?.start}
+            onSelect={booking.selectStart}
           />
           <Notice
             icon="key-outline"
-            text="You’ll get the access instructions once you confirm. Cancel any time before the start."
+            text="You get the access instructions 24 hours before the start. You can cancel until it begins."
           />
         </>
       ) : (
-        <EmptyState
-          icon="calendar-outline"
-          title="No showing times yet"
-          text="We’re arranging access. Times for the next 14 days appear here as soon as they open."
-        />
+        <NoSlots deal={deal} now={now} />
       )}
     </Screen>
   );
@@ -230,17 +217,18 @@ function Schedule({
 
 function ScheduleScreen({ navigation, route }) {
   const { dealId, showingId } = route.params;
+  const originalShowing = useShowing(showingId);
   const queryResult = combineQueryResults({
     deal: useDeal(dealId),
-    view: allowMissingDocument(useReportView(dealId)),
-    ...useAvailability(dealId),
-    booked: useUpcomingShowings(),
+    reportView: allowMissingDocument(useReportView(dealId)),
+    windows: useBookableWindows(dealId),
+    takenSlots: useTakenSlots(dealId),
+    upcomingShowings: useUpcomingShowings(),
+    ...(showingId && { originalShowing }),
   });
   return (
     <ListingScreen queryResult={queryResult} title={getTitle(showingId)}>
-      {(loaded) => (
-        <Schedule {...loaded} showingId={showingId} navigation={navigation} />
-      )}
+      {(resources) => <Schedule {...resources} navigation={navigation} />}
     </ListingScreen>
   );
 }

@@ -1,10 +1,8 @@
 import { useState } from "react";
-import { canChangeShowing, isHeld } from "@gablemark/domain";
-import AppText from "../../components/common/AppText";
+import { canChangeShowing, isAfterClosing, isHeld } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Intro from "../../components/common/Intro";
 import ListRow from "../../components/common/ListRow";
-import Loaded from "../../components/common/Loaded";
 import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import RowGroup from "../../components/common/RowGroup";
@@ -15,106 +13,108 @@ import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import PinnedMap from "../../components/map/PinnedMap";
 import Photo from "../../components/media/Photo";
-import ConfirmSheet from "../../components/modals/ConfirmSheet";
+import OfferInvitation from "../../components/offers/OfferInvitation";
+import AccessSection from "../../components/showings/AccessSection";
+import {
+  AddToCalendarRow,
+  OutdatedEventNotice,
+} from "../../components/showings/CalendarEvent";
+import CancelShowingSheet from "../../components/showings/CancelShowingSheet";
 import { ShowingChip } from "../../components/showings/ShowingRow";
-import { useAdapters } from "../../context/AdaptersContext";
+import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
-import {
-  useAccessInstructions,
-  useCancelShowing,
-  useShowing,
-} from "../../hooks/useShowings";
-import { announce } from "../../utils/announce";
-import { buildCalendarFile } from "../../utils/calendarFile";
-import { displayPlace, joinWithDots } from "../../utils/deals";
+import { useShowing } from "../../hooks/useShowings";
+import { displayPlace } from "../../utils/deals";
+import { toTab } from "../../utils/destinations";
 import { directionsLink, openLink } from "../../utils/links";
-import {
-  displayDate,
-  displayPropertyClock,
-  displayRange,
-} from "../../utils/times";
+import { displayDate, displayZonedRange } from "../../utils/times";
 
-const NO_INSTRUCTIONS =
-  "We haven’t posted the access instructions yet. Check back here before you go.";
-
-function Showing({ showing, navigation }) {
-  const { id: showingId, dealId, start } = showing;
-  const { device } = useAdapters();
-  const now = useNow();
-  const held = isHeld(showing, now);
-  const access = useAccessInstructions(held ? showingId : null);
-  const cancel = useCancelShowing();
-  const [cancelling, setCancelling] = useState(false);
-
-  async function handleCancel() {
-    const { status } = await cancel.run({ showingId });
-    if (status === "succeeded") setCancelling(false);
-  }
-
-  const footer = canChangeShowing(showing, now) && (
+function ChangeFooter({ showing, navigation }) {
+  const { id: showingId, dealId } = showing;
+  const [isCanceling, setIsCanceling] = useState(false);
+  return (
     <Footer>
       <PillButton
         label="Cancel"
         spokenLabel="Cancel this showing"
         kind="onInk"
         grow
-        onPress={() => setCancelling(true)}
+        onPress={() => setIsCanceling(true)}
       />
       <PillButton
         label="Reschedule"
         grow
         onPress={() => navigation.push("Schedule", { dealId, showingId })}
       />
+      {isCanceling && (
+        <CancelShowingSheet
+          showing={showing}
+          onClose={() => setIsCanceling(false)}
+        />
+      )}
     </Footer>
   );
+}
+
+function RebookFooter({ dealId, now, navigation }) {
+  const { status, data: deal } = useDeal(dealId);
+  if (status === "loading") return null;
+  const isBookable = deal?.status === "live" && !isAfterClosing(deal, now);
+  return isBookable ? (
+    <Footer>
+      <PillButton
+        label="Book another time"
+        grow
+        onPress={() => navigation.push("Schedule", { dealId })}
+      />
+    </Footer>
+  ) : (
+    <Footer>
+      <PillButton
+        label="See other deals"
+        grow
+        onPress={() => navigation.navigate(...toTab("Feed"))}
+      />
+    </Footer>
+  );
+}
+
+function Showing({ showing, navigation }) {
+  const { dealId } = showing;
+  const now = useNow();
+  const isUpcoming = isHeld(showing, now);
+
+  function renderFooter() {
+    if (canChangeShowing(showing, now))
+      return <ChangeFooter showing={showing} navigation={navigation} />;
+    if (["cancelled", "no_show"].includes(showing.status))
+      return <RebookFooter dealId={dealId} now={now} navigation={navigation} />;
+    return null;
+  }
 
   return (
     <Screen
       lead
       title="Your showing"
       subtitle={showing.address}
-      footer={footer}
-      onRefresh={access.retry}
+      footer={renderFooter()}
     >
       <Card>
         <Row>
           <ShowingChip showing={showing} now={now} />
         </Row>
         <Intro
-          title={displayDate(start)}
-          color={held ? "action" : "ink"}
-          text={joinWithDots(
-            displayRange(showing),
-            displayPropertyClock(start, showing.timeZone),
-          )}
+          title={displayDate(showing.start)}
+          color={isUpcoming ? "action" : "ink"}
+          text={displayZonedRange(showing, showing.timeZone)}
         />
         <Notice tone="caution" text={showing.cancelReason} />
+        <OutdatedEventNotice showing={showing} now={now} />
       </Card>
-      {held && (
-        <Section title="Getting in">
-          <Loaded queryResult={access} rows={1}>
-            {({ instructions }) => (
-              <Card>
-                <AppText
-                  variant="input"
-                  color={instructions ? "ink" : "body"}
-                  selectable
-                >
-                  {instructions || NO_INSTRUCTIONS}
-                </AppText>
-                {showing.occupancy === "occupied" && (
-                  <Notice
-                    icon="people-outline"
-                    text="People live here. Please arrive on time and keep to your 30 minutes."
-                  />
-                )}
-              </Card>
-            )}
-          </Loaded>
-        </Section>
-      )}
+      {isUpcoming && <AccessSection showing={showing} now={now} />}
+      {showing.status === "completed" && <OfferInvitation dealId={dealId} />}
       <Section title="Where">
-        {held && (
+        {isUpcoming && (
           <Card flush>
             <PinnedMap place={showing} />
           </Card>
@@ -127,7 +127,7 @@ function Showing({ showing, navigation }) {
             subtitle={displayPlace(showing)}
             onPress={() => navigation.push("DealView", { dealId })}
           />
-          {held && (
+          {isUpcoming && (
             <ListRow
               role="link"
               icon="navigate-outline"
@@ -135,32 +135,9 @@ function Showing({ showing, navigation }) {
               onPress={() => openLink(directionsLink(showing))}
             />
           )}
-          {held && (
-            <ListRow
-              icon="calendar-outline"
-              title="Add to calendar"
-              onPress={() =>
-                device
-                  .shareFile(buildCalendarFile(showing, Date.now()))
-                  .catch(() =>
-                    announce("The calendar file couldn’t be shared."),
-                  )
-              }
-            />
-          )}
+          {isUpcoming && <AddToCalendarRow showing={showing} now={now} />}
         </RowGroup>
       </Section>
-      {cancelling && (
-        <ConfirmSheet
-          title="Cancel this showing?"
-          text="The time opens up for other buyers."
-          confirmLabel="Cancel showing"
-          keepLabel="Keep it"
-          task={cancel}
-          onConfirm={handleCancel}
-          onClose={() => setCancelling(false)}
-        />
-      )}
     </Screen>
   );
 }
@@ -169,7 +146,9 @@ function ShowingScreen({ navigation, route }) {
   const { showingId } = route.params;
   return (
     <LoadedScreen queryResult={useShowing(showingId)} title="Your showing">
-      {(showing) => <Showing showing={showing} navigation={navigation} />}
+      {(showing) => (
+        <Showing key={showing.id} showing={showing} navigation={navigation} />
+      )}
     </LoadedScreen>
   );
 }

@@ -1,10 +1,9 @@
-import { FormProvider, useController } from "react-hook-form";
-import { StyleSheet } from "react-native";
+import { useEffect, useEffectEvent } from "react";
+import { FormProvider, useController, useWatch } from "react-hook-form";
 import {
-  BOOKING_DAYS,
   findLatestSubmission,
-  formatCount,
-  plusDays,
+  getZonedDay,
+  SHOWING_HOURS,
   SLOT_MINUTES,
   TIMES_FORM_SCHEMAS,
 } from "@gablemark/domain";
@@ -12,61 +11,31 @@ import Notice from "../../components/common/Notice";
 import { toggled } from "../../components/common/PillGroup";
 import { Row } from "../../components/common/Stack";
 import FieldFrame from "../../components/fields/FieldFrame";
-import PickerField from "../../components/fields/PickerField";
+import TimeField from "../../components/fields/TimeField";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
-import DayTile from "../../components/showings/DayTile";
+import DaysField from "../../components/showings/DaysField";
 import Grid from "../../components/showings/Grid";
+import InvalidTimesNotice from "../../components/showings/InvalidTimesNotice";
 import PlaceCard from "../../components/showings/PlaceCard";
 import TimePill from "../../components/showings/TimePill";
-import { useAddTimes } from "../../hooks/useAvailability";
+import { useAddTimes, useBookableWindows } from "../../hooks/useAvailability";
 import useDealHistory from "../../hooks/useDealHistory";
 import useNow from "../../hooks/useNow";
 import useSchemaForm from "../../hooks/useSchemaForm";
-import useToday from "../../hooks/useToday";
-import theme from "../../styles/theme";
 import { announce } from "../../utils/announce";
-import { displayMinuteOfDay, displayZone } from "../../utils/times";
+import { displayMinuteOfDay, displayZoneOnDay } from "../../utils/times";
 
-const EARLIEST = 7 * 60;
-const LATEST = 21 * 60;
+const FIXED_SLOT_STARTS = Array.from(
+  { length: (SHOWING_HOURS.to - SHOWING_HOURS.from) / SLOT_MINUTES },
+  (_, index) => SHOWING_HOURS.from + index * SLOT_MINUTES,
+);
 
-const TIMES = Array.from(
-  { length: (LATEST - EARLIEST) / SLOT_MINUTES + 1 },
-  (_, count) => EARLIEST + count * SLOT_MINUTES,
-).map((value) => ({ value, label: displayMinuteOfDay(value) }));
-
-function DaysField() {
-  const today = useToday();
-  const { field, fieldState } = useController({ name: "days" });
-  const days = Array.from({ length: BOOKING_DAYS + 1 }, (_, count) =>
-    plusDays(today, count),
-  );
-  return (
-    <FieldFrame
-      label="Days"
-      hint={
-        field.value.length > 0
-          ? `${formatCount(field.value.length, "day")} chosen`
-          : "Choose as many as you like."
-      }
-      error={fieldState.error?.message}
-    >
-      <Grid columnCount={5} role="group" aria-label="Days">
-        {days.map((day) => (
-          <DayTile
-            key={day}
-            role="checkbox"
-            day={day}
-            style={styles.day}
-            selected={field.value.includes(day)}
-            onPress={() => field.onChange(toggled(field.value, day))}
-          />
-        ))}
-      </Grid>
-    </FieldFrame>
-  );
+/** "EST", or "EST, then EDT" when the clocks change within `days`. */
+function describeZones(days, timeZone) {
+  const zones = [...days].sort().map((day) => displayZoneOnDay(day, timeZone));
+  return [...new Set(zones)].join(", then ");
 }
 
 function FixedSlotsField() {
@@ -79,13 +48,13 @@ function FixedSlotsField() {
       error={fieldState.error?.message}
     >
       <Grid columnCount={3} role="group" aria-label={label}>
-        {TIMES.slice(0, -1).map((time) => (
+        {FIXED_SLOT_STARTS.map((start) => (
           <TimePill
-            key={time.value}
+            key={start}
             role="checkbox"
-            label={time.label}
-            selected={field.value.includes(time.value)}
-            onPress={() => field.onChange(toggled(field.value, time.value))}
+            label={displayMinuteOfDay(start)}
+            selected={field.value.includes(start)}
+            onPress={() => field.onChange(toggled(field.value, start))}
           />
         ))}
       </Grid>
@@ -100,15 +69,30 @@ function AddTimes({ deal, events, onDone }) {
     from: 9 * 60,
     to: 17 * 60,
   });
-  const add = useAddTimes();
-  const zone = displayZone(useNow(), deal.timeZone);
+  const addition = useAddTimes();
+  const [days, starts, from, to] = useWatch({
+    control: form.control,
+    name: ["days", "starts", "from", "to"],
+  });
+  const today = getZonedDay(deal.timeZone, useNow());
+  const openDays = (useBookableWindows(deal.id).data ?? []).map(({ start }) =>
+    getZonedDay(deal.timeZone, start),
+  );
   const { accessNote } = findLatestSubmission(events).content;
   const isOccupied = deal.occupancy === "occupied";
   // Repeated in the footer, because the invalid field may be scrolled out of view.
-  const [firstError] = Object.values(form.formState.errors);
+  const [firstFieldError] = Object.values(form.formState.errors);
+  const invalidDays = addition.error?.details?.invalidDays;
+  const validDays = days.filter((day) => !invalidDays?.includes(day));
+
+  const clearError = useEffectEvent(addition.clearError);
+  const valuesKey = JSON.stringify([days, starts, from, to]);
+  useEffect(() => {
+    clearError();
+  }, [valuesKey]);
 
   async function handleAdd(times) {
-    const { status } = await add.run({ dealId: deal.id, ...times });
+    const { status } = await addition.run({ dealId: deal.id, ...times });
     if (status !== "succeeded") return;
     announce("Those times are open.");
     onDone();
@@ -119,10 +103,24 @@ function AddTimes({ deal, events, onDone }) {
       lead
       title="Add times"
       subtitle={deal.address}
+      hasUnsavedChanges={form.formState.isDirty && !addition.busy}
+      notice={
+        invalidDays && (
+          <InvalidTimesNotice
+            error={addition.error}
+            timeZone={deal.timeZone}
+            onRemoveDays={
+              validDays.length > 0
+                ? () => form.setValue("days", validDays)
+                : null
+            }
+          />
+        )
+      }
       footer={
         <SendFooter
-          task={add}
-          caption={firstError?.message}
+          task={invalidDays ? { ...addition, error: null } : addition}
+          caption={firstFieldError?.message}
           label="Open these times"
           onPress={form.handleSubmit(handleAdd)}
         />
@@ -131,7 +129,7 @@ function AddTimes({ deal, events, onDone }) {
       <PlaceCard
         coverKey={deal.photoKeys[0]}
         title={isOccupied ? "Publish fixed slots" : "Set showing hours"}
-        detail={`Use the property’s time (${zone}).`}
+        detail={`Use the property’s time (${describeZones(days.length > 0 ? days : [today], deal.timeZone)}).`}
       >
         {Boolean(accessNote) && (
           <Notice
@@ -142,21 +140,21 @@ function AddTimes({ deal, events, onDone }) {
         )}
       </PlaceCard>
       <FormProvider {...form}>
-        <DaysField />
+        <DaysField deal={deal} today={today} openDays={openDays} />
         {isOccupied ? (
           <FixedSlotsField />
         ) : (
           <Row gap="md" align="flex-start">
-            <PickerField
+            <TimeField
               name="from"
               label="From"
-              options={TIMES.slice(0, -1)}
+              minuteInterval={SLOT_MINUTES}
               grow
             />
-            <PickerField
+            <TimeField
               name="to"
               label="Until"
-              options={TIMES.slice(1)}
+              minuteInterval={SLOT_MINUTES}
               grow
             />
           </Row>
@@ -167,24 +165,19 @@ function AddTimes({ deal, events, onDone }) {
 }
 
 function AddTimesScreen({ navigation, route }) {
+  const { dealId } = route.params;
+
+  function handleDone() {
+    if (navigation.isFocused()) navigation.popTo("DealCalendar", { dealId });
+  }
+
   return (
-    <LoadedScreen
-      queryResult={useDealHistory(route.params.dealId)}
-      title="Add times"
-    >
+    <LoadedScreen queryResult={useDealHistory(dealId)} title="Add times">
       {({ deal, events }) => (
-        <AddTimes
-          deal={deal}
-          events={events}
-          onDone={() => navigation.popTo("DealCalendar", { dealId: deal.id })}
-        />
+        <AddTimes deal={deal} events={events} onDone={handleDone} />
       )}
     </LoadedScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  day: { minWidth: theme.size.target },
-});
 
 export default AddTimesScreen;

@@ -1,19 +1,14 @@
-import { useState } from "react";
-import { accessSchema } from "@gablemark/domain";
-import ListRow from "../../components/common/ListRow";
+import { isAfterClosing } from "@gablemark/domain";
 import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
-import RowGroup from "../../components/common/RowGroup";
-import TextField from "../../components/fields/TextField";
 import LoadedScreen from "../../components/layout/LoadedScreen";
-import FormSheet from "../../components/modals/FormSheet";
+import AccessEditor from "../../components/showings/AccessEditor";
 import AgendaScreen from "../../components/showings/AgendaScreen";
 import OpenTimes from "../../components/showings/OpenTimes";
 import PlaceCard from "../../components/showings/PlaceCard";
-import { useAvailability } from "../../hooks/useAvailability";
 import { useDeal } from "../../hooks/useDeal";
+import useNow from "../../hooks/useNow";
 import { useReview } from "../../hooks/useReview";
-import { useSaveAccessInstructions } from "../../hooks/useShowings";
 import { combineQueryResults } from "../../utils/queryResults";
 
 const ARRANGEMENTS = {
@@ -27,45 +22,32 @@ const ARRANGEMENTS = {
   },
 };
 
-function AccessInstructions({
-  review: { id: dealId, accessInstructions: instructions },
-}) {
-  const save = useSaveAccessInstructions();
-  const [editing, setEditing] = useState(false);
+function explainUnbookable(deal, now) {
+  if (deal.status !== "live")
+    return "This deal isn’t live, so nobody can book it.";
+  if (isAfterClosing(deal, now))
+    return "The closing date has passed. Nobody can book until the wholesaler extends it.";
+  return null;
+}
+
+function DealCalendar({ deal, review, onAddTimes }) {
+  const unbookableReason = explainUnbookable(deal, useNow());
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon="key-outline"
-          iconColor={instructions ? "action" : "caution"}
-          title="Access instructions"
-          subtitle={
-            instructions || "None yet. Booked buyers need them to get in."
-          }
-          onPress={() => setEditing(true)}
-        />
-      </RowGroup>
-      {editing && (
-        <FormSheet
-          title="Access instructions"
-          schema={accessSchema}
-          values={{ instructions }}
-          submitLabel="Save"
-          task={save}
-          onSubmit={(access) => save.run({ dealId, ...access })}
-          onClose={() => setEditing(false)}
-        >
-          <TextField
-            name="instructions"
-            label="How to get in"
-            hint="A buyer can read these only while they hold a booking. They never go out by email."
-            multiline
-            tall
-            autoFocus
-          />
-        </FormSheet>
-      )}
-    </>
+    <AgendaScreen
+      dealId={deal.id}
+      title="Showing Calendar"
+      subtitle={deal.address}
+    >
+      <PlaceCard coverKey={deal.photoKeys[0]} {...ARRANGEMENTS[deal.occupancy]}>
+        {unbookableReason ? (
+          <Notice tone="caution" text={unbookableReason} />
+        ) : (
+          <PillButton label="Add times" icon="add" onPress={onAddTimes} />
+        )}
+      </PlaceCard>
+      <AccessEditor review={review} />
+      {!unbookableReason && <OpenTimes deal={deal} />}
+    </AgendaScreen>
   );
 }
 
@@ -74,43 +56,15 @@ function DealCalendarScreen({ navigation, route }) {
   const queryResult = combineQueryResults({
     deal: useDeal(dealId),
     review: useReview(dealId),
-    ...useAvailability(dealId),
   });
-
   return (
     <LoadedScreen queryResult={queryResult} title="Showing Calendar">
-      {({ deal, review, windows, taken }) => (
-        <AgendaScreen
-          dealId={dealId}
-          title="Showing Calendar"
-          subtitle={deal.address}
-        >
-          <PlaceCard
-            coverKey={deal.photoKeys[0]}
-            {...ARRANGEMENTS[deal.occupancy]}
-          >
-            {deal.status === "live" ? (
-              <PillButton
-                label="Add times"
-                icon="add"
-                onPress={() => navigation.navigate("AddTimes", { dealId })}
-              />
-            ) : (
-              <Notice
-                tone="caution"
-                text="This deal isn’t live, so nobody can book it."
-              />
-            )}
-          </PlaceCard>
-          <AccessInstructions review={review} />
-          {deal.status === "live" && (
-            <OpenTimes
-              windows={windows}
-              taken={taken}
-              timeZone={deal.timeZone}
-            />
-          )}
-        </AgendaScreen>
+      {({ deal, review }) => (
+        <DealCalendar
+          deal={deal}
+          review={review}
+          onAddTimes={() => navigation.navigate("AddTimes", { dealId })}
+        />
       )}
     </LoadedScreen>
   );

@@ -34,7 +34,8 @@ test("a deal without times is called out until fixed slots are published for it"
     content: { occupancy: "occupied" },
   });
   const page = await openApp({ email: reviewer.email, path: "/calendar" });
-  await tapControl(page, /No times yet/);
+  await tapControl(page, /1 deal needs times/);
+  await tapControl(page, /418 Alder Street/);
   await tapControl(page, "Add times");
   await tapDay(page, 4);
   await tapDay(page, 5);
@@ -62,9 +63,11 @@ test("an overlapping window is refused and the form keeps its other days", async
   await tapDay(page, 3);
   await tapDay(page, 4);
   await tapControl(page, "Open these times");
-  await expect(getText(page, "Those times overlap")).toBeVisible();
+  await expect(
+    getText(page, "It overlaps what is already open: 10:00 AM to 2:00 PM"),
+  ).toBeVisible();
 
-  await tapDay(page, 3);
+  await tapControl(page, "Leave out that day");
   await tapControl(page, "Open these times");
   await expect(getText(page, "9:00 AM to 5:00 PM")).toHaveCount(1);
 });
@@ -103,8 +106,11 @@ test("removing a booked window warns first, then cancels with notice", async ({
 
   await expect(getText(page, "No showings booked")).toBeVisible();
   expect(
-    await listDocuments(server, "notifications", { kind: "showing_cancelled" }),
-  ).toMatchObject([{ userId: buyer.uid }]);
+    await listDocuments(server, "notifications", {
+      kind: "showing_cancelled",
+      userId: buyer.uid,
+    }),
+  ).toHaveLength(1);
 });
 
 test("a reviewer sees the buyer’s contact links and cancels with a reason", async ({
@@ -154,6 +160,7 @@ test("started showings are marked completed or no-show", async ({
   await tapControl(page, "Mark completed");
   await tapControl(page, new RegExp(absentBuyer.name));
   await tapControl(page, "Mark no-show");
+  await tapControl(page, "They didn’t come");
   await tapControl(page, "History", "radio");
 
   await expect(getByTestId(page, "showing-row")).toHaveText([

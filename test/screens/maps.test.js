@@ -107,6 +107,15 @@ describe.each([
     expect([north > south, east > west]).toEqual([true, true]);
   });
 
+  test("reports wider bounds when it grows", () => {
+    const map = showMap(Map);
+    const { north } = map.lastRegion().bounds;
+    fireEvent(screen.getByLabelText(LABEL), "layout", {
+      nativeEvent: { layout: { width: 360, height: 660 } },
+    });
+    expect(map.lastRegion().bounds.north).toBeGreaterThan(north);
+  });
+
   test("draws pins as named buttons and reports the one pressed", () => {
     const map = showMap(Map);
     expect(
@@ -137,6 +146,26 @@ describe("MapboxMap", () => {
         gestures: { isGestureActive: false },
       }),
     );
+
+  const { updateCameraStop } = NativeModules.RNMBXCameraModule;
+  const listNativeStops = () =>
+    updateCameraStop.mock.calls.map(([, stop]) => stop);
+
+  beforeEach(() => updateCameraStop.mockClear());
+
+  test("repeats a move to the same region after a pan", async () => {
+    const map = showMap(MapboxMap);
+    await map.update({ region: { ...INDIANAPOLIS, moveId: 1 } });
+    idleAt([-82.5, 40], 9);
+    await map.update({ region: { ...INDIANAPOLIS, moveId: 2 } });
+    const [firstStop] = listNativeStops();
+    expect(listNativeStops()).toEqual([firstStop, firstStop]);
+  });
+
+  test("draws in a texture view, which Android can clip and cover", () => {
+    showMap(MapboxMap);
+    expect(propsOf(MapView).surfaceView).toBe(false);
+  });
 
   test("takes its token, turns telemetry off and keeps the attribution", async () => {
     await configureMapbox("pk.example");
@@ -191,9 +220,10 @@ describe("MapboxMap", () => {
   test("moves only when the region's values change, and not as the user", async () => {
     const map = showMap(MapboxMap);
     await map.update({ region: { ...COLUMBUS } });
-    expect(propsOf(Camera).centerCoordinate).toBeUndefined();
+    expect(listNativeStops()).toEqual([]);
     await map.update({ region: INDIANAPOLIS });
-    idleAt(propsOf(Camera).centerCoordinate, propsOf(Camera).zoomLevel);
+    const [{ centerCoordinate, zoom }] = listNativeStops();
+    idleAt(JSON.parse(centerCoordinate).geometry.coordinates, zoom);
     expect(map.lastRegion()).toMatchObject({
       ...near(INDIANAPOLIS),
       byUser: false,

@@ -3,11 +3,13 @@ import { suspendUser } from "../../../functions/accounts/closing.js";
 import { followUpDealEvent } from "../../../functions/deals/followUp.js";
 import {
   acceptDeal,
+  buildReport,
   createApprovedBuyer,
   createLiveDeal,
   DEAL_POSITION,
   getDeal,
   getOwner,
+  getReviewer,
   offsetPosition,
   saveSearch,
 } from "../../support/server/index.js";
@@ -157,17 +159,78 @@ test("moving the closing date alerts nobody", async () => {
   expect(await listAlerted()).toEqual([]);
 });
 
-test("a deal that goes live a second time alerts again", async () => {
-  await saveSearch(server, buyer);
-  await runTrigger();
-  await server.callAction(getOwner(deal), "deals.revise", {
-    dealId: deal.id,
-    askingPrice: 120_000,
-    occupancy: "vacant",
+test.each([
+  [
+    { askingPrice: 120_000 },
+    "Price drop on a matching deal",
+    "$120,000, down from $135,000,",
+  ],
+  [
+    { askingPrice: 140_000 },
+    "Price increase on a matching deal",
+    "$140,000, up from $135,000,",
+  ],
+  [
+    { occupancy: "occupied" },
+    "A matching deal is back on the market",
+    "$135,000, with",
+  ],
+])(
+  "a deal that goes live again with %j is not announced as new",
+  async (changes, title, priceText) => {
+    await saveSearch(server, buyer);
+    const { id: dealId, askingPrice, occupancy } = deal;
+    await server.callAction(getOwner(deal), "deals.revise", {
+      dealId,
+      askingPrice,
+      occupancy,
+      ...changes,
+    });
+    await acceptDeal(server, await getDeal(server, deal));
+
+    await runTrigger(await getLastEvent(server, deal));
+
+    expect(await listNotifications(server, "new_match")).toMatchObject([
+      { title, body: expect.stringContaining(priceText) },
+    ]);
+  },
+);
+
+describe("a correction that raises the spread from $26,000 to $41,000", () => {
+  async function correctReport(assessedArv = 220_000) {
+    const { reportVersion } = await getDeal(server, deal);
+    await server.callAction(getReviewer(deal), "reviews.correctReport", {
+      dealId: deal.id,
+      reportVersion,
+      report: buildReport({ assessedArv }),
+    });
+    await runTrigger(await getLastEvent(server, deal));
+  }
+
+  test("alerts a search that it newly matches", async () => {
+    await saveSearch(server, buyer, { minSpread: 40_000 });
+
+    await correctReport();
+
+    expect(await listNotifications(server, "new_match")).toMatchObject([
+      { userId: buyer.uid, body: expect.stringContaining("$41,000") },
+    ]);
   });
-  await acceptDeal(server, await getDeal(server, deal));
 
-  await runTrigger(await getLastEvent(server, deal));
+  test("doesn't alert a search that matched already", async () => {
+    await saveSearch(server, buyer, { minSpread: 20_000 });
 
-  expect(await listAlerted()).toEqual([buyer.uid, buyer.uid]);
+    await correctReport();
+
+    expect(await listAlerted()).toEqual([]);
+  });
+
+  test("alerts once although it is undone and repeated", async () => {
+    await saveSearch(server, buyer, { minSpread: 40_000 });
+
+    for (const assessedArv of [220_000, 205_000, 220_000])
+      await correctReport(assessedArv);
+
+    expect(await listAlerted()).toEqual([buyer.uid]);
+  });
 });

@@ -57,6 +57,7 @@ describe("access instructions", () => {
 
     expect(await readInstructions()).toEqual({
       instructions: INSTRUCTIONS,
+      accessRevision: 0,
       fetchedAt: server.now,
     });
   });

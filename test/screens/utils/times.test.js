@@ -2,13 +2,16 @@ import { DAY, HOUR, MINUTE, SLOT } from "@gablemark/domain";
 import {
   displayAgo,
   displayMinuteOfDay,
-  displayPropertyClock,
-  displayRange,
+  displayNotificationBody,
   displayRelativeDate,
   displayZone,
+  displayZonedMoment,
+  displayZonedRange,
+  displayZoneOnDay,
 } from "../../../utils/times";
 
 // Times are built in the machine's zone, so the tests hold in any zone.
+const { timeZone: DEVICE_ZONE } = Intl.DateTimeFormat().resolvedOptions();
 const toLocalTime = (text) => new Date(text).getTime();
 
 test.each([
@@ -17,7 +20,9 @@ test.each([
   ["2027-01-09T23:30", "11:30 PM to 12:00 AM"],
 ])("a slot at %s reads %s", (text, expected) => {
   const start = toLocalTime(text);
-  expect(displayRange({ start, end: start + SLOT })).toBe(expected);
+  expect(displayZonedRange({ start, end: start + SLOT }, DEVICE_ZONE)).toBe(
+    `${expected} ${displayZone(start)}`,
+  );
 });
 
 test.each([
@@ -56,15 +61,22 @@ test.each([
   expect(displayZone(Date.parse(day), timeZone)).toBe(expected);
 });
 
-test("the property's clock is omitted in the device's own zone", () => {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  expect(
-    displayPropertyClock(toLocalTime("2027-01-09T10:00"), timeZone),
-  ).toBeNull();
+test.each([
+  ["2027-03-13", "EST"],
+  ["2027-03-14", "EDT"],
+])("showings on %s in New York are in %s", (day, expected) => {
+  expect(displayZoneOnDay(day, "America/New_York")).toBe(expected);
 });
 
 test("the property's clock names its weekday when that differs from the device's", () => {
   expect(
-    displayPropertyClock(toLocalTime("2027-01-09T00:00"), "Pacific/Pago_Pago"),
-  ).toMatch(/^Fri \d+:\d\d [AP]M \S+ at the property$/);
+    displayZonedMoment(toLocalTime("2027-01-09T00:00"), "Pacific/Pago_Pago"),
+  ).toMatch(
+    /^Sat, Jan 9, 12:00 AM \S+ \(Fri \d+:\d\d [AP]M \S+ at the property\)$/,
+  );
+});
+
+test("a notification from format 1 shows its stored body", () => {
+  const body = "418 Alder Street, Thu, Jan 14, 10:00 AM EST.";
+  expect(displayNotificationBody({ kind: "showing_booked", body })).toBe(body);
 });

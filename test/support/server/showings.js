@@ -1,8 +1,5 @@
-import { plusDays, SLOT_MINUTES } from "@gablemark/domain";
-import {
-  getZonedDay,
-  getZonedInstant,
-} from "../../../functions/lib/propertyTime.js";
+import { getZonedDay, plusDays, SLOT_MINUTES } from "@gablemark/domain";
+import { getZonedInstant } from "../../../functions/lib/propertyTime.js";
 import { getReviewer } from "./deals.js";
 import { getDocument, listDocuments } from "./documents.js";
 

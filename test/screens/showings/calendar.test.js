@@ -1,0 +1,97 @@
+import { renderWithShowing } from "./support";
+import { screen } from "@testing-library/react-native";
+import { overlaps } from "@gablemark/domain";
+import { getTopLayer, renderApp, tapControl } from "../../support/app";
+import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { listDocuments } from "../../support/server/documents.js";
+
+const CALENDAR = { user: "Renee", path: "calendar" };
+const DEAL_CALENDAR = { user: "Renee", path: `calendar/${DEAL_IDS.live}` };
+const ADD_TIMES = { user: "Renee", path: `calendar/${DEAL_IDS.live}/add` };
+
+describe("a no-show", () => {
+  test("isn't recorded by one tap", async () => {
+    const { getCallInputs } = await renderApp(CALENDAR);
+    await tapControl(/Grant Holloway/);
+    await tapControl("Mark no-show");
+
+    expect(screen.getByText("Mark Grant Holloway as a no-show?")).toBeVisible();
+    expect(getCallInputs("showings.recordOutcome")).toEqual([]);
+  });
+
+  test("can be corrected from the history", async () => {
+    await renderApp(CALENDAR);
+    await tapControl(/Grant Holloway/);
+    await tapControl("Mark no-show");
+    await tapControl("They didn’t come");
+    await tapControl("History", "radio");
+    await tapControl(/No-show/);
+    await tapControl("Change to completed");
+
+    expect(screen.getByTestId("showing-row")).toHaveTextContent(/Completed/);
+  });
+});
+
+test("each booking of a house without access instructions is flagged", async () => {
+  const { setInstructions } = await renderWithShowing(CALENDAR);
+  expect(screen.queryByText("No access instructions yet")).toBeNull();
+
+  await setInstructions("");
+  expect(screen.getAllByText("No access instructions yet")).toHaveLength(3);
+});
+
+test("a buyer who read the instructions stays listed after a cancellation", async () => {
+  const { callOff } = await renderWithShowing(DEAL_CALENDAR);
+  await callOff();
+  await tapControl(/Read by 1 buyer/);
+
+  expect(getTopLayer().getByText(/^Jordan/)).toBeVisible();
+  expect(getTopLayer().getByText("Canceled")).toBeVisible();
+});
+
+test("a time that was called off can be closed from the history", async () => {
+  const app = await renderWithShowing(CALENDAR);
+  await app.callOff();
+  await tapControl("History", "radio");
+  await tapControl(/Jordan/);
+  await tapControl("Close this time");
+
+  const windows = await listDocuments(app, "availabilityWindows", {
+    dealId: DEAL_IDS.live,
+  });
+  expect(windows.filter((window) => overlaps(window, app.showing))).toEqual([]);
+});
+
+describe("Every day until closing, over days that have times already,", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp(ADD_TIMES);
+    await tapControl("Every day until closing", "checkbox");
+    await tapControl("Open these times");
+  });
+
+  test("names the first time at fault and the open time that it overlaps", () => {
+    expect(
+      screen.getByText("Wed, Mar 3, 9:00 AM to 5:00 PM EST"),
+    ).toBeVisible();
+    expect(
+      screen.getByText(/^It overlaps what is already open: \d/),
+    ).toBeVisible();
+  });
+
+  test("opens the other days after leaving those out", async () => {
+    await tapControl("Leave out the 6 days that don’t fit");
+    await tapControl("Open these times");
+
+    const { closingDate } = app.db.documents.get(`deals/${DEAL_IDS.live}`);
+    expect(app.getCallInputs("showings.addTimes")[1].days.at(-1)).toBe(
+      closingDate,
+    );
+    expect(screen.getByText("Open times")).toBeVisible();
+  });
+
+  test("names both zones when the clocks change in between", () => {
+    expect(screen.getByText(/\(EST, then EDT\)/)).toBeVisible();
+  });
+});

@@ -1,0 +1,54 @@
+import { act } from "@testing-library/react-native";
+import { renderApp, waitUntilSettled } from "../../support/app";
+import { runNamedAction } from "../../../functions/actions.js";
+import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { listDocuments } from "../../support/server/documents.js";
+
+/** renderApp, plus Jordan's `showing`, which is tomorrow at 9:30 AM EST, and ways to change it from another device. */
+export async function renderWithShowing(options) {
+  const app = await renderApp(options);
+  const dealId = DEAL_IDS.live;
+  const [showing] = await listDocuments(app, "showings", {
+    dealId,
+    buyerId: "jordan",
+  });
+
+  async function callAs(uid, name, input) {
+    await act(() =>
+      runNamedAction({ db: app.db, now: Date.now() }, name, { uid, input }),
+    );
+    await waitUntilSettled();
+  }
+
+  async function buildSlotInput(start) {
+    const windows = await listDocuments(app, "availabilityWindows", { dealId });
+    const { id } = windows.find(
+      (window) => window.start <= start && start < window.end,
+    );
+    return { dealId, windowId: id, start };
+  }
+
+  return {
+    ...app,
+    showing,
+    callAs,
+    buildSlotInput,
+    getStatus: () => app.db.documents.get(`showings/${showing.id}`).status,
+    callOff: () =>
+      callAs(showing.reviewerId, "showings.callOff", {
+        showingId: showing.id,
+        explanation: "The street is closed.",
+      }),
+    /** To 10:00 AM EST. */
+    reschedule: async () =>
+      callAs("jordan", "showings.reschedule", {
+        showingId: showing.id,
+        ...(await buildSlotInput(showing.end)),
+      }),
+    setInstructions: (instructions) =>
+      callAs(showing.reviewerId, "showings.setAccess", {
+        dealId,
+        instructions,
+      }),
+  };
+}
