@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import ErrorBoundary from "./components/layout/ErrorBoundary";
 import Toasts from "./components/layout/Toasts";
+import StoredAccessCleanup from "./components/showings/StoredAccessCleanup";
 import { AdaptersProvider } from "./context/AdaptersContext";
 import { ConnectivityProvider } from "./context/ConnectivityContext";
 import { PushProvider } from "./context/PushContext";
@@ -35,6 +36,7 @@ function App({ adapters, missingSettings = [] }) {
                 <SessionProvider>
                   <PushProvider>
                     <RootNavigator />
+                    <StoredAccessCleanup />
                   </PushProvider>
                 </SessionProvider>
               </ConnectivityProvider>

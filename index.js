@@ -10,6 +10,7 @@ import App from "./App";
 import SystemDateTimePicker from "./components/fields/SystemDateTimePicker";
 import MapboxMap, { configureMapbox } from "./components/map/MapboxMap";
 import { createBackend } from "./services/BackendService";
+import calendar from "./services/CalendarService";
 import { watchConnectivity } from "./services/ConnectivityService";
 import device from "./services/DeviceService";
 import {
@@ -18,6 +19,7 @@ import {
 } from "./services/ErrorReportService";
 import sharePdf from "./services/PdfService";
 import flattenImage from "./services/flattenImage";
+import secureStore from "./services/SecureStoreService";
 
 // Expo inlines a setting only where its name is written out in full.
 const settings = {
@@ -60,6 +62,8 @@ function createAdapters() {
     MapView: MapboxMap,
     sharePdf,
     device: { ...device, flattenImage },
+    calendar,
+    secureStore,
     watchConnectivity,
     links: {
       supportEmail: settings.SUPPORT_EMAIL,

@@ -56,6 +56,15 @@ export function createUserStorage(uid) {
   /** Returns [name, size] entries, newest first. */
   const readCacheIndex = async () => (await read(CACHE_INDEX)) ?? [];
 
+  /** The values of the entries whose name passes `isIncluded`. */
+  async function readCacheValues(isIncluded) {
+    const names = (await readCacheIndex()).map(([name]) => name);
+    const pairs = await AsyncStorage.multiGet(
+      names.filter(isIncluded).map((name) => toKey(`copy/${name}`)),
+    );
+    return pairs.map(([, text]) => JSON.parse(text));
+  }
+
   /** Evicts the oldest entries beyond the budget. A `value` larger than the budget is not stored. */
   async function writeCacheEntry(name, value) {
     const size = JSON.stringify(value).length;
@@ -101,6 +110,7 @@ export function createUserStorage(uid) {
       return pairs.map(([, text]) => JSON.parse(text));
     },
     readCache: (name) => enqueue(() => read(`copy/${name}`)),
+    readCacheValues: (isIncluded) => enqueue(() => readCacheValues(isIncluded)),
     writeCache: (name, value) => enqueue(() => writeCacheEntry(name, value)),
     clearCache: (prefix = "") => enqueue(() => removeCacheEntries(prefix)),
     async erase() {

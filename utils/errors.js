@@ -54,11 +54,12 @@ const CLIENT_ERROR_MESSAGES = {
   unexpected: "Something went wrong. Try again.",
 };
 
-/** Returns { reason, message } for display. An error's own message is never shown. */
+/** Returns { reason, message, details } for display. An error's own message is never shown. */
 export function describeError(error) {
   const reason = getErrorReason(error);
   return {
     reason,
     message: CLIENT_ERROR_MESSAGES[reason] ?? getActionErrorMessage(reason),
+    details: error?.details,
   };
 }

@@ -1,5 +1,5 @@
 import { joinSentences } from "@gablemark/domain";
-import { displayAgo } from "../../utils/times";
+import { displayAgo, displayNotificationBody } from "../../utils/times";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ListRow from "../common/ListRow";
@@ -17,17 +17,17 @@ const LOOKS = {
   offer_updated: { icon: "pricetag" },
   new_match: { icon: "home" },
   showing_booked: { icon: "calendar" },
+  showing_moved: { icon: "calendar", iconColor: "caution" },
+  access_changed: { icon: "key" },
   showing_cancelled: { icon: "close-circle", iconColor: "danger" },
   showing_reminder: { icon: "alarm" },
   qualification_decided: { icon: "shield-checkmark" },
   review_due: { icon: "time", iconColor: "caution" },
 };
 
-function InboxRow({
-  notification: { kind, title, body, excerpt, sentAt, read },
-  now,
-  onPress,
-}) {
+function InboxRow({ notification, now, onPress }) {
+  const { kind, title, excerpt, sentAt, read } = notification;
+  const body = displayNotificationBody(notification);
   return (
     <ListRow
       icon="notifications"
@@ -37,7 +37,9 @@ function InboxRow({
       titleColor={read ? "body" : "ink"}
       onPress={onPress}
     >
-      <AppText numberOfLines={4}>{joinSentences(body, excerpt)}</AppText>
+      <AppText numberOfLines={notification.showingChange ? undefined : 4}>
+        {joinSentences(body, excerpt)}
+      </AppText>
       <Row>
         {!read && <Chip label="New" tone="caution" />}
         <AppText variant="caption">{displayAgo(sentAt, now)}</AppText>

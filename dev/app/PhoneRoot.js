@@ -4,9 +4,11 @@ import Constants from "expo-constants";
 import { getReactNativePersistence } from "firebase/auth";
 import App from "../../App";
 import SystemDateTimePicker from "../../components/fields/SystemDateTimePicker";
+import calendar from "../../services/CalendarService";
 import { watchConnectivity } from "../../services/ConnectivityService";
 import device from "../../services/DeviceService";
 import sharePdf from "../../services/PdfService";
+import secureStore from "../../services/SecureStoreService";
 import { DEV_STACK } from "../stacks";
 import { connect } from "./connect";
 import PanelDrawer from "./panel/PanelDrawer";
@@ -28,6 +30,8 @@ const adapters = {
   sharePdf,
   // Expo Go lacks the native module that puts a transparent image on white.
   device: { ...device, flattenImage: async (uri) => uri },
+  calendar,
+  secureStore,
   watchConnectivity,
 };
 

@@ -9,7 +9,7 @@ import ApplicationFacts from "../../components/qualification/ApplicationFacts";
 import ApplicationForm from "../../components/qualification/ApplicationForm";
 import { useSession } from "../../context/SessionContext";
 import { useDraftLoading } from "../../hooks/useDraft";
-import { useClearDealCache } from "../../hooks/useFeed";
+import { useClearDealCache } from "../../hooks/useStoredDeals";
 import { useOwnQualification } from "../../hooks/useQualification";
 import {
   allowMissingDocument,

@@ -18,6 +18,7 @@ import UnsentEdits from "../../components/deals/UnsentEdits";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
+import BookedTimes from "../../components/showings/BookedTimes";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import useDealHistory from "../../hooks/useDealHistory";
 import useWorkingCopy from "../../hooks/useWorkingCopy";
@@ -98,6 +99,7 @@ function StandingDeal({ deal, events }) {
         content={findLatestSubmission(events).content}
         activity={activity.data}
       />
+      {deal.status === "live" && <BookedTimes deal={deal} />}
     </Detail>
   );
 }

@@ -44,12 +44,15 @@ test("the app gets every adapter, aimed at the computer that served it", () => {
   expect(Object.keys(adapters).sort()).toEqual([
     "MapView",
     "appVersion",
+    "calendar",
     "device",
     "errorReporter",
     "firebase",
     "links",
     "mediaStore",
     "pushSender",
+    "secureStore",
+    "sharePdf",
     "watchConnectivity",
   ]);
   expect(adapters.firebase.auth.emulatorConfig).toMatchObject({

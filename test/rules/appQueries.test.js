@@ -52,6 +52,7 @@ const buildSharedQueries = (uid) => [
 const QUERIES = {
   wholesaler: [
     ...buildSharedQueries("wholesaler"),
+    ["buildTakenSlotsQuery", "live", NOW],
     ["buildDealQuery", "live"],
     ["buildTimelineQuery", "live"],
     ["buildOwnDealsQuery", "wholesaler"],
@@ -77,7 +78,7 @@ const QUERIES = {
     ["buildReportQuery", "live"],
     ["buildValuationQuery", "live"],
     ["buildReportViewQuery", "live", "buyer"],
-    ["buildWindowsQuery", "live", NOW],
+    ["buildBookableWindowsQuery", "live", NOW],
     ["buildTakenSlotsQuery", "live", NOW],
     ["buildShowingQuery", "1"],
     ["buildOwnShowingsQuery", "buyer"],
@@ -115,6 +116,8 @@ const QUERIES = {
     ["buildBookedShowingsQuery", "live"],
     ["buildClosedShowingsQuery"],
     ["buildClosedShowingsQuery", "live"],
+    ["buildAccessReadsQuery", "live"],
+    ["buildBookableWindowsQuery", "live", NOW],
     ["buildDealsWithoutTimesQuery", NOW],
   ],
 };

@@ -3,12 +3,14 @@ import {
   signInWithCustomToken,
 } from "firebase/auth";
 import { connect } from "../connect";
+import { createBrowserCalendar } from "../standIns/browserCalendar";
 import { createConnectivityWatcher } from "../standIns/browserConnectivity";
 import BrowserDateTimePicker from "../standIns/BrowserDateTimePicker";
 import { createBrowserDevice } from "../standIns/browserDevice";
 import { createBrowserMediaStore } from "../standIns/browserMediaStore";
 import { printInBrowser } from "../standIns/browserPdf";
 import { createBrowserPushSender } from "../standIns/browserPushSender";
+import { browserSecureStore } from "../standIns/browserSecureStore";
 import { showBanner } from "./Banner";
 import { rememberSignIns, restoreLastSignIn } from "./lastSignIn";
 
@@ -39,6 +41,11 @@ export async function startTab(stack) {
     ...sharedAdapters,
     DateTimePicker: BrowserDateTimePicker,
     watchConnectivity: createConnectivityWatcher(origin),
+    secureStore: browserSecureStore,
+    calendar: createBrowserCalendar({
+      showEvent: (texts) =>
+        showBanner({ testID: "calendar-banner", icon: "calendar", ...texts }),
+    }),
     mediaStore: createBrowserMediaStore(fileServer),
     pushSender: createBrowserPushSender({
       origin,

@@ -36,7 +36,7 @@ export const LIVE_COLUMBUS_DEALS = [
       [122, "acceptDeal"],
       [122, "addTimes", { dayOffsets: [-1, 1, 2, 3, 5, 8, 9] }],
       [100, "bookShowing", { buyer: "Grant", dayOffset: -1, hour: 10 }],
-      [20, "bookShowing", { buyer: "Jordan", dayOffset: 2, hour: 10.5 }],
+      [20, "bookImminentShowing", { buyer: "Jordan" }],
       [12, "bookShowing", { buyer: "Alicia", dayOffset: 1, hour: 11 }],
       [8, "bookShowing", { buyer: "Elias", dayOffset: 1, hour: 14 }],
       [

@@ -42,6 +42,11 @@ jest.mock("../../../dev/pictures", () => ({
 
 // Native modules whose jest-expo mocks return undefined.
 jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-secure-store", () => require("./secureStoreMock"));
+jest.mock("expo-calendar/legacy", () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(),
+}));
 jest.mock("expo-location", () => ({
   Accuracy: { Low: 2, High: 4 },
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),

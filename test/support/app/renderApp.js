@@ -6,6 +6,8 @@ import App from "../../../App";
 import appConfig from "../../../app.config.js";
 import SystemDateTimePicker from "../../../components/fields/SystemDateTimePicker";
 import { createSeedServer } from "../../../dev/seed/seedServer.js";
+import calendar from "../../../services/CalendarService";
+import secureStore from "../../../services/SecureStoreService";
 import { buildPath, getEmail, seedScenario } from "../screens/scenario.js";
 import { createMemoryBackend } from "./memoryBackend";
 import { createMemoryFirestore } from "./memoryFirestore";
@@ -34,6 +36,7 @@ beforeEach(async () => {
   jest.setSystemTime(START_TIME);
   errorReports = [];
   await AsyncStorage.clear();
+  jest.requireMock("expo-secure-store").items.clear();
   jest.spyOn(console, "error").mockClear();
   jest.spyOn(console, "warn").mockClear();
 });
@@ -64,6 +67,8 @@ const createAdapters = () => ({
   errorReporter: (error, operation) => errorReports.push({ operation, error }),
   DateTimePicker: SystemDateTimePicker,
   MapView: ({ accessibilityLabel }) => <View aria-label={accessibilityLabel} />,
+  calendar,
+  secureStore,
   mediaStore: {
     put: jest.fn(async () => {}),
     getUrl: async (key) => `file:///media/${key}`,

@@ -48,6 +48,12 @@ export const BUYER_STATES = [
     ["showings", "showings", "Next showing"],
     ["showing", "showings/:showingId", "code 4172"],
     [
+      "showing-later",
+      "showings",
+      "Instructions come 24 hours ahead",
+      tapOn(/14803 North/),
+    ],
+    [
       "showing-cancel",
       "showings/:showingId",
       "Cancel this showing?",

@@ -106,7 +106,20 @@ export const REVIEWER_STATES = defineStates(
       "Deny with this reason",
       tapOn("Deny Priya Raman"),
     ],
-    ["calendar", "calendar", "1215 Cinder Path"],
+    ["calendar", "calendar", "1 deal needs times"],
+    [
+      "calendar-without-times",
+      "calendar",
+      "1215 Cinder Path",
+      tapOn(/^1 deal needs times/),
+    ],
+    [
+      "calendar-no-show",
+      "calendar",
+      "They didn’t come",
+      tapOn(/Grant Holloway/),
+      tapOn("Mark no-show"),
+    ],
     ["calendar-outcome", "calendar", "Mark no-show", tapOn(/Grant Holloway/)],
     [
       "calendar-cancel",
@@ -123,6 +136,12 @@ export const REVIEWER_STATES = defineStates(
       tapOn(/^Access instructions/),
     ],
     ["deal-calendar-remove", CALENDAR, "Remove this time?", tapOn(/^Remove /)],
+    [
+      "deal-calendar-readers",
+      CALENDAR,
+      "Who has read the instructions",
+      tapOn(/Read by 1 buyer/),
+    ],
     ["add-times-vacant", `${CALENDAR}/add`, "Until"],
     [
       "add-times-occupied",
