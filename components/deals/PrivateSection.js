@@ -1,4 +1,5 @@
 import { formatDollars } from "@gablemark/domain";
+import { useMessagesWithFiles } from "../../hooks/useConversation";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
@@ -6,6 +7,7 @@ import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import { Column } from "../common/Stack";
 import DocumentRow from "../media/DocumentRow";
+import PhotoRow, { unlabeled } from "../media/PhotoRow";
 import { moneyFact } from "./PropertySections";
 
 export function feeFact(askingPrice, contractPrice, label) {
@@ -20,14 +22,40 @@ export function feeFact(askingPrice, contractPrice, label) {
   );
 }
 
+function MessageFiles({ messages }) {
+  return (
+    <Card gap="sm">
+      <AppText variant="caption">
+        Sent in messages, apart from the submission
+      </AppText>
+      <PhotoRow
+        photos={unlabeled(messages.flatMap(({ photoKeys }) => photoKeys))}
+      />
+      <RowGroup bare>
+        {messages.flatMap(({ number, documents }) =>
+          documents.map((document) => (
+            <DocumentRow
+              key={`${number}/${document.key}`}
+              document={document}
+            />
+          )),
+        )}
+      </RowGroup>
+    </Card>
+  );
+}
+
+/** With a `dealId`, it also shows the files of that deal's conversation. */
 function PrivateSection({
   content: { askingPrice, contractPrice, accessNote, documents },
+  dealId,
 }) {
-  if (contractPrice === null && !accessNote && documents.length === 0)
-    return null;
+  const messages = useMessagesWithFiles(dealId);
+  const hasFacts = contractPrice !== null || Boolean(accessNote);
+  if (!hasFacts && documents.length === 0 && messages.length === 0) return null;
   return (
     <Section title="Hidden from buyers">
-      {(contractPrice !== null || Boolean(accessNote)) && (
+      {hasFacts && (
         <Card>
           {contractPrice !== null && (
             <FactList
@@ -50,6 +78,7 @@ function PrivateSection({
           <DocumentRow key={document.key} document={document} />
         ))}
       </RowGroup>
+      {messages.length > 0 && <MessageFiles messages={messages} />}
     </Section>
   );
 }

@@ -16,7 +16,7 @@ function SubmissionSections({ deal, content }) {
         <DealSpread deal={deal} />
       </Section>
       <PropertySections deal={deal} />
-      <PrivateSection content={content} />
+      <PrivateSection content={content} dealId={deal.id} />
       <CompsSection content={content} />
     </>
   );

@@ -1,3 +1,4 @@
+import { seedConversations } from "./conversations.js";
 import { DEMO_DEALS } from "./deals/index.js";
 import { seedSales } from "./sales.js";
 import { seedAccounts } from "./seedAccounts.js";
@@ -23,6 +24,7 @@ export async function seedDatabase({ putFile }) {
   for (const [index, deal] of DEMO_DEALS.entries()) {
     await seedDeal({ ...server, userIds }, { ...deal, index });
   }
+  await seedConversations({ ...server, userIds });
   await markOldNotificationsRead(server);
   await server.close();
 }
