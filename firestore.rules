@@ -66,6 +66,7 @@ service cloud.firestore {
           'offer_received',
           'offer_updated',
           'new_match',
+          'new_message',
           'qualification_decided',
           'report_corrected',
           'review_due',
@@ -143,6 +144,20 @@ service cloud.firestore {
 
       match /events/{version} {
         allow read: if hasRole('reviewer') || isSelf(get(dealPath(dealId)).data.wholesalerId);
+      }
+    }
+
+    match /conversations/{dealId} {
+      // Decided from the deal, so that "no message yet" isn't a refusal.
+      function takesPart() {
+        return hasRole('reviewer') || isSelf(get(dealPath(dealId)).data.wholesalerId);
+      }
+
+      allow get: if takesPart();
+      allow list: if isSelf(resource.data.wholesalerId);
+
+      match /messages/{number} {
+        allow read: if takesPart();
       }
     }
 

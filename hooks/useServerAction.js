@@ -10,6 +10,7 @@ export const ACTIONS_AWAITING_NOTIFICATION = [
   "accounts.apply",
   "deals.makeOffer",
   "deals.resubmit",
+  "deals.sendMessage",
   "deals.submit",
   "searches.save",
   "showings.addTimes",

@@ -36,6 +36,7 @@ import ReportEditorScreen from "../screens/reviewer/ReportEditorScreen";
 import ReviewDealScreen from "../screens/reviewer/ReviewDealScreen";
 import ReviewStatsScreen from "../screens/reviewer/ReviewStatsScreen";
 import WholesalerDealsScreen from "../screens/reviewer/WholesalerDealsScreen";
+import ConversationScreen from "../screens/shared/ConversationScreen";
 import DealDetailScreen from "../screens/wholesaler/DealDetailScreen";
 import FixDealScreen from "../screens/wholesaler/FixDealScreen";
 import MyDealsScreen from "../screens/wholesaler/MyDealsScreen";
@@ -48,6 +49,7 @@ const route = (path, component, title, icon) => ({
 });
 
 const Profile = route("profile", ProfileScreen, "Profile", "person");
+const Conversation = route("messages/:dealId", ConversationScreen, "Messages");
 const Inbox = route("inbox", InboxScreen, "Inbox");
 const MailLink = route("open", MailLinkScreen, "Open link");
 
@@ -73,6 +75,7 @@ const ROUTES = {
     stack: {
       NewDeal: route("drafts/:dealId", NewDealScreen, "New deal"),
       DealDetail: route("my-deals/:dealId", DealDetailScreen, "Deal"),
+      Conversation,
       FixDeal: route("my-deals/:dealId/edit", FixDealScreen, "Edit deal"),
       Inbox,
       MailLink,
@@ -93,6 +96,7 @@ const ROUTES = {
         ReportEditorScreen,
         "Damage Report",
       ),
+      Conversation,
       Comps: route("queue/:dealId/:round/comps", CompsScreen, "Comps"),
       Advice: route("queue/:dealId/:round/advice", AdviceScreen, "Advice"),
       Decided: route(

@@ -6,7 +6,11 @@ import { reportError } from "../utils/errors";
  * from adding a second. Their unanswered request is stored, and outlasts a restart.
  * The server's own state refuses a repeat of any other action.
  */
-export const APPENDING_ACTIONS = ["reviews.addNote", "searches.save"];
+export const APPENDING_ACTIONS = [
+  "deals.sendMessage",
+  "reviews.addNote",
+  "searches.save",
+];
 
 const toStorageKey = (actionName) => `request/${actionName}`;
 

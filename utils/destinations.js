@@ -29,6 +29,7 @@ const DESTINATIONS = {
   offer_received: toReceivedOffers,
   offer_updated: toDealScreen("Offer"),
   new_match: toDealScreen("DealView"),
+  new_message: toDealScreen("Conversation"),
   qualification_decided: () => toTab("Feed"),
   report_corrected: ({ dealId }, role) => [
     role === "buyer" ? "DamageReport" : "DealDetail",

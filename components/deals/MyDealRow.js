@@ -8,6 +8,7 @@ import {
 import { displayCity, joinWithDots } from "../../utils/deals";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
+import UnreadMessagesChip from "../conversation/UnreadMessagesChip";
 import ClosingChip from "./ClosingChip";
 import DealRow from "./DealRow";
 import StatusChip from "./StatusChip";
@@ -38,6 +39,7 @@ function MyDealRow({ deal, now, onPress }) {
       onPress={onPress}
     >
       <StatusChip status={getDisplayStatus(deal)} />
+      <UnreadMessagesChip dealId={deal.id} />
       {!deal.archived && <ClosingChip deal={deal} />}
       <AppText variant="caption">{`Sent ${displayAgo(deal.submittedAt, now)}`}</AppText>
     </DealRow>

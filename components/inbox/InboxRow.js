@@ -16,6 +16,7 @@ const LOOKS = {
   offer_received: { icon: "pricetag" },
   offer_updated: { icon: "pricetag" },
   new_match: { icon: "home" },
+  new_message: { icon: "chatbubbles" },
   showing_booked: { icon: "calendar" },
   showing_moved: { icon: "calendar", iconColor: "caution" },
   access_changed: { icon: "key" },

@@ -3,6 +3,7 @@ import {
   ERASED_PUBLIC_CONTENT,
   mediaKeysIn,
 } from "@gablemark/domain";
+import { eraseConversation } from "../conversations/erasure.js";
 import { forEachPage } from "../lib/paging.js";
 import { settleAll } from "../lib/settleAll.js";
 import { readPaths } from "../lib/store.js";
@@ -75,6 +76,7 @@ async function eraseDeal(server, deal, isErasable) {
   const { db } = server;
   const isRetained = (key) => !isErasable(key);
   await eraseSubmissions(server, deal.id, isErasable);
+  await eraseConversation(server, deal.id, isErasable);
   await clearCovers(
     db.collection("showings").where("dealId", "==", deal.id),
     isErasable,

@@ -1,3 +1,5 @@
+export { dismissQuestion, markMessagesRead } from "../conversations/marking.js";
+export { sendMessage } from "../conversations/messaging.js";
 export {
   getReviewerContact,
   makeOffer,

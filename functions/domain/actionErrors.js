@@ -143,6 +143,23 @@ export const ACTION_ERRORS = {
     "You’ve already reported this deal. Our reviewers have it.",
   ],
 
+  conversation_closed: [
+    "failed-precondition",
+    "This wholesaler’s account is closed, so they can’t get messages.",
+  ],
+  conversation_changed: [
+    "failed-precondition",
+    "A new message has arrived. Read it first.",
+  ],
+  message_limit: [
+    "resource-exhausted",
+    "This conversation has reached its limit of 200 messages.",
+  ],
+  message_file_limit: [
+    "resource-exhausted",
+    "A conversation holds up to 60 files. Remove some from this message.",
+  ],
+
   application_open: [
     "failed-precondition",
     "Your application is already with us.",

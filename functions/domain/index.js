@@ -19,6 +19,7 @@ export * from "./changes.js";
 export * from "./closingDate.js";
 export * from "./complaints.js";
 export * from "./comps.js";
+export * from "./conversation.js";
 export * from "./dealContent.js";
 export * from "./dealFieldRules.js";
 export * from "./dealForm.js";

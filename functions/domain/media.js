@@ -9,9 +9,10 @@ export const DOCUMENT_TYPES = {
 };
 
 // A key is kind/owner/random.extension. A photo shows to whoever may see its
-// deal; a paper (a deal's document) and funds (a buyer's proof) are private.
+// deal. A paper (a wholesaler's document), an attachment (a reviewer's, in a
+// message) and funds (a buyer's proof) are private.
 const KEY =
-  "(?:photo/[\\w-]{1,128}/[\\w-]{8,64}\\.jpg|(?:paper|funds)/[\\w-]{1,128}/[\\w-]{8,64}\\.(?:pdf|jpg|png))";
+  "(?:photo/[\\w-]{1,128}/[\\w-]{8,64}\\.jpg|(?:paper|funds|attachment)/[\\w-]{1,128}/[\\w-]{8,64}\\.(?:pdf|jpg|png))";
 
 export const mediaKey = ({ kind, ownerId, random, extension }) =>
   `${kind}/${ownerId}/${random}.${extension}`;

@@ -45,6 +45,11 @@ export const NOTIFICATION_KINDS = {
     setting: "Review queue",
     roles: ["reviewer"],
   },
+  new_message: {
+    title: "You have a new message",
+    setting: "Messages",
+    roles: ["wholesaler", "reviewer"],
+  },
   new_match: {
     title: "A new deal matches your search",
     setting: "New matches",

@@ -2,6 +2,7 @@ import { findLatestSubmission, formatDollars } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Intro from "../../components/common/Intro";
 import PillButton from "../../components/common/PillButton";
+import ConversationRow from "../../components/conversation/ConversationRow";
 import DealComplaints from "../../components/deals/DealComplaints";
 import {
   ActivityFigures,
@@ -53,6 +54,7 @@ function Record({ deal, events, navigation }) {
       <DealComplaints dealId={deal.id} />
       <SaleSection deal={deal} />
       <InternalNotes dealId={deal.id} />
+      <ConversationRow dealId={deal.id} />
       <RecordLinks deal={deal} />
       <Timeline events={events} />
       <SubmissionSections

@@ -119,6 +119,16 @@ export const ACCESS_TABLE = [
     path: "deals/live/events/1",
     allowed: allowReads("wholesaler", ...REVIEWERS),
   },
+  {
+    path: "conversations/live",
+    fields: { wholesalerId: "wholesaler" },
+    where: [["wholesalerId", "==", "wholesaler"]],
+    allowed: { get: ["wholesaler", ...REVIEWERS], list: ["wholesaler"] },
+  },
+  {
+    path: "conversations/live/messages/1",
+    allowed: allowReads("wholesaler", ...REVIEWERS),
+  },
   { path: "reviews/live", allowed: allowReads(...REVIEWERS) },
   { path: "reviews/live/notes/1", allowed: allowReads(...REVIEWERS) },
   { path: "reviewTallies/2027-01-08", allowed: allowReads(...REVIEWERS) },

@@ -2,6 +2,7 @@ import fs from "node:fs";
 import { FEED_SORTS, NO_CRITERIA } from "@gablemark/domain";
 import * as accounts from "../../services/AccountService.js";
 import * as appSettings from "../../services/AppSettingsService.js";
+import * as conversations from "../../services/ConversationService.js";
 import * as deals from "../../services/DealService.js";
 import * as feed from "../../services/FeedService.js";
 import * as inbox from "../../services/InboxService.js";
@@ -20,6 +21,7 @@ const { getBackend, writeDocuments } = setUpRulesProject();
 const SERVICES = {
   ...accounts,
   ...appSettings,
+  ...conversations,
   ...deals,
   ...feed,
   ...inbox,
@@ -55,6 +57,10 @@ const QUERIES = {
     ["buildTakenSlotsQuery", "live", NOW],
     ["buildDealQuery", "live"],
     ["buildTimelineQuery", "live"],
+    ["buildConversationQuery", "live"],
+    ["buildMessagesQuery", "live"],
+    ["buildMessagesWithFilesQuery", "live"],
+    ["buildUnreadConversationsQuery", "wholesaler"],
     ["buildOwnDealsQuery", "wholesaler"],
     ["buildOwnDealsByStatusQuery", "wholesaler", "submitted"],
     ["buildOwnDealsAtAddressQuery", "wholesaler", "43215|418 alder st"],

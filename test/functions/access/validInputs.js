@@ -77,6 +77,15 @@ async function createDealUnderContract(server, users) {
   return chooseOffer(server, deal, await makeOffer(server, users.buyer, deal));
 }
 
+async function createDealWithMessage(server, users) {
+  const deal = await createLiveDeal(server, users);
+  await server.callAction(users.wholesaler, "deals.sendMessage", {
+    dealId: deal.id,
+    text: "Would $120,000 work?",
+  });
+  return deal;
+}
+
 async function createWindow(server, users) {
   const deal = await createLiveDeal(server, users);
   await viewReport(server, users.buyer, deal.id);
@@ -154,6 +163,19 @@ export const VALID_INPUTS = {
     closingDate: getFutureDay(server),
   }),
   "deals.activity": prepareDeal(createLiveDeal),
+  "deals.sendMessage": async (server, users, caller) => ({
+    dealId: (await createLiveDeal(server, users)).id,
+    topic: "Roof",
+    text: "Is this the leak?",
+    photoKeys: [buildMediaKey(caller)],
+    expectsReply: true,
+  }),
+  "deals.markMessagesRead": prepareDeal(createDealWithMessage, {
+    messageCount: 1,
+  }),
+  "deals.dismissQuestion": prepareDeal(createDealWithMessage, {
+    messageCount: 1,
+  }),
   "deals.fileComplaint": prepareDeal(createLiveDeal, {
     reason: "unavailable",
     text: "The owner says that it has sold.",

@@ -19,6 +19,12 @@ export const BUYER_STATES = [
       "Delete “Columbus flips”?",
       tapOn("Delete search"),
     ],
+    [
+      "deal-comps",
+      LIVE,
+      "these 4 sales point to",
+      tapOn("See 4 comparable sales"),
+    ],
     ["deal", `deals/${DEAL_IDS.occupied}`, "Review the Damage Report first."],
     ["deal-photos", LIVE, "1 of 12", tapOn(/^Photo 1,/)],
     ["deal-extreme", EXTREME, "$50,000,000"],

@@ -39,6 +39,12 @@ export const REVIEWER_STATES = defineStates(
       `queue/${DEAL_IDS.resubmitted}/2/advice`,
       "Still open from round 1",
     ],
+    ["messages", `messages/${DEAL_IDS.resubmitted}`, "No answer needed"],
+    [
+      "messages-empty",
+      `messages/${DEAL_IDS.extremeSubmitted}?topic=Lead%20paint`,
+      "About: Lead paint",
+    ],
     ["comps", `${REVIEW}/1/comps`, "for typical condition"],
     [
       "comps-renovated",

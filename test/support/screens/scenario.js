@@ -1,4 +1,5 @@
 import { MOST_PRICE } from "@gablemark/domain";
+import { seedConversations } from "../../../dev/seed/conversations.js";
 import { defineDeal } from "../../../dev/seed/deals/defineDeal.js";
 import { DEMO_DEALS } from "../../../dev/seed/deals/index.js";
 import { seedSales } from "../../../dev/seed/sales.js";
@@ -99,6 +100,7 @@ export async function seedScenario(server) {
   for (const [index, deal] of Object.values(DEALS).entries()) {
     await seedDeal({ ...server, userIds }, { ...deal, index });
   }
+  await seedConversations({ ...server, userIds });
   // Dated tomorrow, so that the claim cannot expire during a run.
   await server.callAction(
     { uid: userIds.Sam, hoursAgo: -24 },

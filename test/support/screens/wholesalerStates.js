@@ -15,6 +15,13 @@ export const WHOLESALER_STATES = [
       `my-deals/${DEAL_IDS.submitted}`,
       "Review taking longer than usual.",
     ],
+    ["messages", `messages/${DEAL_IDS.overpriced}`, "Waiting on your answer"],
+    [
+      "messages-attach",
+      `messages/${DEAL_IDS.submitted}`,
+      "Attach to your message",
+      tapOn("Attach photos or documents"),
+    ],
     ["live", LIVE, "In front of buyers"],
     [
       "live-revise",
