@@ -1,7 +1,12 @@
 import { useEffect } from "react";
 import { useDebouncedCallback } from "use-debounce";
-import { readReportForm } from "@gablemark/domain";
+import {
+  getReviewPartName,
+  listReportChanges,
+  readReportForm,
+} from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
+import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
 import { reportError } from "../utils/errors";
@@ -11,20 +16,23 @@ import useServerAction from "./useServerAction";
 
 const PROGRESS_DEBOUNCE_MS = 500;
 
-/** While `isEnabled`, keeps the queue row's count of the systems in the reviewer's own report current. */
-export function useReportProgress(reviewCase, isEnabled) {
-  const { review, round } = reviewCase;
+/** While `isEnabled`, sends `countSystems(parts)` of the reviewer's draft whenever the queue row has another count. */
+function useProgressSync({ review, isCorrection, isEnabled, countSystems }) {
+  const { id: dealId, round } = review;
   const { backend } = useAdapters();
   const { uid } = useSession();
   const { drafts } = useWork();
-  const { draft, getPartName } = useReviewDraft(reviewCase);
 
   const sendProgress = useDebouncedCallback(() => {
-    const report = drafts.partsOf(draft)[getPartName("report")];
-    const systemsDone = report ? readReportForm(report).systemsDone : 0;
+    const systemsDone = countSystems(drafts.valuesOf(dealId));
     if (systemsDone === (review.startedReports[uid] ?? 0)) return;
     backend
-      .call("reviews.recordProgress", { dealId: review.id, round, systemsDone })
+      .call("reviews.recordProgress", {
+        dealId,
+        round,
+        systemsDone,
+        isCorrection,
+      })
       .catch((error) => reportError(error, "recordProgress"));
   }, PROGRESS_DEBOUNCE_MS);
 
@@ -37,6 +45,26 @@ export function useReportProgress(reviewCase, isEnabled) {
       sendProgress.flush();
     };
   }, [drafts, isEnabled, sendProgress]);
+}
+
+/** Shows colleagues how many systems the reviewer's own report has. */
+export function useReportProgress({ review }, isEnabled) {
+  function countSystems(parts) {
+    const report = parts[getReviewPartName("report", review.round)];
+    return report ? readReportForm(report).systemsDone : 0;
+  }
+  useProgressSync({ review, isCorrection: false, isEnabled, countSystems });
+}
+
+/** Shows colleagues whether `correction`, from useCorrectionDraft, has unpublished changes. */
+export function useCorrectionProgress(review, { publishedForm, readForm }) {
+  const isEnabled = useConnectivity().isOnline && review.status === "live";
+  function countSystems(parts) {
+    const form = readForm(parts);
+    const hasChanges = listReportChanges(publishedForm, form).length > 0;
+    return hasChanges ? readReportForm(form).systemsDone : 0;
+  }
+  useProgressSync({ review, isCorrection: true, isEnabled, countSystems });
 }
 
 /** A task that replaces the reviewer's figures and report with those that the action `name` returns. */

@@ -4,7 +4,8 @@ import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import PillButton from "../common/PillButton";
 import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
-import SystemRow, { applyPreset } from "./SystemRow";
+import { applyPreset } from "./PresetTiles";
+import SystemRow from "./SystemRow";
 
 const listBlankSystems = ({ systems }) =>
   Object.keys(SYSTEMS).filter((system) => isSystemBlank(systems[system]));

@@ -124,7 +124,11 @@ function QueueRow({ review, reviewPolicy, now, onPress }) {
         <HolderChip review={review} now={now} />
         {startedReport && (
           <Chip
-            label={`Report ${startedReport.systemsDone} of ${SYSTEM_COUNT}`}
+            label={
+              review.isRevision
+                ? "Report edited"
+                : `Report ${startedReport.systemsDone} of ${SYSTEM_COUNT}`
+            }
             tone="info"
           />
         )}

@@ -9,6 +9,7 @@ import ConfirmSheet from "../modals/ConfirmSheet";
 
 /** A colleague's unfinished report, which the reviewer can continue from a copy. */
 function StartedReportRow({ reviewCase, reviewerId, systemsDone }) {
+  const { isRevision } = reviewCase.review;
   const colleague = usePerson(reviewerId);
   const copyReport = useCopyColleagueReport(reviewCase);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -27,8 +28,12 @@ function StartedReportRow({ reviewCase, reviewerId, systemsDone }) {
       <ListRow
         icon="document-text-outline"
         iconColor="info"
-        title={`${name} started the report`}
-        subtitle={`${systemsDone} of ${SYSTEM_COUNT} systems. Continue from a copy.`}
+        title={
+          isRevision
+            ? `${name} has unpublished changes to the report`
+            : `${name} started the report: ${systemsDone} of ${SYSTEM_COUNT} done`
+        }
+        subtitle="Continue from a copy"
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -1,3 +1,5 @@
+import { listWordSpellings } from "./addressWords.js";
+
 // Firestore has no text search. A searchable document holds a map with a key for
 // every prefix of its words, and a query has one equality filter for each typed word.
 
@@ -24,26 +26,30 @@ function listPrefixes(word) {
   return characters.map((_, index) => characters.slice(0, index + 1).join(""));
 }
 
-const buildTermMap = (words) =>
-  Object.fromEntries(words.flatMap(listPrefixes).map((term) => [term, true]));
+const toTerm = (word) => listPrefixes(word).at(-1);
 
-export const buildDealSearchTerms = ({ address, city, state, zip }) =>
-  buildTermMap(splitWords(`${address} ${city} ${state} ${zip}`));
+const buildTermMap = (terms) =>
+  Object.fromEntries(terms.map((term) => [term, true]));
+
+/** A word's other spellings match only whole, so that "street" finds "Elm St" but "park" doesn't find "Elm Pkwy". */
+export function buildDealSearchTerms({ address, city, state, zip }) {
+  const words = splitWords(`${address} ${city}`);
+  return buildTermMap([
+    ...[...words, ...splitWords(`${state} ${zip}`)].flatMap(listPrefixes),
+    ...words.flatMap(listWordSpellings).flatMap(splitWords).map(toTerm),
+  ]);
+}
 
 /** A phone number matches from its area code, its exchange or its last four digits. */
 export function buildPersonSearchTerms({ name, phone }) {
   const digits = phone.replace(PHONE_COUNTRY_CODE, "");
-  return buildTermMap([
-    ...splitWords(name),
-    digits,
-    digits.slice(3),
-    digits.slice(6),
-  ]);
+  const words = [...splitWords(name), digits, digits.slice(3), digits.slice(6)];
+  return buildTermMap(words.flatMap(listPrefixes));
 }
 
 /** The terms that a deal must all have to match `text`. */
 export function listDealQueryTerms(text) {
-  const terms = splitWords(text).map((word) => listPrefixes(word).at(-1));
+  const terms = splitWords(text).map(toTerm);
   return [...new Set(terms)].slice(0, MAX_QUERY_TERMS);
 }
 

@@ -1,3 +1,4 @@
+import { FieldValue } from "firebase-admin/firestore";
 import { mediaOwner, ActionError, throwIf } from "@gablemark/domain";
 import { readsDeal, requireVisible } from "../deals/moveDeal.js";
 import { readsReview } from "./claims.js";
@@ -33,6 +34,13 @@ export function requireUsablePhotos({ uid }, review, systems) {
     !systems.every(({ photoKeys }) => photoKeys.every(isUsable)),
     "foreign_file",
   );
+}
+
+/** The queue row's fields that let any reviewer use the photos of `systems` on this deal. */
+export function sharePhotos(systems) {
+  const keys = systems.flatMap(({ photoKeys }) => photoKeys);
+  if (keys.length === 0) return {};
+  return { photoKeysSeen: FieldValue.arrayUnion(...keys) };
 }
 
 export const decidedBy = ({ uid, now }) => ({

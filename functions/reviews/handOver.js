@@ -1,9 +1,9 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { z } from "zod/v3";
 import {
   asTyped,
   getReviewPartName,
   idField,
+  listCorrectionPartNames,
   mapSystems,
   pickReportFigures,
   readReviewValues,
@@ -14,38 +14,37 @@ import {
 } from "@gablemark/domain";
 import { dealInput, requireVisible } from "../deals/moveDeal.js";
 import { readsReview } from "./claims.js";
-import { readsCase } from "./decisions.js";
+import { readsCase, sharePhotos } from "./decisions.js";
 
 // Only its owner reads or writes a draft. A colleague gets a copy from these
 // actions, as { figures, report } in the form's text, and saves it as their own.
 
-/** Shows colleagues how far the caller's report has got. */
+/** Shows colleagues how far the caller's report, or their correction of a live one, has got. */
 export const recordProgress = {
   allowedRoles: ["reviewer"],
   input: dealInput({
     round: versionField,
     systemsDone: z.number().int().min(0).max(SYSTEM_COUNT),
+    isCorrection: z.boolean().default(false),
   }),
   reads: readsReview,
   change({ db, tx, uid, input }, { review }) {
     throwIf(!review, "not_found");
-    if (review.status !== "submitted" || review.round !== input.round) return;
+    const expectedStatus = input.isCorrection ? "live" : "submitted";
+    if (review.status !== expectedStatus || review.round !== input.round)
+      return;
     tx.update(db.doc(`reviews/${review.id}`), {
       startedReports: { ...review.startedReports, [uid]: input.systemsDone },
     });
   },
 };
 
-/** Lets any reviewer publish the photos of a copied `report` on this deal. */
-function allowReportPhotos({ db, tx, input }, report) {
-  const photoKeys = Object.values(report.systems).flatMap(
-    (values) => values.photoKeys,
+const allowReportPhotos = ({ db, tx, input }, report) =>
+  tx.set(
+    db.doc(`reviews/${input.dealId}`),
+    sharePhotos(Object.values(report.systems)),
+    { merge: true },
   );
-  if (photoKeys.length === 0) return;
-  tx.update(db.doc(`reviews/${input.dealId}`), {
-    photoKeysSeen: FieldValue.arrayUnion(...photoKeys),
-  });
-}
 
 const omitPendingPhotos = (report, files = {}) => ({
   ...report,
@@ -69,7 +68,10 @@ export const copyColleagueReport = {
     throwIf(!review, "not_found");
     const parts = JSON.parse(draft?.values ?? "{}");
     const { round } = review;
-    throwIf(!parts[getReviewPartName("report", round)], "report_unavailable");
+    const hasReport =
+      getReviewPartName("report", round) in parts ||
+      listCorrectionPartNames(parts).length > 0;
+    throwIf(!hasReport, "report_unavailable");
     const values = readReviewValues({ parts, round, review });
     // The rules don't check a draft's shape.
     const parsed = reportDraftSchema.safeParse(values.report);

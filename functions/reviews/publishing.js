@@ -33,6 +33,7 @@ import {
   readsCase,
   requireUndecided,
   requireUsablePhotos,
+  sharePhotos,
 } from "./decisions.js";
 import { tallyDecision } from "./tally.js";
 
@@ -68,6 +69,8 @@ function assessReport(context, { deal, review }) {
     },
     event: { ...figures, reviewerId: context.uid },
     review: {
+      ...sharePhotos(items),
+      startedReports: { ...review.startedReports, [context.uid]: 0 },
       carriedReport: reportToForm(report),
       carriedFigures: { arv: assessedArv, repairs: totalRepairs },
     },
@@ -119,6 +122,7 @@ export const accept = {
         ...review,
         ...NO_CLAIM,
         reasonsRaisedOn: {},
+        startedReports: {},
         carriedCompSelection: context.input.compSelection,
       },
     });

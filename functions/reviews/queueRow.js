@@ -61,11 +61,12 @@ export function buildQueueRow(
     submittedAt: new Date(now),
     resubmitted: round > 1,
     advisedBy: action === "resubmit" ? deal.reviewerId : null,
-    startedReports: {},
     isDuplicate: false,
     wasSubmittedBefore: false,
     reminded: false,
     ...(round === 1 && { claimedBy: null, reasonsRaisedOn: {} }),
+    // A correction in progress carries into the round that a price change opens.
+    ...(action !== "revise" && { startedReports: {} }),
     // Figures and a report describe one house.
     ...(isNewAddress && {
       addressRound: round,

@@ -11,8 +11,10 @@ import {
 } from "../../hooks/useCorrection";
 import { useDeal } from "../../hooks/useDeal";
 import { useDraftLoading } from "../../hooks/useDraft";
+import { useCorrectionProgress } from "../../hooks/useHandOver";
 import usePerson from "../../hooks/usePerson";
 import { useCurrentReport } from "../../hooks/useReport";
+import { useReview } from "../../hooks/useReview";
 import useReviewPolicy from "../../hooks/useReviewPolicy";
 import { announce } from "../../utils/announce";
 import { combineQueryResults } from "../../utils/queryResults";
@@ -53,11 +55,12 @@ function CorrectionNotice({ deal, report, openedVersion, navigation }) {
   );
 }
 
-function Correction({ deal, report, reviewPolicy, navigation }) {
+function Correction({ deal, report, review, reviewPolicy, navigation }) {
   const correction = useCorrectionDraft(deal, report);
   const [openedVersion] = useState(report.version);
   const [discardCount, setDiscardCount] = useState(0);
   const publishTask = usePublishCorrection(report, handlePublished);
+  useCorrectionProgress(review, correction);
 
   function handlePublished() {
     correction.discard();
@@ -111,6 +114,7 @@ function CorrectReportScreen({ navigation, route }) {
   const queryResult = combineQueryResults({
     deal: useDeal(dealId),
     report: useCurrentReport(dealId),
+    review: useReview(dealId),
     reviewPolicy: useReviewPolicy(),
     draftKnown: useDraftLoading(dealId),
   });

@@ -22,6 +22,7 @@ describe("a deal at 412 N O’Fallon St, San José, CA 95112", () => {
     "jose",
     "951",
     "jose 412",
+    "north ofallon street",
     "412 N. O’Fallon St., San Jose, CA 95112",
   ])("matches %j", (text) => {
     expect(isMatch(text)).toBe(true);

@@ -1,4 +1,4 @@
-import { HOUR, SLOT } from "@gablemark/domain";
+import { HOUR, reportToForm, SLOT } from "@gablemark/domain";
 import {
   acceptDeal,
   addWindow,
@@ -10,11 +10,13 @@ import {
   getDeal,
   getDocument,
   getOwner,
+  getReviewer,
   listDocuments,
 } from "../../support/server/index.js";
 import {
   expectRefusal,
   getLastEvent,
+  getReview,
   getSortedUids,
   listNotifications,
   listRecipients,
@@ -45,6 +47,9 @@ const correctReport = (overrides = CORRECTION) =>
 
 const callAsOwner = (action, input) =>
   server.callAction(getOwner(deal), action, { dealId: deal.id, ...input });
+
+const changePrice = () =>
+  callAsOwner("deals.revise", { askingPrice: 130_000, occupancy: "vacant" });
 
 describe("a correction", () => {
   test("raises the version and recomputes the live deal's figures", async () => {
@@ -116,10 +121,7 @@ describe("a correction", () => {
 test("every replaced version is kept, through corrections and later rounds", async () => {
   server.advanceClock(HOUR);
   await correctReport();
-  await callAsOwner("deals.revise", {
-    askingPrice: 130_000,
-    occupancy: "vacant",
-  });
+  await changePrice();
   await acceptDeal(server, await getDeal(server, deal));
 
   expect(
@@ -133,4 +135,39 @@ test("every replaced version is kept, through corrections and later rounds", asy
     },
     { version: 2, totalRepairs: 6_000, reviewerId: reviewer.uid },
   ]);
+});
+
+describe("a correction in progress when the price changes", () => {
+  beforeEach(async () => {
+    const correction1 = {
+      ...reportToForm(buildReport(CORRECTION)),
+      base: reportToForm(buildReport({ items: [ROOF] })),
+    };
+    await server.db
+      .doc(`users/${reviewer.uid}/reviewDrafts/${deal.id}`)
+      .set({ round: 1, values: JSON.stringify({ correction1 }) });
+    await server.callAction(reviewer, "reviews.recordProgress", {
+      dealId: deal.id,
+      round: 1,
+      systemsDone: 10,
+      isCorrection: true,
+    });
+    await changePrice();
+  });
+
+  test("shows on the queue row", async () => {
+    expect((await getReview(server, deal)).startedReports).toEqual({
+      [reviewer.uid]: 10,
+    });
+  });
+
+  test("can be copied by the colleague who reviews the new price", async () => {
+    const { report } = await server.callAction(
+      getReviewer(deal),
+      "reviews.copyColleagueReport",
+      { dealId: deal.id, reviewerId: reviewer.uid },
+    );
+
+    expect(report).toEqual(reportToForm(buildReport(CORRECTION)));
+  });
 });

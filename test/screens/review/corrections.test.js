@@ -55,10 +55,13 @@ describe("a correction in progress", () => {
     return getDocument(app, `deals/${dealId}`);
   }
 
-  test("shows on the record when it is abandoned", async () => {
+  test("shows on the record and to colleagues when it is abandoned", async () => {
     await tapControl("Back");
 
     expect(screen.getByText("1 unpublished change")).toBeOnTheScreen();
+    expect(await getDocument(app, `reviews/${dealId}`)).toMatchObject({
+      startedReports: { renee: 10 },
+    });
   });
 
   test("can be discarded", async () => {
