@@ -18,14 +18,14 @@ import { describeFailedUploads } from "./reportMessages";
 
 const [, UNCHANGED_MESSAGE] = ACTION_ERRORS.report_unchanged;
 
-/** The last look at a finished `report` before buyers get it. `listOpenMustFixes` returns the titles of unresolved advice. */
+/** The last look at a finished `report` before buyers get it. `listReviewWarnings(report)` adds what only the round's review knows. */
 function PublishSheet({
   report,
   publishedForm,
   deal,
   reviewPolicy,
   failedKeys,
-  listOpenMustFixes = () => [],
+  listReviewWarnings = () => [],
   ...sheet
 }) {
   const today = usePropertyToday(deal);
@@ -43,9 +43,7 @@ function PublishSheet({
       : describeFailedUploads(report.items, failedKeys);
   const warnings = [
     ...listReportWarnings({ report, deal, reviewPolicy, today }),
-    ...listOpenMustFixes().map(
-      (title) => `Must-fix advice is still open: ${title}.`,
-    ),
+    ...listReviewWarnings(report),
   ];
 
   return (

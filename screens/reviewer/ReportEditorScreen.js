@@ -1,4 +1,4 @@
-import { prefillReport } from "@gablemark/domain";
+import { listArvDoubts, prefillReport } from "@gablemark/domain";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import ReportEditor from "../../components/report/ReportEditor";
 import CaseBanner from "../../components/review/CaseBanner";
@@ -8,14 +8,29 @@ import useReviewAdvice from "../../hooks/useReviewAdvice";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewDraft from "../../hooks/useReviewDraft";
 import useToday from "../../hooks/useToday";
+import { useValuation } from "../../hooks/useValuation";
 
 function Acceptance({ reviewCase, navigation }) {
   const { deal, round, submission, isOpen } = reviewCase;
   const today = useToday();
   const reviewDraft = useReviewDraft(reviewCase);
   const reviewAdvice = useReviewAdvice(reviewCase);
+  const { estimate } = useValuation(reviewCase);
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
+
+  function listReviewWarnings(report) {
+    const arvDoubts = listArvDoubts({
+      deal: submission.content,
+      figures: { arv: report.assessedArv },
+      estimate,
+      today,
+    });
+    const openMustFixes = reviewAdvice
+      .listOpenMustFixes()
+      .map((title) => `Must-fix advice is still open: ${title}`);
+    return [...arvDoubts, ...openMustFixes].map((text) => `${text}.`);
+  }
 
   function handleReject() {
     reviewAdvice.addFigureItems();
@@ -37,7 +52,7 @@ function Acceptance({ reviewCase, navigation }) {
       confirmation={{
         title: `Publish ${submission.content.address}?`,
         text: "Buyers see it and are alerted at once. This can’t be undone.",
-        listOpenMustFixes: reviewAdvice.listOpenMustFixes,
+        listReviewWarnings,
       }}
       onPublish={(finished) => accept.run({ report: finished })}
       onReject={isOpen && handleReject}
