@@ -1,6 +1,10 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { deleteField } from "firebase/firestore";
-import { contactSchema, NOTIFICATION_KINDS } from "@gablemark/domain";
+import {
+  buildPersonSearchTerms,
+  contactSchema,
+  NOTIFICATION_KINDS,
+} from "@gablemark/domain";
 import { updateProfile } from "../../services/AccountService.js";
 import { buildDeal, buildProfile, buildProfiles, USERS } from "./fixtures.js";
 import { setUpRulesProject } from "./rulesProject.js";
@@ -45,8 +49,18 @@ describe("name and phone", () => {
     ["J", "(614) 555-0199"],
     ["  María-José  O’Neil, Jr. ", "1.614.555.0199"],
     ["李".repeat(80), "+1 614 555 0199"],
-  ])("accepts the profile form's output for %j and %j", (name, phone) =>
-    assertSucceeds(updateOwnProfile(contactSchema.parse({ name, phone }))),
+  ])("accepts the profile form's output for %j and %j", (name, phone) => {
+    const contact = contactSchema.parse({ name, phone });
+    const searchTerms = buildPersonSearchTerms(contact);
+    return assertSucceeds(updateOwnProfile({ ...contact, searchTerms }));
+  });
+
+  test.each([
+    ["text", "dana"],
+    ["another value than true", { dana: "x" }],
+    ["301 terms", { ...Array(301).fill(true) }],
+  ])("rejects searchTerms with %s", (_, searchTerms) =>
+    assertFails(updateOwnProfile({ searchTerms })),
   );
 
   test.each(["", " ", "a".repeat(81), "Dana\nMarsh", 7, null])(

@@ -12,6 +12,7 @@ import { photos } from "./photosReason.js";
 import { price } from "./priceReason.js";
 import { time } from "./timeReason.js";
 
+export { listArvDoubts } from "./arvReason.js";
 export { findMissingShots, findPendingShots } from "./photosReason.js";
 export {
   describeClosing,
