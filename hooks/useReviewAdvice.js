@@ -7,9 +7,10 @@ import {
   readAdviceForm,
   readLeniently,
 } from "@gablemark/domain";
+import usePropertyToday from "./usePropertyToday";
 import useReviewDraft from "./useReviewDraft";
 import useReviewEvidence from "./useReviewEvidence";
-import useToday from "./useToday";
+import { useValuation } from "./useValuation";
 
 const FIGURE_REASONS = ["price", "arv", "repairs"];
 
@@ -19,22 +20,24 @@ const FIGURE_REASONS = ["price", "arv", "repairs"];
  * @param {import("./useReviewCase").ReviewCase} reviewCase
  */
 export default function useReviewAdvice(reviewCase) {
-  const { events, round, submission, reviewPolicy } = reviewCase;
+  const { deal, events, round, submission, reviewPolicy } = reviewCase;
   const reviewDraft = useReviewDraft(reviewCase);
   const evidence = useReviewEvidence(reviewCase).data;
-  const deviceToday = useToday();
+  const { estimate, valuation } = useValuation(reviewCase);
+  const today = usePropertyToday(deal);
 
   function readState() {
     const values = reviewDraft.readValues();
     const context = buildReviewContext({
       deal: submission.content,
       reviewPolicy,
-      // The server drafts dates by the property's calendar.
-      today: evidence?.today ?? deviceToday,
+      today,
       figures: readLeniently(figuresFormSchema.shape, values.figures),
       report: values.report,
       earlierEvents: events.filter((event) => event.round < round),
       replies: submission.replies,
+      estimate,
+      valuation,
       isDuplicate: evidence?.duplicates.length > 0,
     });
     const figuresError =
@@ -77,7 +80,11 @@ export default function useReviewAdvice(reviewCase) {
     getVerdicts: () => readState().verdicts,
     listOpenMustFixes: () =>
       readState()
-        .openItems.filter(({ mustFix }) => mustFix)
-        .map(getItemTitle),
+        .unresolvedItems.filter(({ mustFix }) => mustFix)
+        .map((item) =>
+          item.state === "added"
+            ? `${getItemTitle(item)} (added, not resolved)`
+            : getItemTitle(item),
+        ),
   };
 }

@@ -12,6 +12,7 @@ import Icon from "../common/Icon";
 import Notice from "../common/Notice";
 import { Row } from "../common/Stack";
 import PhotoRow, { unlabeled } from "../media/PhotoRow";
+import FrozenCompsButton from "../valuation/FrozenCompsButton";
 import PriceTable from "./PriceTable";
 
 export const STATE_LOOKS = {
@@ -85,6 +86,9 @@ function AdviceItemCard({ item, advice, children }) {
       )}
       <ItemText item={item} />
       <Notice icon="people" text={describeDemandGain(item, advice)} />
+      {item.reason === "arv" && (
+        <FrozenCompsButton valuation={advice.valuation} arv={item.target} />
+      )}
       <PhotoRow photos={unlabeled(item.photoKeys)} />
       <Notice tone="caution" text={item.shortfall} />
       <ReplyNote reply={item.reply} author="You" />

@@ -15,6 +15,7 @@ import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
 import TextButton from "../common/TextButton";
 import Sheet from "../modals/Sheet";
+import AskButton from "./AskButton";
 import PriceWorking from "./PriceWorking";
 import RepriceSheet from "./RepriceSheet";
 import ReplyButton from "./ReplyButton";
@@ -104,6 +105,7 @@ function ItemActions({ item, working, onEdit }) {
           />
         )}
         <ReplyButton to={reason} about={getItemTitle(item)} working={working} />
+        <AskButton dealId={working.draft.id} topic={getItemTitle(item)} />
       </Row>
 
       {sheet === "math" && (

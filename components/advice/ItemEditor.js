@@ -47,7 +47,7 @@ export function CarriedNotice({ reason, reviewState }) {
       {earlierItem.state === "added" && (
         <Notice
           tone="caution"
-          text="They added what this asked for. Mark it resolved, or say in your note why it isn’t enough."
+          text="They added what this asked for. Say in your note why it isn’t enough."
         />
       )}
       <ReplyNote reply={earlierItem.reply} author="They" />

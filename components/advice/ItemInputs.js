@@ -16,6 +16,7 @@ import DayField from "../fields/DayField";
 import FieldFrame from "../fields/FieldFrame";
 import PhotoChooser from "../media/PhotoChooser";
 import AmountField, { FigureField } from "./AmountField";
+import LargestRepairsButton from "./LargestRepairsButton";
 import RepairsSource from "./RepairsSource";
 
 // Each component takes the drafted `item`, the `reviewState`, and `onEdit(edits)` for a tap.
@@ -70,6 +71,7 @@ const RepairsInputs = ({ reviewState }) => (
       />
     )}
     <RepairsSource reviewState={reviewState} />
+    <LargestRepairsButton reviewState={reviewState} />
   </>
 );
 

@@ -10,7 +10,7 @@ function LossWarning({ askingPrice, contractPrice }) {
     <Notice
       tone="caution"
       title={loss}
-      text="Agree a lower price with the seller before you ask this."
+      text="Agree on a lower price with the seller before you ask this."
     />
   );
 }

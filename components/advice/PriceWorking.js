@@ -7,6 +7,7 @@ import {
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Section from "../common/Section";
+import FrozenComps from "../valuation/FrozenComps";
 
 /** Null for a null `amount`, which FactList skips. */
 const buildFact = (label, amount, options) =>
@@ -33,6 +34,7 @@ function PriceWorking({
   figures: { arv, repairs },
   reviewPolicy,
   repairList,
+  valuation,
   deal,
   target,
 }) {
@@ -85,6 +87,11 @@ function PriceWorking({
           <FactList
             facts={repairLines.map(({ label, cost }) => buildFact(label, cost))}
           />
+        </Section>
+      )}
+      {valuation && (
+        <Section title="Comparable sales">
+          <FrozenComps valuation={valuation} arv={arv} />
         </Section>
       )}
     </>

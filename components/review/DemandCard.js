@@ -59,7 +59,7 @@ function describeDemand({ demand, deal }) {
         : `${formatCount(atAsking, "buyer is", "buyers are")} looking for this deal`,
     detail: gainsBuyers
       ? `${atTarget} would be at ${formatDollars(target)}`
-      : "From the saved searches of buyers qualified for the price",
+      : "From qualified buyers’ saved searches",
   };
 }
 

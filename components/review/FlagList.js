@@ -1,8 +1,9 @@
+import AskButton from "../advice/AskButton";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
 
 /** A flag that suggests advice opens the advice with that reason drafted. */
-function FlagList({ flags, onAdvise }) {
+function FlagList({ dealId, flags, onAdvise }) {
   return (
     <RowGroup>
       {flags.map(({ reason, text, severity }) => (
@@ -11,6 +12,7 @@ function FlagList({ flags, onAdvise }) {
           icon={severity > 0 ? "alert-circle" : "help-circle"}
           iconColor={severity > 0 ? "caution" : "info"}
           title={text}
+          control={<AskButton dealId={dealId} topic={text} />}
           onPress={reason && onAdvise && (() => onAdvise(reason))}
         />
       ))}

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { asTyped, formatDollars, spread } from "@gablemark/domain";
 import theme from "../../styles/theme";
 import { FigureField } from "../advice/AmountField";
+import LargestRepairsButton from "../advice/LargestRepairsButton";
 import PriceWorking from "../advice/PriceWorking";
 import RepairsSource from "../advice/RepairsSource";
 import AppText from "../common/AppText";
@@ -13,6 +14,7 @@ import SegmentBar from "../common/SegmentBar";
 import { Column, Row } from "../common/Stack";
 import TextButton from "../common/TextButton";
 import Sheet from "../modals/Sheet";
+import EstimateRange from "../valuation/EstimateRange";
 
 const FIGURE_NOUNS = { arv: "ARV", repairs: "repairs" };
 
@@ -151,11 +153,8 @@ function FigureTable({ reviewState }) {
   );
 }
 
-/**
- * The wholesaler's figures beside the reviewer's own, and what those make of the price.
- * @param {{ reviewState: import("../../hooks/useReviewState").ReviewState }} props
- */
-function NumbersCard({ reviewState }) {
+/** The wholesaler's figures beside the reviewer's own, and what those make of the price. */
+function NumbersCard({ reviewCase, reviewState }) {
   const { context, editor, refresh } = reviewState;
   const { deal, figures, pricing, isReportComplete, repairList } = context;
   const [showsMath, setShowsMath] = useState(false);
@@ -193,12 +192,14 @@ function NumbersCard({ reviewState }) {
         />
       )}
       <RepairsSource reviewState={reviewState} />
+      <EstimateRange reviewCase={reviewCase} />
       <Row gap="lg" wrap>
         <TextButton
           label="See the math"
           icon="calculator-outline"
           onPress={() => setShowsMath(true)}
         />
+        <LargestRepairsButton reviewState={reviewState} />
         {uncheckedNoun && (
           <TextButton
             label={`Confirm their ${uncheckedNoun}`}

@@ -12,8 +12,9 @@ import {
   STILL_OPEN,
   VERDICTS,
 } from "@gablemark/domain";
-import { joinWithDots, optionsOf } from "../../utils/deals";
+import { joinWithDots } from "../../utils/deals";
 import { ItemText, ReplyNote, STATE_LOOKS } from "../advice/AdviceItemCard";
+import AskButton from "../advice/AskButton";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Chip from "../common/Chip";
@@ -27,6 +28,11 @@ import ChangeList, { summarizeChanges } from "../deals/ChangeList";
 import CompRow from "../deals/CompRow";
 import DocumentRow from "../media/DocumentRow";
 import PhotoRow from "../media/PhotoRow";
+
+const VERDICT_OPTIONS = [RESOLVED, STILL_OPEN].map((value) => ({
+  value,
+  label: VERDICTS[value].label,
+}));
 
 /** What the wholesaler added for `item`, so that it can be judged in place. */
 function SuppliedEvidence({ item, deal }) {
@@ -60,7 +66,7 @@ function SuppliedEvidence({ item, deal }) {
 }
 
 /** `isSuperseded` marks an unmet item that the reviewer's current figures no longer support. */
-function EarlierItem({ item, isSuperseded, isOpen, reviewState }) {
+function EarlierItem({ item, isSuperseded, reviewCase, reviewState }) {
   const { context, verdicts, editor, refresh } = reviewState;
   const title = getItemTitle(item);
   const { reason, state } = item;
@@ -94,13 +100,16 @@ function EarlierItem({ item, isSuperseded, isOpen, reviewState }) {
       {(state === "open" || state === "answered") && <ItemText item={item} />}
       <Notice tone="caution" text={item.shortfall} />
       <ReplyNote reply={item.reply} author="They" />
-      {isOpen && (
-        <PillGroup
-          label={title}
-          options={optionsOf(VERDICTS)}
-          value={verdicts[reason]}
-          onChange={handleVerdict}
-        />
+      {reviewCase.isOpen && (
+        <Row spread wrap>
+          <PillGroup
+            label={title}
+            options={VERDICT_OPTIONS}
+            value={verdicts[reason]}
+            onChange={handleVerdict}
+          />
+          <AskButton dealId={reviewCase.deal.id} topic={title} />
+        </Row>
       )}
     </Card>
   );
@@ -108,7 +117,7 @@ function EarlierItem({ item, isSuperseded, isOpen, reviewState }) {
 
 /** The earlier items that need the reviewer, with the met ones and the changes collapsed. */
 function SinceLastRound({ reviewCase, reviewState }) {
-  const { events, round, submission, isOpen } = reviewCase;
+  const { events, round, submission } = reviewCase;
   const { context } = reviewState;
   const changes = diffContent(
     roundOf(events, round - 1).submission.content,
@@ -126,7 +135,7 @@ function SinceLastRound({ reviewCase, reviewState }) {
       key={item.reason}
       item={item}
       isSuperseded={metItems.includes(item) && item.state !== "met"}
-      isOpen={isOpen}
+      reviewCase={reviewCase}
       reviewState={reviewState}
     />
   );

@@ -3,7 +3,7 @@ import {
   describeDemandGain,
   getItemTitle,
   getItemWeight,
-  listPriceRows,
+  listItemRows,
   OUTLOOKS,
 } from "@gablemark/domain";
 import {
@@ -18,12 +18,12 @@ const joinHtml = (...fragments) => fragments.filter(Boolean).join("\n");
 const renderSection = (title, text) =>
   text && renderTitle(title) + renderParagraph(text);
 
-function renderPriceTable(rows) {
+function renderTable(rows) {
   if (rows.length === 0) return null;
   const cellStyle = `padding:6px 0;border-top:1px solid ${MAIL_COLORS.divider}`;
   const rowsHtml = rows.map(
     ({ label, value }) =>
-      `<tr><th scope="row" align="left" style="${cellStyle};font-weight:400;color:${MAIL_COLORS.body}">${escapeHtml(label)}</th><td align="right" style="${cellStyle};font-weight:700;color:${MAIL_COLORS.ink}">${escapeHtml(value)}</td></tr>`,
+      `<tr><th scope="row" align="left" style="${cellStyle};font-weight:400;color:${MAIL_COLORS.body}">${escapeHtml(label)}</th><td align="right" style="${cellStyle};padding-left:12px;white-space:nowrap;font-weight:700;color:${MAIL_COLORS.ink}">${escapeHtml(value)}</td></tr>`,
   );
   return `<table cellspacing="0" style="width:100%;margin:0 0 16px;font-size:16px">${rowsHtml.join("")}</table>`;
 }
@@ -38,7 +38,7 @@ function renderItem(item, advice) {
         `margin:0;font-size:12px;font-weight:700;color:${weightColor}`,
       ),
       renderSection(getItemTitle(item), item.text),
-      renderPriceTable(listPriceRows(item)),
+      renderTable(listItemRows(item, advice)),
       demandGain && renderParagraph(demandGain),
       renderSection("Reviewer’s note", item.note),
     ),

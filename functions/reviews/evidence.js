@@ -1,6 +1,5 @@
-import { boxAround, milesBetween } from "@gablemark/domain";
+import { boxAround, getDisplayStatus, milesBetween } from "@gablemark/domain";
 import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
-import { getZonedDay } from "../lib/propertyTime.js";
 import { countOf, readQuery } from "../lib/store.js";
 import { readsDemand, storeDemandOnce } from "./demand.js";
 
@@ -16,13 +15,13 @@ export async function findDuplicates(server, deal) {
     .where("addressKey", "==", deal.addressKey)
     .where("status", "in", ACTIVE);
   return (await readQuery(server, sameHome.limit(MAX_SHOWN)))
-    .filter(({ id }) => id !== deal.id)
-    .map(({ id, address, status, askingPrice, wholesalerId }) => ({
-      id,
-      address,
-      status,
-      askingPrice,
-      sameWholesaler: wholesalerId === deal.wholesalerId,
+    .filter(({ id, fellThrough }) => id !== deal.id && !fellThrough)
+    .map((other) => ({
+      id: other.id,
+      address: other.address,
+      status: getDisplayStatus(other),
+      askingPrice: other.askingPrice,
+      sameWholesaler: other.wholesalerId === deal.wholesalerId,
     }));
 }
 
@@ -42,17 +41,15 @@ async function findNearby(server, deal) {
     .orderBy("liveAt", "desc")
     .limit(NEARBY_READ);
   return (await readQuery(server, latestInBox))
-    .map(
-      ({ id, address, status, sqft, assessedArv, totalRepairs, lat, lng }) => ({
-        id,
-        address,
-        status,
-        sqft,
-        assessedArv,
-        totalRepairs,
-        miles: milesBetween(deal, { lat, lng }),
-      }),
-    )
+    .map((other) => ({
+      id: other.id,
+      address: other.address,
+      status: getDisplayStatus(other),
+      sqft: other.sqft,
+      assessedArv: other.assessedArv,
+      totalRepairs: other.totalRepairs,
+      miles: milesBetween(deal, other),
+    }))
     .filter(({ id, miles }) => id !== deal.id && miles <= NEARBY_MILES)
     .sort((a, b) => a.miles - b.miles)
     .slice(0, MAX_SHOWN);
@@ -72,7 +69,7 @@ async function countDealsOfWholesaler({ db }, { wholesalerId }) {
   return { submitted, accepted, sold };
 }
 
-/** What the rest of the marketplace says about a deal, and the date at the property. */
+/** What the rest of the marketplace says about a deal. */
 export const evidence = {
   allowedRoles: ["reviewer"],
   input: dealInput(),
@@ -86,7 +83,6 @@ export const evidence = {
       countDealsOfWholesaler(context, deal),
       storeDemandOnce(context, docs),
     ]);
-    const today = getZonedDay(deal.timeZone, context.now);
-    return { duplicates, nearby, record, isDemandKnown, today };
+    return { duplicates, nearby, record, isDemandKnown };
   },
 };

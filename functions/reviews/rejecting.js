@@ -8,6 +8,7 @@ import {
   formatCount,
   getItemTitle,
   getPriceTarget,
+  getZonedDay,
   joinSentences,
   MOVES,
   reportDraftSchema,
@@ -17,7 +18,6 @@ import {
   versionField,
 } from "@gablemark/domain";
 import { dealInput, moveDeal } from "../deals/moveDeal.js";
-import { getZonedDay } from "../lib/propertyTime.js";
 import { readQuery } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 import { freezeValuation, readsEstimate } from "../valuation/freezing.js";
@@ -48,6 +48,7 @@ async function loadReviewContext(context, docs) {
     report: reportDraft ?? undefined,
     earlierEvents: await readEarlierEvents(context, deal),
     replies: submission.replies,
+    valuation: freezeValuation(context, docs),
   });
   // Free text alone never quotes the demand, which is costly to decompress.
   if (advice.items.length + reviewContext.earlierItems.length === 0)
@@ -119,12 +120,7 @@ export const reject = {
         advice: formatAdvice(advice),
         adviceSummary: { outlook: advice.outlook, mustFix: mustFixCount },
       },
-      event: {
-        advice,
-        verdicts,
-        valuation: freezeValuation(context, docs),
-        reviewerId: context.uid,
-      },
+      event: { advice, verdicts, reviewerId: context.uid },
       review: {
         claimedUntil: null,
         carriedCompSelection: context.input.compSelection,

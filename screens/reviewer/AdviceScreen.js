@@ -10,12 +10,14 @@ import {
   MIN_ADVICE_LENGTH,
   OUTLOOKS,
   resolveOutlook,
+  UNCHECKED,
 } from "@gablemark/domain";
 import AdviceRecord from "../../components/advice/AdviceRecord";
 import ItemEditor, { CarriedNotice } from "../../components/advice/ItemEditor";
 import ReasonPicker from "../../components/advice/ReasonPicker";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
+import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import PillGroup from "../../components/common/PillGroup";
 import Section from "../../components/common/Section";
@@ -33,7 +35,7 @@ import useDecision from "../../hooks/useDecision";
 import { useDraftForm } from "../../hooks/useDraft";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewState from "../../hooks/useReviewState";
-import { optionsOf } from "../../utils/deals";
+import { joinWithDots, optionsOf } from "../../utils/deals";
 
 /** Stops rendering once the text is long enough. */
 function LengthHint() {
@@ -96,7 +98,8 @@ function Composer({ reviewCase }) {
   const { deal, isOpen } = reviewCase;
   const colleague = useClaim(reviewCase);
   const reviewState = useReviewState(reviewCase);
-  const { values, drafts, openItems, figuresError, editor } = reviewState;
+  const { values, drafts, verdicts, unresolvedItems, figuresError, editor } =
+    reviewState;
   // A submit reads the draft again, because the last keystrokes may not be rendered yet.
   const readContext = () => ({
     ...editor.readState().context,
@@ -108,7 +111,12 @@ function Composer({ reviewCase }) {
   });
   const reject = useDecision("reject", reviewCase);
   const [preview, setPreview] = useState(null);
-  const generalItem = openItems.find(({ reason }) => reason === GENERAL_REASON);
+  const generalItem = unresolvedItems.find(
+    ({ reason }) => reason === GENERAL_REASON,
+  );
+  const uncheckedItems = unresolvedItems.filter(
+    ({ reason }) => verdicts[reason] === UNCHECKED,
+  );
   const itemError = drafts.find(({ error }) => error)?.error;
 
   /** An unreadable figure would otherwise fall back, unnoticed, to the wholesaler's. */
@@ -156,6 +164,13 @@ function Composer({ reviewCase }) {
         <ReasonPicker reviewState={reviewState}>
           <OwnWords isOnlyAdvice={drafts.length === 0 && !generalItem} />
         </ReasonPicker>
+        {uncheckedItems.length > 0 && (
+          <Notice
+            tone="info"
+            title="Added, and not checked yet"
+            text={`${joinWithDots(...uncheckedItems.map(getItemTitle))}. We won’t ask again, and it waits for the next review unless you go back and resolve it.`}
+          />
+        )}
         {generalItem && (
           <Card testID={`item-${GENERAL_REASON}`}>
             <AppText variant="title">{getItemTitle(generalItem)}</AppText>

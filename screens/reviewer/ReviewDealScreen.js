@@ -9,6 +9,7 @@ import Collapsible from "../../components/common/Collapsible";
 import Loaded from "../../components/common/Loaded";
 import PillButton from "../../components/common/PillButton";
 import Section from "../../components/common/Section";
+import ConversationRow from "../../components/conversation/ConversationRow";
 import CompsSection from "../../components/deals/CompsSection";
 import PrivateSection from "../../components/deals/PrivateSection";
 import PropertySections from "../../components/deals/PropertySections";
@@ -80,7 +81,7 @@ function Submission({ reviewCase: { deal, submission }, evidence }) {
   return (
     <>
       <PropertySections deal={content} />
-      <PrivateSection content={content} />
+      <PrivateSection content={content} dealId={deal.id} />
       <CompsSection content={content} />
       {evidence && <OtherDeals evidence={evidence} />}
       <WholesalerSection deal={deal} record={evidence?.record} />
@@ -153,6 +154,10 @@ function Review({ reviewCase, navigation }) {
   }
 
   const photos = <PhotoMosaic photos={submission.content.photos} />;
+  const team = <TeamSection reviewCase={reviewCase} />;
+  const numbers = (
+    <NumbersCard reviewCase={reviewCase} reviewState={reviewState} />
+  );
   const demand = (
     <Loaded queryResult={reviewState.demandResult} rows={1}>
       {() => <DemandCard context={context} />}
@@ -160,6 +165,7 @@ function Review({ reviewCase, navigation }) {
   );
   const flagList = (
     <FlagList
+      dealId={deal.id}
       flags={flags}
       onAdvise={
         isOpen && !colleague && ((reason) => openScreen("Advice", reason))
@@ -188,18 +194,22 @@ function Review({ reviewCase, navigation }) {
         />
       }
     >
-      {round === 1 && photos}
-      <NumbersCard reviewState={reviewState} />
-      <TeamSection reviewCase={reviewCase} />
       {round === 1 ? (
         <>
+          {photos}
+          {team}
+          {numbers}
           {demand}
           <Section title="Worth a look">{flagList}</Section>
+          <ConversationRow dealId={deal.id} />
           {details}
         </>
       ) : (
         <>
+          {numbers}
+          {team}
           <SinceLastRound reviewCase={reviewCase} reviewState={reviewState} />
+          <ConversationRow dealId={deal.id} />
           <Collapsible
             title="Worth a look"
             summary={joinWithDots(

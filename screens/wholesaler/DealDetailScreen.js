@@ -10,6 +10,7 @@ import { EditList } from "../../components/advice/FixesSummary";
 import ResubmitSheet from "../../components/advice/ResubmitSheet";
 import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
+import ConversationRow from "../../components/conversation/ConversationRow";
 import DealStanding from "../../components/deals/DealStanding";
 import OwnerActions from "../../components/deals/OwnerActions";
 import SubmissionSections from "../../components/deals/SubmissionSections";
@@ -36,10 +37,11 @@ function Detail({ deal, events, unsentValues, children, ...screen }) {
     >
       <UnsentEdits dealId={deal.id} />
       {children}
+      <ConversationRow dealId={deal.id} />
       <Timeline events={events} />
       {unsentValues && (
         <Notice
-          tone="neutral"
+          tone="info"
           text="Below is the deal as you submitted it, without your unsent edits."
         />
       )}

@@ -94,8 +94,8 @@ export function readAdviceForm(form, context) {
   return {
     verdicts,
     drafts,
-    openItems: context.earlierItems.filter(
-      ({ reason }) => verdicts[reason] === STILL_OPEN,
+    unresolvedItems: context.earlierItems.filter(
+      ({ reason }) => verdicts[reason] !== RESOLVED,
     ),
   };
 }

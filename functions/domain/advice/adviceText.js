@@ -1,4 +1,5 @@
 import { formatDollars, sum } from "../money.js";
+import { formatDay } from "../time.js";
 import { OUTLOOKS, SYSTEMS } from "../vocabulary.js";
 import { formatCount } from "../words.js";
 import { getItemTitle } from "./reasons.js";
@@ -21,6 +22,20 @@ export function listPriceRows({ target, plan }) {
     .filter(([, amount]) => amount !== null)
     .map(([label, amount]) => ({ label, value: formatDollars(amount) }));
 }
+
+/** The reviewer's comps as { label, value } rows, for the ARV item in text and mail. Empty for other items. */
+const listCompRows = (item, { valuation }) =>
+  item.reason === "arv" && valuation
+    ? valuation.comps.map(({ address, price, soldOn, adjustedPrice }) => ({
+        label: `${address ?? "A nearby home"}, sold ${formatDay(soldOn)} for ${formatDollars(price)}, adjusted`,
+        value: formatDollars(adjustedPrice),
+      }))
+    : [];
+
+export const listItemRows = (item, advice) => [
+  ...listPriceRows(item),
+  ...listCompRows(item, advice),
+];
 
 /** The line under the price item, or null unless the target reaches more buyers. */
 export function describeDemandGain(item, { demand }) {
@@ -47,7 +62,9 @@ const formatItem = (item, advice) =>
   [
     `${getItemWeight(item)}: ${getItemTitle(item)}`,
     item.text,
-    ...listPriceRows(item).map(({ label, value }) => `${label}: ${value}`),
+    ...listItemRows(item, advice).map(
+      ({ label, value }) => `${label}: ${value}`,
+    ),
     describeDemandGain(item, advice),
     item.note && `Reviewer’s note: ${item.note}`,
   ]

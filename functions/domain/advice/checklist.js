@@ -110,7 +110,7 @@ export function listEvidenceRequests(item, deal) {
 const LIST_LIMITS = {
   documents: {
     maxLength: MOST_DOCUMENTS,
-    text: `A deal holds ${MOST_DOCUMENTS} documents, and yours is full. Remove one that we didn’t ask for, then attach this. We keep the copies from earlier rounds.`,
+    text: `A deal holds ${MOST_DOCUMENTS} documents, and yours is full. Remove one that we didn’t ask for and attach this, or send it in a message.`,
   },
   photos: {
     maxLength: MOST_PHOTOS,

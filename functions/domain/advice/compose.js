@@ -1,7 +1,7 @@
 import { OUTLOOKS } from "../vocabulary.js";
 import { listRaisedItems } from "./history.js";
 import { GENERAL_REASON, REASONS } from "./reasons.js";
-import { RESOLVED, STILL_OPEN } from "./schema.js";
+import { RESOLVED, STILL_OPEN, UNCHECKED } from "./schema.js";
 
 // The app's preview and the server's rejection both come from composeAdvice. A reviewer
 // sends only their choices, so text and targets can't disagree with the figures.
@@ -55,20 +55,23 @@ export function draftItem(request, context) {
   };
 }
 
-/** An earlier item stays open by itself unless it is met, or the reviewer's figures no longer support it. */
+/** An earlier item resolves by itself only if it is met, or the reviewer's figures no longer support it. */
 export function getDefaultVerdict({ reason, state }, context) {
   if (reason === GENERAL_REASON) return STILL_OPEN;
   if (state === "met") return RESOLVED;
   const { error } = draftItem(buildDefaultRequest(reason, context), context);
-  return error ? RESOLVED : STILL_OPEN;
+  if (error) return RESOLVED;
+  return state === "added" ? UNCHECKED : STILL_OPEN;
 }
 
-/** The outlooks that are true of `items`: the hardest among the must-fix ones, and any harder. */
+/** The hardest outlook of `items`, and any harder. A suggestion counts only when it is unlikely to fit. */
 export function listAllowedOutlooks(items) {
   const outlooks = Object.keys(OUTLOOKS);
-  const indexes = items
-    .filter(({ mustFix }) => mustFix)
-    .map((item) => outlooks.indexOf(REASONS[item.reason].getOutlook?.(item)));
+  const indexes = items.map((item) => {
+    const outlook = REASONS[item.reason].getOutlook?.(item);
+    const counts = item.mustFix || outlook === "unlikely";
+    return counts ? outlooks.indexOf(outlook) : 0;
+  });
   return outlooks.slice(Math.max(0, ...indexes));
 }
 

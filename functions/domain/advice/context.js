@@ -3,11 +3,7 @@ import { roundOf } from "../lifecycle.js";
 import { sum } from "../money.js";
 import { priceDeal } from "../pricing.js";
 import { reportItemSchema } from "../report.js";
-import {
-  BLANK_REPORT_FORM,
-  readReportForm,
-  SYSTEM_COUNT,
-} from "../reportForm.js";
+import { BLANK_REPORT_FORM, readSystemForm } from "../reportForm.js";
 import { listOutstandingItems } from "./history.js";
 
 /**
@@ -78,7 +74,10 @@ export function buildReviewContext({
   );
   const repairList = listRepairs(systems);
   const itemizedTotal = sum(repairList.map(({ cost }) => cost));
-  const isReportComplete = readReportForm(report).systemsDone === SYSTEM_COUNT;
+  const isReportComplete = systems.every(
+    ([system, values]) =>
+      values.rating !== null && readSystemForm(system, values).item !== null,
+  );
   // An unfinished report's total is a lower bound.
   const usesItemizedTotal =
     isReportComplete ||

@@ -7,7 +7,7 @@ import { hasDocument } from "./documents.js";
 export const contract = {
   label: "Contract not shown",
   field: "documents",
-  severity: 1,
+  severity: 2,
   evidence: { label: "Attach the contract", field: "documents" },
   documentKind: "contract",
   getFlag: ({ deal }) =>

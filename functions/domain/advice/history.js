@@ -2,7 +2,7 @@ import { roundOf } from "../lifecycle.js";
 import { utcDay } from "../time.js";
 import { checkAdvice, isItemFixed } from "./checklist.js";
 import { GENERAL_REASON, REASONS } from "./reasons.js";
-import { STILL_OPEN } from "./schema.js";
+import { RESOLVED } from "./schema.js";
 
 // Which items are outstanding is never stored. Both sides derive it from the timeline.
 
@@ -58,7 +58,7 @@ function isFixUndone({ item, wasFixed, decided, after }) {
 }
 
 /**
- * The items that the latest decision in `events` raised or left open, and earlier ones
+ * The items that the latest decision in `events` raised or left unresolved, and earlier ones
  * whose fix `content` undoes, each checked against `content`.
  * @returns {OutstandingItem[]}
  */
@@ -80,7 +80,7 @@ export function listOutstandingItems({ events, content, replies, today }) {
       ...item,
       isReopened:
         item.round < decision.round &&
-        decision.verdicts[item.reason] !== STILL_OPEN,
+        (decision.verdicts[item.reason] ?? RESOLVED) === RESOLVED,
     }))
     .filter(
       (item, index) =>

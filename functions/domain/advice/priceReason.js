@@ -74,7 +74,7 @@ export const price = {
     if (plan.outlook === "quick_fix")
       return `${figures}, your asking price has to come down, which takes only part of your fee.`;
     if (plan.outlook === "needs_seller")
-      return `${figures}, your asking price has to come down, so agree a lower price with the seller first.`;
+      return `${figures}, your asking price has to come down, so agree on a lower price with the seller first.`;
     const evidence =
       context.deal.propertyType === "land"
         ? "recent sales"

@@ -33,7 +33,7 @@ export {
  * @typedef {object} Reason
  * @property {string} label Its name for reviewers.
  * @property {?string} field The Deal Form field that it is about.
- * @property {number} severity Of its flag: 3 can end the deal, 2 changes its terms, 1 is missing paperwork.
+ * @property {number} severity Of its flag: 3 can end the deal, 2 holds it up, 1 is quick to supply.
  * @property {(context: ReviewContext) => ?string} getFlag A short finding when the reason is suggested.
  * @property {(item: object) => string} getTitle The wholesaler's to-do.
  * @property {(item: object, context: ReviewContext) => string} draftText

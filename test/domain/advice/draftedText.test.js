@@ -30,7 +30,7 @@ describe("price", () => {
   test("the worked deal gets one sentence and a table", () => {
     expect(formatPriceAdvice().split("\n").slice(2)).toEqual([
       "Must fix: Ask $109,750 or less",
-      "On our after-repair value of $205,000 and repairs of $44,000, your asking price has to come down, so agree a lower price with the seller first.",
+      "On our after-repair value of $205,000 and repairs of $44,000, your asking price has to come down, so agree on a lower price with the seller first.",
       "Buyers can pay: $109,750",
       "Your contract: $125,000",
       "Ask the seller for: $104,750",

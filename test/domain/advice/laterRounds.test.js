@@ -87,13 +87,26 @@ test("a note lasts for one round", () => {
   expect(items).toMatchObject([{ reason: "title", note: "" }]);
 });
 
-test("an added item stays until the reviewer resolves it", () => {
-  const { items } = getLastAdvice(
+describe("an added item that no reviewer judged", () => {
+  const events = rejectRounds(
     { items: { title: {} } },
-    { deal: WITH_TITLE_REPORT },
+    { deal: WITH_TITLE_REPORT, items: { access: {} } },
   );
 
-  expect(items).toMatchObject([{ reason: "title" }]);
+  test("is not asked for again", () => {
+    expect(events[0].advice.items).toMatchObject([{ reason: "access" }]);
+  });
+
+  test("is still to resolve in the next round", () => {
+    const { earlierItems } = buildContext({
+      earlierEvents: events,
+      deal: WITH_TITLE_REPORT,
+    });
+
+    expect(earlierItems).toContainEqual(
+      expect.objectContaining({ reason: "title", state: "added" }),
+    );
+  });
 });
 
 describe("a photos item that is half supplied", () => {

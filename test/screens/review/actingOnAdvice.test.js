@@ -1,4 +1,4 @@
-import { renderApp, tapControl } from "../../support/app";
+import { fillFields, renderApp, tapControl } from "../../support/app";
 import { act, screen } from "@testing-library/react-native";
 import { OUTLOOKS, REASONS } from "@gablemark/domain";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
@@ -74,4 +74,84 @@ test("Add comps opens the form on a new comp", async () => {
   await tapControl("Add comps");
 
   expect(screen.getByLabelText("Sale price")).toBeOnTheScreen();
+});
+
+describe("an unsent edit", () => {
+  beforeEach(async () => {
+    await openRejectedDeal();
+    await tapControl("Use $98,000");
+  });
+
+  test("is listed as not sent", () => {
+    expect(screen.getByTestId("edit-list")).toHaveTextContent(
+      /Not sent yet.*\$104,000.*\$98,000/,
+    );
+  });
+
+  test("is in a copy of the deal", async () => {
+    await tapControl(/^Copy to a new draft/);
+    await tapControl("Edit numbers");
+
+    expect(screen.getByLabelText("Asking price")).toHaveDisplayValue("98,000");
+  });
+});
+
+test("a target that leaves a $100 fee is not applied in one tap", async () => {
+  await openRejectedDeal({ items: [buildItem("price", 88_100)] });
+
+  expect(screen.queryByText("Use $88,100")).not.toBeOnTheScreen();
+  expect(screen.getByText("Enter new price")).toBeOnTheScreen();
+});
+
+describe("asking under the contract price warns", () => {
+  test("before resubmitting", async () => {
+    await renderApp({
+      user: "Dana",
+      path: `my-deals/${DEAL_IDS.overpriced}/edit?field=askingPrice`,
+    });
+    await fillFields({ "Asking price": "80k" });
+    await tapControl("Done");
+
+    expect(screen.getByText(/contract loses \$8,000/)).toBeOnTheScreen();
+  });
+
+  test("on a live deal", async () => {
+    await renderApp({ user: "Dana", path: `my-deals/${DEAL_IDS.live}` });
+    await tapControl(/^Change price or occupancy/);
+    await fillFields({ "Asking price": "50k" });
+
+    expect(screen.getByText(/contract loses/)).toBeOnTheScreen();
+  });
+});
+
+test("the Numbers step shows the price ceiling of the typed estimates", async () => {
+  await renderApp({ user: "Dana", path: `drafts/${DEAL_IDS.draft}` });
+
+  await fillFields({
+    "After-repair value (ARV)": "205k",
+    "Estimated repairs": "44k",
+  });
+
+  expect(screen.getByText("Buyers can pay up to $109,750")).toBeOnTheScreen();
+});
+
+test("the seller's PDF has the photos and the offer that a typed fee gives, and not the fee", async () => {
+  const { adapters } = await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.rejected}`,
+  });
+  await tapControl("Share with the seller");
+  await fillFields({ "Your fee": "7,654" });
+  await tapControl("Share PDF");
+
+  const [[{ html }]] = adapters.sharePdf.mock.calls;
+  expect(html).toMatch(/<img.*I can offer is \$93,846/s);
+  expect(html).not.toContain("7,654");
+});
+
+test("the math shows the sales behind the after-repair value", async () => {
+  await openRejectedDeal();
+  await tapControl("See the math");
+
+  expect(screen.getByText(/these \d sales point to/)).toBeOnTheScreen();
 });

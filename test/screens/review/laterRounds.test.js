@@ -107,6 +107,16 @@ describe("an item that the wholesaler only replied to", () => {
     expect(screen.queryByTestId("item-title")).not.toBeOnTheScreen();
   });
 
+  test("is named before the deal is published", async () => {
+    await openResubmittedDeal();
+    await tapControl("Review report");
+    await tapControl("Accept and publish");
+
+    expect(
+      screen.getByText(/still open: Show that the title can be cleared/),
+    ).toBeOnTheScreen();
+  });
+
   test("has its reply in the timeline", async () => {
     await openResubmittedDeal();
     await tapControl("Earlier rounds");

@@ -48,3 +48,20 @@ test("an ARV changed in the report is the ARV on Review Deal", async () => {
     "190,000",
   );
 });
+
+test("a finished report's total is the repair figure, and can't be typed over", async () => {
+  await renderApp({ user: "Renee", path: `queue/${DEAL_IDS.resubmitted}` });
+
+  expect(screen.getByTestId("own-repairs")).toHaveTextContent("$28,700");
+  expect(screen.queryByLabelText("Your repairs")).not.toBeOnTheScreen();
+});
+
+test("clearing the ARV says that the report loses it too", async () => {
+  await renderApp({ user: "Renee", path: `queue/${DEAL_IDS.resubmitted}` });
+
+  await fillFields({ "Your after-repair value": "" });
+
+  expect(
+    screen.getByText(/report has no after-repair value/),
+  ).toBeOnTheScreen();
+});

@@ -1,11 +1,24 @@
 import { useState } from "react";
-import { formatDollars, prefillReport, sum, SYSTEMS } from "@gablemark/domain";
+import {
+  formatDollars,
+  prefillReport,
+  readSystemForm,
+  sum,
+  SYSTEMS,
+} from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
 import AppText from "../common/AppText";
 import PillButton from "../common/PillButton";
 import PillGroup from "../common/PillGroup";
+import TextButton from "../common/TextButton";
 import Sheet from "../modals/Sheet";
 import AmountField from "./AmountField";
+
+function findCostError(system, values) {
+  if (values.cost === "") return undefined;
+  const { errors } = readSystemForm(system, values);
+  return errors.find(({ field }) => field === "cost")?.message;
+}
 
 /** Puts costs on a few systems. They are saved in the report, which stays the only list of repairs. */
 function LargestRepairsSheet({ reviewState, onClose }) {
@@ -61,6 +74,7 @@ function LargestRepairsSheet({ reviewState, onClose }) {
           key={system}
           label={`${SYSTEMS[system].label} cost`}
           text={values.report.systems[system].cost}
+          error={findCostError(system, values.report.systems[system])}
           onChangeText={(cost) => saveCost(system, cost)}
           onBlur={refresh}
         />
@@ -69,4 +83,31 @@ function LargestRepairsSheet({ reviewState, onClose }) {
   );
 }
 
-export default LargestRepairsSheet;
+/** Shows when the reviewer has raised repairs without a finished report. */
+function LargestRepairsButton({ reviewState }) {
+  const { deal, figures, isReportComplete } = reviewState.context;
+  const [isOpen, setIsOpen] = useState(false);
+  const canItemize =
+    !isReportComplete &&
+    figures.repairs > deal.repairEstimate &&
+    deal.propertyType !== "land";
+  return (
+    <>
+      {canItemize && (
+        <TextButton
+          label="Name the largest repairs"
+          icon="hammer-outline"
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      {isOpen && (
+        <LargestRepairsSheet
+          reviewState={reviewState}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default LargestRepairsButton;

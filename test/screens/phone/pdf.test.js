@@ -1,0 +1,38 @@
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import device from "../../../services/DeviceService";
+import sharePdf from "../../../services/PdfService";
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+beforeEach(() => {
+  printToFileAsync.mockImplementation(async ({ html }) => {
+    const file = new File(Paths.cache, "printed.pdf");
+    file.write(html);
+    return { uri: file.uri };
+  });
+});
+
+async function shareHtml(html) {
+  await sharePdf({ name: "estimate.pdf", html });
+  const [uri] = shareAsync.mock.lastCall;
+  return new File(uri);
+}
+
+test("a second PDF of the same name replaces the first", async () => {
+  await shareHtml("first");
+
+  const file = await shareHtml("second");
+
+  expect([file.name, await file.text()]).toEqual(["estimate.pdf", "second"]);
+});
+
+test("a shared PDF is deleted with the other shared files", async () => {
+  const file = await shareHtml("page");
+
+  await device.deleteSharedFiles();
+
+  expect(file.exists).toBe(false);
+});
