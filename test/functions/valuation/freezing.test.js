@@ -56,7 +56,7 @@ async function setUpEstimatedDeal() {
 test("a rejection freezes the comps that the reviewer saw", async () => {
   const { server, deal, compSelection, expected } = await setUpEstimatedDeal();
   await rejectDeal(server, deal, { compSelection });
-  expect((await getLastEvent(server, deal)).valuation).toEqual(expected);
+  expect((await getLastEvent(server, deal)).advice.valuation).toEqual(expected);
 });
 
 test("the published comps outlast their import", async () => {

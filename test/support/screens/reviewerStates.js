@@ -45,6 +45,23 @@ export const REVIEWER_STATES = defineStates(
       `messages/${DEAL_IDS.extremeSubmitted}?topic=Lead%20paint`,
       "About: Lead paint",
     ],
+    [
+      "advice-suggested",
+      REVIEW,
+      "Ask the seller for",
+      typeInto("Your after-repair value", "205,000"),
+      typeInto("Your repairs", "44,000"),
+      tapOn("Reject"),
+      tapOn("Add all suggested"),
+    ],
+    [
+      "review-largest-repairs",
+      REVIEW,
+      "Roof cost",
+      typeInto("Your repairs", "44,000"),
+      tapOn("Name the largest repairs"),
+      tapOn("Roof", "checkbox"),
+    ],
     ["comps", `${REVIEW}/1/comps`, "for typical condition"],
     [
       "comps-renovated",
