@@ -4,10 +4,10 @@ import PanelDrawer from "../panel/PanelDrawer";
 import Banner from "./Banner";
 
 function BrowserApp({ tab, hasDrawer }) {
-  const { adapters, session } = use(tab);
+  const { adapters, session, missingSettings } = use(tab);
   return (
     <>
-      <App adapters={adapters} />
+      <App adapters={adapters} missingSettings={missingSettings} />
       {hasDrawer && <PanelDrawer session={session} />}
       <Banner />
     </>

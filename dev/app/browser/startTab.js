@@ -23,7 +23,7 @@ export function takeParam(name) {
   return value;
 }
 
-/** Connects this tab. `?customToken=` signs it in first, which tests use. */
+/** Connects this tab. `?customToken=` signs it in first, and `?missingSettings=` shows that screen. Tests use both. */
 export async function startTab(stack) {
   await restoreLastSignIn();
   const { origin, fileServer, session, sharedAdapters } = connect({
@@ -65,5 +65,6 @@ export async function startTab(stack) {
         showBanner({ testID: "copied-banner", icon: "copy", ...words }),
     }),
   };
-  return { adapters, session };
+  const missingSettings = takeParam("missingSettings")?.split(",");
+  return { adapters, session, missingSettings };
 }
