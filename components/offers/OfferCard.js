@@ -1,4 +1,4 @@
-import { formatDollars, listOfferWarnings } from "@gablemark/domain";
+import { formatDay, formatDollars, listOfferWarnings } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
 import usePropertyToday from "../../hooks/usePropertyToday";
@@ -9,7 +9,7 @@ import AppText from "../common/AppText";
 import Card from "../common/Card";
 import Notice from "../common/Notice";
 import { Divider } from "../common/RowGroup";
-import { Row } from "../common/Stack";
+import { Column, Row } from "../common/Stack";
 import StatusChip from "../deals/StatusChip";
 import FeeChip from "./FeeChip";
 
@@ -23,7 +23,10 @@ function OfferCard({ offer, deal, contractPrice = null }) {
   return (
     <Card testID="offer">
       <Row spread wrap>
-        <AppText variant="figure">{formatDollars(offer.amount)}</AppText>
+        <Column gap="none">
+          <AppText variant="figure">{formatDollars(offer.amount)}</AppText>
+          <AppText variant="caption">{`Closing by ${formatDay(offer.closingDate)}`}</AppText>
+        </Column>
         {offer.status === "open" ? (
           <FeeChip amount={offer.amount} contractPrice={contractPrice} />
         ) : (

@@ -3,15 +3,14 @@ import { formatDay, formatDollars, FUNDS_TYPES } from "@gablemark/domain";
 import usePerson from "../../hooks/usePerson";
 import { useBuyerQualification } from "../../hooks/useQualification";
 import theme from "../../styles/theme";
+import { shortDollars } from "../../utils/deals";
 import AppText from "../common/AppText";
 import RowGroup from "../common/RowGroup";
 import { Column, Row } from "../common/Stack";
 
-const COLUMN_LABELS = ["Offer", "Funds", "Closes by"];
-
-function Cell({ value, detail, color }) {
+function Cell({ value, detail, color, style }) {
   return (
-    <Column gap="none" grow>
+    <Column gap="none" style={style}>
       <AppText variant="label" color={color}>
         {value}
       </AppText>
@@ -28,16 +27,18 @@ function OfferTableRow({ offer: { buyerId, amount, closingDate } }) {
   const [monthAndDay, year] = formatDay(closingDate).split(", ");
   return (
     <Row align="flex-start" accessible style={styles.row}>
-      <Cell value={formatDollars(amount)} detail={buyer?.name} color="action" />
-      {qualification ? (
-        <Cell
-          value={formatDollars(qualification.maxPurchase)}
-          detail={FUNDS_TYPES[qualification.fundsType].label}
-        />
-      ) : (
-        <Cell value="–" />
-      )}
-      <Cell value={monthAndDay} detail={year} />
+      <Cell
+        value={formatDollars(amount)}
+        detail={buyer?.name}
+        color="action"
+        style={styles.offerColumn}
+      />
+      <Cell
+        value={qualification ? shortDollars(qualification.maxPurchase) : "–"}
+        detail={FUNDS_TYPES[qualification?.fundsType]?.label}
+        style={styles.fundsColumn}
+      />
+      <Cell value={monthAndDay} detail={year} style={styles.dateColumn} />
     </Row>
   );
 }
@@ -47,11 +48,15 @@ function OfferTable({ offers }) {
   return (
     <RowGroup bare>
       <Row style={styles.row}>
-        {COLUMN_LABELS.map((label) => (
-          <AppText key={label} variant="caption" grow>
-            {label}
-          </AppText>
-        ))}
+        <AppText variant="caption" style={styles.offerColumn}>
+          Offer
+        </AppText>
+        <AppText variant="caption" style={styles.fundsColumn}>
+          Funds
+        </AppText>
+        <AppText variant="caption" style={styles.dateColumn}>
+          Closes by
+        </AppText>
       </Row>
       {offers.map((offer) => (
         <OfferTableRow key={offer.id} offer={offer} />
@@ -60,6 +65,11 @@ function OfferTable({ offers }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: theme.space.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: theme.space.sm },
+  offerColumn: { flex: 5 },
+  fundsColumn: { flex: 4 },
+  dateColumn: { flex: 3 },
+});
 
 export default OfferTable;

@@ -83,7 +83,7 @@ function DecidedBuyerRow({ application, now }) {
           }
           onClose={handleClose}
         >
-          <ContactRow person={buyer} detail={decisionText} />
+          <ContactRow person={buyer} detail={isApproved && decisionText} />
           <DenialNotice
             denial={isApproved ? application.earlierDenial : application}
             now={now}

@@ -8,7 +8,7 @@ import {
   throwIf,
 } from "@gablemark/domain";
 import { getZonedInstant } from "../lib/propertyTime.js";
-import { readPaths, readQuery, transact } from "../lib/store.js";
+import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 import { applyClosingDateToShowings } from "../showings/closingDate.js";
 import { requireTimely } from "./datedRules.js";
@@ -90,6 +90,7 @@ async function sendClosingReminder(context, dealId) {
     kind: "closing_reminder",
     dealId,
     address: deal.address,
+    closingDate: deal.closingDate,
   });
 }
 
@@ -106,4 +107,11 @@ export async function remindOfClosingDates(server) {
   for (const { id } of dueReviews) {
     await transact(server, (context) => sendClosingReminder(context, id));
   }
+}
+
+export async function isClosingReminderCurrent(server, notification) {
+  const deal = await readPath(server, `deals/${notification.dealId}`);
+  return (
+    deal.status === "live" && deal.closingDate === notification.closingDate
+  );
 }

@@ -96,7 +96,7 @@ export const markUnderContract = {
     const salePrice = offer?.amount ?? null;
     const result = await moveDeal(context, deal, "markUnderContract", {
       changes: { salePrice, fellThrough: false },
-      event: { salePrice },
+      event: { salePrice, reviewerId: context.uid },
     });
     notifyWholesaler(
       context,
@@ -116,7 +116,7 @@ export const markSold = {
     const { deal } = docs;
     requireStandingContract(docs);
     const result = await moveDeal(context, deal, "markSold", {
-      event: { salePrice: deal.salePrice },
+      event: { salePrice: deal.salePrice, reviewerId: context.uid },
     });
     notifyWholesaler(
       context,
@@ -147,7 +147,10 @@ export const markFellThrough = {
     );
     return recordChange(context, deal, action, {
       changes: { fellThrough: true },
-      event: { explanation: context.input.explanation },
+      event: {
+        explanation: context.input.explanation,
+        reviewerId: context.uid,
+      },
       review: { fellThrough: true },
     });
   },

@@ -1,9 +1,10 @@
-import { formatDollars } from "@gablemark/domain";
+import { formatDollars, isTakingOffers } from "@gablemark/domain";
+import { countOf, readPath } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 
 /** Asks the buyer of a completed showing for an offer, once. Only writes. */
 export function inviteOffer(context, showing, deal) {
-  if (deal.status !== "live" || showing.offerInvited) return;
+  if (!isTakingOffers(deal, context.now) || showing.offerInvited) return;
   context.tx.update(context.db.doc(`showings/${showing.id}`), {
     offerInvited: true,
   });
@@ -28,3 +29,15 @@ export function notifyOfferRecipients(context, offer, reviewerIds, message) {
     });
   }
 }
+
+/** True until the offer changes again. It is found by time, since a wholesaler's notification can't name its buyer. */
+export async function isOfferNotificationCurrent({ db }, { dealId, sentAt }) {
+  const offerQuery = db
+    .collection("offers")
+    .where("dealId", "==", dealId)
+    .where("updatedAt", "==", new Date(sentAt));
+  return (await countOf(offerQuery)) > 0;
+}
+
+export const isOfferInvitationCurrent = async (server, { dealId }) =>
+  isTakingOffers(await readPath(server, `deals/${dealId}`), server.now);

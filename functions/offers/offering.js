@@ -39,11 +39,10 @@ export const makeOffer = {
     requireTimely(context, terms);
     throwIf(isDayAfterClosing(deal, terms.closingDate), "offer_after_closing");
 
+    const offerReference = db.doc(getOfferPath(dealId, uid));
     const isChange = isOfferPending(previousOffer);
     if (isChange && hasSameOfferTerms(previousOffer, terms)) {
-      updateOffer(context, previousOffer, {
-        reportVersion: deal.reportVersion,
-      });
+      tx.update(offerReference, { reportVersion: deal.reportVersion });
       return { revision: previousOffer.revision };
     }
 
@@ -69,7 +68,7 @@ export const makeOffer = {
       offeredAt: new Date(now),
       updatedAt: new Date(now),
     };
-    tx.set(db.doc(getOfferPath(dealId, uid)), offer);
+    tx.set(offerReference, offer);
     notifyOfferRecipients(context, offer, reviewerIds, {
       title: isChange ? "An offer changed" : "New offer",
       body: `${formatDollars(offer.amount)} for ${offer.address}, closing by ${formatDay(offer.closingDate)}.`,

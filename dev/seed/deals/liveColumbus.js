@@ -1,5 +1,9 @@
 import { COLUMBUS } from "../metros.js";
-import { buildLiveHistory, defineDeal } from "./defineDeal.js";
+import {
+  buildAcceptedHistory,
+  buildLiveHistory,
+  defineDeal,
+} from "./defineDeal.js";
 
 export const LIVE_COLUMBUS_DEALS = [
   {
@@ -141,5 +145,16 @@ export const LIVE_COLUMBUS_DEALS = [
       interior: 33_000,
     },
     history: buildLiveHistory(52, 20),
+  },
+  {
+    address: "274 Harrow Lane",
+    location: ["43224", 40.0431, -82.9655],
+    building: [2, 1, 960, 1948],
+    owner: "Marcus",
+    askingPrice: 82_000,
+    arv: 146_000,
+    repairs: { hvac: 7200, interior: 15_500 },
+    closesInDays: -2,
+    history: buildAcceptedHistory(430),
   },
 ].map((deal) => defineDeal(COLUMBUS, deal));

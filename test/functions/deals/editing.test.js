@@ -8,6 +8,7 @@ import {
   getDeal,
   getDocument,
   getOwner,
+  getReviewer,
   rejectDeal,
   resubmitDeal,
   submitDeal,
@@ -199,5 +200,38 @@ describe("a live deal", () => {
       upcoming: 1,
       offers: [],
     });
+  });
+});
+
+describe("a live deal's access instructions", () => {
+  const instructions = "Lockbox 4821.";
+
+  beforeEach(async () => {
+    deal = await createLiveDeal(server);
+    await server.callAction(getReviewer(deal), "showings.setAccess", {
+      dealId: deal.id,
+      instructions,
+    });
+  });
+
+  test("are cleared when the house becomes occupied", async () => {
+    await callAsOwner("revise", {
+      askingPrice: deal.askingPrice,
+      occupancy: "occupied",
+    });
+
+    expect((await getReview(server, deal)).accessInstructions).toBe("");
+  });
+
+  test("survive a price change when the stored address key is outdated", async () => {
+    await server.db
+      .doc(`deals/${deal.id}`)
+      .update({ addressKey: "43215|outdated" });
+
+    await callAsOwner("revise", { askingPrice: 130_000, occupancy: "vacant" });
+
+    expect((await getReview(server, deal)).accessInstructions).toBe(
+      instructions,
+    );
   });
 });

@@ -1,6 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { DAY } from "@gablemark/domain";
-import { renderApp, tapControl, waitUntilSettled } from "../../support/app";
+import {
+  chooseDay,
+  renderApp,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { callActionAs } from "./support";
 
@@ -70,6 +75,19 @@ describe("the closing date", () => {
     await renderDeal(dealId);
 
     expect(screen.getByText("Your contract has run out")).toBeOnTheScreen();
+  });
+
+  test("warns of the showings that an earlier one cancels", async () => {
+    const app = await renderDeal(dealId);
+    await tapControl(/^Move the closing date/);
+
+    await chooseDay("Closing date", "2027-03-02");
+    expect(screen.getByText(/This cancels 3 showings/)).toBeOnTheScreen();
+    await tapControl("Save the date");
+
+    expect(app.getCallInputs("deals.moveClosingDate")).toEqual([
+      { dealId, closingDate: "2027-03-02", bookings: 3 },
+    ]);
   });
 });
 
