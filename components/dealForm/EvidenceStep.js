@@ -7,6 +7,7 @@ import {
   REASONS,
 } from "@gablemark/domain";
 import { useCheckWorkingCopy } from "../../hooks/useWorkingCopy";
+import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
 import Card from "../common/Card";
 import IconButton from "../common/IconButton";
 import PillButton from "../common/PillButton";
@@ -31,6 +32,7 @@ function CompsField({ sqft }) {
   );
   const replace = (at, ...replacement) =>
     onChange([...comps.slice(0, at), ...replacement, ...comps.slice(at + 1)]);
+  const handleRemove = useDoubleTapGuard(replace);
 
   return (
     <FieldFrame
@@ -50,7 +52,7 @@ function CompsField({ sqft }) {
                 icon="trash-outline"
                 label={`Remove ${comp.address}`}
                 color="muted"
-                onPress={() => replace(at)}
+                onPress={() => handleRemove(at)}
               />
             }
           />

@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { DOCUMENT_KINDS, MOST_DOCUMENTS } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
 import { useDocumentAttacher } from "../../hooks/useAttacher";
+import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
 import { optionsOf } from "../../utils/deals";
 import PillGroup from "../common/PillGroup";
 import RowGroup from "../common/RowGroup";
@@ -23,10 +24,10 @@ function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
     most: MOST_DOCUMENTS,
   });
 
-  function handleRemove(key) {
+  const handleRemove = useDoubleTapGuard((key) => {
     field.onChange(field.value.filter((document) => document.key !== key));
     uploads.remove(draft, key);
-  }
+  });
 
   return (
     <FieldFrame error={fieldState.error?.message} {...frame}>

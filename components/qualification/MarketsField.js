@@ -1,4 +1,5 @@
 import { useController, useFormContext, useWatch } from "react-hook-form";
+import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
 import Icon from "../common/Icon";
 import OptionPill from "../common/OptionPill";
 import { Column, Row } from "../common/Stack";
@@ -27,6 +28,9 @@ function MarketsField() {
     fieldState,
   } = useController({ name: "markets" });
   const query = useWatch({ name: "marketQuery" });
+  const handleRemove = useDoubleTapGuard((name) =>
+    onChange(removeMarket(markets, name)),
+  );
   return (
     <Column gap="sm">
       <TextField
@@ -54,7 +58,7 @@ function MarketsField() {
               label={name}
               spokenLabel={`Remove ${name}`}
               trailingIcon="close"
-              onPress={() => onChange(removeMarket(markets, name))}
+              onPress={() => handleRemove(name)}
             />
           ))}
         </Row>

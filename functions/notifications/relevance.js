@@ -1,4 +1,9 @@
+import { isClosingReminderCurrent } from "../deals/closingDate.js";
 import { countOf, readPath } from "../lib/store.js";
+import {
+  isOfferInvitationCurrent,
+  isOfferNotificationCurrent,
+} from "../offers/notifications.js";
 import { buildLongWaitingQuery } from "../reviews/reminders.js";
 import { isShowingNotificationCurrent } from "../showings/notifications.js";
 
@@ -32,11 +37,21 @@ async function isLatestReport(server, { dealId, sentAt }) {
   return report.publishedAt === sentAt;
 }
 
+async function isLatestDealEvent(server, { dealId, sentAt }) {
+  const deal = await readPath(server, `deals/${dealId}`);
+  return deal.updatedAt === sentAt;
+}
+
 /** A kind without a check reports something that stays true. */
 const CHECKS_BY_KIND = {
+  closing_reminder: isClosingReminderCurrent,
   deal_accepted: createStatusCheck("live"),
   deal_rejected: createStatusCheck("rejected"),
+  deal_status_changed: isLatestDealEvent,
   new_match: createStatusCheck("live"),
+  offer_invited: isOfferInvitationCurrent,
+  offer_received: isOfferNotificationCurrent,
+  offer_updated: isOfferNotificationCurrent,
   qualification_decided: isLatestQualificationDecision,
   report_corrected: isLatestReport,
   review_due: areDealsStillWaiting,

@@ -14,6 +14,7 @@ const EQUALITY_FIELDS = new Set([
   "searchTerms",
   "showingId",
   "status",
+  "updatedAt",
   "userId",
   "wholesalerId",
 ]);
