@@ -134,7 +134,8 @@ function OfferForm({ deal, offer, reportView }) {
             name="closingDate"
             label="You can close by"
             from={today}
-            to={deal.closingDate ?? undefined}
+            // The system picker throws on a range that ends before it starts.
+            to={errorReason === "offers_closed" ? today : deal.closingDate}
             hint={
               deal.closingDate &&
               `The seller’s contract closes on ${formatDay(deal.closingDate)}.`

@@ -108,6 +108,15 @@ test("a deal past its closing date says so, and takes no showing or offer", asyn
   expect(getButton("Make an offer")).toBeDisabled();
 });
 
+test("an offer can't be changed after the closing date, and its date picker still opens", async () => {
+  jest.setSystemTime(Date.now() + 26 * DAY);
+  await renderApp({ user: "Grant", path: `deals/${dealId}/offer` });
+
+  await tapControl(/^You can close by/);
+
+  expect(screen.getByText(/can’t take offers/)).toBeOnTheScreen();
+});
+
 test("a buyer reports a deal", async () => {
   const app = await renderApp({ user: "Jordan", path: `deals/${dealId}` });
 
