@@ -1,6 +1,7 @@
 import { Linking, Platform } from "react-native";
 import { announce } from "./announce";
 import { displayPlace } from "./deals";
+import { reportError } from "./errors";
 
 export const mailLink = (email) =>
   `mailto:${encodeURIComponent(email).replace("%40", "@")}`;
@@ -19,6 +20,7 @@ export function directionsLink(place) {
 }
 
 export const openLink = (url) =>
-  Linking.openURL(url).catch(() =>
-    announce("No app on this device can open that."),
-  );
+  Linking.openURL(url).catch((error) => {
+    reportError(error, "openLink");
+    announce("No app on this device can open that.");
+  });
