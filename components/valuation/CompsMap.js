@@ -1,19 +1,22 @@
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { formatDollars } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
 import theme from "../../styles/theme";
 import { shortDollars } from "../../utils/deals";
 import Card from "../common/Card";
-import { getSaleName } from "./SaleRow";
+import SaleRow, { getSaleName } from "./SaleRow";
 
 const MIN_RADIUS_MILES = 0.1;
 const EMPTY_RADIUS_MILES = 1;
 /** Leaves room for the farthest comp's label. */
-const RADIUS_PADDING = 1.15;
+const RADIUS_PADDING = 1.05;
 
-/** The property among its comps, each labeled with its adjusted price. */
+/** The property among its comps, each labeled with its adjusted price. A tap shows the sale. */
 function CompsMap({ subject: { lat, lng }, comps }) {
   const { MapView } = useAdapters();
+  const [selectedId, setSelectedId] = useState(null);
+  const selected = comps.find(({ id }) => id === selectedId);
   const positioned = comps.filter((comp) => comp.lat !== null);
   const radiusMiles =
     positioned.length > 0
@@ -24,6 +27,7 @@ function CompsMap({ subject: { lat, lng }, comps }) {
     id: comp.id,
     lat: comp.lat,
     lng: comp.lng,
+    selected: comp === selected,
     label: shortDollars(comp.adjustedPrice),
     accessibilityLabel: `${getSaleName(comp)}, ${formatDollars(comp.adjustedPrice)}`,
   }));
@@ -41,12 +45,22 @@ function CompsMap({ subject: { lat, lng }, comps }) {
         accessibilityLabel="Map of the comps"
         region={{ lat, lng, radiusMiles }}
         pins={[...compPins, subjectPin]}
+        onPinPress={({ id }) => setSelectedId(id)}
+        onPress={() => setSelectedId(null)}
         style={styles.map}
       />
+      {selected && (
+        <View style={styles.sale}>
+          <SaleRow sale={selected} />
+        </View>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ map: { height: theme.size.gallery } });
+const styles = StyleSheet.create({
+  map: { height: theme.size.gallery },
+  sale: { paddingHorizontal: theme.space.lg },
+});
 
 export default CompsMap;

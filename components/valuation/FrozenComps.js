@@ -19,7 +19,7 @@ function FrozenComps({ valuation, arv }) {
           `Adjusted to match the property, ${subject} to ${formatDollars(value)}.`,
           Boolean(arv) &&
             arv !== value &&
-            `Our review uses an after-repair value of ${formatDollars(arv)}.`,
+            `The adjustments leave out condition. We put the after-repair value at ${formatDollars(arv)}.`,
         )}
       </AppText>
       <RowGroup bare>

@@ -71,7 +71,7 @@ function RangeBar({ estimate, claim, chosenValue }) {
       {chosenValue !== undefined && (
         <LegendEntry
           markerStyle={styles.chosen}
-          label={`Your comps give ${formatDollars(chosenValue)}`}
+          label={`The chosen comps give ${formatDollars(chosenValue)}`}
         />
       )}
       <LegendEntry

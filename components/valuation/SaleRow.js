@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   ADJUSTMENTS,
   formatDay,
@@ -22,7 +22,7 @@ const formatFacts = ({ sqft, beds, baths, yearBuilt, lotSqft }) =>
     `${groupDigits(sqft)} sq ft`,
     beds && `${beds} bd`,
     baths && `${baths} ba`,
-    yearBuilt && `built ${yearBuilt}`,
+    yearBuilt && String(yearBuilt),
     lotSqft && `${groupDigits(lotSqft)} sq ft lot`,
   );
 
@@ -41,41 +41,43 @@ function formatAdjustments(adjustments) {
 function SaleRow({ sale, isStruck, control }) {
   const struckStyle = isStruck && styles.struck;
   return (
-    <Row gap="xs" align="flex-start">
-      <Column accessible gap="hair" grow style={styles.details}>
-        <Row align="flex-start">
-          <AppText variant="label" grow style={struckStyle}>
-            {getSaleName(sale)}
-          </AppText>
-          <AppText variant="label" style={[styles.fixed, struckStyle]}>
-            {formatDollars(sale.adjustedPrice)}
-          </AppText>
-        </Row>
-        <AppText variant="caption" color="body">
-          {joinUnbroken(
-            `Sold ${formatDollars(sale.price)}`,
-            formatDay(sale.soldOn),
-            displayMiles(sale.miles),
-          )}
+    <Column gap="hair" style={styles.row}>
+      <Row align="flex-start">
+        <AppText variant="label" grow style={struckStyle}>
+          {getSaleName(sale)}
         </AppText>
-        <AppText variant="caption">{formatFacts(sale)}</AppText>
-        <AppText variant="caption" color="action">
-          {formatAdjustments(sale.adjustments)}
+        <AppText variant="label" style={[styles.fixed, struckStyle]}>
+          {formatDollars(sale.adjustedPrice)}
         </AppText>
-        <AppText variant="tag" color={sale.weight ? "body" : "muted"}>
-          {joinWithDots(
-            sale.weight ? `Counts for ${sale.weight}%` : "Not counted",
-            sale.source === "reviewer" && "Entered by a reviewer",
-          )}
-        </AppText>
-      </Column>
-      {control}
-    </Row>
+        {control && <View style={styles.controlSpace} />}
+      </Row>
+      <AppText variant="caption" color="body">
+        {joinUnbroken(
+          `Sold ${formatDollars(sale.price)}`,
+          formatDay(sale.soldOn),
+          displayMiles(sale.miles),
+        )}
+      </AppText>
+      <AppText variant="caption">{formatFacts(sale)}</AppText>
+      <AppText variant="caption" color="action">
+        {formatAdjustments(sale.adjustments)}
+      </AppText>
+      <AppText variant="tag" color={sale.weight ? "body" : "muted"}>
+        {joinWithDots(
+          sale.weight ? `Counts for ${sale.weight}%` : "Not counted",
+          sale.source === "reviewer" && "Entered by a reviewer",
+        )}
+      </AppText>
+      {control && <View style={styles.control}>{control}</View>}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { paddingVertical: theme.space.md },
+  row: { paddingVertical: theme.space.md },
+  // Out of the flow, so that the lines under the name get the full width.
+  control: { position: "absolute", top: 0, right: 0 },
+  controlSpace: { width: theme.size.target - theme.space.sm },
   struck: { textDecorationLine: "line-through", color: theme.color.muted },
   fixed: { flexShrink: 0 },
 });

@@ -34,8 +34,9 @@ function parseNamedTypes(options) {
 export function openSalesFileFromOptions(options, now) {
   const { file, "date-order": dateOrder } = options;
   if (!file) throw new Error("--file: Name the CSV file to read.");
-  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
-    throw new Error(`--file: ${file} is not a file.`);
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new Error(`--file: ${file} is not a file.`);
+  if (stats.size === 0) throw new Error(`--file: ${file} is empty.`);
   if (dateOrder !== undefined && !DATE_ORDERS.includes(dateOrder))
     throw new Error(`--date-order: Use ${DATE_ORDERS.join(" or ")}.`);
   const namedColumns = Object.fromEntries(parsePairs(options, "columns"));

@@ -9,6 +9,8 @@ const MAX_ROW_LENGTH = 1_000_000;
 
 const MISSING_VALUE = /^(#?n\/?a|nan|null|none|unknown|[-\u2013\u2014.?]+)$/i;
 
+const TOTAL_LABEL = /^\s*(grand |sub)?totals?:?\s*$/i;
+
 function cleanCell(cell = "") {
   const text = tidyLine(removeInvisibleCharacters(cell))
     // Exports write ="01451" to stop a spreadsheet from dropping the zero.
@@ -79,9 +81,10 @@ export async function openTable(path, namedColumns) {
   const header = await findHeader(path, namedColumns);
   const columns = Object.entries(resolveColumns(header.names, namedColumns));
   const hasText = (cell) => /[\p{L}\p{N}]/u.test(cell);
-  // Joined downloads repeat the header, and a note fills one cell.
+  // A note fills one cell, and joined downloads repeat the header.
   const isDataRow = (record) =>
     record.filter(hasText).length > 1 &&
+    !TOTAL_LABEL.test(record.find(hasText)) &&
     columns.some(
       ([, index]) => cleanCell(record[index]) !== header.names[index],
     );

@@ -17,6 +17,8 @@ export const MAX_CHOSEN_SALES = 12;
 export const MAX_OWN_SALES = 6;
 const RENOVATED_POOL_COUNT = 16;
 const RENOVATED_COMP_COUNT = 4;
+/** A price further above the top of the range is more likely an error or a rebuild. */
+const MAX_RENOVATED_RATIO = 1.2;
 
 const ownSaleSchema = compSchema.extend({
   beds: DEAL_FIELDS.beds.nullable(),
@@ -168,8 +170,7 @@ export function applyCompSelection(roundEstimate, selection) {
  */
 export function listRenovatedIds({ estimate, candidates }) {
   if (!estimate) return [];
-  // Over twice as far above the value as the range reaches, a price is more likely an error.
-  const maxPrice = estimate.high ** 2 / estimate.value;
+  const maxPrice = estimate.high * MAX_RENOVATED_RATIO;
   const pool = candidates
     .filter(({ adjustedPrice }) => adjustedPrice <= maxPrice)
     .slice(0, RENOVATED_POOL_COUNT);

@@ -79,6 +79,7 @@ test.each([
     "empty rows and a note",
     `${CLEAN_CSV.replace("\n", "\n\n,,,\n")}\nSome listings are left out`,
   ],
+  ["a total row", `${CLEAN_CSV}\nTotal,215000,1420`],
   ["a repeated header", `${CLEAN_CSV}\n${CLEAN_CSV.split("\n")[0]}`],
   [
     "an MLS's headers",
@@ -203,7 +204,8 @@ test.each([
     {},
   ],
   ['Columns 2 and 14 are both named "price"', buildCsv({ PRICE: "1" }), {}],
-  ["has no header", "", {}],
+  ["is empty", "", {}],
+  ["has no header", "2026-06-20,215000", {}],
   ["Row 3 is not valid CSV", `${CLEAN_CSV}\n"2026-01-01,1`, {}],
   ['--columns: no column is named "AMT"', CLEAN_CSV, { columns: "price=AMT" }],
   ['--columns: "cost" is not a field', CLEAN_CSV, { columns: "cost=price" }],
