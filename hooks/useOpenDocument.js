@@ -4,7 +4,8 @@ import useTask from "./useTask";
 /** A task that shows the private document stored under `key`. */
 export default function useOpenDocument(key) {
   const { device, mediaStore } = useAdapters();
-  return useTask(async () =>
-    device.openDocument({ key, url: await mediaStore.getUrl(key) }),
+  return useTask(
+    async () => device.openDocument({ key, url: await mediaStore.getUrl(key) }),
+    "openDocument",
   );
 }

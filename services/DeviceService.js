@@ -1,6 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
-import { shareAsync } from "expo-sharing";
 import { openBrowserAsync } from "expo-web-browser";
 import { Platform, Share } from "react-native";
 import { mediaType } from "@gablemark/domain";
@@ -14,16 +13,21 @@ const getUploadFile = (name) => new File(getUploadDirectory(), name);
 
 const getSharedDirectory = () => new Directory(Paths.cache, "shared");
 
+/** A cache file for another app to read. It does not exist yet, and sign-out deletes it. */
+export function prepareSharedFile(name) {
+  getSharedDirectory().create({ idempotent: true });
+  return new File(getSharedDirectory(), name);
+}
+
 function deleteIfExists(file) {
   if (file.exists) file.delete();
 }
 
 /** Android's web views show no PDF, so a viewer app gets read access to a copy in our cache. */
 async function openInViewerApp({ key, url }) {
-  getSharedDirectory().create({ idempotent: true });
   const file = await File.downloadFileAsync(
     url,
-    new File(getSharedDirectory(), key.split("/").at(-1)),
+    prepareSharedFile(key.split("/").at(-1)),
     { idempotent: true },
   );
   await startActivityAsync("android.intent.action.VIEW", {
@@ -52,13 +56,7 @@ const device = {
       : openInViewerApp({ key, url }),
 
   shareText: ({ title, text }) => Share.share({ title, message: text }),
-  async shareFile({ name, mimeType, text }) {
-    getSharedDirectory().create({ idempotent: true });
-    const file = new File(getSharedDirectory(), name);
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
-  },
-  /** Separate from shareFile, because the receiving app may read the file after the share sheet closes. */
+  /** Called at sign-out, because another app may read a file long after it was handed over. */
   deleteSharedFiles: async () => deleteIfExists(getSharedDirectory()),
 };
 

@@ -3,7 +3,7 @@ import { DOCUMENT_TYPES, MOST_FILE_BYTES } from "@gablemark/domain";
 import { settleAndReport } from "../utils/errors";
 import {
   downscalePhoto,
-  findPhotoProblem,
+  validatePhoto,
   pickPhotos,
   recoverPickedPhotos,
 } from "./PhotoService";
@@ -54,8 +54,8 @@ export const recoverPickedDocuments = async () =>
   (await recoverPickedPhotos()).map(convertPhotoToDocument);
 
 /** Returns why a picked document can't be used, or null. */
-export function findDocumentProblem(document) {
-  if (document.isPhoto) return findPhotoProblem(document);
+export function validateDocument(document) {
+  if (document.isPhoto) return validatePhoto(document);
   if (!document.extension) return "isn’t a PDF, JPEG or PNG";
   if (document.size === 0) return "is empty";
   return document.size > MOST_FILE_BYTES ? "is larger than 15 MB" : null;

@@ -75,7 +75,7 @@ export const recoverPickedPhotos = async () =>
   toPickedPhotos(await ImagePicker.getPendingResultAsync());
 
 /** Returns why a picked photo can't be used, or null. */
-export function findPhotoProblem({ size, format, width }) {
+export function validatePhoto({ size, format, width }) {
   if (!PHOTO_FORMAT.test(format)) return "isn’t a JPEG, PNG or HEIC photo";
   if (size > MOST_FILE_BYTES) return "is larger than 15 MB";
   if (width > 0) return null;

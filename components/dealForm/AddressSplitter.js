@@ -9,16 +9,18 @@ import { usePlaceSearch } from "../../hooks/usePlaces";
  */
 function AddressSplitter() {
   const { getValues, setValue } = useFormContext();
-  const address = useWatch({ name: "address" });
+  const [address, city] = useWatch({ name: ["address", "city"] });
   const { data } = usePlaceSearch(mayContainPlace(address) ? address : null, {
     shouldRetryOnError: true,
   });
 
   useEffect(() => {
-    const parts = data && splitPastedAddress(getValues(), data.places);
+    const parts =
+      data &&
+      splitPastedAddress({ address, city, zip: getValues("zip") }, data.places);
     for (const [name, value] of Object.entries(parts ?? {}))
       setValue(name, value);
-  }, [data, getValues, setValue]);
+  }, [address, city, data, getValues, setValue]);
 
   return null;
 }

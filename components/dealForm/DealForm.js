@@ -8,9 +8,9 @@ import {
   listDealFields,
 } from "@gablemark/domain";
 import { useWork } from "../../context/WorkContext";
-import useBackInterceptor from "../../hooks/useBackInterceptor";
 import { useDraftForm } from "../../hooks/useDraft";
 import useSendDeal from "../../hooks/useSendDeal";
+import useSystemBack from "../../hooks/useSystemBack";
 import useToday from "../../hooks/useToday";
 import Intro from "../common/Intro";
 import PillButton from "../common/PillButton";
@@ -86,18 +86,18 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
   const stepIndex = ORDER.indexOf(step);
   const { Step, title, text } = STEPS[step];
   // A working copy is edited from its summary, a part at a time.
-  const previous = rejected
+  const previousStep = rejected
     ? step !== "summary" && "summary"
     : ORDER[stepIndex - 1];
 
-  function goTo(name, field) {
+  function goToStep(name, field) {
     setStep(name);
     setFocus({ field });
     if (name === "summary") setHasSeenSummary(true);
     if (drafts.partsOf(draft).deal) drafts.save(draft, { step: name });
   }
 
-  const goToField = (field) => goTo(getFieldStep(field), field);
+  const goToField = (field) => goToStep(getFieldStep(field), field);
 
   useEffect(() => {
     if (!TRAILING_FIELDS.includes(focus.field)) {
@@ -109,8 +109,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
     return () => cancelAnimationFrame(frame);
   }, [form, focus]);
 
-  // A swipe or Android's button goes back one step, and the header's arrow leaves the form.
-  const leaveForm = useBackInterceptor(Boolean(previous), () => goTo(previous));
+  useSystemBack(Boolean(previousStep), () => goToStep(previousStep));
 
   /** An edit made from the summary returns there once nothing else is missing. */
   function getNextStep() {
@@ -122,14 +121,13 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
 
   /** Blanks may wait for later, but something typed that can't be read is pointed out now. */
   async function handleContinue() {
-    const typed = listStepFields(step).filter((field) =>
+    const filledFields = listStepFields(step).filter((field) =>
       form.getValues(field)?.trim?.(),
     );
-    if (
-      typed.length === 0 ||
-      (await form.trigger(typed, { shouldFocus: true }))
-    )
-      goTo(getNextStep());
+    const isValid =
+      filledFields.length === 0 ||
+      (await form.trigger(filledFields, { shouldFocus: true }));
+    if (isValid) goToStep(getNextStep());
   }
 
   const handleSend = form.handleSubmit(
@@ -141,12 +139,12 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
       goToField(ORDER.flatMap(listStepFields).find((field) => field in errors)),
   );
 
-  const back = !rejected && previous && (
+  const back = !rejected && previousStep && (
     <PillButton
       label="Back"
       spokenLabel="Back a step"
       kind="onInk"
-      onPress={() => goTo(previous)}
+      onPress={() => goToStep(previousStep)}
     />
   );
   const footer =
@@ -172,7 +170,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
 
   return (
     <FormProvider {...form}>
-      <DealFormContext value={{ draft, rejected, focus, goTo, goToField }}>
+      <DealFormContext value={{ draft, rejected, focus, goToStep, goToField }}>
         <ZipFollower />
         {step !== "place" && <AddressSplitter />}
         <Screen
@@ -189,7 +187,6 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
           scrollKey={step}
           scrollRef={scrollRef}
           footer={footer}
-          onBack={leaveForm}
         >
           <Intro title={title} text={text} />
           <Step />

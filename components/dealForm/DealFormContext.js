@@ -1,6 +1,6 @@
 import createRequiredContext from "../../context/createRequiredContext";
 
-/** { draft, rejected, focus, goTo, goToField }: what every step of the Deal Form may need. */
+/** { draft, rejected, focus, goToStep, goToField }: what every step of the Deal Form may need. */
 const [DealFormContext, useDealForm] = createRequiredContext("DealForm");
 
 export { DealFormContext, useDealForm };

@@ -126,7 +126,7 @@ function NumbersCards({ deal }) {
 }
 
 function StepSection({ title, step, children }) {
-  const { goTo } = useDealForm();
+  const { goToStep } = useDealForm();
   const values = useWatch();
   return (
     <Section
@@ -135,7 +135,7 @@ function StepSection({ title, step, children }) {
         <TextButton
           label="Edit"
           spokenLabel={`Edit ${title.toLowerCase()}`}
-          onPress={() => goTo(step)}
+          onPress={() => goToStep(step)}
         />
       }
     >

@@ -1,7 +1,9 @@
 import { useEffect, useRef } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { readZip } from "@gablemark/domain";
+import { milesBetween, readZip } from "@gablemark/domain";
 import { usePlaceSearch } from "../../hooks/usePlaces";
+
+const MAX_PIN_MILES_FROM_NEW_ZIP = 10;
 
 export const useZip = () =>
   useWatch({ name: "zip", compute: (text) => readZip(text).value ?? null });
@@ -40,6 +42,12 @@ function ZipFollower() {
       setValue("lng", place?.lng ?? null);
     }
     if (!place) return;
+    const previousZip = lastResolved.current.zip ?? zip;
+    const isPinAtPreviousAddress =
+      pinPlaced &&
+      previousZip !== zip &&
+      milesBetween(getValues(), place) > MAX_PIN_MILES_FROM_NEW_ZIP;
+    if (isPinAtPreviousAddress) setValue("pinPlaced", false);
     for (const name of ["city", "state"]) {
       const text = getValues(name).trim();
       if (text === "" || text === lastResolved.current[name])

@@ -32,6 +32,8 @@ function DayField({
   const [isOpen, setIsOpen] = useState(false);
   const day = field.value ?? shownValue;
   const message = error ?? fieldState.error?.message;
+  // The picker throws if its maximum is before its minimum.
+  const maxDay = to && clampDay(to, from);
 
   function saveDay(chosenDay) {
     field.onChange(chosenDay);
@@ -52,9 +54,9 @@ function DayField({
         <DateTimePicker
           title={label}
           mode="date"
-          value={parseISO(clampDay(day || today, from, to))}
+          value={parseISO(clampDay(day || today, from, maxDay))}
           minimumDate={from ? parseISO(from) : undefined}
-          maximumDate={to ? endOfDay(parseISO(to)) : undefined}
+          maximumDate={maxDay ? endOfDay(parseISO(maxDay)) : undefined}
           onChoose={(date) => saveDay(localDay(date))}
           onClear={optional && day ? () => saveDay(null) : undefined}
           onClose={() => setIsOpen(false)}

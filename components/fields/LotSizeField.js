@@ -30,7 +30,9 @@ function LotSizeField({ name, hint }) {
 
   function handleAcresChange(text) {
     const labeledText = /ac/i.test(text) ? text : `${text} acres`;
-    const nextValue = text.trim() && convertToSquareFeet(labeledText);
+    const nextValue = /^[\s.]*$/.test(text)
+      ? ""
+      : convertToSquareFeet(labeledText);
     setAcresEdit({ text, value: nextValue });
     setValue(name, nextValue, { shouldDirty: true });
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSession } from "../../context/SessionContext";
@@ -39,14 +38,13 @@ function HomeBar({ title }) {
 }
 
 function BackBar({ title, subtitle, action, onBack }) {
-  const navigation = useNavigation();
   return (
     <Row gap="xs" style={[styles.bar, !action && styles.withoutAction]}>
       <IconButton
         icon="arrow-back"
         label="Back"
         color="card"
-        onPress={onBack ?? navigation.goBack}
+        onPress={onBack}
       />
       <Column gap="none" grow>
         <Title>{title}</Title>

@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import useBackInterceptor from "../../hooks/useBackInterceptor";
+import useSystemBack from "../../hooks/useSystemBack";
 import theme from "../../styles/theme";
 import useDiscardGuard from "../modals/useDiscardGuard";
 import Header from "./Header";
@@ -8,7 +9,7 @@ import OfflineBanner from "./OfflineBanner";
 
 /**
  * A header, the offline banner, a body and a footer, kept above the keyboard. With
- * `hasUnsavedChanges`, going back asks first, so leave with `popTo` or `replace` after a save.
+ * `hasUnsavedChanges`, going back asks first.
  */
 function ScreenFrame({
   banner,
@@ -20,15 +21,12 @@ function ScreenFrame({
   ...header
 }) {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const { requestClose, discardPrompt } = useDiscardGuard(
     hasUnsavedChanges,
-    handleDiscard,
+    navigation.goBack,
   );
-  const leaveScreen = useBackInterceptor(hasUnsavedChanges, requestClose);
-
-  function handleDiscard() {
-    leaveScreen();
-  }
+  useSystemBack(hasUnsavedChanges, requestClose);
 
   return (
     <KeyboardAvoidingView
@@ -37,7 +35,7 @@ function ScreenFrame({
       keyboardVerticalOffset={footer ? -insets.bottom : 0}
       style={styles.screen}
     >
-      <Header {...header} />
+      <Header onBack={requestClose} {...header} />
       <OfflineBanner />
       {banner}
       <View style={styles.body}>

@@ -10,7 +10,7 @@ import {
   lngField,
   MOST_VALUE,
   paragraphsField,
-  typed,
+  createInputSchema,
   typedDollars,
 } from "./fields.js";
 import { mediaKeyField } from "./media.js";
@@ -65,7 +65,10 @@ export const contactSchema = z.strictObject({
     (name) => /\p{L}/u.test(name),
     "Enter your name.",
   ),
-  phone: typed(readPhone, z.string({ message: "Enter your phone number." })),
+  phone: createInputSchema(
+    readPhone,
+    z.string({ message: "Enter your phone number." }),
+  ),
 });
 
 export const registrationSchema = contactSchema.extend({

@@ -27,6 +27,7 @@ function splitWords(address) {
     .replace(/[\u0300-\u036f]|['’`]/g, "")
     .replace(/\bno\.? ?(?=\d+[a-z]?\b)/g, UNIT_MARKER)
     .replace(/(\d)(?:st|nd|rd|th)\b/g, "$1")
+    .replace(/\b0+(?=\d)/g, "")
     .trim()
     // "Apt 4, 12 Elm St" becomes "12 Elm St # 4".
     .replace(

@@ -9,7 +9,12 @@ import {
   LEAST_PHOTOS,
 } from "./dealContent.js";
 import { listDealFields } from "./dealFieldRules.js";
-import { dayField, readLeniently, typed, typedDollars } from "./fields.js";
+import {
+  dayField,
+  readLeniently,
+  createInputSchema,
+  typedDollars,
+} from "./fields.js";
 import {
   asTyped,
   readDollars,
@@ -42,14 +47,16 @@ const mapEntries = (object, change) =>
 
 const TYPED_FIELDS = {
   ...DEAL_FIELDS,
-  ...mapEntries(NUMBER_READERS, (read, name) => typed(read, DEAL_FIELDS[name])),
-  zip: typed(readZip, DEAL_FIELDS.zip),
+  ...mapEntries(NUMBER_READERS, (read, name) =>
+    createInputSchema(read, DEAL_FIELDS[name]),
+  ),
+  zip: createInputSchema(readZip, DEAL_FIELDS.zip),
 };
 
 // What was typed for a house stays in the form, in case "Land" was a slip.
 const TYPED_LAND_FIELDS = {
   ...TYPED_FIELDS,
-  sqft: typed(readLotSize, landSqftField),
+  sqft: createInputSchema(readLotSize, landSqftField),
   ...mapEntries({ ...LAND_FACTS, monthlyRent: null }, (value) =>
     z.unknown().transform(() => value),
   ),
@@ -151,7 +158,10 @@ export const dealToForm = (content) => ({
 export const compFormSchema = compSchema.extend({
   price: typedDollars(compSchema.shape.price),
   sqft: TYPED_FIELDS.sqft,
-  miles: typed(readQuantity("0.4", "miles"), compSchema.shape.miles),
+  miles: createInputSchema(
+    readQuantity("0.4", "miles"),
+    compSchema.shape.miles,
+  ),
 });
 
 /** The two things that can change on a live deal. */

@@ -48,7 +48,7 @@ export const paragraphsField = textField(tidyParagraphs);
 export const allDistinct = (values) => new Set(values).size === values.length;
 
 /** The form's side of a server field: reads typed text, then applies the same rules. Blank is null. */
-export const typed = (read, field) =>
+export const createInputSchema = (read, field) =>
   z
     .string()
     .transform((text, context) => {
@@ -60,7 +60,7 @@ export const typed = (read, field) =>
     })
     .pipe(field);
 
-export const typedDollars = (field) => typed(readDollars, field);
+export const typedDollars = (field) => createInputSchema(readDollars, field);
 
 /** Reads each field by itself, so that a half-filled form still gives its figures. */
 export const readLeniently = (shape, values) =>

@@ -1,46 +1,70 @@
-import { endsWithState, findState, STATES } from "./states.js";
+import { endsWithState, findState } from "./states.js";
 import { readZip } from "./typing.js";
 import { tidyLine } from "./words.js";
 
-const COMMA_BEFORE_NAME = /,\s*\p{L}{3}/u;
+const COMMA_BEFORE_NAME = /,\s*\p{L}{2}/u;
 const TRAILING_STATE_CODE = /,\s*([a-z]{2})[\s,\d-]*$/i;
-const TRAILING_ZIP = /(?:^|[\s,-])(\d{5})(?:-?\d{4})?\D*$/;
+const TRAILING_ZIP = /[\s,-](\d{5})(?:-?\d{4})?[\s,]*(?:usa?|united states)?$/i;
+const NUMBERED_ROAD =
+  /\b(?:(?:county|private|state) (?:road|rd)|route|highway|hwy|cr|fm)\.? \d{5}$/i;
+
+const isSameName = (first, second) =>
+  tidyLine(first).toLowerCase() === tidyLine(second).toLowerCase();
 
 /** Whether the text of the street field seems to go on with a city, state or ZIP code. */
-export const mayContainPlace = (address) =>
-  COMMA_BEFORE_NAME.test(address) ||
-  /[\s,-]\d{5}(-?\d{4})?\s*$/.test(address) ||
-  (address.trim().split(/\s+/).length > 4 &&
-    STATES.some((state) => endsWithState(address, state)));
+export const mayContainPlace = (text) =>
+  COMMA_BEFORE_NAME.test(text) ||
+  (TRAILING_ZIP.test(text) && !NUMBERED_ROAD.test(text.trim()));
+
+/** The search result whose state or ZIP code the text itself names, with the text after its street. */
+function findNamedPlace(address, places) {
+  const candidates = places
+    .filter(({ street }) => street)
+    .map((place) => ({
+      ...place,
+      remainder: tidyLine(address).slice(place.street.length),
+    }))
+    .filter(({ remainder }) => mayContainPlace(remainder));
+  return (
+    candidates.find(({ remainder, state }) =>
+      endsWithState(remainder, findState(state)),
+    ) ?? candidates.find(({ remainder, zip }) => remainder.includes(zip))
+  );
+}
+
+function removeRepeatedCity({ address, city }) {
+  const commaIndex = address.lastIndexOf(",");
+  return commaIndex > 0 && isSameName(address.slice(commaIndex + 1), city)
+    ? { address: address.slice(0, commaIndex) }
+    : null;
+}
 
 /**
- * Splits a full address in the Deal Form's street field. `places` are the search results
- * for that text. Returns the form values to set, or null unless the text itself names
- * the state or the ZIP code: "12 Elm St, Rear" is not an address in Reardan.
+ * Splits a full address in the street field of the Deal Form's `values`. `places` are the
+ * search results for that text. Returns the values to set, or null if the split would be
+ * a guess: "12 Elm St, Garden" is not an address in Garden City.
  */
-export function splitPastedAddress({ address, zip }, places) {
-  const getRemainder = ({ street }) => tidyLine(address).slice(street.length);
-  const candidates = places.filter(({ street }) => street);
-  const place =
-    candidates.find((candidate) =>
-      endsWithState(getRemainder(candidate), findState(candidate.state)),
-    ) ??
-    candidates.find((candidate) =>
-      getRemainder(candidate).includes(candidate.zip),
-    );
-  if (!place) return null;
+export function splitPastedAddress(values, places) {
+  const place = findNamedPlace(values.address, places);
+  if (!place) return removeRepeatedCity(values);
 
-  const remainder = getRemainder(place);
-  const pastedZip = TRAILING_ZIP.exec(remainder)?.[1] ?? zip;
-  if (/\p{L}/u.test(remainder)) {
-    // A code that disagrees with the ZIP is kept, so that the form can point it out.
-    const state =
-      TRAILING_STATE_CODE.exec(remainder)?.[1].toUpperCase() ?? place.state;
-    return { address: place.street, city: place.city, state, zip: pastedZip };
+  const { street: address, city, remainder } = place;
+  const pastedZip = TRAILING_ZIP.exec(remainder)?.[1];
+  if (!/\p{L}/u.test(remainder)) {
+    // Beside another ZIP code, a trailing number is part of the street.
+    const zip = readZip(values.zip).value ?? pastedZip;
+    return zip === pastedZip ? { address, zip } : null;
   }
-  // In "40 County Road 10001", beside another ZIP code, the number is part of the street.
-  const formZip = readZip(zip).value ?? pastedZip;
-  return formZip === pastedZip
-    ? { address: place.street, zip: pastedZip }
-    : null;
+
+  // A code that disagrees with the ZIP is kept, so that the form can point it out.
+  const state =
+    TRAILING_STATE_CODE.exec(remainder)?.[1].toUpperCase() ?? place.state;
+  const isZipStale =
+    values.city.trim() !== "" && !isSameName(values.city, city);
+  return {
+    address,
+    city,
+    state,
+    zip: pastedZip ?? (isZipStale ? "" : values.zip),
+  };
 }

@@ -143,10 +143,23 @@ export const readSquareFeet = (text) =>
       }
     : readQuantity("1,420", "sqft")(text);
 
+const ACRE_FRACTIONS = [
+  [/( ?¼|(^|[ -])1\/4|^(a )?quarter)(?!\d)/, ".25"],
+  [/( ?⅓|(^|[ -])1\/3)(?!\d)/, ".33333"],
+  [/^(a )?half( an)?/, ".5"],
+  [/( ?¾|(^|[ -])3\/4)(?!\d)/, ".75"],
+];
+
+const convertAcreFraction = (text) =>
+  ACRE_FRACTIONS.reduce(
+    (result, [fraction, decimal]) => result.replace(fraction, decimal),
+    normalizeText(text),
+  );
+
 /** Reads acres if the text names them, or else square feet. The value is in square feet. */
 export function readLotSize(text) {
   if (!isInAcres(text)) return readQuantity("7,500", "sqft")(text);
-  const result = readQuantity("0.25", "acres")(text);
+  const result = readQuantity("0.25", "acres")(convertAcreFraction(text));
   return result.validationError
     ? result
     : { value: Math.round(result.value * SQUARE_FEET_PER_ACRE) };

@@ -32,6 +32,7 @@ describe("buildAddressKey", () => {
     ["12 Elm St E2", "12 Elm St Unit E-2"],
     ["12 Broadway 4B", "12 Broadway, No. 4B"],
     ["12 No. 5th St", "12 N 5th St"],
+    ["12 Elm St Apt 01", "12 Elm St Apt 1"],
     ["12½ Elm St", "12 1/2 Elm St"],
   ])("%s is the same home as %s", (one, other) => {
     expect(getKey(one)).toBe(getKey(other));

@@ -40,15 +40,7 @@ export function createBrowserDevice({ announce }) {
       }
       announce({ title: "Copied to the clipboard", detail: title });
     },
-    async shareFile({ name, mimeType, text }) {
-      const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-      Object.assign(document.createElement("a"), {
-        href,
-        download: name,
-      }).click();
-      URL.revokeObjectURL(href);
-    },
-    // shareFile keeps no copy of a download.
+    // Nothing is cached for another app.
     async deleteSharedFiles() {},
   };
 }

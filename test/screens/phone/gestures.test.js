@@ -37,10 +37,42 @@ describe("in the Deal Form", () => {
     expect(screen.getByText("What is it?")).toBeVisible();
   });
 
+  test("deleting the draft leaves the form", async () => {
+    await tapControl("Delete draft");
+    await tapControl("Delete draft");
+    expect(screen.queryByText("Continue")).toBeNull();
+  });
+
   test("the header's arrow leaves the form", async () => {
     await tapControl(/^Back$/);
-    expect(screen.getByText("9 Elm St")).toBeVisible();
+    expect(screen.queryByText("Continue")).toBeNull();
   });
+});
+
+describe("the system's Back on edited filters", () => {
+  beforeEach(async () => {
+    await renderApp({ user: "Jordan", path: "filters" });
+    await fillFields({ "Highest price": "90,000" });
+    await goBackNatively();
+  });
+
+  test("keeps them when the user chooses Keep editing", async () => {
+    await tapControl("Keep editing");
+    expect(screen.getByLabelText("Highest price")).toHaveDisplayValue("90,000");
+  });
+
+  test("leaves when the user chooses Discard", async () => {
+    await tapControl("Discard");
+    expect(screen.queryByLabelText("Highest price")).toBeNull();
+  });
+});
+
+test("the header's arrow asks before it discards edited filters", async () => {
+  await renderApp({ user: "Jordan", path: "filters" });
+  await fillFields({ "Highest price": "90,000" });
+  await tapControl(/^Back$/);
+
+  expect(screen.getByText("Discard what you entered?")).toBeVisible();
 });
 
 test("closing the pin's sheet asks before it discards a placed pin", async () => {

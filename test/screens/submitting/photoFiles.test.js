@@ -11,7 +11,7 @@ import phoneDevice from "../../../services/DeviceService";
 import flattenImage from "../../../services/flattenImage";
 import {
   downscalePhoto,
-  findPhotoProblem,
+  validatePhoto,
   pickPhotos,
 } from "../../../services/PhotoService";
 
@@ -83,7 +83,7 @@ describe("downscalePhoto", () => {
   });
 });
 
-describe("findPhotoProblem", () => {
+describe("validatePhoto", () => {
   test.each([
     { mimeType: "image/heic" },
     { mimeType: "image/png" },
@@ -91,7 +91,7 @@ describe("findPhotoProblem", () => {
     { fileSize: undefined, mimeType: undefined, fileName: "IMG_1.HEIC" },
     { mimeType: undefined, fileName: null, uri: "file:///cache/shot.jpeg" },
   ])("accepts %j", async (asset) => {
-    expect(findPhotoProblem(await pickPhoto(asset))).toBeNull();
+    expect(validatePhoto(await pickPhoto(asset))).toBeNull();
   });
 
   test.each([
@@ -100,7 +100,7 @@ describe("findPhotoProblem", () => {
     [{ width: -1 }, "can’t be read as a photo"],
     [{ width: -1, mimeType: "image/heic" }, "which this device can’t open"],
   ])("refuses %j", async (asset, expected) => {
-    expect(findPhotoProblem(await pickPhoto(asset))).toContain(expected);
+    expect(validatePhoto(await pickPhoto(asset))).toContain(expected);
   });
 });
 

@@ -75,6 +75,16 @@ test("one tap on an expected shot adds a labeled photo, with no modal under the 
   expect(screen.queryByLabelText("Choose a photo: Kitchen")).toBeNull();
 });
 
+test("the picker's selection limit is the number of photos that still fit", async () => {
+  await openStep("photos");
+  await chooseFromLibrary({}, {});
+  await chooseFromLibrary();
+
+  expect(picker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ selectionLimit: 28 }),
+  );
+});
+
 test("a camera that fails to open says so", async () => {
   picker.launchCameraAsync.mockRejectedValue({
     code: "ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT",

@@ -5,6 +5,7 @@ import {
   tapControl,
   waitUntilSettled,
 } from "../../support/app";
+import { DEAL_IDS } from "../../support/screens/scenario";
 import { openDraft, openStep } from "./support/dealForm";
 
 const FULL_ADDRESS = "133 Finch Knoll, San Antonio, TX 78253";
@@ -128,6 +129,17 @@ describe("a full address in the street field", () => {
     await waitUntilSettled();
     expect(app.getSavedDeal()).toMatchObject(SPLIT_ADDRESS);
   });
+});
+
+test("a pin that was placed by hand does not stay at a replaced address", async () => {
+  await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.rejected}/edit?field=address`,
+    backendOverrides,
+  });
+  await fillFields({ "ZIP code": "78253" });
+
+  expect(screen.getByText(/center of ZIP code 78253/)).toBeVisible();
 });
 
 test.each(["place", "summary"])(
