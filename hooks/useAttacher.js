@@ -5,14 +5,14 @@ import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
 import {
-  findDocumentProblem,
+  validateDocument,
   pickDocuments,
   prepareDocument,
   recoverPickedDocuments,
 } from "../services/DocumentService";
 import {
   downscalePhoto,
-  findPhotoProblem,
+  validatePhoto,
   pickPhotos,
   recoverPickedPhotos,
 } from "../services/PhotoService";
@@ -173,7 +173,7 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
     noun: "photos",
     pickFiles: pickPhotos,
     recoverFiles: recoverPickedPhotos,
-    findProblem: findPhotoProblem,
+    findProblem: validatePhoto,
     createEntry: async (file, details) =>
       entryFor(
         await downscalePhoto(file, device, (uris) =>
@@ -193,7 +193,7 @@ export function useDocumentAttacher(draft, { name, kind, most }) {
     noun: "documents",
     pickFiles: pickDocuments,
     recoverFiles: recoverPickedDocuments,
-    findProblem: findDocumentProblem,
+    findProblem: validateDocument,
     createEntry: async (file, details) => ({
       key: await prepareDocument(file, device, (uris) =>
         uploads.add(draft, { kind, extension: file.extension, uris }),

@@ -4,7 +4,7 @@ import {
   readQuantity,
   standardFrom,
   standardSchema,
-  typed,
+  createInputSchema,
 } from "@gablemark/domain";
 import { readPath } from "../functions/lib/store.js";
 import {
@@ -62,7 +62,7 @@ const COMMANDS = {
           standard[name] = readOption(
             options,
             option,
-            typed(read, standardSchema.shape[name]),
+            createInputSchema(read, standardSchema.shape[name]),
           );
       }
       await server.db.doc("settings/review").set(standard);

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
-import { dollarsField, typed, typedDollars } from "./fields.js";
+import { dollarsField, createInputSchema } from "./fields.js";
 import { percentOf } from "./money.js";
-import { readQuantity } from "./typing.js";
+import { readMonthlyRent, readQuantity } from "./typing.js";
 
 const share = (amount, percent) => Math.round(percentOf(amount, percent));
 
@@ -54,13 +54,14 @@ export function rentalReturn({
 
 function buildAssumptionField(unit, least, most) {
   const message = `Enter ${least} to ${most}.`;
-  return typed(
+  return createInputSchema(
     readQuantity("7.5", unit),
     z.number({ message }).min(least, message).max(most, message),
   );
 }
 
-const assumedDollars = (name) => typedDollars(dollarsField(name, 0, 1_000_000));
+const assumedDollars = (name) =>
+  createInputSchema(readMonthlyRent, dollarsField(name, 0, 1_000_000));
 
 export const flipAssumptionsSchema = z.object({
   buyingPercent: buildAssumptionField("percent", 0, 100),

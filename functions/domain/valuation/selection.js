@@ -1,7 +1,13 @@
 import { z } from "zod/v3";
 import { compSchema, DEAL_FIELDS } from "../dealContent.js";
 import { compFormSchema } from "../dealForm.js";
-import { allDistinct, idField, latField, lngField, typed } from "../fields.js";
+import {
+  allDistinct,
+  idField,
+  latField,
+  lngField,
+  createInputSchema,
+} from "../fields.js";
 import { readQuantity } from "../typing.js";
 import { adjustSale, weighComps } from "./adjusting.js";
 import { analyzeSales, POOL_COUNT } from "./estimate.js";
@@ -34,9 +40,18 @@ const checkYearBuilt = (schema) =>
 
 export const ownSaleFormSchema = checkYearBuilt(
   compFormSchema.extend({
-    beds: typed(readQuantity("3", "beds"), ownSaleSchema.shape.beds),
-    baths: typed(readQuantity("1.5", "baths"), ownSaleSchema.shape.baths),
-    yearBuilt: typed(readQuantity("1968"), ownSaleSchema.shape.yearBuilt),
+    beds: createInputSchema(
+      readQuantity("3", "beds"),
+      ownSaleSchema.shape.beds,
+    ),
+    baths: createInputSchema(
+      readQuantity("1.5", "baths"),
+      ownSaleSchema.shape.baths,
+    ),
+    yearBuilt: createInputSchema(
+      readQuantity("1968"),
+      ownSaleSchema.shape.yearBuilt,
+    ),
   }),
 );
 

@@ -1,16 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
-import { File } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
-import device from "../../../services/DeviceService";
+import device, { prepareSharedFile } from "../../../services/DeviceService";
 import {
   renderApp,
   takeErrorReports,
   tapControl,
   waitUntilSettled,
 } from "../../support/app";
-
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 /** Restarts the app after one visit to the feed, with Firebase Auth yet to answer. */
 async function restartWithPendingAuth() {
@@ -68,10 +64,10 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
   expect(takeErrorReports()).toEqual(["dropWaitingFiles"]);
 });
 
-test("sign-out deletes an exported calendar file", async () => {
+test("sign-out deletes a file that was handed to another app", async () => {
   await renderApp({ user: "Jordan", path: "profile", adapters: { device } });
-  await device.shareFile({ name: "showing.ics", text: "BEGIN:VCALENDAR" });
-  const sharedFile = new File(shareAsync.mock.lastCall[0]);
+  const sharedFile = prepareSharedFile("statement.pdf");
+  sharedFile.write("%PDF");
   expect(sharedFile.exists).toBe(true);
   await tapControl(/Sign out/);
   await tapControl("Sign out");

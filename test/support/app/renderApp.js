@@ -89,7 +89,6 @@ const createAdapters = () => ({
     flattenImage: async (uri) => uri,
     openDocument: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
-    shareFile: jest.fn(async () => {}),
     deleteSharedFiles: async () => {},
   },
   links: {
