@@ -1,7 +1,9 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { mediaKeysIn } from "@gablemark/domain";
+import { buildUnsentEditMessages, mediaKeysIn } from "@gablemark/domain";
 import { useWork } from "../context/WorkContext";
+import { announce } from "../utils/announce";
+import { useActionSender } from "./useServerAction";
 import useTask from "./useTask";
 
 /** @returns {import("../services/UnsentEditsService").UnsentEdits[]} */
@@ -11,10 +13,33 @@ export const useUnsentEdits = () =>
     useShallow(({ byId }) => Object.values(byId)),
   );
 
-export function useDiscardUnsentEdits({ id, photos, documents }) {
+/** Sends the edits to the deal's conversation. A retry continues after the last message that was sent. */
+export function useSendUnsentEdits(edits) {
+  const { unsentEdits } = useWork();
+  const sendMessage = useActionSender("deals.sendMessage");
+  return useTask(async () => {
+    const messages = buildUnsentEditMessages(edits);
+    const firstIndex = edits.sentMessageCount ?? 0;
+    for (let index = firstIndex; index < messages.length; index++) {
+      await unsentEdits.save({ ...edits, sentMessageCount: index });
+      await sendMessage({ dealId: edits.dealId, ...messages[index] });
+    }
+    await unsentEdits.remove(edits.id);
+    announce("Sent to the reviewers. You’ll find it in Messages.");
+  }, "sendUnsentEdits");
+}
+
+export function useDiscardUnsentEdits({
+  id,
+  photos,
+  documents,
+  sentMessageCount,
+}) {
   const { unsentEdits, uploads } = useWork();
   return useTask(async () => {
     await unsentEdits.remove(id);
-    uploads.removeUnused(mediaKeysIn([photos, documents]));
+    // After an attempt to send them, a message may list the files.
+    if (sentMessageCount === undefined)
+      uploads.removeUnused(mediaKeysIn([photos, documents]));
   }, "discardUnsentEdits");
 }

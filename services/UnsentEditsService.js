@@ -17,6 +17,7 @@ import { getBaseParts, parseParts } from "./rebaseDraft";
  * @property {string[]} lines One for each changed field.
  * @property {object[]} photos
  * @property {object[]} documents
+ * @property {number} [sentMessageCount] Set from the first attempt to send them.
  */
 
 /** Stores UnsentEdits on the device until the user sends or discards them. */
@@ -26,8 +27,14 @@ export function createUnsentEdits({ backend, storage }) {
   const addToStore = (edits) =>
     store.setState(({ byId }) => ({ byId: { ...byId, [edits.id]: edits } }));
 
+  async function saveEdits(edits) {
+    await storage.write(`unsent-edits/${edits.id}`, edits);
+    addToStore(edits);
+  }
+
   return {
     store,
+    save: saveEdits,
 
     /** Stores whatever `draft` changed that the submission lacks. */
     async saveFromDraft(draft) {
@@ -47,14 +54,12 @@ export function createUnsentEdits({ backend, storage }) {
       );
       if (!description) return;
 
-      const edits = {
+      await saveEdits({
         ...description,
         id: `${draft.id}/${draft.round}`,
         dealId: draft.id,
         address: content.address,
-      };
-      await storage.write(`unsent-edits/${edits.id}`, edits);
-      addToStore(edits);
+      });
     },
 
     async remove(id) {

@@ -2,18 +2,24 @@ import { useState } from "react";
 import { formatCount } from "@gablemark/domain";
 import {
   useDiscardUnsentEdits,
+  useSendUnsentEdits,
   useUnsentEdits,
 } from "../../hooks/useUnsentEdits";
+import { useDraftUploads } from "../../hooks/useUploads";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
-import PillButton from "../common/PillButton";
 import RowGroup from "../common/RowGroup";
+import TextButton from "../common/TextButton";
 import PhotoRow from "../media/PhotoRow";
+import UploadSummary from "../media/UploadSummary";
 import ConfirmSheet from "../modals/ConfirmSheet";
+import SendButton from "../modals/SendButton";
 
 function UnsentEditsCard({ edits }) {
-  const { lines, photos, documents } = edits;
+  const { dealId, lines, photos, documents } = edits;
+  const { pendingCount } = useDraftUploads(dealId);
+  const send = useSendUnsentEdits(edits);
   const discard = useDiscardUnsentEdits(edits);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -37,10 +43,19 @@ function UnsentEditsCard({ edits }) {
           </ListRow>
         )}
       </RowGroup>
-      <PillButton
-        label="Discard"
-        spokenLabel="Discard these edits"
-        kind="outline"
+      <UploadSummary draftId={dealId} showsPending />
+      <SendButton
+        task={send}
+        label="Send as a message"
+        icon="chatbubble-outline"
+        disabled={pendingCount > 0}
+        onPress={send.run}
+      />
+      <TextButton
+        centered
+        label="Discard these edits"
+        color="danger"
+        disabled={send.busy}
         onPress={() => setIsConfirmingDiscard(true)}
       />
       {isConfirmingDiscard && (

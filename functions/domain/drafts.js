@@ -1,5 +1,10 @@
 import { dequal } from "dequal";
 import { diffContent } from "./changes.js";
+import {
+  MAX_MESSAGE_DOCUMENTS,
+  MAX_MESSAGE_LENGTH,
+  MAX_MESSAGE_PHOTOS,
+} from "./conversation.js";
 import { DEAL_FIELD_RULES } from "./dealFieldRules.js";
 import { readDealForm } from "./dealForm.js";
 import { DAY } from "./time.js";
@@ -19,7 +24,9 @@ const listUnparsedFields = (values, content) =>
  * Returns { lines, photos, documents }, or null if there is nothing. The files are the added ones.
  */
 export function describeUnsentEdits(submittedValues, editedValues) {
-  const content = readDealForm(editedValues);
+  // A pin that was not placed by hand only follows the ZIP code.
+  const { lat, lng } = editedValues.pinPlaced ? editedValues : submittedValues;
+  const content = readDealForm({ ...editedValues, lat, lng });
   const changes = diffContent(readDealForm(submittedValues), content);
   const textByLabel = new Map([
     ...changes.fields.map(({ label, to }) => [label, to]),
@@ -44,4 +51,36 @@ export function describeUnsentEdits(submittedValues, editedValues) {
     documents: changes.documentsAdded,
   };
   return Object.values(edits).some(({ length }) => length > 0) ? edits : null;
+}
+
+const splitList = (list, size) =>
+  Array.from({ length: Math.ceil(list.length / size) }, (_, index) =>
+    list.slice(index * size, (index + 1) * size),
+  );
+
+/** Splits at whitespace, and within a word only if it exceeds `maxLength`. */
+const splitText = (text, maxLength) =>
+  text.match(
+    new RegExp(`\\S[^]{0,${maxLength - 1}}(?!\\S)|\\S{${maxLength}}`, "g"),
+  ) ?? [];
+
+/** The result of `describeUnsentEdits` as the fewest messages that fit a conversation's limits. */
+export function buildUnsentEditMessages({ lines, photos, documents }) {
+  const texts = splitText(lines.join("\n"), MAX_MESSAGE_LENGTH);
+  const photoLists = splitList(photos, MAX_MESSAGE_PHOTOS);
+  const documentLists = splitList(documents, MAX_MESSAGE_DOCUMENTS);
+  const length = Math.max(
+    texts.length,
+    photoLists.length,
+    documentLists.length,
+  );
+  return Array.from({ length }, (_, index) => ({
+    topic: "Edits that missed the submission",
+    text: texts[index] ?? "",
+    photoKeys: (photoLists[index] ?? []).map(({ key }) => key),
+    documents: (documentLists[index] ?? []).map(({ key, name }) => ({
+      key,
+      name,
+    })),
+  }));
 }

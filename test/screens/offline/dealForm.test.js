@@ -7,6 +7,7 @@ import {
 import { act, screen } from "@testing-library/react-native";
 import { dealFormSchema } from "@gablemark/domain";
 import { DEAL_IDS } from "../../support/screens/scenario";
+import { listDocuments } from "../../support/server/documents";
 import { dropFirstResponse } from "./support/network";
 
 const MISSED_EDITS_TITLE = "These edits missed the submission";
@@ -91,7 +92,9 @@ describe("an offline edit that missed the submission", () => {
   let app;
 
   beforeEach(async () => {
-    app = await openCompleteDraft();
+    app = await openCompleteDraft({
+      backendOverrides: dropFirstResponse("deals.sendMessage"),
+    });
     await app.setOnline(false);
     await tapControl("Edit numbers");
     await fillFields({ "Asking price": "99,500" });
@@ -106,7 +109,7 @@ describe("an offline edit that missed the submission", () => {
   test("can be found from My Deals after a restart", async () => {
     screen.unmount();
     await renderApp({ user: "Dana", db: app.db });
-    await tapControl(/^Edits that weren’t sent/);
+    await tapControl("See the edits");
 
     expect(screen.getByText("Asking price: $99,500")).toBeVisible();
   });
@@ -117,6 +120,16 @@ describe("an offline edit that missed the submission", () => {
     await tapControl(/^Sign out/);
 
     expect(screen.getByText(/edits to 412 Alder Row/)).toBeOnTheScreen();
+  });
+
+  test("reaches the conversation once, although the first response is lost", async () => {
+    await tapControl("Send as a message");
+    await tapControl("Send as a message");
+
+    expect(
+      await listDocuments(app, `conversations/${app.dealId}/messages`),
+    ).toMatchObject([{ text: "Asking price: $99,500" }]);
+    expect(screen.queryByText(MISSED_EDITS_TITLE)).toBeNull();
   });
 
   test("can be discarded", async () => {
