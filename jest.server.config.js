@@ -16,5 +16,11 @@ export default {
     ...phoneProjects(["dev/phone/**/*.test.js"], {
       testEnvironment: "<rootDir>/test/support/jest/onlinePhoneEnvironment.cjs",
     }),
+    // Firestore has one build for iOS and Android.
+    phoneProjects(["network/**/*.test.js"], {
+      displayName: "network",
+      testEnvironment:
+        "<rootDir>/test/support/jest/nativeFirestoreEnvironment.cjs",
+    })[0],
   ],
 };

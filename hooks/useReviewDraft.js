@@ -1,4 +1,5 @@
 import {
+  BLANK_ADVICE_FORM,
   buildReviewParts,
   getReviewPartName,
   readReviewValues,
@@ -20,6 +21,7 @@ export default function useReviewDraft({ deal, review, round }) {
       drafts.save(
         draft,
         buildReviewParts({ parts: drafts.partsOf(draft), round }, changes),
+        { [getReviewPartName("advice", round)]: BLANK_ADVICE_FORM },
       ),
     getPartName: (name) => getReviewPartName(name, round),
   };

@@ -32,7 +32,11 @@ export function useCompSelection({ deal, review, round, submission }) {
   return {
     selection: useMemo(() => JSON.parse(json), [json]),
     updateSelection: (changes) =>
-      drafts.save(draft, { [partName]: { ...readSelection(), ...changes } }),
+      drafts.save(
+        draft,
+        { [partName]: { ...readSelection(), ...changes } },
+        { [partName]: readSelection() },
+      ),
   };
 }
 

@@ -1,4 +1,4 @@
-/** Each kind of notification: its push title, its name in settings, and who gets it. */
+/** Each kind of notification: its push title, the Profile switch that it belongs to, and who gets it. */
 export const NOTIFICATION_KINDS = {
   deal_accepted: {
     title: "Your deal is live",
@@ -57,7 +57,7 @@ export const NOTIFICATION_KINDS = {
   },
   showing_booked: {
     title: "Showing booked",
-    setting: "Showing booked",
+    setting: "Showings",
     roles: ["buyer", "reviewer", "wholesaler"],
   },
   showing_moved: {
@@ -67,12 +67,12 @@ export const NOTIFICATION_KINDS = {
   },
   showing_cancelled: {
     title: "Showing canceled",
-    setting: "Showing canceled",
+    setting: "Showings",
     roles: ["buyer", "reviewer", "wholesaler"],
   },
   access_changed: {
     title: "Access instructions changed",
-    setting: "Access instructions",
+    setting: "Showings",
     roles: ["buyer"],
   },
   showing_reminder: {
@@ -87,7 +87,7 @@ export const NOTIFICATION_KINDS = {
   },
   review_due: {
     title: "A deal has waited 20 hours",
-    setting: "Deals waiting 20 hours",
+    setting: "Review queue",
     roles: ["reviewer"],
   },
 };

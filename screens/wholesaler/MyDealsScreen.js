@@ -16,7 +16,6 @@ import TextButton from "../../components/common/TextButton";
 import CountFilter from "../../components/deals/CountFilter";
 import DraftRow from "../../components/deals/DraftRow";
 import MyDealRow from "../../components/deals/MyDealRow";
-import UnsentEditsList from "../../components/deals/UnsentEditsList";
 import ListScreen from "../../components/layout/ListScreen";
 import { useNewDealDrafts } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
@@ -26,6 +25,7 @@ import {
   useOwnDeals,
   useOwnDealsByStatus,
 } from "../../hooks/useOwnDeals";
+import { useUnsentEdits } from "../../hooks/useUnsentEdits";
 
 const GROUPS = {
   "In review": ["submitted"],
@@ -63,7 +63,13 @@ function FirstDeal() {
 }
 
 /** The lead card's headline, and the deal that its button opens. */
-function findNextTask({ dealsToFix, toFixCount, closingDeals }) {
+function findNextTask({ unsentEdits, dealsToFix, toFixCount, closingDeals }) {
+  if (unsentEdits.length > 0)
+    return {
+      title: "Some edits weren’t sent",
+      buttonLabel: "See the edits",
+      deal: { id: unsentEdits[0].dealId },
+    };
   if (dealsToFix.length > 0)
     return {
       title: `${formatCount(toFixCount, "deal needs", "deals need")} changes`,
@@ -105,6 +111,7 @@ function Overview({ task, counts, statusFilter, onFilterChange, onOpen }) {
 
 function MyDealsScreen({ navigation }) {
   const now = useNow();
+  const unsentEdits = useUnsentEdits();
   const [showsArchive, setShowsArchive] = useState(false);
   const [statusFilter, setStatusFilter] = useState(null);
   const filtered = useOwnDealsByStatus(statusFilter);
@@ -132,6 +139,7 @@ function MyDealsScreen({ navigation }) {
   const handleDraft = (dealId) => navigation.navigate("NewDeal", { dealId });
 
   const task = findNextTask({
+    unsentEdits,
     dealsToFix: toFix,
     toFixCount: Math.max(counts?.toFix ?? 0, toFix.length),
     closingDeals: deals.filter((deal) => needsNewClosingDate(deal, now)),
@@ -208,7 +216,6 @@ function MyDealsScreen({ navigation }) {
           onOpen={handleOpen}
         />
       )}
-      {deals.length > 0 && <UnsentEditsList />}
     </ListScreen>
   );
 }
