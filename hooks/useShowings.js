@@ -1,4 +1,6 @@
 import { useState } from "react";
+import { isHeld } from "@gablemark/domain";
+import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import {
   buildBookedShowingsQuery,
@@ -17,15 +19,12 @@ const AGENDA_QUERY_BUILDERS = {
   closed: buildClosedShowingsQuery,
 };
 
-export const useShowing = (showingId) =>
-  useSubscription(showingId ? buildShowingQuery(showingId) : null, {
-    cacheKey: `showing/${showingId}`,
-  });
-
-export const useOwnShowings = () =>
-  usePaged(buildOwnShowingsQuery(useSession().uid), {
+export function useOwnShowings({ isEnabled = true } = {}) {
+  const { uid } = useSession();
+  return usePaged(isEnabled ? buildOwnShowingsQuery(uid) : null, {
     cacheKey: "showings/latest",
   });
+}
 
 /** Stays loading unless a buyer is signed in. */
 export function useUpcomingShowings() {
@@ -37,6 +36,30 @@ export function useUpcomingShowings() {
       : null,
     { cacheKey: "showings/upcoming" },
   );
+}
+
+/**
+ * A buyer's showing. It has no stored copy of its own, which only its open screen
+ * would refresh: until the server answers, it comes from the stored lists.
+ */
+export function useShowing(showingId) {
+  const { isOnline } = useConnectivity();
+  const queryResult = useSubscription(
+    showingId ? buildShowingQuery(showingId) : null,
+  );
+  const upcomingShowings = useUpcomingShowings().data ?? [];
+  const latestShowings = useOwnShowings({ isEnabled: !isOnline }).data ?? [];
+  const mountTime = useMountTime();
+  if (queryResult.status !== "loading") return queryResult;
+
+  // Only the upcoming list is followed on every screen, so it alone says what is still held.
+  const storedShowing = [
+    ...upcomingShowings,
+    ...latestShowings.filter((showing) => !isHeld(showing, mountTime)),
+  ].find(({ id }) => id === showingId);
+  return storedShowing
+    ? { ...queryResult, status: "ready", data: storedShowing }
+    : queryResult;
 }
 
 /** `listName` is "booked" or "closed". Without a `dealId`, it covers every deal. */

@@ -9,6 +9,7 @@ import {
   searchCircle,
 } from "@gablemark/domain";
 import { useAdapters } from "../../context/AdaptersContext";
+import { useConnectivity } from "../../context/ConnectivityContext";
 import useFeed from "../../hooks/useFeed";
 import theme from "../../styles/theme";
 import { displaySize } from "../../utils/deals";
@@ -47,6 +48,14 @@ const MapDealRow = ({ deal, onPress }) => (
   </DealRow>
 );
 
+/** Says why the view may hold more deals than it shows, or returns null. */
+function describeCoverage({ deals, hasMore, canLookFurther }, isOnline) {
+  if (!isOnline) return "Only deals you’ve seen";
+  if (!hasMore && !canLookFurther) return null;
+  if (deals.length === 0) return "Zoom in to find deals";
+  return `${Math.min(deals.length, MAX_COUNTED_DEALS)}+ deals here · zoom in`;
+}
+
 /** The matching deals in view. `center` is where to start when the search names no place. */
 function FeedMap({ criteria, sort, center, onCriteria, onOpen }) {
   const { MapView } = useAdapters();
@@ -59,8 +68,8 @@ function FeedMap({ criteria, sort, center, onCriteria, onOpen }) {
   });
   const [tappedDeal, setTappedDeal] = useState(null);
   const [clusterDeals, setClusterDeals] = useState(null);
-  const isTruncated = feed.hasMore || feed.canLookFurther;
-  const isComplete = feed.confirmed && !isTruncated;
+  const coverage = describeCoverage(feed, useConnectivity().isOnline);
+  const isComplete = feed.confirmed && !coverage;
   const selectedDeal = tappedDeal && findSelectedDeal();
   if (tappedDeal && !selectedDeal) setTappedDeal(null);
   const pins = useDealPins(feed.deals, view, selectedDeal);
@@ -144,12 +153,9 @@ function FeedMap({ criteria, sort, center, onCriteria, onOpen }) {
       ) : (
         <>
           <View style={[styles.overlay, styles.top]}>
-            {isTruncated && (
+            {coverage && (
               <View>
-                <Chip
-                  tone="ink"
-                  label={`${Math.min(feed.deals.length, MAX_COUNTED_DEALS)}+ deals here. Zoom in for more.`}
-                />
+                <Chip tone="ink" label={coverage} />
               </View>
             )}
             {hasMoved && (

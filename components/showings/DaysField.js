@@ -16,8 +16,11 @@ import FieldFrame from "../fields/FieldFrame";
 import DayTile from "./DayTile";
 import Grid from "./Grid";
 
-function describeSelection(days) {
-  if (days.length === 0) return "Choose as many as you like.";
+function describeSelection(days, openDays) {
+  if (days.length === 0)
+    return openDays.length > 0
+      ? "Days marked Open already have times."
+      : "Choose as many as you like.";
   const count = `${formatCount(days.length, "day")} chosen`;
   if (days.length === 1) return count;
   return `${count}, through ${formatDay([...days].sort().at(-1))}`;
@@ -40,7 +43,7 @@ function DaysField({ deal, today, openDays }) {
   return (
     <FieldFrame
       label="Days"
-      hint={describeSelection(field.value)}
+      hint={describeSelection(field.value, openDays)}
       error={fieldState.error?.message}
     >
       <Column gap="md">

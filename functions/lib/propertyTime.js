@@ -1,8 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 import { DAY, MINUTE } from "@gablemark/domain";
 
-export { getZonedDay } from "@gablemark/domain";
-
 // Offsets are used directly, because near a daylight-saving change TZDate's
 // results depend on the host's own time zone.
 const getOffset = (timeZone, time) =>

@@ -95,10 +95,10 @@ function takeSlot(context, docs, showingId, initialFields) {
   return showing;
 }
 
-function notifyOfBooking(context, showing, news) {
-  notifyOfShowing(context, showing.buyerId, showing, news);
-  notifyOfShowing(context, showing.reviewerId, showing, news);
-  notifyWholesaler(context, showing, news);
+function notifyOfBooking(context, showing, message) {
+  notifyOfShowing(context, showing.buyerId, showing, message);
+  notifyOfShowing(context, showing.reviewerId, showing, message);
+  notifyWholesaler(context, showing, message);
 }
 
 export const book = {

@@ -13,11 +13,11 @@ const buildBookedQuery = (db, startsAfter) =>
     .where("start", ">", new Date(startsAfter))
     .orderBy("start");
 
-export const futureShowings = ({ db, now }, dealId) =>
+export const buildFutureShowingsQuery = ({ db, now }, dealId) =>
   buildBookedQuery(db, now).where("dealId", "==", dealId);
 
 export const readFutureShowings = (context, dealId) =>
-  readQuery(context, futureShowings(context, dealId));
+  readQuery(context, buildFutureShowingsQuery(context, dealId));
 
 /** Includes a showing that is under way. */
 export const readHeldShowings = (context, dealId) =>
@@ -39,11 +39,11 @@ export function cancelShowing(context, showing, cancelReason) {
   tx.delete(db.doc(getSlotPath(showing)));
   releaseHold(context, showing);
 
-  const news = { kind: "showing_cancelled", note: cancelReason };
+  const message = { kind: "showing_cancelled", note: cancelReason };
   for (const userId of [showing.buyerId, showing.reviewerId]) {
-    if (userId !== uid) notifyOfShowing(context, userId, showing, news);
+    if (userId !== uid) notifyOfShowing(context, userId, showing, message);
   }
   // A showing from format 1 has no wholesalerId until it is migrated.
   if (showing.wholesalerId && showing.wholesalerId !== uid)
-    notifyWholesaler(context, showing, news);
+    notifyWholesaler(context, showing, message);
 }

@@ -8,16 +8,16 @@ import { readPath } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 
 /**
- * @typedef {object} ShowingNews
+ * @typedef {object} ShowingMessage
  * @property {string} kind
  * @property {string} [title] Replaces the kind's title.
  * @property {string} [note] A sentence to follow the address and time.
  * @property {number} [previousStart] For a showing that moved.
  */
 
-/** @param {ShowingNews} news */
-export function notifyOfShowing(context, userId, showing, news) {
-  const { note = "", previousStart = null, ...heading } = news;
+/** @param {ShowingMessage} message */
+export function notifyOfShowing(context, userId, showing, message) {
+  const { note = "", previousStart = null, ...heading } = message;
   const { id: showingId, dealId, address, start, timeZone } = showing;
   const showingChange = { start, previousStart, timeZone, note };
   notify(context, {
@@ -33,11 +33,11 @@ export function notifyOfShowing(context, userId, showing, news) {
   });
 }
 
-/** Replaces the news' own note, because a reviewer's explanation can name the buyer. */
-export function notifyWholesaler(context, showing, news) {
+/** Replaces the message's own note, because a reviewer's explanation can name the buyer. */
+export function notifyWholesaler(context, showing, message) {
   const note =
     showing.occupancy === "occupied" ? "Please let the occupant know." : "";
-  notifyOfShowing(context, showing.wholesalerId, showing, { ...news, note });
+  notifyOfShowing(context, showing.wholesalerId, showing, { ...message, note });
 }
 
 /** False once a later change, or the showing's start, has made `notification` untrue. */

@@ -5,7 +5,6 @@ import {
   formatDay,
   getSlotRange,
   isAfterClosing,
-  joinSentences,
 } from "@gablemark/domain";
 import AppText from "../../components/common/AppText";
 import EmptyState from "../../components/common/EmptyState";
@@ -88,11 +87,10 @@ function OriginalShowingNotice({ showing, now }) {
           ? "Your showing was canceled"
           : "Your showing has started, so it can’t move"
       }
-      text={joinSentences(
-        showing.cancelReason,
-        "Choose a time to book another.",
-      )}
-    />
+      text={showing.cancelReason}
+    >
+      <AppText color="ink">Choose a time to book another.</AppText>
+    </Notice>
   );
 }
 

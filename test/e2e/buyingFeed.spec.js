@@ -1,5 +1,10 @@
 import { MINUTE } from "@gablemark/domain";
-import { createLiveDeal, writeDocuments } from "../support/server/index.js";
+import {
+  createLiveDeal,
+  DEAL_POSITION,
+  offsetPosition,
+  writeDocuments,
+} from "../support/server/index.js";
 import { urlOf } from "../support/stack/index.js";
 import { expect, OFFLINE_ERRORS, test } from "./fixtures.js";
 import {
@@ -77,6 +82,47 @@ test("scrolling pages through every deal without gaps or repeats", async ({
     ),
   );
   await expect(page.getByText(/^65 deals/)).toBeAttached();
+});
+
+test("the map loads the deals in view, and a pin stays visible above its card", async ({
+  server,
+  openApp,
+}) => {
+  const { id, ...deal } = await createLiveDeal(server, {
+    content: {
+      address: "1 South End Rd",
+      ...offsetPosition(DEAL_POSITION, { milesNorth: -14 }),
+    },
+  });
+  await writeDocuments(
+    server,
+    Array.from({ length: 35 }, (_, index) => [
+      `deals/${id}-${index}`,
+      {
+        ...deal,
+        lat: 33.45,
+        lng: -112.07,
+        liveAt: new Date(deal.liveAt + MINUTE),
+      },
+    ]),
+  );
+  const page = await openAsBuyer(
+    { server, openApp },
+    {
+      permissions: ["geolocation"],
+      geolocation: {
+        latitude: DEAL_POSITION.lat,
+        longitude: DEAL_POSITION.lng,
+      },
+    },
+  );
+  await tapControl(page, "Map", "radio");
+  const pin = getControl(page, "1 South End Rd, $135,000");
+  await pin.click();
+
+  await expect(getByTestId(page, "map-card")).toContainText("1 South End Rd");
+  // A trial click fails while the card covers the pin.
+  await pin.click({ trial: true });
 });
 
 test("a cold start offline shows the stored feed, deal and report", async ({

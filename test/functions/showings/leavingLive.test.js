@@ -163,12 +163,15 @@ describe("a once-live deal that is rejected", () => {
     );
   });
 
-  test("loses its times when resubmitted with another occupancy", async () => {
+  test("loses its times and access instructions when resubmitted with another occupancy", async () => {
     await resubmitDeal(server, rejected, {
       content: { occupancy: "occupied" },
     });
 
     expect(await listWindows()).toEqual([]);
+    expect(await getReview(server, deal)).toMatchObject({
+      accessInstructions: "",
+    });
   });
 
   test("loses its times and access instructions when resubmitted at another address", async () => {
@@ -180,6 +183,14 @@ describe("a once-live deal that is rejected", () => {
     expect(await getReview(server, deal)).toMatchObject({
       accessInstructions: "",
     });
+  });
+
+  test("needs times when resubmitted with a closing date before all of them", async () => {
+    await resubmitDeal(server, rejected, {
+      content: { closingDate: "2027-01-12" },
+    });
+
+    expect(await getReview(server, deal)).toMatchObject({ timesEndAt: 0 });
   });
 
   test("keeps both when only the spelling of its address changes", async () => {

@@ -101,6 +101,26 @@ test("instructions are marked outdated when their replacement fails to load", as
   expect(screen.getByText(/^These have changed since/)).toBeVisible();
 });
 
+test.each([
+  [
+    "its instructions changed",
+    (app) => app.setInstructions("New code 9035."),
+    /^These have changed since/,
+  ],
+  ["it was canceled", (app) => app.callOff(), "The street is closed."],
+])(
+  "a showing reopened offline says that %s, if the list had learned it",
+  async (_, change, expected) => {
+    const app = await renderWithShowing({ user: "Jordan", path: "showings" });
+    await tapControl("Access and directions");
+    await tapControl("Back");
+    await change(app);
+    await restartOffline();
+
+    expect(screen.getByText(expected)).toBeVisible();
+  },
+);
+
 describe("stored instructions are erased, whichever screen is open,", () => {
   let app;
 
