@@ -1,6 +1,5 @@
 import {
   buildAddressKey,
-  isSameAddress,
   diffContent,
   DEAL_FIELDS,
   dealContentSchema,
@@ -16,7 +15,7 @@ import { readPath } from "../lib/store.js";
 import { timeZoneAt } from "../places/timeZone.js";
 import { buildQueueRow } from "../reviews/queueRow.js";
 import { indexDealForSearch } from "../reviews/search.js";
-import { readOpenWindows } from "../showings/availability.js";
+import { planTimesForRound } from "../showings/newRound.js";
 import { getClosingReminderTime } from "./closingDate.js";
 import { requireTimely } from "./datedRules.js";
 import {
@@ -41,8 +40,6 @@ const readsForRound = (input) => ({
   settings: "settings/review",
 });
 
-const NO_TIMES_OR_ACCESS = { timesEndAt: new Date(0), accessInstructions: "" };
-
 /** Puts content in front of the reviewers, whichever transition led there. */
 async function openRound(
   context,
@@ -59,14 +56,11 @@ async function openRound(
   );
   const round = deal.round + 1;
   const timeZone = await timeZoneAt(content);
-  const wasLive = deal.reportVersion > 0;
-  // Times and access instructions suit one house, either vacant or occupied.
-  const clearsTimes =
-    wasLive &&
-    (!isSameAddress(deal, content) || deal.occupancy !== content.occupancy);
-  const staleWindows = clearsTimes
-    ? await readOpenWindows(context, deal.id)
-    : [];
+  const { reviewFields, staleWindows } = await planTimesForRound(
+    context,
+    deal,
+    { ...content, timeZone },
+  );
 
   const result = await moveDeal(context, deal, action, {
     changes: {
@@ -88,7 +82,7 @@ async function openRound(
     event: { content, replies },
     review: {
       ...buildQueueRow(context, { deal, content, action, timeZone, settings }),
-      ...((round === 1 || clearsTimes) && NO_TIMES_OR_ACCESS),
+      ...reviewFields,
       closingReminderAt: getClosingReminderTime({ ...content, timeZone }),
     },
   });

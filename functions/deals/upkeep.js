@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 import { rankOffers, throwIf } from "@gablemark/domain";
 import { countOf } from "../lib/store.js";
 import { readPendingOffers } from "../offers/offerStore.js";
-import { futureShowings } from "../showings/cancelShowing.js";
+import { buildFutureShowingsQuery } from "../showings/cancelShowing.js";
 import { dealInput, readsDeal, requireVisible } from "./moveDeal.js";
 
 export const archive = {
@@ -35,7 +35,7 @@ export const activity = {
           "no_show",
         ]),
       ),
-      countOf(futureShowings(context, dealId)),
+      countOf(buildFutureShowingsQuery(context, dealId)),
       readPendingOffers(context, "dealId", dealId),
     ]);
     return {

@@ -1,11 +1,11 @@
 import { FieldValue } from "firebase-admin/firestore";
 import {
-  isSameAddress,
   buildReviewContext,
+  getZonedDay,
+  isSameAddress,
   listSuggestedReasons,
   standardFrom,
 } from "@gablemark/domain";
-import { getZonedDay } from "../lib/propertyTime.js";
 import { NO_CLAIM } from "./claims.js";
 
 /** The reasons that `content` suggests on the wholesaler's own figures, the most serious first. */

@@ -1,8 +1,5 @@
-import { DAY, HOUR, SLOT } from "@gablemark/domain";
-import {
-  getZonedDay,
-  getZonedInstant,
-} from "../../functions/lib/propertyTime.js";
+import { DAY, getZonedDay, HOUR, SLOT } from "@gablemark/domain";
+import { getZonedInstant } from "../../functions/lib/propertyTime.js";
 import {
   addWindow,
   createApprovedBuyer,
