@@ -23,9 +23,9 @@ export function useRemoveDraftParts(draft) {
 }
 
 /** The reviewer's correction of the published `report`. It shares a draft with their unsent reviews of the deal. */
-export function useCorrectionDraft(deal, report) {
+export function useCorrectionDraft(review, report) {
   const { drafts } = useWork();
-  const draft = { id: deal.id, round: deal.round };
+  const draft = { id: review.id, round: review.round };
   const part = getCorrectionPartName(report.version);
   const removeParts = useRemoveDraftParts(draft);
   const publishedForm = reportToForm(report);
@@ -35,7 +35,8 @@ export function useCorrectionDraft(deal, report) {
     part,
     publishedForm,
     readForm: (parts = drafts.partsOf(draft)) => ({
-      ...rebaseCorrection(parts, publishedForm),
+      ...rebaseCorrection(parts, review, publishedForm),
+      round: review.round,
       base: publishedForm,
     }),
     saveForm: (form) => drafts.save(draft, { [part]: form }),

@@ -4,7 +4,9 @@ import usePaged from "./usePaged";
 
 /** One page of the deals and wholesalers that match `text`. `after` is the previous page's `next`. */
 export const useDealSearch = (text, after = null) =>
-  useLookup("reviews.search", { text, after });
+  useLookup("reviews.search", { text, after }, null, {
+    keepPreviousData: false,
+  });
 
 export const useWholesalerDeals = (wholesalerId) =>
   usePaged(buildOwnDealsQuery(wholesalerId));

@@ -1,8 +1,10 @@
 import { useEffect } from "react";
 import { useDebouncedCallback } from "use-debounce";
+import { useStore } from "zustand";
 import {
   getReviewPartName,
   listReportChanges,
+  listStartedReports,
   readReportForm,
 } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
@@ -11,6 +13,7 @@ import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
 import { reportError } from "../utils/errors";
 import useLookup from "./useLookup";
+import usePerson from "./usePerson";
 import useReviewDraft from "./useReviewDraft";
 import useServerAction from "./useServerAction";
 
@@ -76,7 +79,7 @@ function useReportCopy(name, reviewCase) {
     const result = await action.run({ dealId: reviewCase.deal.id, ...source });
     if (result.status === "succeeded") {
       const { figures, report } = result.data;
-      saveValues(report ? { figures, report } : { figures });
+      saveValues({ figures, ...(report && { report }), copySource: source });
     }
     return result;
   }
@@ -91,6 +94,21 @@ export const useCopyColleagueReport = (reviewCase) =>
 /** `run` takes { sourceDealId }. */
 export const useCopyEarlierReport = (reviewCase) =>
   useReportCopy("reviews.copyEarlierReport", reviewCase);
+
+/** The profile of a colleague whose edits of a published report the reviewer has not copied, if there is one. */
+export function useUncopiedEditsAuthor({ review, round }) {
+  const { uid } = useSession();
+  const { drafts } = useWork();
+  const partName = getReviewPartName("copySource", round);
+  const copiedId = useStore(
+    drafts.store,
+    () => drafts.valuesOf(review.id)[partName]?.reviewerId,
+  );
+  const startedReport = listStartedReports(review).find(
+    ({ reviewerId }) => ![uid, copiedId].includes(reviewerId),
+  );
+  return usePerson(review.isRevision && startedReport?.reviewerId);
+}
 
 export const useEarlierSubmissions = ({ deal, round }) =>
   useLookup("reviews.earlierSubmissions", { dealId: deal.id }, round);

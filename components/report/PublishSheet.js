@@ -12,6 +12,7 @@ import usePropertyToday from "../../hooks/usePropertyToday";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Notice from "../common/Notice";
+import { Row } from "../common/Stack";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import ReportChangeList from "./ReportChangeList";
 import { describeFailedUploads } from "./reportMessages";
@@ -86,9 +87,14 @@ function PublishSheet({
           title={`${formatCount(warnings.length, "thing")} to check first`}
         >
           {warnings.map((warning) => (
-            <AppText key={warning} color="ink">
-              {warning}
-            </AppText>
+            <Row key={warning} gap="xs" align="flex-start">
+              <AppText aria-hidden color="ink">
+                •
+              </AppText>
+              <AppText color="ink" grow>
+                {warning}
+              </AppText>
+            </Row>
           ))}
         </Notice>
       )}

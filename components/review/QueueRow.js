@@ -6,6 +6,7 @@ import {
   getClosingSoonLimit,
   getQueueRowPricing,
   getTopFlagReason,
+  getZonedDay,
   isKept,
   isOverdue,
   listStartedReports,
@@ -17,7 +18,7 @@ import usePerson from "../../hooks/usePerson";
 import theme from "../../styles/theme";
 import { displayCity, joinWithDots } from "../../utils/deals";
 import { firstName } from "../../utils/people";
-import { displayWait, localDay } from "../../utils/times";
+import { displayWait } from "../../utils/times";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import { Column, Row } from "../common/Stack";
@@ -29,18 +30,27 @@ const CONVERSATION_CHIPS = {
   reviewer: { label: "Unanswered question", tone: "caution" },
 };
 
+function describeGap({ target, gap }) {
+  if (target === null) return "No price works";
+  if (gap === 0) return "At the limit";
+  return `${formatDollars(Math.abs(gap))} ${gap > 0 ? "over" : "under"}`;
+}
+
 function PriceGap({ review, reviewPolicy }) {
-  const { gap, isOnOurFigures } = getQueueRowPricing(review, reviewPolicy);
-  const amount = formatDollars(Math.abs(gap));
-  const source = isOnOurFigures ? "" : " on their figures";
+  const pricing = getQueueRowPricing(review, reviewPolicy);
+  const isOver = pricing.gap > 0;
   return (
-    <AppText variant="caption" color="ink">
-      {`${formatDollars(review.askingPrice)} · `}
-      {gap > 0 ? (
-        <AppText variant="tag" color="danger">{`${amount} over`}</AppText>
-      ) : (
-        <AppText variant="caption">{`${amount} under${source}`}</AppText>
-      )}
+    <AppText variant="caption">
+      <AppText variant="caption" color="ink">
+        {`${formatDollars(review.askingPrice)} · `}
+      </AppText>
+      <AppText
+        variant={isOver ? "tag" : "caption"}
+        color={isOver ? "danger" : "muted"}
+      >
+        {describeGap(pricing)}
+      </AppText>
+      {!pricing.isOnOurFigures && " on their figures"}
     </AppText>
   );
 }
@@ -87,7 +97,7 @@ function describeConcerns(review, today) {
 function QueueRow({ review, reviewPolicy, now, onPress }) {
   const { round, waitingOn } = review;
   const wholesaler = usePerson(review.wholesalerId);
-  const concerns = describeConcerns(review, localDay(now));
+  const concerns = describeConcerns(review, getZonedDay(review.timeZone, now));
   const [startedReport] = listStartedReports(review);
 
   return (

@@ -8,14 +8,15 @@ import {
 import { useCorrectionDraft } from "../../hooks/useCorrection";
 import { useDraftValues } from "../../hooks/useDraft";
 import { useReport } from "../../hooks/useReport";
+import { useReview } from "../../hooks/useReview";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
 import ReportHistorySheet from "../report/ReportHistorySheet";
 import UnsentDraftSheet from "./UnsentDraftSheet";
 
-function UnpublishedCount({ deal, report, parts }) {
-  const { publishedForm, readForm } = useCorrectionDraft(deal, report);
+function UnpublishedCount({ review, report, parts }) {
+  const { publishedForm, readForm } = useCorrectionDraft(review, report);
   const { length } = listReportChanges(publishedForm, readForm(parts));
   if (length === 0) return null;
   return (
@@ -27,9 +28,12 @@ function UnpublishedCount({ deal, report, parts }) {
 
 function CorrectionRow({ deal, parts, onPress }) {
   const report = useReport(deal.id).data;
+  const review = useReview(deal.id).data;
   return (
     <ListRow icon="create-outline" title="Correct the report" onPress={onPress}>
-      {report && <UnpublishedCount deal={deal} report={report} parts={parts} />}
+      {report && review && (
+        <UnpublishedCount review={review} report={report} parts={parts} />
+      )}
     </ListRow>
   );
 }

@@ -34,16 +34,16 @@ import ReportChangeList from "../report/ReportChangeList";
 import SystemList from "../report/SystemList";
 
 /** Lets the reviewer take any of `unsentForm`'s differences from the published `report` into a correction. */
-function CorrectionPicker({ deal, report, unsentForm, onClose }) {
+function CorrectionPicker({ review, report, unsentForm, onClose }) {
   const navigation = useNavigation();
-  const correction = useCorrectionDraft(deal, report);
+  const correction = useCorrectionDraft(review, report);
   const [chosenLabels, setChosenLabels] = useState([]);
   const currentForm = correction.readForm();
   const proposedForm = mergeCarriedReport({
     carried: unsentForm,
     unsent: currentForm,
   });
-  const changes = listReportChanges(currentForm, proposedForm);
+  const changes = listReportChanges(currentForm, proposedForm, "instead of");
   const isChosen = ({ label }) => chosenLabels.includes(label);
 
   function handleUse() {
@@ -51,7 +51,7 @@ function CorrectionPicker({ deal, report, unsentForm, onClose }) {
       applyReportChanges(currentForm, proposedForm, changes.filter(isChosen)),
     );
     onClose();
-    navigation.navigate("CorrectReport", { dealId: deal.id });
+    navigation.navigate("CorrectReport", { dealId: review.id });
   }
 
   if (changes.length === 0) return null;
@@ -111,7 +111,7 @@ function DraftContents({ reviewCase, parts, onClose }) {
       <FactList facts={facts} />
       {deal.status === "live" && publishedReport && (
         <CorrectionPicker
-          deal={deal}
+          review={review}
           report={publishedReport}
           unsentForm={report}
           onClose={onClose}

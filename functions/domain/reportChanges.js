@@ -19,10 +19,7 @@ function describeAssessment({ notApplicable, rating, cost, unseen }) {
   return unseen ? `${assessment}, not seen` : assessment;
 }
 
-const describeChange = (before, after) =>
-  before === after ? null : `${after} (was ${before})`;
-
-function describeSystemChange(before, after) {
+function describeSystemChange(before, after, describeChange) {
   const assessmentChange = describeChange(
     describeAssessment(before),
     describeAssessment(after),
@@ -45,14 +42,22 @@ function isSummaryRewritten(before, after) {
 }
 
 /** Each difference that a buyer could see, as { label, text } and the `system` or `fields` that differ. */
-export function listReportChanges(before, after) {
+export function listReportChanges(before, after, beforeLabel = "was") {
+  const describeChange = (beforeText, afterText) =>
+    beforeText === afterText
+      ? null
+      : `${afterText} (${beforeLabel} ${beforeText})`;
   const describeValueChange = (field) =>
     describeChange(describeAmount(before[field]), describeAmount(after[field]));
   return [
     ...Object.entries(SYSTEMS).map(([system, { label }]) => ({
       label,
       system,
-      text: describeSystemChange(before.systems[system], after.systems[system]),
+      text: describeSystemChange(
+        before.systems[system],
+        after.systems[system],
+        describeChange,
+      ),
     })),
     {
       label: "As-is value",

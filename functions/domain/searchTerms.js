@@ -1,4 +1,5 @@
 import { listWordSpellings } from "./addressWords.js";
+import { findState } from "./states.js";
 
 // Firestore has no text search. A searchable document holds a map with a key for
 // every prefix of its words, and a query has one equality filter for each typed word.
@@ -11,6 +12,9 @@ const MAX_QUERY_TERMS = 8;
 
 /** "+1 614", "1-614" or "16145550142" */
 const PHONE_COUNTRY_CODE = /^\s*(?:\+1|1(?=\D+\d{3}|\d{10}\s*$))/;
+
+/** The ending of "Dayton, Ohio 45402", but not of "1 K St, Washington". */
+const CITY_AND_STATE = /((?:^|,)[^,\d]+),([a-z ]+)(?=,?[\d\s]*$)/i;
 
 function splitWords(text) {
   const plainText = text
@@ -47,11 +51,24 @@ export function buildPersonSearchTerms({ name, phone }) {
   return buildTermMap(words.flatMap(listPrefixes));
 }
 
-/** The terms that a deal must all have to match `text`. */
-export function listDealQueryTerms(text) {
+function listQueryTerms(text) {
   const terms = splitWords(text).map(toTerm);
   return [...new Set(terms)].slice(0, MAX_QUERY_TERMS);
 }
 
+/** A pasted address can end in a state's name, a ZIP+4 or the country, which no deal stores. */
+const shortenAddressEnding = (text) =>
+  text
+    .replace(/[,\s]+(usa|u\.s\.a\.|united states( of america)?)\s*$/i, "")
+    .replace(/\b(\d{5})-\d{0,4}\s*$/, "$1")
+    .replace(
+      CITY_AND_STATE,
+      (match, city, state) => `${city} ${findState(state)?.code ?? state} `,
+    );
+
+/** The terms that a deal must all have to match `text`. */
+export const listDealQueryTerms = (text) =>
+  listQueryTerms(shortenAddressEnding(text));
+
 export const listPersonQueryTerms = (text) =>
-  listDealQueryTerms(text.replace(PHONE_COUNTRY_CODE, ""));
+  listQueryTerms(text.replace(PHONE_COUNTRY_CODE, ""));

@@ -48,12 +48,19 @@ export const listCorrectionPartNames = (parts) =>
     .map(({ name }) => name);
 
 /**
- * The form `current` with the edits of the correction in `parts`, a draft's values.
- * A correction holds the form that it started from as `base`, so its edits apply
- * to a later version without undoing a colleague's.
+ * The latest correction, unless it was started on another address. Besides the form's
+ * fields it holds its `round`, and as `base` the form that it started from. Format 1 has neither.
  */
-export function rebaseCorrection(parts, current) {
-  const edited = parts[listCorrectionPartNames(parts).at(-1)];
+function findCorrection(parts, { addressRound }) {
+  const correction = parts[listCorrectionPartNames(parts).at(-1)];
+  return correction && (correction.round ?? 1) >= addressRound
+    ? correction
+    : null;
+}
+
+/** The form `current` with only the fields that the correction edited, so that a colleague's changes stay. */
+export function rebaseCorrection(parts, review, current) {
+  const edited = findCorrection(parts, review);
   if (!edited) return current;
   const base = edited.base ?? current;
   return {
@@ -69,10 +76,11 @@ export function rebaseCorrection(parts, current) {
 }
 
 /** What a round starts from when a price change interrupted the correction in `parts`. */
-export function applyCorrection(parts, { carriedReport, carriedFigures }) {
-  if (!carriedReport || listCorrectionPartNames(parts).length === 0)
+export function applyCorrection(parts, review) {
+  const { carriedReport, carriedFigures } = review;
+  if (!carriedReport || !findCorrection(parts, review))
     return { carriedReport, carriedFigures };
-  const correctedReport = rebaseCorrection(parts, carriedReport);
+  const correctedReport = rebaseCorrection(parts, review, carriedReport);
   const { report, totalRepairs } = readReportForm(correctedReport);
   return {
     carriedReport: correctedReport,

@@ -20,6 +20,7 @@ import {
   requireVisible,
 } from "../deals/moveDeal.js";
 import { notify } from "../notifications/notify.js";
+import { readPendingOffers } from "../offers/offerStore.js";
 import { readFutureShowings } from "../showings/cancelShowing.js";
 import {
   freezeValuation,
@@ -35,7 +36,7 @@ import {
   requireUsablePhotos,
   sharePhotos,
 } from "./decisions.js";
-import { tallyDecision } from "./tally.js";
+import { countDecision } from "./counters.js";
 
 const readsCaseAndReport = (input) => ({
   ...readsCase(input),
@@ -128,7 +129,7 @@ export const accept = {
     });
     publishReport(context, docs);
     publishValuation(context, deal.id, valuation);
-    tallyDecision(context, docs, { accepted: true });
+    countDecision(context, docs, { accepted: true });
     notify(context, {
       ...aboutDeal(deal),
       kind: "deal_accepted",
@@ -163,11 +164,14 @@ export const correctReport = {
       reportToForm(report),
     );
     throwIf(reportChanges.length === 0, "report_unchanged");
-    const showings = await readFutureShowings(context, deal.id);
+    const showingsAndOffers = await Promise.all([
+      readFutureShowings(context, deal.id),
+      readPendingOffers(context, "dealId", deal.id),
+    ]);
 
     publishReport(context, docs);
     const { totalRepairs } = assessment.changes;
-    const buyerIds = showings.map(({ buyerId }) => buyerId);
+    const buyerIds = showingsAndOffers.flat().map(({ buyerId }) => buyerId);
     for (const userId of new Set([deal.wholesalerId, ...buyerIds])) {
       notify(context, {
         ...aboutDeal(deal),

@@ -55,6 +55,7 @@ export function buildQueueRow(
     ),
     ...NO_CLAIM,
     wholesalerId: uid,
+    timeZone,
     photoKeysSeen: FieldValue.arrayUnion(
       ...content.photos.map(({ key }) => key),
     ),

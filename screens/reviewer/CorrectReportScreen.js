@@ -56,7 +56,7 @@ function CorrectionNotice({ deal, report, openedVersion, navigation }) {
 }
 
 function Correction({ deal, report, review, reviewPolicy, navigation }) {
-  const correction = useCorrectionDraft(deal, report);
+  const correction = useCorrectionDraft(review, report);
   const [openedVersion] = useState(report.version);
   const [discardCount, setDiscardCount] = useState(0);
   const publishTask = usePublishCorrection(report, handlePublished);
@@ -97,7 +97,7 @@ function Correction({ deal, report, review, reviewPolicy, navigation }) {
       }}
       confirmation={{
         title: "Publish this correction?",
-        text: "The wholesaler and booked buyers are told what changed. Their showings stand.",
+        text: "We tell the wholesaler what changed, and each buyer with a showing or an offer. Those stand.",
       }}
       onPublish={publishTask.run}
     >

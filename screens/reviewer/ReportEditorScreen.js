@@ -4,6 +4,7 @@ import ReportEditor from "../../components/report/ReportEditor";
 import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
+import { useUncopiedEditsAuthor } from "../../hooks/useHandOver";
 import useReviewAdvice from "../../hooks/useReviewAdvice";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewDraft from "../../hooks/useReviewDraft";
@@ -16,6 +17,7 @@ function Acceptance({ reviewCase, navigation }) {
   const reviewDraft = useReviewDraft(reviewCase);
   const reviewAdvice = useReviewAdvice(reviewCase);
   const { estimate } = useValuation(reviewCase);
+  const editsAuthor = useUncopiedEditsAuthor(reviewCase);
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
 
@@ -29,7 +31,12 @@ function Acceptance({ reviewCase, navigation }) {
     const openMustFixes = reviewAdvice
       .listOpenMustFixes()
       .map((title) => `Must-fix advice is still open: ${title}`);
-    return [...arvDoubts, ...openMustFixes].map((text) => `${text}.`);
+    const uncopiedEdits = editsAuthor
+      ? [`${editsAuthor.name} has unpublished changes to this report`]
+      : [];
+    return [...uncopiedEdits, ...arvDoubts, ...openMustFixes].map(
+      (text) => `${text}.`,
+    );
   }
 
   function handleReject() {

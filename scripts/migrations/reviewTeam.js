@@ -17,11 +17,18 @@ async function listQueueRowWrites(context, deal) {
       { ...submission, submittedAt: submission.at },
       { settings, timeZone: deal.timeZone },
     );
-  const { wholesalerId } = deal;
+  const { wholesalerId, timeZone } = deal;
   return [
     [
       `reviews/${deal.id}`,
-      { wholesalerId, arvEstimate, repairEstimate, isRevision, flagReasons },
+      {
+        wholesalerId,
+        timeZone,
+        arvEstimate,
+        repairEstimate,
+        isRevision,
+        flagReasons,
+      },
     ],
   ];
 }

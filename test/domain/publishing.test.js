@@ -143,16 +143,25 @@ describe("listReportChanges", () => {
 });
 
 describe("a correction in progress", () => {
-  const parts = { correction1: { ...buildForm(NEW_ROOF), base: buildForm() } };
+  const parts = {
+    correction1: { ...buildForm(NEW_ROOF), base: buildForm(), round: 1 },
+  };
+  const review = { addressRound: 1, carriedReport: buildForm() };
 
   test("keeps what a colleague published meanwhile", () => {
-    expect(rebaseCorrection(parts, buildForm(NEW_FURNACE))).toEqual(
+    expect(rebaseCorrection(parts, review, buildForm(NEW_FURNACE))).toEqual(
       buildForm({ ...NEW_ROOF, ...NEW_FURNACE }),
     );
   });
 
+  test("doesn't apply to a later address", () => {
+    expect(rebaseCorrection(parts, { addressRound: 3 }, buildForm())).toEqual(
+      buildForm(),
+    );
+  });
+
   test("sets the report and figures of the next round", () => {
-    expect(applyCorrection(parts, { carriedReport: buildForm() })).toEqual({
+    expect(applyCorrection(parts, review)).toEqual({
       carriedReport: buildForm(NEW_ROOF),
       carriedFigures: { arv: 230_000, repairs: 10_500 },
     });

@@ -22,6 +22,8 @@ describe("a deal at 412 N O’Fallon St, San José, CA 95112", () => {
     "jose",
     "951",
     "jose 412",
+    "San Jose, California",
+    "412 N O’Fallon St, San Jose, California 95112-1234, USA",
     "north ofallon street",
     "412 N. O’Fallon St., San Jose, CA 95112",
   ])("matches %j", (text) => {

@@ -12,6 +12,7 @@ import {
   getOwner,
   getReviewer,
   listDocuments,
+  makeOffer,
 } from "../../support/server/index.js";
 import {
   expectRefusal,
@@ -89,6 +90,17 @@ describe("a correction", () => {
 
     expect(await listRecipients(server, "report_corrected")).toEqual(
       getSortedUids([getOwner(deal), buyer]),
+    );
+  });
+
+  test("notifies a buyer with an open offer", async () => {
+    const buyer = await createApprovedBuyer(server);
+    await makeOffer(server, buyer, deal);
+
+    await correctReport();
+
+    expect(await listRecipients(server, "report_corrected")).toContain(
+      buyer.uid,
     );
   });
 

@@ -27,6 +27,17 @@ const getReportInput = async (app) =>
 const getFoundationCost = ({ items }) =>
   items.find(({ system }) => system === "foundation").cost;
 
+async function changePrice(app) {
+  const dealId = DEAL_IDS.live;
+  const deal = await getDocument(app, `deals/${dealId}`);
+  await callAs(app, deal.wholesalerId, "deals.revise", {
+    dealId,
+    askingPrice: deal.askingPrice - 1_000,
+    occupancy: deal.occupancy,
+  });
+  return getDocument(app, `deals/${dealId}`);
+}
+
 async function publishCorrection() {
   await tapControl("Publish correction");
   await tapControl("Publish to buyers");
@@ -44,16 +55,6 @@ describe("a correction in progress", () => {
     await tapControl("Foundation: Rebuild $15,000");
     await tapControl("Done");
   });
-
-  async function changePrice() {
-    const deal = await getDocument(app, `deals/${dealId}`);
-    await callAs(app, deal.wholesalerId, "deals.revise", {
-      dealId,
-      askingPrice: deal.askingPrice - 1_000,
-      occupancy: deal.occupancy,
-    });
-    return getDocument(app, `deals/${dealId}`);
-  }
 
   test("shows on the record and to colleagues when it is abandoned", async () => {
     await tapControl("Back");
@@ -86,7 +87,7 @@ describe("a correction in progress", () => {
   });
 
   test("carries into the round that a price change opens", async () => {
-    await changePrice();
+    await changePrice(app);
     await tapControl("Review this deal");
     await tapControl("Review report");
 
@@ -96,7 +97,7 @@ describe("a correction in progress", () => {
   });
 
   test("stays unpublished when a colleague accepts the new price", async () => {
-    const { version } = await changePrice();
+    const { version } = await changePrice(app);
     await callAs(app, "sam", "reviews.accept", {
       dealId,
       version,
@@ -160,4 +161,23 @@ describe("a draft that lost the race to a colleague's accept", () => {
 
     expect(screen.queryByText("Your unsent draft")).toBeNull();
   });
+});
+
+test("accepting a new price warns of a colleague's correction in progress", async () => {
+  const dealId = DEAL_IDS.live;
+  const app = await renderApp({ user: "Sam", path: `records/${dealId}` });
+  await callAs(app, "renee", "reviews.recordProgress", {
+    dealId,
+    round: 2,
+    systemsDone: 10,
+    isCorrection: true,
+  });
+  await changePrice(app);
+  await tapControl("Review this deal");
+  await tapControl("Review report");
+  await tapControl("Accept and publish");
+
+  expect(
+    getTopLayer().getByText(/^Renee \w+ has unpublished changes/),
+  ).toBeVisible();
 });

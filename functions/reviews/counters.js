@@ -38,7 +38,7 @@ function buildReviewerCounts(uid, { advisedBy }, { accepted, isInTime }) {
   return counts;
 }
 
-export function tallyDecision(
+export function countDecision(
   context,
   { deal, review },
   { accepted, reasons = [] },
