@@ -1,14 +1,5 @@
 import { dequal } from "dequal";
-import { BLANK_REPORT_FORM } from "./reportForm.js";
-import { SYSTEMS } from "./vocabulary.js";
-
-const mapSystems = (report, getValues) =>
-  Object.fromEntries(
-    Object.keys(SYSTEMS).map((system) => [
-      system,
-      getValues(report.systems[system], system),
-    ]),
-  );
+import { BLANK_REPORT_FORM, mapSystems } from "./reportForm.js";
 
 /** The report form that a round starts from. `unsent` fills only the systems and fields that `carried` left blank. */
 export function mergeCarriedReport({ carried, unsent }) {
@@ -17,10 +8,10 @@ export function mergeCarriedReport({ carried, unsent }) {
   return {
     ...unsent,
     ...Object.fromEntries(filledFields),
-    systems: mapSystems(carried, (values, system) =>
-      dequal(values, BLANK_REPORT_FORM.systems[system])
+    systems: mapSystems((system) =>
+      dequal(carried.systems[system], BLANK_REPORT_FORM.systems[system])
         ? unsent.systems[system]
-        : values,
+        : carried.systems[system],
     ),
   };
 }
@@ -30,8 +21,8 @@ export const isReportStarted = (report) =>
   !dequal({ ...report, assessedArv: "" }, BLANK_REPORT_FORM);
 
 /** Land has no building, so only "other" applies. */
-const BLANK_LAND_SYSTEMS = mapSystems(BLANK_REPORT_FORM, (values, system) => ({
-  ...values,
+const BLANK_LAND_SYSTEMS = mapSystems((system) => ({
+  ...BLANK_REPORT_FORM.systems[system],
   notApplicable: system !== "other",
 }));
 

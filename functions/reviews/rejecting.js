@@ -29,7 +29,7 @@ import {
   requireUsablePhotos,
 } from "./decisions.js";
 import { countStoredDemand, readsDemand } from "./demand.js";
-import { noteReasons, tallyDecision } from "./tally.js";
+import { noteReasons, countDecision } from "./counters.js";
 
 async function readEarlierEvents(context, deal) {
   if (deal.round === 1) return [];
@@ -129,7 +129,7 @@ export const reject = {
         reasonsRaisedOn: noteReasons(context, review, reasons),
       },
     });
-    tallyDecision(context, docs, { accepted: false, reasons });
+    countDecision(context, docs, { accepted: false, reasons });
     notifyOfRejection(context, { ...result, deal, advice, mustFixCount });
     return result;
   },
