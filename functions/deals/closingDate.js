@@ -17,7 +17,7 @@ import {
   readsDeal,
   recordChange,
   requireVisible,
-} from "./moveDeal.js";
+} from "./transitionDeal.js";
 
 const REMINDER_MINUTE_OF_DAY = 9 * 60;
 const MAX_REMINDERS_PER_RUN = 200;

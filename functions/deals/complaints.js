@@ -1,7 +1,7 @@
 import { COMPLAINT_REASONS, complaintSchema, throwIf } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { notify } from "../notifications/notify.js";
-import { dealInput, readsDeal } from "./moveDeal.js";
+import { dealInput, readsDeal } from "./transitionDeal.js";
 
 const getComplaintPath = (dealId, buyerId) => `complaints/${dealId}_${buyerId}`;
 

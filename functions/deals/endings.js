@@ -14,12 +14,12 @@ import { getOfferPath } from "../offers/offerStore.js";
 import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
 import {
   dealInput,
-  moveDeal,
+  transitionDeal,
   readsDeal,
   recordChange,
   requireMove,
   requireVisible,
-} from "./moveDeal.js";
+} from "./transitionDeal.js";
 
 function notifyWholesaler(context, deal, title, body) {
   notify(context, {
@@ -46,7 +46,7 @@ export const withdraw = {
   reads: readsDeal,
   change(context, docs) {
     requireVisible(docs);
-    return moveDeal(context, docs.deal, "withdraw");
+    return transitionDeal(context, docs.deal, "withdraw");
   },
 };
 
@@ -59,7 +59,7 @@ export const withdrawDealAsOperator = (server, dealId, explanation) =>
       throw new Error(
         `Deal ${dealId} has the status ${deal.status}. Only a submitted or live deal can be withdrawn.`,
       );
-    await moveDeal(context, deal, "withdraw", { event: { explanation } });
+    await transitionDeal(context, deal, "withdraw", { event: { explanation } });
     notifyWholesaler(
       context,
       deal,
@@ -94,7 +94,7 @@ export const markUnderContract = {
       throwIf(offer.revision !== expectedOffer.revision, "offer_changed");
     }
     const salePrice = offer?.amount ?? null;
-    const result = await moveDeal(context, deal, "markUnderContract", {
+    const result = await transitionDeal(context, deal, "markUnderContract", {
       changes: { salePrice, fellThrough: false },
       event: { salePrice, reviewerId: context.uid },
     });
@@ -115,7 +115,7 @@ export const markSold = {
   async change(context, docs) {
     const { deal } = docs;
     requireStandingContract(docs);
-    const result = await moveDeal(context, deal, "markSold", {
+    const result = await transitionDeal(context, deal, "markSold", {
       event: { salePrice: deal.salePrice, reviewerId: context.uid },
     });
     notifyWholesaler(

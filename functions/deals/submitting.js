@@ -25,11 +25,11 @@ import {
 } from "./draftRevision.js";
 import {
   dealInput,
-  moveDeal,
+  transitionDeal,
   readsDeal,
   requireMove,
   requireVisible,
-} from "./moveDeal.js";
+} from "./transitionDeal.js";
 import {
   getSubmissionQuotaPath,
   requireSubmissionQuota,
@@ -62,7 +62,7 @@ async function openRound(
     { ...content, timeZone },
   );
 
-  const result = await moveDeal(context, deal, action, {
+  const result = await transitionDeal(context, deal, action, {
     changes: {
       ...getPublicFields(content),
       wholesalerId: uid,

@@ -3,7 +3,7 @@ import { rankOffers, throwIf } from "@gablemark/domain";
 import { countOf } from "../lib/store.js";
 import { readPendingOffers } from "../offers/offerStore.js";
 import { buildFutureShowingsQuery } from "../showings/cancelShowing.js";
-import { dealInput, readsDeal, requireVisible } from "./moveDeal.js";
+import { dealInput, readsDeal, requireVisible } from "./transitionDeal.js";
 
 export const archive = {
   allowedRoles: ["wholesaler"],

@@ -13,7 +13,7 @@ import {
 } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { requireTimely } from "../deals/datedRules.js";
-import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { dealInput, readsDeal } from "../deals/transitionDeal.js";
 import { readPath } from "../lib/store.js";
 import { notifyOfferRecipients } from "./notifications.js";
 import { getOfferPath, updateOffer } from "./offerStore.js";

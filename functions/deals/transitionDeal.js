@@ -47,7 +47,7 @@ export function recordChange(call, deal, action, { changes, event, review }) {
 }
 
 /** Makes one lifecycle transition, with its effect on showings and offers. It may read, so call it before the transaction's other writes. */
-export async function moveDeal(
+export async function transitionDeal(
   context,
   deal,
   action,
