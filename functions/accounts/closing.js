@@ -6,7 +6,7 @@ import {
   MOVES,
   throwIf,
 } from "@gablemark/domain";
-import { moveDeal } from "../deals/moveDeal.js";
+import { transitionDeal } from "../deals/transitionDeal.js";
 import { settleAll } from "../lib/settleAll.js";
 import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
 import { lapseOffersOfAccount } from "../offers/accounts.js";
@@ -33,7 +33,8 @@ async function withdrawDeals(server, uid) {
   for (const { id } of await readQuery(server, open)) {
     await transact(server, async (call) => {
       const deal = await readPath(call, `deals/${id}`);
-      if (from.includes(deal.status)) await moveDeal(call, deal, "withdraw");
+      if (from.includes(deal.status))
+        await transitionDeal(call, deal, "withdraw");
     });
   }
 }

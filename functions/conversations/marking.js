@@ -1,6 +1,10 @@
 import { z } from "zod/v3";
 import { MAX_CONVERSATION_MESSAGES, throwIf } from "@gablemark/domain";
-import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
+import {
+  dealInput,
+  readsDeal,
+  requireVisible,
+} from "../deals/transitionDeal.js";
 import { readQuery } from "../lib/store.js";
 
 // Each action names the number of messages that the caller saw, so it never covers a later one.

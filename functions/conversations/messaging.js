@@ -16,7 +16,11 @@ import {
   throwIf,
 } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
-import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
+import {
+  dealInput,
+  readsDeal,
+  requireVisible,
+} from "../deals/transitionDeal.js";
 import { readPath, readPaths } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 

@@ -8,7 +8,7 @@ import {
   isKept,
   throwIf,
 } from "@gablemark/domain";
-import { dealInput } from "../deals/moveDeal.js";
+import { dealInput } from "../deals/transitionDeal.js";
 import { readPath, readQuery, transact } from "../lib/store.js";
 
 const FIRST_PAGE_SIZE = 5;

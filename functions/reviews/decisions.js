@@ -1,6 +1,6 @@
 import { FieldValue } from "firebase-admin/firestore";
 import { mediaOwner, ActionError, throwIf } from "@gablemark/domain";
-import { readsDeal, requireVisible } from "../deals/moveDeal.js";
+import { readsDeal, requireVisible } from "../deals/transitionDeal.js";
 import { readsReview } from "./claims.js";
 
 export const readsCase = (input) => ({

@@ -8,7 +8,11 @@ import {
   MOST_PRICE,
   summarizeDemand,
 } from "@gablemark/domain";
-import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
+import {
+  dealInput,
+  readsDeal,
+  requireVisible,
+} from "../deals/transitionDeal.js";
 import { countOf, readPaths } from "../lib/store.js";
 import { searchesByBuyer } from "../searches/matching.js";
 

@@ -1,5 +1,9 @@
 import { boxAround, getDisplayStatus, milesBetween } from "@gablemark/domain";
-import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
+import {
+  dealInput,
+  readsDeal,
+  requireVisible,
+} from "../deals/transitionDeal.js";
 import { countOf, readQuery } from "../lib/store.js";
 import { readsDemand, storeDemandOnce } from "./demand.js";
 

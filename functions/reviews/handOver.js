@@ -12,7 +12,7 @@ import {
   throwIf,
   versionField,
 } from "@gablemark/domain";
-import { dealInput, requireVisible } from "../deals/moveDeal.js";
+import { dealInput, requireVisible } from "../deals/transitionDeal.js";
 import { readsReview } from "./claims.js";
 import { readsCase, sharePhotos } from "./decisions.js";
 

@@ -1,5 +1,5 @@
 import { throwIf, reviewNoteSchema } from "@gablemark/domain";
-import { dealInput } from "../deals/moveDeal.js";
+import { dealInput } from "../deals/transitionDeal.js";
 import { readsReview } from "./claims.js";
 
 export const addNote = {

@@ -15,10 +15,10 @@ import {
 import { getLatestToday } from "../deals/datedRules.js";
 import {
   dealInput,
-  moveDeal,
+  transitionDeal,
   recordChange,
   requireVisible,
-} from "../deals/moveDeal.js";
+} from "../deals/transitionDeal.js";
 import { notify } from "../notifications/notify.js";
 import { readPendingOffers } from "../offers/offerStore.js";
 import { readFutureShowings } from "../showings/cancelShowing.js";
@@ -112,7 +112,7 @@ export const accept = {
     const { deal } = docs;
     const { changes, event, review } = assessReport(context, docs);
     const valuation = freezeValuation(context, docs);
-    const result = await moveDeal(context, deal, "accept", {
+    const result = await transitionDeal(context, deal, "accept", {
       changes: {
         ...changes,
         ...decidedBy(context),

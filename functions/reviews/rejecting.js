@@ -17,7 +17,7 @@ import {
   verdictsSchema,
   versionField,
 } from "@gablemark/domain";
-import { dealInput, moveDeal } from "../deals/moveDeal.js";
+import { dealInput, transitionDeal } from "../deals/transitionDeal.js";
 import { readQuery } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
 import { freezeValuation, readsEstimate } from "../valuation/freezing.js";
@@ -114,7 +114,7 @@ export const reject = {
 
     const reasons = advice.items.map(({ reason }) => reason);
     const mustFixCount = advice.items.filter(({ mustFix }) => mustFix).length;
-    const result = await moveDeal(context, deal, "reject", {
+    const result = await transitionDeal(context, deal, "reject", {
       changes: {
         ...decidedBy(context),
         advice: formatAdvice(advice),

@@ -1,4 +1,8 @@
-import { dealInput, readsDeal, requireVisible } from "../deals/moveDeal.js";
+import {
+  dealInput,
+  readsDeal,
+  requireVisible,
+} from "../deals/transitionDeal.js";
 import { readPath, readQuery } from "../lib/store.js";
 import { findDuplicates } from "./evidence.js";
 

@@ -6,7 +6,7 @@ import {
   isHeld,
   throwIf,
 } from "@gablemark/domain";
-import { dealInput } from "../deals/moveDeal.js";
+import { dealInput } from "../deals/transitionDeal.js";
 import { readPaths, transact } from "../lib/store.js";
 import { readsReview } from "../reviews/claims.js";
 import { readHeldShowings } from "./cancelShowing.js";

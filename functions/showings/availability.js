@@ -14,7 +14,7 @@ import {
   subtractSlot,
   throwIf,
 } from "@gablemark/domain";
-import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { dealInput, readsDeal } from "../deals/transitionDeal.js";
 import { getZonedInstant } from "../lib/propertyTime.js";
 import { readPath, readQuery } from "../lib/store.js";
 import {

@@ -7,7 +7,7 @@ import {
   overlaps,
   throwIf,
 } from "@gablemark/domain";
-import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { dealInput, readsDeal } from "../deals/transitionDeal.js";
 import { upsert } from "../lib/store.js";
 import { getSlotPath } from "./cancelShowing.js";
 import { buildHolds, getHoldsPath, listHeldShowings } from "./holds.js";

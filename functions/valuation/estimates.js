@@ -7,7 +7,7 @@ import {
   valuationPinField,
   versionField,
 } from "@gablemark/domain";
-import { dealInput, readsDeal } from "../deals/moveDeal.js";
+import { dealInput, readsDeal } from "../deals/transitionDeal.js";
 import { readNearbySales } from "./nearbySales.js";
 
 const ESTIMATE_TTL_MS = 30 * DAY;
