@@ -3,6 +3,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { DEMO_ACCOUNTS } from "./demoAccounts.js";
 import { requestJson } from "./request.js";
+import { startAutosave } from "./stack/autosave.js";
 import {
   migrateSavedData,
   seedDemoData,
@@ -36,14 +37,15 @@ async function startSeededBackend(scope, { host, reset }) {
     dataFolder,
     reload: true,
   });
+  // On an empty database, this only marks each migration as done.
+  await migrateSavedData(stack, needsSeed ? {} : { onProgress: console.log });
   if (needsSeed) {
     console.log("Making the demo data...");
     await seedDemoData(stack);
     await backend.save();
     fs.writeFileSync(seededMark, "");
-  } else {
-    await migrateSavedData(stack);
   }
+  startAutosave(scope, backend.save);
   await backend.warmFunctions();
 }
 

@@ -1,30 +1,51 @@
+import { Image } from "expo-image";
 import { useRef } from "react";
 import useSWRImmutable from "swr/immutable";
 import { useStore } from "zustand";
 import { thumbnailKey } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
+import { useConnectivity } from "../context/ConnectivityContext";
 import { useWork } from "../context/WorkContext";
+import { reportError } from "../utils/errors";
+
+/** A store may need the network to give a URL. Without it, a photo that was shown before comes from the disk cache. */
+async function fetchStoredUri(mediaStore, key) {
+  try {
+    return await mediaStore?.getUrl(key);
+  } catch (error) {
+    const cachePath = await Image.getCachePathAsync(key);
+    if (!cachePath) throw error;
+    return `file://${cachePath}`;
+  }
+}
 
 /** The props with which an expo-image loads a photo: from the device while it waits to upload, then from the store. */
 export default function usePhotoSource(key, { thumbnail }) {
   const { mediaStore } = useAdapters();
+  const { isOnline } = useConnectivity();
   const { uploads } = useWork();
   const isWaiting = useStore(uploads.store, ({ byKey }) => key in byKey);
   const areUploadsLoaded = useStore(uploads.store, ({ loaded }) => loaded);
   const storedKey = thumbnail ? thumbnailKey(key) : key;
+  const requestKey = `photo ${storedKey} ${isWaiting} ${isOnline}`;
   const retriedKey = useRef(null);
 
   // A store's URLs may expire, so the image cache is keyed by the photo's key.
   const fetchSource = async () => ({
     uri: await (isWaiting
       ? uploads.waitingUri(storedKey)
-      : mediaStore?.getUrl(storedKey)),
+      : fetchStoredUri(mediaStore, storedKey)),
     cacheKey: storedKey,
   });
   const { data: source, mutate: refetchSource } = useSWRImmutable(
-    areUploadsLoaded && ["photo", storedKey, isWaiting],
+    areUploadsLoaded && requestKey,
     fetchSource,
-    { keepPreviousData: true },
+    {
+      keepPreviousData: true,
+      onError(error) {
+        if (isOnline) reportError(error, "getPhotoUrl");
+      },
+    },
   );
 
   return {
@@ -34,8 +55,8 @@ export default function usePhotoSource(key, { thumbnail }) {
     },
     onError() {
       // Once for each failure, because a missing file fails at every URL.
-      if (retriedKey.current === storedKey) return;
-      retriedKey.current = storedKey;
+      if (retriedKey.current === requestKey) return;
+      retriedKey.current = requestKey;
       refetchSource();
     },
   };

@@ -16,7 +16,7 @@ const CONSEQUENCES = {
     "Your submitted and live deals are withdrawn, and their showings canceled.",
   ],
   buyer: [
-    "Your upcoming showings are canceled.",
+    "Your upcoming showings are canceled, and your open offers lapse.",
     "Your proof of funds, pre-qualification and saved searches are erased.",
   ],
   reviewer: [

@@ -46,18 +46,17 @@ export const {
   codeSecret: () => "for-the-emulators-only",
 });
 
-function incrementBenchCounter({ runsQuery }) {
+/** The bench's baseline: the least that a callable which changes something can do, with one query if `data` names a collection. */
+export const bare = onCall(({ data: { queriedCollection } }) => {
   const db = getFirestore();
   const counter = db.doc("bench/bare");
   return db.runTransaction(async (tx) => {
     const calls = ((await tx.get(counter)).get("calls") ?? 0) + 1;
-    // The emulator scans a collection to answer a query, so this reads one that actions query.
-    if (runsQuery)
-      await tx.get(db.collection("showings").where("dealId", "==", "none"));
+    if (queriedCollection)
+      await tx.get(
+        db.collection(queriedCollection).where("dealId", "==", "none"),
+      );
     tx.set(counter, { calls });
     return { calls };
   });
-}
-
-/** The least that a callable which changes something can do: the bench's baseline. */
-export const bare = onCall(({ data }) => incrementBenchCounter(data));
+});

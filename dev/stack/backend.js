@@ -43,11 +43,11 @@ export async function seedDemoData(stack) {
 }
 
 /** Brings data that an earlier release saved up to date. */
-export async function migrateSavedData({ projectId }) {
+export async function migrateSavedData({ projectId }, { onProgress }) {
   const app = initializeApp({ projectId }, "migrations");
   await runMigrations(
     { db: getFirestore(app), now: Date.now() },
-    { onProgress: console.log },
+    { onProgress },
   );
   await deleteApp(app);
 }

@@ -3,6 +3,7 @@ import path from "node:path";
 import { watch } from "chokidar";
 import { request } from "../request.js";
 import { callableUrl, LOOPBACK, originOf } from "../stacks.js";
+import { saveEmulatorData } from "./autosave.js";
 import { fromRoot } from "./paths.js";
 import { startServer } from "./programs.js";
 import { SetupError, tempFolder } from "./scope.js";
@@ -115,15 +116,10 @@ export async function startEmulators(scope, { stack, host, saveTo, reload }) {
   }
   if (reload) reloadOnChange(scope);
 
-  const hub = originOf(stack, "hub");
   return {
     warmFunctions: () =>
       Promise.all(CALLABLES.map((name) => answers(stack, name))),
-    save: () =>
-      request(`${hub}/_admin/export`, {
-        method: "POST",
-        json: { path: saveTo },
-      }),
+    save: () => saveEmulatorData(stack, saveTo),
   };
 }
 

@@ -6,6 +6,7 @@ import { SetupError } from "./scope.js";
 
 const LINES_KEPT = 40;
 const GRACE_MS = 60_000;
+const SUPERVISOR_PATH = fromRoot("dev/stack/supervisor.js");
 
 export const EXPO_ENV = {
   EXPO_OFFLINE: "1",
@@ -44,30 +45,34 @@ export async function runQuietly(scope, commandLine, options) {
 }
 
 /**
- * Starts a server and resolves once it prints `ready`. It has its own process
+ * Starts a server under supervisor.js and resolves once it prints `ready`. It has its own process
  * group so that Ctrl-C reaches it once, through us: a second signal makes the
  * Firebase CLI skip saving its data and leave Java running.
  */
 export function startServer(scope, commandLine, { ready, onLine, ...options }) {
-  const child = spawn(scope, commandLine, {
-    detached: true,
-    stdin: "ignore",
-    all: true,
-    buffer: false,
-    ...options,
-  });
-  let recent = [];
+  const child = spawn(
+    scope,
+    [process.execPath, SUPERVISOR_PATH, ...commandLine],
+    {
+      detached: true,
+      stdin: "pipe",
+      all: true,
+      buffer: false,
+      ...options,
+    },
+  );
+  let recentLines = [];
   child.then(() =>
     scope.fail(
-      new SetupError([...recent, `${commandLine[0]} stopped.`].join("\n")),
+      new SetupError([...recentLines, `${commandLine[0]} stopped.`].join("\n")),
     ),
   );
   return new Promise((resolve) => {
     createInterface({ input: child.all }).on("line", (text) => {
       const line = stripVTControlCharacters(text);
-      recent = [...recent.slice(-LINES_KEPT), line];
+      recentLines = [...recentLines.slice(-LINES_KEPT), line];
       onLine(line);
-      if (ready.test(line)) resolve({ output: () => recent.join("\n") });
+      if (ready.test(line)) resolve({ output: () => recentLines.join("\n") });
     });
   });
 }

@@ -5,10 +5,20 @@ import path from "node:path";
 /** A failure that one line explains, with no stack trace. */
 export class SetupError extends Error {}
 
+const PARENT_POLL_INTERVAL_MS = 500;
+
+/** npm cannot pass a SIGKILL on to its script, which is left with a new parent. */
+function watchParentExit(onExit) {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) onExit();
+  }, PARENT_POLL_INTERVAL_MS).unref();
+}
+
 /**
  * Runs a command-line program. However `main` ends (returning an exit code,
- * throwing, or by a signal), what it handed to `scope.defer` runs, last first,
- * and then the process exits.
+ * throwing, by a signal or with its parent), what it handed to `scope.defer` runs,
+ * last first, and then the process exits.
  */
 export async function runScoped(main) {
   const cleanups = [];
@@ -19,6 +29,7 @@ export async function runScoped(main) {
       for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) {
         process.on(signal, () => resolve(128 + os.constants.signals[signal]));
       }
+      watchParentExit(() => resolve(1));
       process.on("uncaughtException", fail);
       const defer = (cleanup) => cleanups.push(cleanup);
       main({ defer, fail }).then(resolve, fail);

@@ -11,7 +11,10 @@ import { settleAll } from "../lib/settleAll.js";
 import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
 import { lapseOffersOfAccount } from "../offers/accounts.js";
 import { releaseReviewerClaims } from "../reviews/claims.js";
-import { cancelShowing } from "../showings/cancelShowing.js";
+import {
+  cancelShowing,
+  readBuyerFutureShowings,
+} from "../showings/cancelShowing.js";
 import {
   deleteAuthUser,
   ignoreMissingUser,
@@ -25,31 +28,26 @@ import { listActiveReviewerIds } from "./reviewers.js";
 // can be repeated, and housekeeping repeats them while `closing` is set.
 
 async function withdrawDeals(server, uid) {
-  const { from } = MOVES.withdraw;
-  const open = server.db
+  const { from: statuses } = MOVES.withdraw;
+  const query = server.db
     .collection("deals")
     .where("wholesalerId", "==", uid)
-    .where("status", "in", from);
-  for (const { id } of await readQuery(server, open)) {
-    await transact(server, async (call) => {
-      const deal = await readPath(call, `deals/${id}`);
-      if (from.includes(deal.status))
-        await transitionDeal(call, deal, "withdraw");
+    .where("status", "in", statuses);
+  for (const { id } of await readQuery(server, query)) {
+    await transact(server, async (context) => {
+      const deal = await readPath(context, `deals/${id}`);
+      if (statuses.includes(deal.status))
+        await transitionDeal(context, deal, "withdraw");
     });
   }
 }
 
 async function cancelShowings(server, uid) {
-  const booked = server.db
-    .collection("showings")
-    .where("buyerId", "==", uid)
-    .where("status", "==", "booked");
-  for (const { id } of await readQuery(server, booked)) {
-    await transact(server, async (call) => {
-      const showing = await readPath(call, `showings/${id}`);
-      if (canChangeShowing(showing, call.now)) {
-        cancelShowing(call, showing, "The buyer’s account was closed.");
-      }
+  for (const { id } of await readBuyerFutureShowings(server, uid)) {
+    await transact(server, async (context) => {
+      const showing = await readPath(context, `showings/${id}`);
+      if (canChangeShowing(showing, context.now))
+        cancelShowing(context, showing, "The buyer’s account was closed.");
     });
   }
 }
@@ -82,7 +80,7 @@ export async function deleteUser(server, uid) {
     email: "",
     searchTerms: null,
   });
-  await removeScheduledFiles(server, uid);
+  await removeScheduledFiles(server, { ownerId: uid });
 }
 
 export const suspendUser = (server, uid) =>
@@ -93,6 +91,14 @@ export async function reinstateUser(server, uid) {
   const { role } = await readPath(server, path);
   await server.auth.setCustomUserClaims(uid, { role }).catch(ignoreMissingUser);
   await server.db.doc(path).update({ suspendedAt: null, closing: false });
+}
+
+/** Has housekeeping erase what a deal's contract had kept of a deleted wholesaler. */
+export async function resumeOwnerErasure(server, dealId) {
+  const deal = await readPath(server, `deals/${dealId}`);
+  const owner = deal && (await readPath(server, `users/${deal.wholesalerId}`));
+  if (owner?.deletedAt)
+    await server.db.doc(`users/${owner.id}`).update({ closing: true });
 }
 
 export async function finishInterruptedClosings(server) {

@@ -6,7 +6,7 @@ import {
 import { eraseConversation } from "../conversations/erasure.js";
 import { forEachPage } from "../lib/paging.js";
 import { settleAll } from "../lib/settleAll.js";
-import { readPaths } from "../lib/store.js";
+import { readPath, readPaths } from "../lib/store.js";
 import { scheduleFileRemoval } from "./fileRemoval.js";
 
 // A deleted wholesaler's deals keep their facts and figures, as the marketplace's history.
@@ -72,38 +72,50 @@ const clearCovers = (query, isErasable) =>
     ),
   );
 
+async function clearReportPhotos(server, dealId, isErasable) {
+  const { db } = server;
+  const path = `damageReports/${dealId}`;
+  const report = await readPath(server, path);
+  if (!report) return;
+  const clearPhotos = ({ items }, ref) =>
+    ref.update({
+      items: items.map((item) => ({
+        ...item,
+        photoKeys: item.photoKeys.filter((key) => !isErasable(key)),
+      })),
+    });
+  await clearPhotos(report, db.doc(path));
+  await forEachPage(
+    db.collection(`${path}/earlierVersions`),
+    PAGE_SIZE,
+    (versions, refs) =>
+      settleAll(
+        versions.map((version, index) => clearPhotos(version, refs[index])),
+      ),
+  );
+}
+
 async function eraseDeal(server, deal, isErasable) {
   const { db } = server;
   const isRetained = (key) => !isErasable(key);
   await eraseSubmissions(server, deal.id, isErasable);
   await eraseConversation(server, deal.id, isErasable);
-  await clearCovers(
-    db.collection("showings").where("dealId", "==", deal.id),
-    isErasable,
-  );
+  await clearReportPhotos(server, deal.id, isErasable);
+  for (const collection of ["showings", "offers"]) {
+    const query = db.collection(collection).where("dealId", "==", deal.id);
+    await clearCovers(query, isErasable);
+  }
 
-  const [review, report] = await readPaths(server, [
-    `reviews/${deal.id}`,
-    `damageReports/${deal.id}`,
-  ]);
-  const batch = db.batch().update(db.doc(`deals/${deal.id}`), {
+  const review = await readPath(server, `reviews/${deal.id}`);
+  if (review?.coverKey && isErasable(review.coverKey))
+    await db.doc(`reviews/${deal.id}`).update({ coverKey: null });
+  await db.doc(`deals/${deal.id}`).update({
     ...ERASED_PUBLIC_CONTENT,
     photoKeys: deal.photoKeys.filter(isRetained),
     photoShots: deal.photoShots.filter((shot, index) =>
       isRetained(deal.photoKeys[index]),
     ),
   });
-  if (review?.coverKey && isErasable(review.coverKey))
-    batch.update(db.doc(`reviews/${deal.id}`), { coverKey: null });
-  if (report) {
-    batch.update(db.doc(`damageReports/${deal.id}`), {
-      items: report.items.map((item) => ({
-        ...item,
-        photoKeys: item.photoKeys.filter(isRetained),
-      })),
-    });
-  }
-  await batch.commit();
 }
 
 /** `isErasable(key)` says whether a file goes with the account. */

@@ -1,4 +1,5 @@
 import { mediaKeysIn, mediaOwner } from "@gablemark/domain";
+import { getSubmissionQuotaPath } from "../deals/submissionQuota.js";
 import {
   deleteDocuments,
   deleteQueryResults,
@@ -66,4 +67,5 @@ export async function erasePersonalData(server, { id: uid, role }) {
   ]) {
     await deleteQueryResults(server, query);
   }
+  await db.doc(getSubmissionQuotaPath(uid)).delete();
 }

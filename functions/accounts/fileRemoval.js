@@ -1,4 +1,5 @@
 import { error as logError } from "firebase-functions/logger";
+import pTimeout from "p-timeout";
 import { mediaOwner, storedKeys } from "@gablemark/domain";
 import { forEachPage } from "../lib/paging.js";
 import { settleAll } from "../lib/settleAll.js";
@@ -8,6 +9,7 @@ import { countOf } from "../lib/store.js";
 // MediaStore has removed it. An interrupted run therefore loses no progress.
 
 const CONCURRENT_REMOVAL_COUNT = 20;
+const REMOVAL_TIMEOUT_MS = 10_000;
 
 const getRemovalRef = ({ db }, key) =>
   db.doc(`fileRemovals/${encodeURIComponent(key)}`);
@@ -33,13 +35,18 @@ export const countScheduledFiles = (server, ownerId) =>
   countOf(buildRemovalsQuery(server, ownerId));
 
 /** Removes the scheduled files of one account or of all, and logs an error if any remains. */
-export async function removeScheduledFiles(server, ownerId) {
+export async function removeScheduledFiles(
+  server,
+  { ownerId, timeoutMs = REMOVAL_TIMEOUT_MS } = {},
+) {
   let fileCount = 0;
   let cause = "The server has no MediaStore";
 
   async function removeFile({ key }) {
     try {
-      await server.mediaStore.remove(key);
+      await pTimeout(server.mediaStore.remove(key), {
+        milliseconds: timeoutMs,
+      });
     } catch (error) {
       fileCount++;
       cause = error.code ?? error.name;

@@ -28,11 +28,12 @@ export const requestCode = {
         milliseconds: MAIL_TIMEOUT_MS,
       });
     } catch (error) {
+      const isAddressRefused = isUndeliverable(error);
       // A mistyped address is routine. Any other failure blocks sign-in, so it must alert the operator.
-      const log = isUndeliverable(error) ? warn : logError;
+      const log = isAddressRefused ? warn : logError;
       log("A sign-in code could not be mailed", describeSendError(error));
       const mayArrive = error instanceof TimeoutError;
-      await refundCode(context, email, hash, { mayArrive });
+      await refundCode(context, email, hash, { mayArrive, isAddressRefused });
       throw new ActionError(mayArrive ? "mail_slow" : "mail_failed");
     }
   },

@@ -55,11 +55,6 @@ function incrementCounter({ db, tx, now }, path, field, amount) {
   );
 }
 
-function countSends(context, amount) {
-  incrementCounter(context, getClientCounterPath(context), "sent", amount);
-  incrementCounter(context, getTotalCounterPath(context), "sent", amount);
-}
-
 /** Stores and counts a new code. Resolves to `{ code, hash }`. */
 export async function issueCode(server, email) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0");
@@ -72,13 +67,22 @@ export async function issueCode(server, email) {
     throwIf(errorReason, errorReason);
     const send = { hash, clientId, sentAt: context.now, isUnconfirmed: false };
     writeLog(context, email, { ...log, sends: [...log.sends, send] });
-    countSends(context, 1);
+    incrementCounter(context, getClientCounterPath(context), "sent", 1);
+    incrementCounter(context, getTotalCounterPath(context), "sent", 1);
   });
   return { code, hash };
 }
 
-/** Takes a code whose mail failed out of every count. It stays valid only if the mail `mayArrive`. */
-export const refundCode = (server, email, hash, { mayArrive }) =>
+/**
+ * Takes a code whose mail failed out of the counts. It stays valid only if the mail `mayArrive`.
+ * If `isAddressRefused`, it still counts for its client, which could otherwise fill the mail queue.
+ */
+export const refundCode = (
+  server,
+  email,
+  hash,
+  { mayArrive, isAddressRefused },
+) =>
   transactSignIn(server, email, (context, { log }) => {
     const sends = mayArrive
       ? log.sends.map((send) =>
@@ -86,7 +90,9 @@ export const refundCode = (server, email, hash, { mayArrive }) =>
         )
       : log.sends.filter((send) => send.hash !== hash);
     writeLog(context, email, { ...log, sends });
-    countSends(context, -1);
+    incrementCounter(context, getTotalCounterPath(context), "sent", -1);
+    if (!isAddressRefused)
+      incrementCounter(context, getClientCounterPath(context), "sent", -1);
   });
 
 /** Returns the error reason or null. It does not throw, so that a wrong attempt is committed. */

@@ -79,15 +79,17 @@ export function getSendErrorReason(state, totalCounter, now) {
 }
 
 /**
- * The codes that the client may enter: its own latest, which a stranger's request
- * cannot replace, and the address's latest, for a phone that has changed networks.
+ * The codes that the client may enter: its own latest, which neither a stranger's request nor
+ * an unconfirmed mail replaces, and the address's latest, for a phone that has changed networks.
  */
 export function listRedeemableSends({ log, clientId }, now) {
   const attempts = filterByClient(log.wrongAttempts, clientId);
   const countAttempts = ({ hash }) =>
     attempts.filter(({ hashes }) => hashes.includes(hash)).length;
+  const ownSends = filterByClient(log.sends, clientId);
   const latestSends = new Set([
-    filterByClient(log.sends, clientId).at(-1),
+    ownSends.at(-1),
+    ownSends.findLast((send) => !send.isUnconfirmed),
     log.sends.at(-1),
   ]);
   return [...latestSends].filter(

@@ -57,7 +57,7 @@ function CodeEntryScreen({ route }) {
           <AppText>
             {sentAt
               ? "Enter the code we sent to "
-              : "Use the newest code in the mailbox of "}
+              : "Use the newest code you received at "}
             <AppText variant="label">{email}</AppText>.
           </AppText>
         </Column>

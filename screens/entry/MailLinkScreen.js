@@ -34,7 +34,7 @@ function MailLinkScreen({ navigation, route: { params: link } }) {
         icon="mail-open-outline"
         tone="caution"
         title="This account can’t open that link"
-        text={`You’re signed in as ${email}. If the email went to another address, sign out and sign in with that one.`}
+        text={`You’re signed in as ${email}. If the email went to another address, sign in with that one and tap its button again.`}
       >
         <PillButton
           label="Go to Profile"

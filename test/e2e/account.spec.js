@@ -12,6 +12,7 @@ import {
   getDocument,
   listDocuments,
 } from "../support/server/index.js";
+import { call, latestCode } from "../support/stack/index.js";
 import { expect, OFFLINE_ERRORS, REFUSAL_ERRORS, test } from "./fixtures.js";
 import { createBookableDeal } from "./support/bookings.js";
 import { dumpDeviceStorage, expectFeed } from "./support/buyers.js";
@@ -168,19 +169,53 @@ test("deletion lists its consequences, and the address can then join afresh", as
   expect(await dumpDeviceStorage(page)).not.toContain(wholesaler.name);
 });
 
-test("an account deleted while the app was closed leaves no stored copies", async ({
+test("an account deleted while the app was closed leaves no drafts or stored deals", async ({
   server,
   openApp,
   expectErrors,
 }) => {
   expectErrors(REFUSAL_ERRORS);
-  const { buyer, page } = await openStoredFeed({ server, openApp });
+  const wholesaler = await createUser(server, "wholesaler");
+  await createLiveDeal(server, { wholesaler });
+  const page = await openApp({ email: wholesaler.email });
+  await tapControl(page, "New deal");
+  await fillFields(page, { "Street address": "7 Leftover Ln" });
+  await expect.poll(() => dumpDeviceStorage(page)).toContain("7 Leftover Ln");
   await page.goto("about:blank");
-  await deleteUser(server, buyer.uid);
+  await deleteUser(server, wholesaler.uid);
   await page.goto("/");
 
   await expect(getControl(page, "Send code")).toBeVisible();
-  await expect.poll(() => dumpDeviceStorage(page)).not.toContain(buyer.uid);
+  await expect
+    .poll(() => dumpDeviceStorage(page))
+    .not.toContain(wholesaler.uid);
+});
+
+test("an earlier code signs in, also when the first reply to it is lost", async ({
+  server,
+  openApp,
+  expectErrors,
+}) => {
+  expectErrors(/ERR_FAILED/);
+  const { email } = await createUser(server, "wholesaler");
+  await call(null, "accounts", { action: "requestCode", input: { email } });
+  const page = await openApp();
+  let shouldDropReply = true;
+  await page.route("**/accounts", async (route) => {
+    const isVerification = route.request().postData()?.includes("verifyCode");
+    if (!isVerification || !shouldDropReply) return route.continue();
+    shouldDropReply = false;
+    await route.fetch();
+    return route.abort();
+  });
+
+  await fillFields(page, { Email: email });
+  await tapControl(page, "I have a code");
+  await getField(page, "Six-digit code").fill(await latestCode(email));
+  await expect(getText(page, /We couldn’t reach Gablemark/)).toBeVisible();
+  await tapControl(page, "Continue");
+
+  await expect(getControl(page, "New deal")).toBeVisible();
 });
 
 test("suspension shuts a buyer out and drops their stored deals, until reinstatement", async ({

@@ -1,4 +1,8 @@
-import { renderApp, waitUntilSettled } from "../support/app";
+import {
+  createConnectionError,
+  renderApp,
+  waitUntilSettled,
+} from "../support/app";
 import { act, screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
@@ -10,36 +14,67 @@ async function emitImageEvent(name) {
   return getCoverProps().source;
 }
 
-let firstSource;
+const renderMyDeals = (getUrl) =>
+  renderApp({
+    user: "Dana",
+    path: "my-deals",
+    adapters: { mediaStore: { getUrl, put: jest.fn(), remove: jest.fn() } },
+  });
 
-beforeEach(async () => {
-  let urlCount = 0;
-  const mediaStore = {
-    getUrl: async (key) => `file:///${key}?signature=${urlCount++}`,
-    put: jest.fn(),
-    remove: jest.fn(),
-  };
-  await renderApp({ user: "Dana", path: "my-deals", adapters: { mediaStore } });
-  firstSource = getCoverProps().source;
+describe("a store that cannot be reached", () => {
+  const createGetUrl = () =>
+    jest.fn().mockRejectedValue(createConnectionError());
+
+  test("leaves a cached photo showing", async () => {
+    jest.spyOn(Image, "getCachePathAsync").mockResolvedValue("/cache/1");
+
+    await renderMyDeals(createGetUrl());
+
+    expect(getCoverProps().source.uri).toBe("file:///cache/1");
+  });
+
+  test("is asked again when the connection returns", async () => {
+    jest.spyOn(Image, "getCachePathAsync").mockResolvedValue(null);
+    const getUrl = createGetUrl();
+    const { setOnline } = await renderMyDeals(getUrl);
+    await setOnline(false);
+
+    getUrl.mockResolvedValue("file:///fetched");
+    await setOnline(true);
+
+    expect(getCoverProps().source.uri).toBe("file:///fetched");
+  });
 });
 
-test("a photo whose URL expired gets a new one, under the same cache key", async () => {
-  const source = await emitImageEvent("onError");
+describe("a store whose URLs expire", () => {
+  let firstSource;
 
-  expect(source.uri).not.toBe(firstSource.uri);
-  expect(source.cacheKey).toMatch(/^photo\/.+\.jpg$/);
-  expect(source.cacheKey).toBe(firstSource.cacheKey);
-});
+  beforeEach(async () => {
+    let urlCount = 0;
+    await renderMyDeals(
+      async (key) => `file:///${key}?signature=${urlCount++}`,
+    );
+    firstSource = getCoverProps().source;
+  });
 
-test("a photo that fails at its new URL too is not requested again", async () => {
-  const secondSource = await emitImageEvent("onError");
+  test("a photo whose URL expired gets a new one, under the same cache key", async () => {
+    const source = await emitImageEvent("onError");
 
-  expect(await emitImageEvent("onError")).toEqual(secondSource);
-});
+    expect(source.uri).not.toBe(firstSource.uri);
+    expect(source.cacheKey).toMatch(/^photo\/.+\.jpg$/);
+    expect(source.cacheKey).toBe(firstSource.cacheKey);
+  });
 
-test("a photo whose new URL later expires gets another", async () => {
-  const secondSource = await emitImageEvent("onError");
-  await emitImageEvent("onLoad");
+  test("a photo that fails at its new URL too is not requested again", async () => {
+    const secondSource = await emitImageEvent("onError");
 
-  expect((await emitImageEvent("onError")).uri).not.toBe(secondSource.uri);
+    expect(await emitImageEvent("onError")).toEqual(secondSource);
+  });
+
+  test("a photo whose new URL later expires gets another", async () => {
+    const secondSource = await emitImageEvent("onError");
+    await emitImageEvent("onLoad");
+
+    expect((await emitImageEvent("onError")).uri).not.toBe(secondSource.uri);
+  });
 });

@@ -199,3 +199,19 @@ test("a code whose mail is not confirmed in time still works", async () => {
   const code = signInCodeIn(send.mock.lastCall[0]);
   expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
 });
+
+test("a code that arrived still works after an unconfirmed resend", async () => {
+  const code = await requestUnansweredCodes(1);
+  jest.spyOn(server.mailer, "send").mockRejectedValueOnce(new TimeoutError());
+  await expectRefusal(requestCode(server, email), "mail_slow");
+  expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
+});
+
+test("a refused address counts for its client and not for everyone", async () => {
+  jest
+    .spyOn(server.mailer, "send")
+    .mockRejectedValueOnce({ command: "RCPT TO", responseCode: 550 });
+  await expectRefusal(requestCode(server, email), "mail_failed");
+  const counters = await listDocuments(server, "mailTallies");
+  expect(counters.slice(-2)).toMatchObject([{ sent: 0 }, { sent: 1 }]);
+});

@@ -1,10 +1,17 @@
-import { fillFields, renderApp, tapControl } from "../../support/app";
-import { screen } from "@testing-library/react-native";
+import {
+  fillFields,
+  renderApp,
+  tapControl,
+  waitUntilSettled,
+} from "../../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { eraseDeals } from "../../../functions/accounts/dealErasure.js";
 import {
   createUserStorage,
   listStoredUids,
 } from "../../../services/StorageService";
 import { createMemoryFirestore } from "../../support/app/memoryFirestore";
+import { DEAL_IDS } from "../../support/screens/scenario.js";
 
 describe("the only reviewer", () => {
   let confirmDeletion;
@@ -56,4 +63,18 @@ test("a signed-out device erases a deleted account's drafts and keeps a suspende
   await renderApp({ db });
 
   expect(await listStoredUids()).toEqual(["suspended"]);
+});
+
+test.each([
+  `records/${DEAL_IDS.live}`,
+  `records/${DEAL_IDS.rejected}`,
+  `queue/${DEAL_IDS.submitted}`,
+])("%s opens after its wholesaler's photos are erased", async (path) => {
+  const { db, backend } = await renderApp({ user: "Renee", path });
+  const { wholesalerId } = await backend.read(`deals/${path.split("/")[1]}`);
+
+  await act(() => eraseDeals({ db }, wholesalerId, () => true));
+  await waitUntilSettled();
+
+  expect(screen.getByText(/The photos were erased/)).toBeOnTheScreen();
 });

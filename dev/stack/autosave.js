@@ -1,0 +1,50 @@
+import fs from "node:fs";
+import { request } from "../request.js";
+import { originOf } from "../stacks.js";
+
+const MIN_SAVE_INTERVAL_MS = 10_000;
+
+/** Keeps the saving of a large data set to a tenth of the time. */
+const INTERVAL_TO_DURATION_RATIO = 10;
+
+/** Exports beside `directory` and then renames, so an interrupted export leaves the previous one whole. */
+export async function saveEmulatorData(stack, directory) {
+  const nextDirectory = `${directory}.next`;
+  const previousDirectory = `${directory}.previous`;
+  await request(`${originOf(stack, "hub")}/_admin/export`, {
+    method: "POST",
+    json: { path: nextDirectory },
+  });
+  fs.rmSync(previousDirectory, { recursive: true, force: true });
+  fs.renameSync(directory, previousDirectory);
+  fs.renameSync(nextDirectory, directory);
+}
+
+/** Calls `save` repeatedly until the scope ends. */
+export function startAutosave(scope, save) {
+  let timer;
+  let pendingSave;
+
+  async function saveAndReschedule() {
+    const startedAt = Date.now();
+    await save().catch((error) =>
+      console.warn(`Your data could not be saved: ${error.message}`),
+    );
+    scheduleSave((Date.now() - startedAt) * INTERVAL_TO_DURATION_RATIO);
+  }
+
+  function scheduleSave(delayMs) {
+    timer = setTimeout(
+      () => {
+        pendingSave = saveAndReschedule();
+      },
+      Math.max(delayMs, MIN_SAVE_INTERVAL_MS),
+    );
+  }
+
+  scheduleSave(0);
+  scope.defer(async () => {
+    await pendingSave;
+    clearTimeout(timer);
+  });
+}
