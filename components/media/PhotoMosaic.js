@@ -14,6 +14,14 @@ const SHOWN = 3;
 function PhotoMosaic({ photos, tall }) {
   const [openAt, setOpenAt] = useState(null);
   const more = photos.length - SHOWN;
+  // A deal is submitted with at least three, so only erasure leaves fewer.
+  if (more < 0) {
+    return (
+      <Card>
+        <AppText>The photos were erased with the wholesaler’s account.</AppText>
+      </Card>
+    );
+  }
 
   const tile = (at, style) => (
     <Tappable

@@ -1,3 +1,4 @@
+import { resumeOwnerErasure } from "../accounts/closing.js";
 import { readPath } from "../lib/store.js";
 import { scheduleReviewDraftExpiry } from "../reviews/draftExpiry.js";
 import { markRepeatedAddress } from "../reviews/sameAddress.js";
@@ -9,6 +10,8 @@ import {
 /** Work that follows an event but shouldn't slow the tap that caused it. Safe to repeat. */
 export async function followUpDealEvent(server, dealId, event) {
   await scheduleReviewDraftExpiry(server, dealId, event);
+  if (event.action === "markFellThrough")
+    await resumeOwnerErasure(server, dealId);
   const isPublication = ["accept", "correctReport"].includes(event.action);
   if (!isPublication && !event.content) return;
   const deal = await readPath(server, `deals/${dealId}`);

@@ -171,6 +171,16 @@ export function createMemoryFirestore(initialDocuments) {
     getAll,
     runTransaction: async (callback) =>
       callback({ ...writer, getAll, get: (query) => query.get() }),
+    batch() {
+      const batch = { commit: async () => {} };
+      for (const [name, write] of Object.entries(writer)) {
+        batch[name] = (...args) => {
+          write(...args);
+          return batch;
+        };
+      }
+      return batch;
+    },
     bulkWriter: () => ({ ...writer, close: async () => {} }),
 
     documents,
