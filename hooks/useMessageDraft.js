@@ -7,9 +7,12 @@ import {
 } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
 import { useWork } from "../context/WorkContext";
+import { removeStoredRequest } from "../services/RequestService";
 import { useDraftForm, useDraftLoading } from "./useDraft";
 import useDraftAction from "./useDraftAction";
 import useObservedTask from "./useObservedTask";
+
+const SEND_ACTION = "deals.sendMessage";
 
 const getDraftId = (dealId) => `message_${dealId}`;
 
@@ -21,7 +24,7 @@ export const useMessageDraftLoading = (dealId) =>
  * Mount it again after `onSent` for the next one. `messages` has the newest first.
  */
 export function useMessageDraft({ dealId, topic, messages, onSent }) {
-  const { uid } = useSession();
+  const { uid, storage } = useSession();
   const { drafts } = useWork();
   const draft = { id: getDraftId(dealId), round: 0 };
   const form = useDraftForm(draft, "message", {
@@ -33,36 +36,40 @@ export function useMessageDraft({ dealId, topic, messages, onSent }) {
   });
   const [initialCount] = useState(messages[0]?.number ?? 0);
 
+  /** A file is uploaded for one message, so it identifies that message even after a restart. */
+  function isSent(message) {
+    const sentKeys = messages.flatMap(listMessageFileKeys);
+    const keys = listMessageFileKeys(message);
+    if (keys.length > 0) return keys.some((key) => sentKeys.includes(key));
+    return messages.some(
+      ({ number, authorId, text }) =>
+        number > initialCount && authorId === uid && text === message.text,
+    );
+  }
+
   function handleSent() {
     drafts.discard(draft.id);
+    // After a lost reply, the same text would otherwise count as a retry of this message.
+    removeStoredRequest(storage, SEND_ACTION);
     onSent();
   }
 
   const task = useObservedTask(
-    useDraftAction("deals.sendMessage", draft.id, { keepsDraft: true }),
-    {
-      isApplied: (input) =>
-        messages.some(
-          ({ number, authorId, text }) =>
-            number > initialCount && authorId === uid && text === input.text,
-        ),
-      onApplied: handleSent,
-    },
+    useDraftAction(SEND_ACTION, draft.id, { keepsDraft: true }),
+    { isApplied: isSent, onApplied: handleSent },
   );
+
+  // The draft may have been sent by another device, or just before the app closed.
+  const discardIfSent = useEffectEvent(() => {
+    const { data: message } = messageFormSchema.safeParse(form.getValues());
+    if (message && isSent(message)) handleSent();
+  });
+  useEffect(() => discardIfSent(), [messages]);
 
   // A saved draft takes the topic that the screen was opened with.
   useEffect(() => {
     if (topic) form.setValue("topic", formatMessageTopic(topic));
   }, [form, topic]);
-
-  // The app can close between sending and clearing the draft. Removing one of its
-  // files afterward would delete the file from the sent message.
-  const discardIfSent = useEffectEvent(() => {
-    const sentKeys = messages.flatMap(listMessageFileKeys);
-    const draftKeys = listMessageFileKeys(form.getValues());
-    if (draftKeys.some((key) => sentKeys.includes(key))) handleSent();
-  });
-  useEffect(() => discardIfSent(), [messages]);
 
   return {
     draft,

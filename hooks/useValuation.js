@@ -1,6 +1,10 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { applyCompSelection, DEFAULT_COMP_SELECTION } from "@gablemark/domain";
+import {
+  applyCompSelection,
+  buildSubject,
+  DEFAULT_COMP_SELECTION,
+} from "@gablemark/domain";
 import { useWork } from "../context/WorkContext";
 import { buildValuationQuery } from "../services/ValuationService";
 import { getDealCacheKey } from "./useDeal";
@@ -46,18 +50,26 @@ export function useCompSelection({ deal, review, round, submission }) {
  * @param {import("./useReviewCase").ReviewCase} reviewCase
  */
 export function useValuation(reviewCase, { shouldRefresh = false } = {}) {
+  const { deal, submission } = reviewCase;
   const { selection } = useCompSelection(reviewCase);
-  const queryResult = useLookup(
+  const lookup = useLookup(
     "reviews.estimate",
-    {
-      dealId: reviewCase.deal.id,
-      version: reviewCase.submission.version,
-      pin: selection.pin,
-    },
+    { dealId: deal.id, version: submission.version, pin: selection.pin },
     null,
-    { keepPreviousData: false, revalidateIfStale: shouldRefresh },
+    { revalidateIfStale: shouldRefresh },
   );
-  const roundEstimate = queryResult.data;
+  // A lookup keeps its last result, which is right while offline and wrong after the pin moves.
+  const subject = buildSubject(submission.content, selection.pin);
+  const isCurrent = Object.entries(subject).every(
+    ([name, value]) => lookup.data?.subject[name] === value,
+  );
+  const roundEstimate = isCurrent ? lookup.data : undefined;
+  const pendingStatus = lookup.status === "failed" ? "failed" : "loading";
+  const queryResult = {
+    ...lookup,
+    data: roundEstimate,
+    status: isCurrent ? "ready" : pendingStatus,
+  };
   const valuation = useMemo(
     () => (roundEstimate ? applyCompSelection(roundEstimate, selection) : null),
     [roundEstimate, selection],

@@ -9,8 +9,8 @@ import SaleRow, { getSaleName } from "./SaleRow";
 
 const MIN_RADIUS_MILES = 0.1;
 const EMPTY_RADIUS_MILES = 1;
-/** Leaves room for the farthest comp's label. */
-const RADIUS_PADDING = 1.05;
+/** Keeps the farthest comp's label clear of the map's edge and attribution. */
+const RADIUS_PADDING = 1.3;
 
 /** The property among its comps, each labeled with its adjusted price. A tap shows the sale. */
 function CompsMap({ subject: { lat, lng }, comps }) {

@@ -29,7 +29,7 @@ function ValuationPinNotice({ content: { lat, lng }, pin, onChange }) {
       ) : (
         <Notice
           tone="caution"
-          text="The pin marks the center of the ZIP code, which widens the range: the sales near it may not be near the property."
+          text="The pin marks the center of the ZIP code, not the property. That widens the range."
         >
           <TextButton
             label="Place the pin"

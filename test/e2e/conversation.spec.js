@@ -81,7 +81,10 @@ test("a missing contract arrives by message, without a rejection", async ({
 test("a question on a rejected deal is listed until a reviewer answers", async ({
   server,
   openApp,
+  expectErrors,
 }) => {
+  // The tab that opens the document asks the file server for an icon.
+  expectErrors(/favicon\.ico/);
   await rejectDeal(server, deal, { reviewer });
   const wholesalerPage = await openApp({
     email: wholesaler.email,

@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import {
   createConnectionError,
   fillFields,
   renderApp,
   tapControl,
+  waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 
@@ -55,21 +56,44 @@ test("unsent text is still there after leaving", async () => {
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
 });
 
-test("a message whose reply is lost counts as sent", async () => {
-  await renderApp({
-    user: "Dana",
-    path: EMPTY_PATH,
-    backendOverrides: (backend) => ({
-      async call(name, ...args) {
-        const result = await backend.call(name, ...args);
-        if (name === "deals.sendMessage") throw createConnectionError();
-        return result;
-      },
-    }),
+describe("a message whose reply is lost", () => {
+  beforeEach(async () => {
+    await renderApp({
+      user: "Dana",
+      path: EMPTY_PATH,
+      backendOverrides: (backend) => ({
+        async call(name, ...args) {
+          const result = await backend.call(name, ...args);
+          if (name === "deals.sendMessage") throw createConnectionError();
+          return result;
+        },
+      }),
+    });
+    await sendText("Any news?");
   });
-  await sendText("Would 120k work?");
+
+  test("counts as sent", () => {
+    expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
+    expect(screen.queryByText(/couldn’t reach/)).toBeNull();
+  });
+
+  test("doesn't stop the same text from being sent later", async () => {
+    await sendText("Any news?");
+    expect(screen.getAllByTestId("message")).toHaveLength(2);
+  });
+});
+
+test("a draft that another device sends leaves the composer", async () => {
+  const { backend } = await renderApp({ user: "Dana", path: EMPTY_PATH });
+  await fillFields({ Message: "Any news? " });
+  await act(() =>
+    backend.call("deals.sendMessage", {
+      dealId: DEAL_IDS.submitted,
+      text: "Any news?",
+    }),
+  );
+  await waitUntilSettled();
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
-  expect(screen.queryByText(/couldn’t reach/)).toBeNull();
 });
 
 test("Send is disabled offline", async () => {

@@ -59,6 +59,14 @@ test("opening the comps asks the server nothing more", async () => {
   expect(getCallInputs("reviews.estimate")).toHaveLength(1);
 });
 
+test("a half-entered sale survives a lost connection", async () => {
+  const { setOnline } = await openComps();
+  await tapControl("Enter a sale");
+  await fillFields({ Address: "9 Elm Court" });
+  await setOnline(false);
+  expect(screen.getByLabelText("Address")).toHaveDisplayValue("9 Elm Court");
+});
+
 test("a decision sends the chosen sales", async () => {
   const { getCallInputs } = await openComps();
   await tapControl("Renovated end", "radio");
