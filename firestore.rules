@@ -182,7 +182,9 @@ service cloud.firestore {
     }
 
     match /valuations/{dealId} {
-      allow get: if seesListing(dealId) || isSelf(get(dealPath(dealId)).data.wholesalerId);
+      allow get: if seesListing(dealId)
+        || isSelf(get(dealPath(dealId)).data.wholesalerId)
+        || isChosenBuyer(dealId);
     }
 
     match /reportViews/{viewId} {

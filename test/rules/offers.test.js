@@ -25,19 +25,22 @@ beforeAll(() =>
 const canRead = (userName, path) =>
   isAllowed(getBackend(USERS[userName]).read(path));
 
-describe.each(["deals/signed", "damageReports/signed"])("%s", (path) => {
-  test("stays readable by the chosen buyer", async () => {
-    expect(await canRead("buyer", path)).toBe(true);
-  });
+describe.each(["deals/signed", "damageReports/signed", "valuations/signed"])(
+  "%s",
+  (path) => {
+    test("stays readable by the chosen buyer", async () => {
+      expect(await canRead("buyer", path)).toBe(true);
+    });
 
-  test("is closed to a buyer whose offer lapsed", async () => {
-    expect(await canRead("otherBuyer", path)).toBe(false);
-  });
+    test("is closed to a buyer whose offer lapsed", async () => {
+      expect(await canRead("otherBuyer", path)).toBe(false);
+    });
 
-  test("is closed to a chosen buyer who is no longer approved", async () => {
-    expect(await canRead("deniedBuyer", path)).toBe(false);
-  });
-});
+    test("is closed to a chosen buyer who is no longer approved", async () => {
+      expect(await canRead("deniedBuyer", path)).toBe(false);
+    });
+  },
+);
 
 test.each([
   "deals/signed/events/1",
