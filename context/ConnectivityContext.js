@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import pRetry from "p-retry";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
   measureClockOffset,
@@ -6,12 +7,17 @@ import {
 } from "../services/ClockService";
 import { monitorConnection } from "../services/ConnectionMonitor";
 import { watchForeground } from "../services/ConnectivityService";
-import { reportError } from "../utils/errors";
+import { isConnectionError, reportError } from "../utils/errors";
 import { useAdapters } from "./AdaptersContext";
 import createRequiredContext from "./createRequiredContext";
 
 const [ConnectivityContext, useConnectivity] =
   createRequiredContext("Connectivity");
+
+const CLOCK_RETRY_OPTIONS = {
+  retries: 3,
+  shouldRetry: ({ error }) => isConnectionError(error),
+};
 
 /** Measures on each return to the foreground too, since the user may have set the device's clock. */
 function useClockSync(isOnline) {
@@ -27,8 +33,8 @@ function useClockSync(isOnline) {
   useEffect(() => {
     if (!isOnline || !isRestored) return undefined;
     const syncClock = () =>
-      measureClockOffset(backend).catch((error) =>
-        reportError(error, "syncClock"),
+      pRetry(() => measureClockOffset(backend), CLOCK_RETRY_OPTIONS).catch(
+        (error) => reportError(error, "syncClock"),
       );
     syncClock();
     return watchForeground((isForeground) => {
@@ -37,27 +43,54 @@ function useClockSync(isOnline) {
   }, [backend, isOnline, isRestored]);
 }
 
+/**
+ * Provides `isOnline` and:
+ * recordActivity()           reports use of the app that is not a touch
+ * onNextHeartbeat(callback)  calls back once, and returns the cancel function
+ */
 function ConnectivityProvider({ children }) {
   const { backend, watchConnectivity } = useAdapters();
   const [isOnline, setIsOnline] = useState(true);
+  const [heartbeatCallbacks] = useState(() => new Set());
   const monitor = useRef(null);
 
   useEffect(() => {
+    function handleHeartbeat() {
+      const callbacks = [...heartbeatCallbacks];
+      heartbeatCallbacks.clear();
+      callbacks.forEach((callback) => callback());
+    }
     monitor.current = monitorConnection(
       { backend, watchConnectivity, watchForeground },
-      setIsOnline,
+      { onChange: setIsOnline, onHeartbeat: handleHeartbeat },
     );
     return monitor.current.stop;
-  }, [backend, watchConnectivity]);
+  }, [backend, watchConnectivity, heartbeatCallbacks]);
   useClockSync(isOnline);
+
+  const recordActivity = useCallback(
+    () => monitor.current?.recordActivity(),
+    [],
+  );
+
+  const value = useMemo(
+    () => ({
+      isOnline,
+      recordActivity,
+      onNextHeartbeat(callback) {
+        heartbeatCallbacks.add(callback);
+        return () => heartbeatCallbacks.delete(callback);
+      },
+    }),
+    [isOnline, recordActivity, heartbeatCallbacks],
+  );
 
   /** Observes every touch without becoming its responder. */
   function handleTouch() {
-    monitor.current.recordActivity();
+    recordActivity();
     return false;
   }
 
-  const value = useMemo(() => ({ isOnline }), [isOnline]);
   return (
     <ConnectivityContext value={value}>
       <View style={styles.root} onStartShouldSetResponderCapture={handleTouch}>

@@ -24,7 +24,7 @@ function createDraftStores(dependencies) {
 function WorkProvider({ children }) {
   const adapters = useAdapters();
   const { uid, storage, profile, isProvisional } = useSession();
-  const { isOnline } = useConnectivity();
+  const { isOnline, recordActivity } = useConnectivity();
   const [draftStores] = useState(() =>
     createDraftStores({ ...adapters, uid, storage, role: profile.role }),
   );
@@ -44,6 +44,12 @@ function WorkProvider({ children }) {
     uploads.setOnline(canSync);
     return () => uploads.setOnline(false);
   }, [drafts, uploads, canSync]);
+
+  // Typing on the soft keyboard is not a touch.
+  useEffect(
+    () => drafts.store.subscribe(recordActivity),
+    [drafts, recordActivity],
+  );
 
   return <WorkContext value={draftStores}>{children}</WorkContext>;
 }

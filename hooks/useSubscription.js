@@ -1,14 +1,12 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { fillDocumentDefaults } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
+import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import { describeError, reportError } from "../utils/errors";
 
 const LOADING = { status: "loading", data: undefined, confirmed: false };
 const MAX_CACHED_ROWS = 60;
-
-/** A denial ends a listener, and nothing announces that access is back, as when a deal goes live again. */
-const RESUBSCRIBE_DELAY_MS = 4000;
 
 /** An earlier release may have written the cached `data`. */
 function fillCachedDefaults(query, data) {
@@ -25,6 +23,7 @@ function fillCachedDefaults(query, data) {
  */
 export default function useSubscription(query, { cacheKey } = {}) {
   const { backend } = useAdapters();
+  const { onNextHeartbeat } = useConnectivity();
   const { storage } = useSession();
   const [state, setState] = useState(LOADING);
   const [attempt, setAttempt] = useState(0);
@@ -37,7 +36,6 @@ export default function useSubscription(query, { cacheKey } = {}) {
     let isSettled = false;
     let isDenied = false;
     let unsubscribe;
-    let resubscribeTimer;
     const setResult = (result) =>
       setState({ ...LOADING, ...result, identity, limit });
 
@@ -62,7 +60,8 @@ export default function useSubscription(query, { cacheKey } = {}) {
     }
 
     function handleDenial() {
-      resubscribeTimer = setTimeout(startListener, RESUBSCRIBE_DELAY_MS);
+      // A denial ends a listener, and nothing announces that access is back, as when a deal goes live again.
+      unsubscribe = onNextHeartbeat(startListener);
       if (isDenied) return;
       isDenied = true;
       if (cacheKey) storage.clearCache(cacheKey);
@@ -87,7 +86,6 @@ export default function useSubscription(query, { cacheKey } = {}) {
     startListener();
     return () => {
       isSettled = true;
-      clearTimeout(resubscribeTimer);
       unsubscribe();
     };
   });

@@ -22,14 +22,15 @@ async function isServerReachable(backend) {
 
 /**
  * Calls `onChange(isOnline)` for each change from the initial true. Online means that the
- * device has a network and the server answers. Returns { recordActivity, stop }.
+ * device has a network and the server answers. Calls `onHeartbeat` after each answered ping.
+ * Returns { recordActivity, stop }.
  *
  * It also restarts Firestore's streams. The SDK's React Native build is not told of
  * network changes, and would back off for up to 90 seconds.
  */
 export function monitorConnection(
   { backend, watchConnectivity, watchForeground },
-  onChange,
+  { onChange, onHeartbeat },
 ) {
   let isOnline = true;
   let isForeground = true;
@@ -60,6 +61,7 @@ export function monitorConnection(
     const isReachable = await ping;
     if (ping !== latestPing) return;
     setOnline(isReachable);
+    if (isReachable) onHeartbeat();
     pingTimer = setTimeout(pingServer, getPingInterval());
   }
 

@@ -135,7 +135,7 @@ export function createDrafts({
       synced: false,
       base: previous?.synced ? toBase(previous) : previous?.base,
       initialParts: { ...initialParts, ...previous?.initialParts },
-      sentRevisions: previous?.sentRevisions,
+      pendingWrites: previous?.pendingWrites,
     });
   }
 

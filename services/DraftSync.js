@@ -7,8 +7,14 @@ import {
   toSyncedDraft,
 } from "./rebaseDraft";
 
+const MAX_PENDING_WRITES = 3;
+
+/** Also enforced by firestore.rules. */
+const MAX_WRITERS = 20;
+
 /**
- * Exchanges one draft at a time with the server: read, merge, write.
+ * Exchanges one draft at a time with the server: read, merge, write. The server's copy lists
+ * each writer's last revision, so a device can tell whether a write without a response arrived.
  *
  * kind         the entry of DRAFT_KINDS, with its collection's `path`
  * localDrafts  { get, put, remove }, on the device
@@ -22,6 +28,9 @@ export function createDraftSync({
   onMissedSubmission,
   onRemoteDeletion,
 }) {
+  const writerId = randomUUID();
+  let writeCount = 0;
+
   const toPath = (id) => `${kind.path}/${id}`;
 
   async function isSubmitted(transaction, { id, round }) {
@@ -37,7 +46,11 @@ export function createDraftSync({
 
   // The user can edit during each await, so the local draft is read again after one.
   async function pullDraft(transaction, id, remote) {
-    const { round } = localDrafts.get(id);
+    const { round, pendingWrites } = localDrafts.get(id);
+    const appliedWrite = pendingWrites?.findLast(({ revision }) =>
+      remote?.writerRevisions?.includes(revision),
+    );
+    if (appliedWrite) acknowledgeWrite(id, appliedWrite);
     const isRoundOver =
       remote?.round !== round &&
       (await isSubmitted(transaction, { id, round }));
@@ -52,53 +65,56 @@ export function createDraftSync({
     }
   }
 
-  /** Returns the document that it wrote, or null for a deletion. */
+  /** Returns the draft's fields that it wrote, or null for a deletion. */
   function pushDraft(transaction, draft, remote) {
     const { id, values, round, savedAt } = draft;
     if (draft.discarded) {
       transaction.remove(toPath(id));
       return null;
     }
-    const document = {
-      values,
-      round,
-      savedAt,
-      revision: randomUUID(),
+    const revision = `${writerId}-${++writeCount}`;
+    const write = { values, round, savedAt, revision };
+    const otherRevisions = (remote?.writerRevisions ?? []).filter(
+      (writerRevision) => !writerRevision.startsWith(writerId),
+    );
+    transaction.set(toPath(id), {
+      ...write,
       baseRevision: remote?.revision ?? null,
+      writerRevisions: [...otherRevisions, revision].slice(-MAX_WRITERS),
       ...(kind.ttlMs && { expiresAt: new Date(getServerTime() + kind.ttlMs) }),
-    };
-    transaction.set(toPath(id), document);
+    });
     localDrafts.put({
       ...draft,
-      base: remote && toBase(remote),
-      sentRevisions: [...(draft.sentRevisions ?? []), document.revision],
+      pendingWrites: [...(draft.pendingWrites ?? []), write].slice(
+        -MAX_PENDING_WRITES,
+      ),
     });
-    return document;
+    return write;
   }
 
-  function acknowledgeWrite(id, document) {
+  function acknowledgeWrite(id, write) {
     const local = localDrafts.get(id);
     // A discarded draft has no `values`.
-    if (local.values === document?.values)
-      replaceDraft(id, document && toSyncedDraft({ id, ...document }));
+    if (local.values === write?.values)
+      replaceDraft(id, write && toSyncedDraft({ id, ...write }));
     else
       localDrafts.put({
         ...local,
-        base: document && toBase(document),
-        sentRevisions: [],
+        base: write && toBase(write),
+        pendingWrites: [],
       });
   }
 
   async function exchangeDraft(id) {
-    const write = await backend.transact(async (transaction) => {
+    const result = await backend.transact(async (transaction) => {
       if (!localDrafts.get(id)) return null;
       const remote = await transaction.read(toPath(id));
       await pullDraft(transaction, id, remote);
       const draft = localDrafts.get(id);
       if (!draft || draft.synced) return null;
-      return { document: pushDraft(transaction, draft, remote) };
+      return { write: pushDraft(transaction, draft, remote) };
     });
-    if (write) acknowledgeWrite(id, write.document);
+    if (result) acknowledgeWrite(id, result.write);
   }
 
   return {

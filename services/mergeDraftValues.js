@@ -34,7 +34,13 @@ function mergeLists(baseList, localList, remoteList) {
   const ids = isReordered
     ? [...local.keys(), ...remote.keys()]
     : [...remote.keys(), ...local.keys()];
-  const isRemoved = (id) => base.has(id) && !(local.has(id) && remote.has(id));
+
+  /** An edit outlasts a removal, except that a removed file has been deleted. */
+  function isRemoved(id) {
+    if (!base.has(id) || (local.has(id) && remote.has(id))) return false;
+    const entry = local.get(id) ?? remote.get(id);
+    return Boolean(entry?.key) || isEqual(entry, base.get(id));
+  }
 
   return [...new Set(ids)]
     .filter((id) => !isRemoved(id))

@@ -36,7 +36,8 @@ export const toSyncedDraft = ({ id, round, values, savedAt, revision }) => ({
 
 /** True if another device has saved or deleted the server's copy since `local` last saw it. */
 export function hasRemoteChanged(local, remote) {
-  if (local.sentRevisions?.includes(remote?.revision)) return false;
+  const isRemote = ({ revision }) => revision === remote?.revision;
+  if (local.pendingWrites?.some(isRemote)) return false;
   const lastSeen = local.synced ? local : local.base;
   // A draft in format 1 has no revision.
   return (
@@ -53,8 +54,10 @@ export const toBase = ({ values, round, revision }) => ({
 
 /** Deleting a draft also deletes the files that it had uploaded, so the restored draft must not list them. */
 function restoreDeletedDraft(local) {
-  const deletedFiles = parseParts(local.base).files ?? {};
-  const isDeleted = (key) => key in deletedFiles;
+  const deletedKeys = [local.base, ...(local.pendingWrites ?? [])].flatMap(
+    (serverCopy) => Object.keys(parseParts(serverCopy).files ?? {}),
+  );
+  const isDeleted = (key) => deletedKeys.includes(key);
   const { files = {}, ...parts } = parseParts(local);
   const restoredParts = {
     ...parts,
@@ -65,7 +68,7 @@ function restoreDeletedDraft(local) {
   };
   const omitDeletedFiles = (name, value) =>
     Array.isArray(value)
-      ? value.filter((entry) => !isDeleted(entry?.key))
+      ? value.filter((entry) => !isDeleted(entry?.key ?? entry))
       : value;
   return {
     ...local,

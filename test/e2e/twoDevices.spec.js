@@ -3,30 +3,28 @@ import { listFiles } from "../support/stack/index.js";
 import { expect } from "./fixtures.js";
 import { getField, getSheet, getText, tapControl } from "./support/controls.js";
 import { createDraft } from "./support/drafts.js";
-import { test } from "./support/weakSignal.js";
+import { test as base } from "./support/weakSignal.js";
 
-/** Opens one draft on two devices. Only `phone` is behind the proxy. */
-async function openOnTwoDevices({ server, openApp, openProxiedApp }, step) {
-  const draftScreen = await createDraft(server, step);
-  const [phone, tablet] = await Promise.all([
-    openProxiedApp(draftScreen),
-    openApp(draftScreen),
-  ]);
-  for (const page of [phone, tablet])
-    await expect(getText(page, "Draft saved")).toBeVisible();
-  return { phone, tablet };
-}
+const test = base.extend({
+  /** Opens one draft, at `step`, on two devices. Only `phone` is behind the proxy. */
+  openOnTwoDevices: ({ server, openApp, openProxiedApp }, provide) =>
+    provide(async (step) => {
+      const draftScreen = await createDraft(server, step);
+      const [phone, tablet] = await Promise.all([
+        openProxiedApp(draftScreen),
+        openApp(draftScreen),
+      ]);
+      for (const page of [phone, tablet])
+        await expect(getText(page, "Draft saved")).toBeVisible();
+      return { phone, tablet };
+    }),
+});
 
 test("edits on a stalled phone and a tablet are both kept", async ({
-  server,
-  openApp,
-  openProxiedApp,
+  openOnTwoDevices,
   faultProxy,
 }) => {
-  const { phone, tablet } = await openOnTwoDevices(
-    { server, openApp, openProxiedApp },
-    "place",
-  );
+  const { phone, tablet } = await openOnTwoDevices("place");
   faultProxy.stall();
   await getField(phone, "City").fill("Bexley");
   await getField(tablet, "Street address").fill("9 Elm St");
@@ -43,14 +41,10 @@ test("edits on a stalled phone and a tablet are both kept", async ({
 
 test("an offline edit that missed the submission can be sent as a message", async ({
   server,
-  openApp,
-  openProxiedApp,
+  openOnTwoDevices,
   faultProxy,
 }) => {
-  const { phone, tablet } = await openOnTwoDevices(
-    { server, openApp, openProxiedApp },
-    "summary",
-  );
+  const { phone, tablet } = await openOnTwoDevices("summary");
   faultProxy.cut();
   await tapControl(phone, "Edit numbers");
   await getField(phone, "Asking price").fill("129000");
@@ -70,14 +64,10 @@ test("an offline edit that missed the submission can be sent as a message", asyn
 
 test("a draft that the tablet deleted is not submitted without its photos", async ({
   server,
-  openApp,
-  openProxiedApp,
+  openOnTwoDevices,
   faultProxy,
 }) => {
-  const { phone, tablet } = await openOnTwoDevices(
-    { server, openApp, openProxiedApp },
-    "summary",
-  );
+  const { phone, tablet } = await openOnTwoDevices("summary");
   await tapControl(tablet, "Delete draft");
   faultProxy.stall();
   await tapControl(phone, "Submit");

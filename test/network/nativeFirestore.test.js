@@ -55,7 +55,7 @@ async function startPhone() {
   const watchNothing = () => () => {};
   const monitor = monitorConnection(
     { backend, watchConnectivity: watchNothing, watchForeground: watchNothing },
-    setOnline,
+    { onChange: setOnline, onHeartbeat() {} },
   );
   cleanupSteps.push(monitor.stop, drafts.start());
   setOnline(true);

@@ -62,6 +62,7 @@ describe.each([
   test.each([
     ["a base revision that was deleted", { baseRevision: "deleted" }],
     ["a revision that is not a string", { revision: 1 }],
+    ["21 writer revisions", { writerRevisions: Array(21).fill("first") }],
     ["an expiresAt that is not a time", { expiresAt: "never" }],
     ["oversize values", { values: "x".repeat(MAX_VALUES_LENGTH + 1) }],
     ["values that are not a string", { values: { address: "418 Alder" } }],

@@ -31,7 +31,7 @@ beforeEach(async () => {
   };
   monitor = monitorConnection(
     { backend, watchConnectivity, watchForeground },
-    (isOnline) => changes.push(isOnline),
+    { onChange: (isOnline) => changes.push(isOnline), onHeartbeat() {} },
   );
   await setNetwork(WIFI);
 });

@@ -129,6 +129,16 @@ describe("on a device whose clock is a month fast", () => {
     expect(screen.getByLabelText("Cancel this showing")).toBeEnabled();
   });
 
+  test("a lost response is asked for again", async () => {
+    const call = jest
+      .fn(async () => ({ now: Date.now() - CLOCK_ERROR }))
+      .mockRejectedValueOnce(createConnectionError());
+    await renderApp({ backendOverrides: () => ({ call }) });
+    await advanceSeconds(1);
+
+    expect(getServerTime()).toBe(Date.now() - CLOCK_ERROR);
+  });
+
   test("the correction survives a restart without a connection", async () => {
     await openShowing();
     screen.unmount();

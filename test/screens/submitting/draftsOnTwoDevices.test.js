@@ -126,9 +126,44 @@ describe("lists", () => {
     expectDealEverywhere({ photos: [{ key: "b" }, labeled] });
   });
 
+  test("an edit of a comp outlasts a change of its address", async () => {
+    await editOnBoth({}, { comps: [elm] });
+    await phone.setOnline(false);
+    const repriced = { ...elm, price: 200 };
+    await editOnBoth({ comps: [repriced] }, { comps: [oak] });
+    expectDealEverywhere({ comps: [oak, repriced] });
+  });
+
   test("lists of strings are combined", async () => {
     await editOnBoth({ photoKeys: ["a"] }, { photoKeys: ["b"] });
     expectDealEverywhere({ photoKeys: ["b", "a"] });
+  });
+});
+
+describe("after a write whose response is lost", () => {
+  const key = "photo/wes/12345678.jpg";
+
+  beforeEach(async () => {
+    await phone.setOnline(true);
+    phone.backend.dropNextResponse();
+    phone.drafts.save(DRAFT, {
+      form: { ...DEAL, price: "120", photos: [key] },
+      files: { [key]: true },
+    });
+    await jest.advanceTimersByTimeAsync(1000);
+    await phone.setOnline(false);
+  });
+
+  test("the other device's later changes are not reverted", async () => {
+    await editOnBoth({ notes: "Corner lot" }, { price: "130", photos: [] });
+    expectDealEverywhere({ notes: "Corner lot", price: "130", photos: [] });
+  });
+
+  test("a file that the other device deleted with the draft does not return", async () => {
+    tablet.drafts.discard(DRAFT.id);
+    await waitUntilSynced();
+    await phone.setOnline(true);
+    expectDealEverywhere({ price: "120", photos: [] });
   });
 });
 

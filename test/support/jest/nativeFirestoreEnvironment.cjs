@@ -15,7 +15,9 @@ module.exports = class NativeFirestoreEnvironment extends (
 
   async setup() {
     await super.setup();
-    this.global.XMLHttpRequest = this.dom.window.XMLHttpRequest;
+    // The window's timers end with it. The SDK leaves 45-second ones that would delay Jest's exit.
+    const { XMLHttpRequest, setTimeout, clearTimeout } = this.dom.window;
+    Object.assign(this.global, { XMLHttpRequest, setTimeout, clearTimeout });
   }
 
   async teardown() {
