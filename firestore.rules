@@ -95,13 +95,14 @@ service cloud.firestore {
       function savesDraft(role) {
         return request.auth.uid == uid
           && hasRole(role)
-          && incoming().keys().hasOnly(['values', 'round', 'savedAt', 'revision', 'baseRevision', 'expiresAt'])
+          && incoming().keys().hasOnly(['values', 'round', 'savedAt', 'revision', 'baseRevision', 'writerRevisions', 'expiresAt'])
           && incoming().values is string
           && incoming().values.size() <= 200000
           && incoming().round is int
           && incoming().savedAt is int
           && incoming().get('expiresAt', request.time) is timestamp
           && incoming().revision.matches('[\\w-]{1,64}')
+          && incoming().get('writerRevisions', []).size() <= 20
           && incoming().revision != incoming().baseRevision
           && incoming().baseRevision == (resource == null ? null : resource.data.get('revision', null));
       }

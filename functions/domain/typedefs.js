@@ -106,7 +106,7 @@
  * @property {boolean} [discarded] True until the server's copy is deleted too.
  * @property {?{ values: string, round: number, revision?: string }} [base] The server's copy that an unsynced draft was edited from.
  * @property {object} [initialParts] What the parts that `base` lacks were edited from.
- * @property {string[]} [sentRevisions] This device's writes that have had no response.
+ * @property {object[]} [pendingWrites] This device's writes that have had no response.
  */
 
 /**
