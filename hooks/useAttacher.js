@@ -56,11 +56,11 @@ function useIsMountedRef() {
 
 /**
  * Adds picked files, one at a time, to the list that the draft's form holds under `name`.
- * Each that can't be added is named in `problems`, and the rest continue.
+ * Each that can't be added is named in `errorMessages`, and the rest continue.
  */
 function useAttacher(
   draft,
-  { name, maxCount, noun, pickFiles, recoverFiles, findProblem, createEntry },
+  { name, maxCount, noun, pickFiles, recoverFiles, validateFile, createEntry },
 ) {
   const { storage } = useSession();
   const { drafts, uploads } = useWork();
@@ -76,7 +76,7 @@ function useAttacher(
 
   /** Resolves to why `file` was refused, or to null. */
   async function addFile(file, details) {
-    const validationError = findProblem(file);
+    const validationError = validateFile(file);
     if (validationError) return validationError;
     if (list.countEntries() >= maxCount)
       return `wasn’t added: the limit is ${maxCount} ${noun}`;
@@ -157,25 +157,25 @@ function useAttacher(
     addFrom,
     noun,
     denied: deniedSource,
-    problems: pickerError ? [pickerError] : (rejections ?? []),
+    errorMessages: pickerError ? [pickerError] : (rejections ?? []),
     isPicking: Boolean(batch?.isPicking),
     preparing: batch?.pendingCount ?? 0,
   };
 }
 
-/** `entryFor(key, details)` is what the form stores for each photo. */
-export function usePhotoAttacher(draft, { name, most, entryFor }) {
+/** `buildEntry(key, details)` is what the form stores for each photo. */
+export function usePhotoAttacher(draft, { name, maxCount, buildEntry }) {
   const { device } = useAdapters();
   const { uploads } = useWork();
   return useAttacher(draft, {
     name,
-    maxCount: most,
+    maxCount,
     noun: "photos",
     pickFiles: pickPhotos,
     recoverFiles: recoverPickedPhotos,
-    findProblem: validatePhoto,
+    validateFile: validatePhoto,
     createEntry: async (file, details) =>
-      entryFor(
+      buildEntry(
         await downscalePhoto(file, device, (uris) =>
           uploads.add(draft, { kind: "photo", extension: "jpg", uris }),
         ),
@@ -184,16 +184,16 @@ export function usePhotoAttacher(draft, { name, most, entryFor }) {
   });
 }
 
-export function useDocumentAttacher(draft, { name, kind, most }) {
+export function useDocumentAttacher(draft, { name, kind, maxCount }) {
   const { device } = useAdapters();
   const { uploads } = useWork();
   return useAttacher(draft, {
     name,
-    maxCount: most,
+    maxCount,
     noun: "documents",
     pickFiles: pickDocuments,
     recoverFiles: recoverPickedDocuments,
-    findProblem: validateDocument,
+    validateFile: validateDocument,
     createEntry: async (file, details) => ({
       key: await prepareDocument(file, device, (uris) =>
         uploads.add(draft, { kind, extension: file.extension, uris }),

@@ -43,14 +43,14 @@ export function useDraftLoading(id) {
 
 export function useDraftValues(draft) {
   const { drafts } = useWork();
-  return useWhileInView(() => drafts.partsOf(draft));
+  return useWhileInView(() => drafts.getParts(draft));
 }
 
 /** The wholesaler's deals that have never been submitted, newest first. */
 export function useNewDealDrafts() {
   const { drafts } = useWork();
   return Object.values(useWhileInView(({ byId }) => byId))
-    .filter((draft) => draft.round === 0 && drafts.partsOf(draft).deal)
+    .filter((draft) => draft.round === 0 && drafts.getParts(draft).deal)
     .sort((a, b) => b.savedAt - a.savedAt);
 }
 
@@ -64,7 +64,7 @@ export function useDraftForm({ id, round }, part, { schema, initial }) {
   const { drafts } = useWork();
   const form = useSchemaForm(
     schema,
-    drafts.partsOf({ id, round })[part] ?? initial,
+    drafts.getParts({ id, round })[part] ?? initial,
   );
   const [initialValues] = useState(() => cloneJson(initial));
 
@@ -83,7 +83,7 @@ export function useDraftForm({ id, round }, part, { schema, initial }) {
     }
 
     function handleDraftChange() {
-      const json = JSON.stringify(drafts.partsOf(draft)[part]);
+      const json = JSON.stringify(drafts.getParts(draft)[part]);
       if (!json || json === formJson) return;
       formJson = json;
       form.reset(JSON.parse(json));
@@ -116,7 +116,7 @@ export function useDraftList(draft, name) {
   function readValues() {
     const { part, initialValues, isMounted } = formBindings.get(form.control);
     if (isMounted) return form.getValues();
-    return cloneJson(drafts.partsOf(draft)[part] ?? initialValues);
+    return cloneJson(drafts.getParts(draft)[part] ?? initialValues);
   }
 
   function appendEntry(entry) {

@@ -9,7 +9,7 @@ import useTask from "./useTask";
 /** Resolves to the server's revision of the draft as the user sees it. Rejects if syncing brings in another device's edit. */
 async function resolveDraftRevision(drafts, dealId) {
   const getDraft = () => drafts.store.getState().byId[dealId];
-  const getFormJson = () => JSON.stringify(drafts.valuesOf(dealId).deal);
+  const getFormJson = () => JSON.stringify(drafts.getPartsById(dealId).deal);
   if (!getDraft()?.revision) {
     const reviewedJson = getFormJson();
     await drafts.sync(dealId);

@@ -10,7 +10,7 @@ export default function useUploadDisplay(draftId, key) {
   const upload = useUpload(key);
   const isUnsent = useStore(
     drafts.store,
-    () => drafts.valuesOf(draftId).files?.[key] === false,
+    () => drafts.getPartsById(draftId).files?.[key] === false,
   );
 
   if (!upload)

@@ -28,7 +28,7 @@ export function useDeletedFiles(draftId) {
   const { drafts } = useWork();
   const count = useStore(
     drafts.store,
-    () => drafts.valuesOf(draftId).deletedFileCount ?? 0,
+    () => drafts.getPartsById(draftId).deletedFileCount ?? 0,
   );
   const dismiss = () =>
     drafts.save(drafts.store.getState().byId[draftId], { deletedFileCount: 0 });
@@ -78,7 +78,7 @@ export function usePendingUploads(draftId) {
   const [checkedKeys, setCheckedKeys] = useState(null);
 
   function getMessage(keys) {
-    const { files = {} } = drafts.valuesOf(draftId);
+    const { files = {} } = drafts.getPartsById(draftId);
     const state = uploads.store.getState();
     return describePendingUploads(
       keys

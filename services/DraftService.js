@@ -185,8 +185,8 @@ export function createDrafts({
     store,
     wasSent,
     deletesFiles: Boolean(kind.deletesFiles),
-    valuesOf: (id) => parseParts(getDraft(id)),
-    partsOf: (draft) => parseParts(findDraft(draft)),
+    getPartsById: (id) => parseParts(getDraft(id)),
+    getParts: (draft) => parseParts(findDraft(draft)),
 
     /**
      * Merges named parts into a draft's values. `initialParts` holds what a part that is

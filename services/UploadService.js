@@ -69,7 +69,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     if (isQueued(key)) putUpload({ ...store.getState().byKey[key], ...fields });
   }
 
-  const getDraftFiles = (draft) => drafts.partsOf(draft).files ?? {};
+  const getDraftFiles = (draft) => drafts.getParts(draft).files ?? {};
   const setUploaded = (draft, key, isUploaded) =>
     drafts.save(draft, {
       files: { ...getDraftFiles(draft), [key]: isUploaded },
@@ -146,7 +146,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     if (keys.length === 0 || !drafts.deletesFiles) return;
     await drafts.sync(draft.id);
     if (await drafts.wasSent(draft)) return;
-    const { files, ...parts } = drafts.partsOf(draft);
+    const { files, ...parts } = drafts.getParts(draft);
     const keysInUse = mediaKeysIn(parts);
     await removeFromMediaStore(keys.filter((key) => !keysInUse.includes(key)));
   }
@@ -215,7 +215,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       await Promise.all(keys.map(dequeueUpload));
       await settleAndReport([removeFromMediaStore(keys)], "deleteFiles");
     },
-    waitingUri: (stored) => device.fileUri(toLocalFileName(stored)),
+    getLocalUri: (stored) => device.fileUri(toLocalFileName(stored)),
     async restore() {
       const saved = await storage.readAll("upload/");
       saved.forEach((upload) =>

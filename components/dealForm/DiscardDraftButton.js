@@ -19,12 +19,12 @@ function DiscardDraftButton() {
   const navigation = useNavigation();
   const { drafts, uploads } = useWork();
   const { draft, rejected } = useDealForm();
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const isPreparingFiles = useIsPreparingFiles(draft.id);
   const { label, text } = rejected ? WORKING_COPY : DRAFT;
 
   function handleDiscard() {
-    setAsking(false);
+    setIsConfirming(false);
     uploads.removeAll(draft);
     uploads.clearRejections(draft.id);
     drafts.discard(draft.id);
@@ -38,16 +38,16 @@ function DiscardDraftButton() {
         label={label}
         color="card"
         disabled={isPreparingFiles}
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      {asking && (
+      {isConfirming && (
         <ConfirmSheet
           title={`${label}?`}
           text={text}
           confirmLabel={label}
           keepLabel="Keep editing"
           onConfirm={handleDiscard}
-          onClose={() => setAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -25,7 +25,7 @@ function AttachmentStatus({ attacher, children }) {
   }
   return (
     <>
-      <Notice tone="danger" text={attacher.problems.join("\n")} />
+      <Notice tone="danger" text={attacher.errorMessages.join("\n")} />
       {progress ? (
         <Row role="status" style={{ minHeight: theme.size.button }}>
           <ActivityIndicator aria-hidden color={theme.color.action} />

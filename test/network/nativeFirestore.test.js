@@ -63,7 +63,7 @@ async function startPhone() {
     expect(drafts.store.getState().hasServerList).toBe(true),
   );
 
-  const getForm = () => drafts.partsOf(draft).form;
+  const getForm = () => drafts.getParts(draft).form;
   return {
     proxy,
     backend,

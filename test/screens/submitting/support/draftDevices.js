@@ -41,7 +41,7 @@ export async function startDevice(
     role,
     onMissedSubmission,
   });
-  const getDeal = () => drafts.valuesOf(DRAFT.id).form;
+  const getDeal = () => drafts.getPartsById(DRAFT.id).form;
 
   async function setOnline(value) {
     backend.setOnline(value);
