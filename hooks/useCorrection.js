@@ -13,7 +13,7 @@ import useObservedTask from "./useObservedTask";
 export function useRemoveDraftParts(draft) {
   const { drafts } = useWork();
   return (partNames) => {
-    const hasOtherParts = Object.entries(drafts.partsOf(draft)).some(
+    const hasOtherParts = Object.entries(drafts.getParts(draft)).some(
       ([name, part]) => part && name !== "files" && !partNames.includes(name),
     );
     if (!hasOtherParts) return drafts.discard(draft.id);
@@ -34,13 +34,13 @@ export function useCorrectionDraft(review, report) {
     draft,
     part,
     publishedForm,
-    readForm: (parts = drafts.partsOf(draft)) => ({
+    readForm: (parts = drafts.getParts(draft)) => ({
       ...rebaseCorrection(parts, review, publishedForm),
       round: review.round,
       base: publishedForm,
     }),
     saveForm: (form) => drafts.save(draft, { [part]: form }),
-    discard: () => removeParts(listCorrectionPartNames(drafts.partsOf(draft))),
+    discard: () => removeParts(listCorrectionPartNames(drafts.getParts(draft))),
   };
 }
 

@@ -27,7 +27,7 @@ function useProgressSync({ review, isCorrection, isEnabled, countSystems }) {
   const { drafts } = useWork();
 
   const sendProgress = useDebouncedCallback(() => {
-    const systemsDone = countSystems(drafts.valuesOf(dealId));
+    const systemsDone = countSystems(drafts.getPartsById(dealId));
     if (systemsDone === (review.startedReports[uid] ?? 0)) return;
     backend
       .call("reviews.recordProgress", {
@@ -102,7 +102,7 @@ export function useUncopiedEditsAuthor({ review, round }) {
   const partName = getReviewPartName("copySource", round);
   const copiedId = useStore(
     drafts.store,
-    () => drafts.valuesOf(review.id)[partName]?.reviewerId,
+    () => drafts.getPartsById(review.id)[partName]?.reviewerId,
   );
   const startedReport = listStartedReports(review).find(
     ({ reviewerId }) => ![uid, copiedId].includes(reviewerId),

@@ -33,7 +33,7 @@ export default function usePhotoSource(key, { thumbnail }) {
   // A store's URLs may expire, so the image cache is keyed by the photo's key.
   const fetchSource = async () => ({
     uri: await (isWaiting
-      ? uploads.waitingUri(storedKey)
+      ? uploads.getLocalUri(storedKey)
       : fetchStoredUri(mediaStore, storedKey)),
     cacheKey: storedKey,
   });

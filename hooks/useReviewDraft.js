@@ -15,12 +15,12 @@ export default function useReviewDraft({ deal, review, round }) {
   const draft = { id: deal.id, round };
   return {
     draft,
-    readValues: (parts = drafts.partsOf(draft)) =>
+    readValues: (parts = drafts.getParts(draft)) =>
       readReviewValues({ parts, round, review }),
     saveValues: (changes) =>
       drafts.save(
         draft,
-        buildReviewParts({ parts: drafts.partsOf(draft), round }, changes),
+        buildReviewParts({ parts: drafts.getParts(draft), round }, changes),
         { [getReviewPartName("advice", round)]: BLANK_ADVICE_FORM },
       ),
     getPartName: (name) => getReviewPartName(name, round),

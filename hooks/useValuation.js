@@ -22,7 +22,7 @@ export function useCompSelection({ deal, review, round, submission }) {
 
   function readSelection() {
     const selection =
-      drafts.partsOf(draft)[partName] ??
+      drafts.getParts(draft)[partName] ??
       review.carriedCompSelection ??
       DEFAULT_COMP_SELECTION;
     // The wholesaler may have placed the pin since a reviewer did.

@@ -20,8 +20,8 @@ function AttachmentSheet({ draft, onClose }) {
   const { value: keys, onChange } = useController({ name: "photoKeys" }).field;
   const attacher = usePhotoAttacher(draft, {
     name: "photoKeys",
-    most: MAX_MESSAGE_PHOTOS,
-    entryFor: (key) => key,
+    maxCount: MAX_MESSAGE_PHOTOS,
+    buildEntry: (key) => key,
   });
 
   return (

@@ -77,7 +77,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
   const [step, setStep] = useState(
     () =>
       getFieldStep(openAt.field) ??
-      (rejected ? "summary" : (drafts.partsOf(draft).step ?? "place")),
+      (rejected ? "summary" : (drafts.getParts(draft).step ?? "place")),
   );
   const [focus, setFocus] = useState(openAt);
   const [hasSeenSummary, setHasSeenSummary] = useState(step === "summary");
@@ -94,7 +94,7 @@ function DealForm({ dealId, rejected, openAt = {}, onSent }) {
     setStep(name);
     setFocus({ field });
     if (name === "summary") setHasSeenSummary(true);
-    if (drafts.partsOf(draft).deal) drafts.save(draft, { step: name });
+    if (drafts.getParts(draft).deal) drafts.save(draft, { step: name });
   }
 
   const goToField = (field) => goToStep(getFieldStep(field), field);

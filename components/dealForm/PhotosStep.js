@@ -33,8 +33,8 @@ function PhotosStep() {
   const propertyType = useWatch({ name: "propertyType" });
   const attacher = usePhotoAttacher(draft, {
     name: "photos",
-    most: MOST_PHOTOS,
-    entryFor: (key, shot = null) => ({ key, shot }),
+    maxCount: MOST_PHOTOS,
+    buildEntry: (key, shot = null) => ({ key, shot }),
   });
 
   const advised = listRaisedItems(rejected?.events ?? []).find(

@@ -10,7 +10,7 @@ import StatusChip from "./StatusChip";
 function DraftRow({ draft, now, onPress }) {
   const { drafts, uploads } = useWork();
   const { pendingCount } = useDraftUploads(draft.id);
-  const { deal, files } = drafts.valuesOf(draft.id);
+  const { deal, files } = drafts.getPartsById(draft.id);
   // A covered My Deals screen keeps the row of a draft that has been sent or deleted.
   if (!deal) return null;
   const cover = deal.photos.find(

@@ -21,7 +21,7 @@ function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
   const attacher = useDocumentAttacher(draft, {
     name: "documents",
     kind: mediaKind,
-    most: MOST_DOCUMENTS,
+    maxCount: MOST_DOCUMENTS,
   });
 
   const handleRemove = useDoubleTapGuard((key) => {

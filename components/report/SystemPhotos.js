@@ -12,8 +12,8 @@ function SystemPhotos({ name, submitted, draft }) {
   const { value: keys, onChange } = useController({ name }).field;
   const attacher = usePhotoAttacher(draft, {
     name,
-    most: MAX_SYSTEM_PHOTOS,
-    entryFor: (key) => key,
+    maxCount: MAX_SYSTEM_PHOTOS,
+    buildEntry: (key) => key,
   });
   const added = keys.filter(
     (key) => !submitted.some((photo) => photo.key === key),
