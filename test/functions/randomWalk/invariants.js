@@ -190,6 +190,15 @@ const INVARIANTS = [
       ).length <= 2,
   },
   {
+    name: "a buyer holds one showing at a time",
+    select: listFutureBookings,
+    isValid: (showing, state) =>
+      listFutureBookings(state).filter(
+        ({ buyerId, start }) =>
+          buyerId === showing.buyerId && start === showing.start,
+      ).length === 1,
+  },
+  {
     name: "a taken slot has a booking",
     select: (state) => state.bookedSlots,
     isValid: (slot, state) =>
