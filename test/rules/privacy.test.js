@@ -5,10 +5,12 @@ import {
   bookShowing,
   buildMediaKey,
   buildReport,
+  chooseOffer,
   createApprovedBuyer,
   createDeniedBuyer,
   createPendingBuyer,
   createUser,
+  makeOffer,
   rejectDeal,
   resubmitDeal,
   submitDeal,
@@ -36,6 +38,10 @@ const MARKERS = {
   accessInstructions: "Lockbox code is ORCHID",
   buyerName: "Beatrix Quill",
   fundsDocument: "quill-statement.pdf",
+  buyerId: "quill-uid",
+  offerNote: "My contractor can start in May",
+  message: "Would a lower price work",
+  complaint: "The sign says that it has sold",
 };
 
 const SUBMISSION = [
@@ -46,8 +52,20 @@ const SUBMISSION = [
   "document",
 ];
 
+const OWNER_MARKERS = [...SUBMISSION, "advice", "reply", "message"];
+
+const BUYER_MARKERS = [
+  "address",
+  "publishedReport",
+  "buyerName",
+  "fundsDocument",
+  "buyerId",
+  "offerNote",
+];
+
 const users = {};
 let deal;
+let offer;
 
 /** Returns the names of the MARKERS found in the documents that `user` can read. */
 async function findReadableMarkers(user) {
@@ -71,9 +89,9 @@ beforeAll(async () => {
   users.pendingBuyer = await createPendingBuyer(server);
   users.deniedBuyer = await createDeniedBuyer(server);
   users.otherBuyer = await createApprovedBuyer(server);
-  const key = buildMediaKey({ uid: "buyer" }, "funds");
+  const key = buildMediaKey({ uid: MARKERS.buyerId }, "funds");
   users.buyer = await createApprovedBuyer(server, {
-    uid: "buyer",
+    uid: MARKERS.buyerId,
     name: MARKERS.buyerName,
     application: { documents: [{ key, name: MARKERS.fundsDocument }] },
   });
@@ -137,7 +155,7 @@ describe("a rejected deal", () => {
   });
 });
 
-describe("the same deal, live and booked", () => {
+describe("the same deal, live with a showing, an offer and messages", () => {
   beforeAll(async () => {
     deal = await resubmitDeal(server, deal, {
       replies: { general: { text: MARKERS.reply, disagrees: false } },
@@ -151,19 +169,49 @@ describe("the same deal, live and booked", () => {
     });
     await getBackend(users.reviewer).set(
       `users/${users.reviewer.uid}/reviewDrafts/${deal.id}`,
-      { values: MARKERS.unfinishedReport, round: 2, savedAt: 1 },
+      {
+        values: MARKERS.unfinishedReport,
+        round: 2,
+        savedAt: 1,
+        revision: "first",
+        baseRevision: null,
+      },
     );
     await bookShowing(server, users.buyer, await addWindow(server, deal));
+    offer = await makeOffer(server, users.buyer, deal, {
+      note: MARKERS.offerNote,
+    });
+    await server.callAction(users.wholesaler, "deals.sendMessage", {
+      dealId: deal.id,
+      text: MARKERS.message,
+    });
+    await server.callAction(users.buyer, "deals.fileComplaint", {
+      dealId: deal.id,
+      reason: "unavailable",
+      text: MARKERS.complaint,
+    });
   });
 
   test.each([
     ["reviewer", Object.keys(MARKERS)],
-    ["wholesaler", [...SUBMISSION, "advice", "reply"]],
+    ["wholesaler", OWNER_MARKERS],
     ["otherWholesaler", []],
     ["pendingBuyer", []],
     ["deniedBuyer", []],
-    ["buyer", ["address", "publishedReport", "buyerName", "fundsDocument"]],
+    ["buyer", BUYER_MARKERS],
     ["otherBuyer", ["address", "publishedReport"]],
+  ])("%s reads only %j", async (name, expected) => {
+    expect(await findReadableMarkers(users[name])).toEqual(expected);
+  });
+});
+
+describe("the same deal, under contract with that buyer", () => {
+  beforeAll(() => chooseOffer(server, deal, offer));
+
+  test.each([
+    ["wholesaler", OWNER_MARKERS],
+    ["buyer", BUYER_MARKERS],
+    ["otherBuyer", []],
   ])("%s reads only %j", async (name, expected) => {
     expect(await findReadableMarkers(users[name])).toEqual(expected);
   });
