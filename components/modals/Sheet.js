@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import {
   Animated,
   KeyboardAvoidingView,
@@ -6,6 +7,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useAnimatedTo from "../../hooks/useAnimatedTo";
+import useReducedMotion from "../../hooks/useReducedMotion";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
@@ -13,6 +15,17 @@ import { Column, Row } from "../common/Stack";
 import FormScrollView from "../layout/FormScrollView";
 import AppModal from "./AppModal";
 import useDiscardGuard from "./useDiscardGuard";
+
+/** While a sheet slides in, its buttons pass under the finger, where a double tap would press one. */
+function useIsSlidingIn() {
+  const isMotionReduced = useReducedMotion();
+  const [hasSettled, setHasSettled] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasSettled(true), theme.motion.slow);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return !isMotionReduced && !hasSettled;
+}
 
 /**
  * The one bottom sheet, for every choice and confirmation. It is open while it is
@@ -32,13 +45,18 @@ function Sheet({
   );
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedTo(0, theme.size.tile);
+  const isSlidingIn = useIsSlidingIn();
   return (
     <AppModal transparent label={title} onClose={requestClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         onAccessibilityEscape={requestClose}
-        style={[styles.backdrop, { paddingTop: insets.top + theme.space.xl }]}
+        style={[
+          styles.backdrop,
+          isSlidingIn && styles.untouchable,
+          { paddingTop: insets.top + theme.space.xl },
+        ]}
       >
         <Pressable
           aria-hidden
@@ -89,6 +107,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.color.scrim,
     overflow: "hidden",
   },
+  untouchable: { pointerEvents: "none" },
   sheet: {
     ...theme.column,
     flexShrink: 1,

@@ -8,6 +8,8 @@ const TRAILING_ZIP = /[\s,-](\d{5})(?:-?\d{4})?[\s,]*(?:usa?|united states)?$/i;
 const NUMBERED_ROAD =
   /\b(?:(?:county|private|state) (?:road|rd)|route|highway|hwy|cr|fm)\.? \d{5}$/i;
 
+const NO_LOCATION = { zip: "", lat: null, lng: null, pinPlaced: false };
+
 const isSameName = (first, second) =>
   tidyLine(first).toLowerCase() === tidyLine(second).toLowerCase();
 
@@ -59,12 +61,8 @@ export function splitPastedAddress(values, places) {
   // A code that disagrees with the ZIP is kept, so that the form can point it out.
   const state =
     TRAILING_STATE_CODE.exec(remainder)?.[1].toUpperCase() ?? place.state;
-  const isZipStale =
+  if (pastedZip) return { address, city, state, zip: pastedZip };
+  const isAnotherCity =
     values.city.trim() !== "" && !isSameName(values.city, city);
-  return {
-    address,
-    city,
-    state,
-    zip: pastedZip ?? (isZipStale ? "" : values.zip),
-  };
+  return { address, city, state, ...(isAnotherCity && NO_LOCATION) };
 }
