@@ -5,7 +5,7 @@ import {
   readsDeal,
   requireVisible,
 } from "../deals/transitionDeal.js";
-import { readQuery } from "../lib/store.js";
+import { readPaths, readQuery, transact } from "../lib/store.js";
 
 // Each action names the number of messages that the caller saw, so it never covers a later one.
 
@@ -53,18 +53,41 @@ export const markMessagesRead = {
   },
 };
 
+function clearWaitingSide({ db, tx }, dealId) {
+  for (const collection of ["conversations", "reviews"])
+    tx.update(db.doc(`${collection}/${dealId}`), { waitingOn: null });
+}
+
 /** Records that the latest message needs no answer. */
 export const dismissQuestion = {
   allowedRoles: ["reviewer"],
   input: seenInput,
   reads: readsConversation,
-  change({ db, tx, input }, docs) {
+  change(context, docs) {
+    const { dealId, messageCount } = context.input;
     requireConversation(docs);
     throwIf(
-      docs.conversation.messageCount !== input.messageCount,
+      docs.conversation.messageCount !== messageCount,
       "conversation_changed",
     );
-    for (const collection of ["conversations", "reviews"])
-      tx.update(db.doc(`${collection}/${input.dealId}`), { waitingOn: null });
+    clearWaitingSide(context, dealId);
   },
 };
+
+const WHOLESALER_RESPONSES = ["resubmit", "revise", "withdraw"];
+
+/** A new round or a withdrawal supersedes the reviewers' earlier questions. Safe to repeat. */
+export async function stopWaitingOnWholesaler(server, dealId, event) {
+  if (!WHOLESALER_RESPONSES.includes(event.action)) return;
+  await transact(server, async (context) => {
+    const [conversation, { at: respondedAt }] = await readPaths(context, [
+      `conversations/${dealId}`,
+      `deals/${dealId}/events/${event.version}`,
+    ]);
+    if (
+      conversation?.waitingOn === "wholesaler" &&
+      conversation.lastMessageAt <= respondedAt
+    )
+      clearWaitingSide(context, dealId);
+  });
+}

@@ -34,22 +34,27 @@ export const estimate = {
   async run(context, { deal, review, submission, storedEstimate }) {
     const { db, now, input } = context;
     throwIf(!submission?.content, "not_found");
-    if (storedEstimate) {
-      const { id, expiresAt, ...roundEstimate } = storedEstimate;
+    if (storedEstimate && !storedEstimate.isStale) {
+      const { id, importIds, expiresAt, ...roundEstimate } = storedEstimate;
       return roundEstimate;
     }
 
     const subject = buildSubject(submission.content, input.pin);
     const today = getZonedDay(deal.timeZone, now);
+    const { sales, importIds } = await readNearbySales(context, subject, today);
     const roundEstimate = buildRoundEstimate({
       subject,
       today,
-      sales: await readNearbySales(context, subject, today),
+      sales,
       retainedIds: review.carriedCompSelection?.saleIds ?? [],
     });
     await db
       .doc(getEstimatePath(input))
-      .set({ ...roundEstimate, expiresAt: new Date(now + ESTIMATE_TTL_MS) });
+      .set({
+        ...roundEstimate,
+        importIds,
+        expiresAt: new Date(now + ESTIMATE_TTL_MS),
+      });
     return roundEstimate;
   },
 };

@@ -5,7 +5,7 @@ import {
 } from "@gablemark/domain";
 import { countOf, readQuery } from "../lib/store.js";
 import { listSearchAreas } from "./saleGrid.js";
-import { fromStoredSale, toStoredType } from "./salesImports.js";
+import { mergeSaleVersions, toStoredType } from "./storedSale.js";
 
 /** With the counts and the action's own documents, an estimate stays within 300 reads. */
 export const MAX_SALE_READS = 285;
@@ -15,11 +15,23 @@ const MIN_AREA_SALE_COUNT = 80;
 
 const SAME_HOME_MILES = 0.05;
 
-/** Two files can place one sale a few feet apart, which gives it two ids. */
+/** Two files can place one sale a few feet apart, which gives it two ids. Within one file, such sales are neighbors. */
 const isSameSale = (left, right) =>
-  left.soldOn === right.soldOn &&
-  left.price === right.price &&
-  milesBetween(left, right) < SAME_HOME_MILES;
+  left.sale.id === right.sale.id ||
+  (left.sale.soldOn === right.sale.soldOn &&
+    left.sale.price === right.sale.price &&
+    milesBetween(left.sale, right.sale) < SAME_HOME_MILES &&
+    !left.importIds.some((id) => right.importIds.includes(id)));
+
+function listDistinctSales(storedSales) {
+  const distinct = [];
+  for (const { versions, importIds } of storedSales) {
+    const entry = { sale: mergeSaleVersions(versions), importIds };
+    if (!distinct.some((other) => isSameSale(entry, other)))
+      distinct.push(entry);
+  }
+  return distinct.map(({ sale }) => sale);
+}
 
 /** Binary search for the first of `queries` with over MAX_SALE_READS results. Returns their length if none has. */
 async function findFirstOverLimit(queries) {
@@ -34,7 +46,7 @@ async function findFirstOverLimit(queries) {
   return start;
 }
 
-/** The comparable sales of the last 24 months in the largest area around `subject` that MAX_SALE_READS allows. */
+/** The comparable sales of the last 24 months in the largest area around `subject` that MAX_SALE_READS allows, and their imports. */
 export async function readNearbySales({ db }, subject, today) {
   const queries = listSearchAreas(subject).map(({ field, cells }) =>
     db
@@ -53,16 +65,13 @@ export async function readNearbySales({ db }, subject, today) {
     query ? readQuery({ db }, query.limit(limit)) : [];
 
   const index = await findFirstOverLimit(queries);
-  const sales = await readLatest(queries[index - 1], MAX_SALE_READS);
-  if (sales.length < MIN_AREA_SALE_COUNT) {
-    sales.push(
-      ...(await readLatest(queries[index], MAX_SALE_READS - sales.length)),
-    );
+  const storedSales = await readLatest(queries[index - 1], MAX_SALE_READS);
+  if (storedSales.length < MIN_AREA_SALE_COUNT) {
+    const remainingCount = MAX_SALE_READS - storedSales.length;
+    storedSales.push(...(await readLatest(queries[index], remainingCount)));
   }
-  return sales
-    .map(fromStoredSale)
-    .filter(
-      (sale, saleIndex, all) =>
-        all.findIndex((other) => isSameSale(sale, other)) === saleIndex,
-    );
+  return {
+    sales: listDistinctSales(storedSales),
+    importIds: [...new Set(storedSales.flatMap(({ importIds }) => importIds))],
+  };
 }

@@ -1,33 +1,13 @@
-import { FieldValue } from "firebase-admin/firestore";
 import { deleteQueryResults, forEachPage } from "../lib/paging.js";
-import { readPath, transact } from "../lib/store.js";
-import { buildCellFields } from "./saleGrid.js";
+import { readPath, readPaths, transact } from "../lib/store.js";
+import { buildStoredSale, listOtherVersions } from "./storedSale.js";
 
-// sales/{id} lists the imports that hold it, so overlapping files can be removed one
-// at a time. salesImports/{id} is incomplete while savedCount is under saleCount.
+// salesImports/{id} is incomplete while savedCount is under saleCount.
 
 const BATCH_SIZE = 400;
+const ESTIMATE_PAGE_SIZE = 20;
 
-/** An `in` filter doesn't match null. */
-const UNKNOWN_TYPE = "unknown";
-
-export const toStoredType = (propertyType) => propertyType ?? UNKNOWN_TYPE;
-
-export const fromStoredSale = ({ id, soldOn, propertyType, facts }) => ({
-  ...facts,
-  id,
-  soldOn,
-  propertyType: propertyType === UNKNOWN_TYPE ? null : propertyType,
-});
-
-/** `facts` is one map so that one exemption keeps it out of the indexes. */
-const toStoredSale = ({ id, soldOn, propertyType, ...facts }, importId) => ({
-  ...buildCellFields(facts),
-  soldOn,
-  propertyType: toStoredType(propertyType),
-  facts,
-  importIds: FieldValue.arrayUnion(importId),
-});
+const getSalePath = ({ id }) => `sales/${id}`;
 
 async function* splitIntoBatches(sales, skipCount) {
   let batch = [];
@@ -57,13 +37,16 @@ export async function saveSalesImport(server, salesImport, sales, onProgress) {
   for await (const batch of splitIntoBatches(sales, initialCount)) {
     savedCount += batch.length;
     const record = { ...description, savedCount, importedAt: new Date(now) };
-    await transact(server, async ({ tx }) => {
-      for (const sale of batch) {
-        tx.set(db.doc(`sales/${sale.id}`), toStoredSale(sale, id), {
-          merge: true,
-        });
+    await transact(server, async (context) => {
+      const storedSales = await readPaths(context, batch.map(getSalePath));
+      for (const [index, sale] of batch.entries()) {
+        const versions = [
+          ...listOtherVersions(storedSales[index], id),
+          { importId: id, sale },
+        ];
+        context.tx.set(db.doc(getSalePath(sale)), buildStoredSale(versions));
       }
-      tx.set(db.doc(path), record);
+      context.tx.set(db.doc(path), record);
     });
     onProgress?.(savedCount);
   }
@@ -75,6 +58,24 @@ export async function saveSalesImport(server, salesImport, sales, onProgress) {
   return savedCount - initialCount;
 }
 
+/**
+ * Stored estimates hold copies of sales. One that used the import loses the deleted sales,
+ * so that a decision in progress still freezes the others, and is computed again on its next opening.
+ */
+function invalidateEstimates(server, estimatesQuery) {
+  return forEachPage(estimatesQuery, ESTIMATE_PAGE_SIZE, async (page, refs) => {
+    for (const [index, { candidates }] of page.entries()) {
+      const storedSales = await readPaths(server, candidates.map(getSalePath));
+      await refs[index].update({
+        candidates: candidates.filter(
+          (sale, saleIndex) => storedSales[saleIndex],
+        ),
+        isStale: true,
+      });
+    }
+  });
+}
+
 /** Deletes the sales that no other import holds, and resolves to their number. Safe to repeat. */
 export async function removeSalesImport(server, id, onProgress) {
   const { db } = server;
@@ -84,22 +85,25 @@ export async function removeSalesImport(server, id, onProgress) {
 
   await importRef.update({ savedCount: 0 });
   let deletedCount = 0;
-  await forEachPage(buildHoldersQuery("sales"), BATCH_SIZE, async (sales) => {
-    const batch = db.batch();
-    for (const sale of sales) {
-      const saleRef = db.doc(`sales/${sale.id}`);
-      if (sale.importIds.length > 1) {
-        batch.update(saleRef, { importIds: FieldValue.arrayRemove(id) });
-      } else {
-        batch.delete(saleRef);
-        deletedCount++;
+  await forEachPage(
+    buildHoldersQuery("sales"),
+    BATCH_SIZE,
+    async (page, refs) => {
+      const batch = db.batch();
+      for (const [index, storedSale] of page.entries()) {
+        const versions = listOtherVersions(storedSale, id);
+        if (versions.length > 0) {
+          batch.set(refs[index], buildStoredSale(versions));
+        } else {
+          batch.delete(refs[index]);
+          deletedCount++;
+        }
       }
-    }
-    await batch.commit();
-    onProgress?.(deletedCount);
-  });
-  // Stored estimates hold copies of sales.
-  await deleteQueryResults(server, db.collection("estimates"));
+      await batch.commit();
+      onProgress?.(deletedCount);
+    },
+  );
+  await invalidateEstimates(server, buildHoldersQuery("estimates"));
   await importRef.delete();
   return deletedCount;
 }

@@ -84,10 +84,16 @@ function parseDegrees(text, maxDegrees) {
   return /[-\u2212(sw]/i.test(match[1] + match[3]) ? -degrees : degrees;
 }
 
+const isNearUnitedStates = ({ lat, lng }) => lat > 17 && lat < 72 && lng < -64;
+
 function parsePosition(cells) {
   const lat = cells.lat && parseDegrees(cells.lat, 90);
   const lng = cells.lng && parseDegrees(cells.lng, 180);
   if (!lat || !lng) throw new CellError("no position");
+  if (isNearUnitedStates({ lat: lng, lng: lat }))
+    throw new CellError("latitude and longitude are swapped", cells.lat);
+  if (isNearUnitedStates({ lat, lng: -lng }))
+    throw new CellError("longitude lacks its minus sign", cells.lng);
   return { lat, lng };
 }
 

@@ -134,6 +134,8 @@ test.each([
   ["no size", { sqft: "N/A" }],
   ["no position", { lat: "0", lng: "0" }],
   ["position is not in degrees", { lat: "712345.2" }],
+  ["latitude and longitude are swapped", { lat: "-71.5918", lng: "42.4998" }],
+  ["longitude lacks its minus sign", { lng: "71.5918" }],
   ["repeat of an earlier row", { address: "4 WILLOW ROAD" }],
 ])("a row is skipped as %s: %j", async (cause, cells) => {
   expect(await readCsv(buildCsv({}, cells, cells))).toMatchObject({

@@ -1,4 +1,5 @@
 import { removeScheduledFiles } from "../../../functions/accounts/fileRemoval.js";
+import { followUpDealEvent } from "../../../functions/deals/followUp.js";
 import {
   buildMediaKey,
   createUser,
@@ -12,6 +13,7 @@ import {
 import {
   createMany,
   expectRefusal,
+  getLastEvent,
   getReview,
   getSortedUids,
   listNotifications,
@@ -199,6 +201,30 @@ describe("dismissing a question", () => {
       callAction(reviewer, "dismissQuestion", { messageCount: 1 }),
       "conversation_changed",
     );
+  });
+});
+
+describe("a resubmission", () => {
+  beforeEach(async () => {
+    await sendMessage(reviewer);
+    await resubmitDeal(server, await rejectDeal(server, deal, { reviewer }), {
+      content: { askingPrice: 130_000 },
+    });
+  });
+
+  async function getWaitingSideAfterTrigger() {
+    await followUpDealEvent(server, deal.id, await getLastEvent(server, deal));
+    return (await getReview(server, deal)).waitingOn;
+  }
+
+  test("ends the wait on the wholesaler", async () => {
+    expect(await getWaitingSideAfterTrigger()).toBeNull();
+  });
+
+  test("leaves a question that was asked after it", async () => {
+    server.advanceClock(1_000);
+    await sendMessage(reviewer);
+    expect(await getWaitingSideAfterTrigger()).toBe("wholesaler");
   });
 });
 

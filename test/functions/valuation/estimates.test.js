@@ -82,8 +82,15 @@ test("many condos don't crowd out the houses", async () => {
 test("one sale that two files place differently counts once", async () => {
   const [sale] = buildSales();
   const copy = { ...sale, id: "copy", lat: sale.lat + 0.0002 };
-  const { server, deal } = await setUpDeal([sale, copy]);
+  const { server, deal } = await setUpDeal([sale]);
+  await storeSales(server, [copy]);
   expect((await requestEstimate(server, deal)).candidates).toHaveLength(1);
+});
+
+test("neighbors that one file sold on one day at one price both count", async () => {
+  const [sale] = buildSales();
+  const { server, deal } = await setUpDeal([sale, { ...sale, id: "neighbor" }]);
+  expect((await requestEstimate(server, deal)).candidates).toHaveLength(2);
 });
 
 test("a reviewer's pin reads the sales around it", async () => {

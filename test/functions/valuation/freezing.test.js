@@ -67,6 +67,24 @@ test("the published comps outlast their import", async () => {
   expect(await getPublished(server, deal)).toMatchObject(expected);
 });
 
+test("removing an import under review drops only its own sales from the decision", async () => {
+  const server = startServer();
+  const [removedSale, ...otherSales] = buildSales();
+  const importId = await storeSales(server, [removedSale]);
+  await storeSales(server, otherSales);
+  const deal = await submitDeal(server);
+  await requestEstimate(server, deal);
+  await removeSalesImport(server, importId);
+
+  const saleIds = [removedSale.id, otherSales[0].id];
+  await acceptDeal(server, deal, {
+    compSelection: { ...DEFAULT_COMP_SELECTION, saleIds },
+  });
+  expect((await getPublished(server, deal)).comps).toMatchObject([
+    { id: otherSales[0].id },
+  ]);
+});
+
 test("a wholesaler's comps are not published", async () => {
   const { server, deal } = await setUpEstimatedDeal();
   await acceptDeal(server, deal);

@@ -90,6 +90,35 @@ describe("an interrupted import", () => {
   });
 });
 
+describe("a second file with the same sale", () => {
+  const SALE = { ...SALES[0], propertyType: "condo" };
+  let server, secondId;
+
+  beforeEach(async () => {
+    server = startServer();
+    await storeSales(server, [SALE]);
+    secondId = await storeSales(server, [
+      { ...SALE, propertyType: null, beds: null, baths: 4 },
+    ]);
+  });
+
+  async function getStoredFacts() {
+    const deal = await submitDeal(server, {
+      content: { propertyType: "condo" },
+    });
+    return (await requestEstimate(server, deal)).candidates[0];
+  }
+
+  test("replaces only the facts that it has", async () => {
+    expect(await getStoredFacts()).toMatchObject({ ...SALE, baths: 4 });
+  });
+
+  test("leaves no trace once it is removed", async () => {
+    await removeImport(server, secondId);
+    expect(await getStoredFacts()).toMatchObject(SALE);
+  });
+});
+
 describe("removing an import", () => {
   test("keeps the sales that another import also holds", async () => {
     const server = startServer();
