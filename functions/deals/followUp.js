@@ -1,4 +1,5 @@
 import { resumeOwnerErasure } from "../accounts/closing.js";
+import { stopWaitingOnWholesaler } from "../conversations/marking.js";
 import { readPath } from "../lib/store.js";
 import { scheduleReviewDraftExpiry } from "../reviews/draftExpiry.js";
 import { markRepeatedAddress } from "../reviews/sameAddress.js";
@@ -10,6 +11,7 @@ import {
 /** Work that follows an event but shouldn't slow the tap that caused it. Safe to repeat. */
 export async function followUpDealEvent(server, dealId, event) {
   await scheduleReviewDraftExpiry(server, dealId, event);
+  await stopWaitingOnWholesaler(server, dealId, event);
   if (event.action === "markFellThrough")
     await resumeOwnerErasure(server, dealId);
   const isPublication = ["accept", "correctReport"].includes(event.action);
