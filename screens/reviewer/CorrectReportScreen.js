@@ -97,7 +97,7 @@ function Correction({ deal, report, review, reviewPolicy, navigation }) {
       }}
       confirmation={{
         title: "Publish this correction?",
-        text: "We tell the wholesaler what changed, and each buyer with a showing or an offer. Those stand.",
+        text: "Showings and offers stand. Their buyers and the wholesaler are told what changed.",
       }}
       onPublish={publishTask.run}
     >
