@@ -1,5 +1,13 @@
 import { useState } from "react";
-import { GENERAL_REASON, getItemTitle, isItemFixed } from "@gablemark/domain";
+import {
+  asTyped,
+  formatTarget,
+  GENERAL_REASON,
+  getItemTitle,
+  isItemFixed,
+} from "@gablemark/domain";
+import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
+import { announce } from "../../utils/announce";
 import Card from "../common/Card";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -35,12 +43,12 @@ function describeProgress({ checked, openMustFixes, advice }) {
 }
 
 /** A fixed item collapses to one line, and expands on a tap. */
-function ChecklistItem({ item, working, onEdit }) {
+function ChecklistItem({ item, ...actionProps }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (isExpanded || !isItemFixed(item)) {
     return (
       <AdviceItemCard item={item} advice={item.advice}>
-        <ItemActions item={item} working={working} onEdit={onEdit} />
+        <ItemActions item={item} {...actionProps} />
       </AdviceItemCard>
     );
   }
@@ -59,6 +67,13 @@ function ChecklistItem({ item, working, onEdit }) {
 
 function AdviceChecklist({ deal, working, onEdit }) {
   const { advice, items, checked, content } = working;
+  const handleApply = useDoubleTapGuard(({ field, currentTarget }) => {
+    const isAmount = typeof currentTarget === "number";
+    working.edit({
+      [field]: isAmount ? asTyped(currentTarget) : currentTarget,
+    });
+    announce(`Changed to ${formatTarget(currentTarget)}.`);
+  });
   const generalItem = items.find(({ reason }) => reason === GENERAL_REASON);
   return (
     <>
@@ -80,6 +95,7 @@ function AdviceChecklist({ deal, working, onEdit }) {
             key={item.reason}
             item={item}
             working={working}
+            onApply={handleApply}
             onEdit={onEdit}
           />
         ))}

@@ -1,15 +1,12 @@
 import { useState } from "react";
 import {
-  asTyped,
   buildPricePlan,
   canShareWithSeller,
   describeFullList,
-  formatDay,
-  formatDollars,
+  formatTarget,
   getItemTitle,
   listEvidenceRequests,
 } from "@gablemark/domain";
-import { announce } from "../../utils/announce";
 import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
@@ -21,22 +18,8 @@ import RepriceSheet from "./RepriceSheet";
 import ReplyButton from "./ReplyButton";
 import SellerPageSheet from "./SellerPageSheet";
 
-function ApplyTargetButton({ item: { field, currentTarget }, onApply }) {
-  const isAmount = typeof currentTarget === "number";
-  const targetText = isAmount
-    ? formatDollars(currentTarget)
-    : formatDay(currentTarget);
-
-  function handlePress() {
-    onApply({ [field]: isAmount ? asTyped(currentTarget) : currentTarget });
-    announce(`Changed to ${targetText}.`);
-  }
-
-  return <PillButton label={`Use ${targetText}`} grow onPress={handlePress} />;
-}
-
 /** The quickest ways to deal with one item: apply its target, add evidence, or reply. */
-function ItemActions({ item, working, onEdit }) {
+function ItemActions({ item, working, onApply, onEdit }) {
   const { reason, target, advice, before } = item;
   const { content } = working;
   const [sheet, setSheet] = useState(null);
@@ -69,7 +52,11 @@ function ItemActions({ item, working, onEdit }) {
           />
         )}
         {canApply && item.state !== "met" && (
-          <ApplyTargetButton item={item} onApply={working.edit} />
+          <PillButton
+            label={`Use ${formatTarget(item.currentTarget)}`}
+            grow
+            onPress={() => onApply(item)}
+          />
         )}
         {isPrice && (
           <PillButton

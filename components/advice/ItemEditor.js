@@ -22,17 +22,11 @@ const ICONS = {
 };
 
 /** Says that `reason` is carried from an earlier round, and offers to resolve it. Shows nothing for a new item. */
-export function CarriedNotice({ reason, reviewState }) {
-  const { context, editor, refresh } = reviewState;
+export function CarriedNotice({ reason, context, onResolve }) {
   const earlierItem = context.earlierItems.find(
     (item) => item.reason === reason,
   );
   if (!earlierItem || earlierItem.state === "met") return null;
-
-  function handleResolve() {
-    editor.editItems({ [reason]: { isIncluded: false } });
-    refresh();
-  }
 
   return (
     <>
@@ -41,7 +35,7 @@ export function CarriedNotice({ reason, reviewState }) {
         <TextButton
           label="Mark resolved"
           icon="checkmark"
-          onPress={handleResolve}
+          onPress={() => onResolve(reason)}
         />
       </Row>
       {earlierItem.state === "added" && (
@@ -56,7 +50,7 @@ export function CarriedNotice({ reason, reviewState }) {
 }
 
 /** One item of the advice. Its text is always drafted; the reviewer adds a note under it. */
-function ItemEditor({ item, error, reviewState }) {
+function ItemEditor({ item, error, reviewState, onResolve }) {
   const { reason, mustFix } = item;
   const { label } = REASONS[reason];
   const Inputs = ITEM_INPUTS[reason];
@@ -84,7 +78,11 @@ function ItemEditor({ item, error, reviewState }) {
           </Row>
         </Tappable>
       </Row>
-      <CarriedNotice reason={reason} reviewState={reviewState} />
+      <CarriedNotice
+        reason={reason}
+        context={reviewState.context}
+        onResolve={onResolve}
+      />
       <Notice tone="danger" text={error} />
       {!error && <AppText>{item.text}</AppText>}
       {!error && <PriceTable rows={listPriceRows(item)} />}

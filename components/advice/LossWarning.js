@@ -1,5 +1,4 @@
-import { describeLoss, parseDollars } from "@gablemark/domain";
-import useDebouncedWatch from "../../hooks/useDebouncedWatch";
+import { describeLoss } from "@gablemark/domain";
 import Notice from "../common/Notice";
 
 /** Shows only when `askingPrice` is under `contractPrice`. */
@@ -12,16 +11,6 @@ function LossWarning({ askingPrice, contractPrice }) {
       title={loss}
       text="Agree on a lower price with the seller before you ask this."
     />
-  );
-}
-
-/** Follows the `askingPrice` field of the surrounding form. */
-export function TypedPriceLossWarning({ contractPrice }) {
-  const askingPrice = useDebouncedWatch((values) =>
-    parseDollars(values.askingPrice),
-  );
-  return (
-    <LossWarning askingPrice={askingPrice} contractPrice={contractPrice} />
   );
 }
 

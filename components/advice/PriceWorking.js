@@ -15,14 +15,19 @@ const buildFact = (label, amount, options) =>
 
 function TargetSection({ target, deal, reviewPolicy, buyerSpread }) {
   const plan = buildPricePlan({ target, deal, reviewPolicy });
+  const feeFacts = [
+    buildFact("New asking price", target, { total: true }),
+    plan.sellerPrice === null
+      ? buildFact("Contract price", -plan.contractPrice)
+      : buildFact("Price to ask the seller for", -plan.sellerPrice),
+    buildFact("Fee", plan.fee, { total: true }),
+  ];
   return (
     <Section title={`At ${formatDollars(target)}`}>
       <FactList
         facts={[
           buildFact("Buyer’s spread", buyerSpread),
-          buildFact("Contract price", plan.contractPrice),
-          buildFact("Price to ask the seller for", plan.sellerPrice),
-          buildFact("Fee", plan.fee, { total: true }),
+          ...(plan.fee === null ? [] : feeFacts),
         ]}
       />
     </Section>

@@ -9,18 +9,21 @@ const MIN_VISIBLE_REASONS = 4;
 
 /** The reasons that this deal's flags suggest come first; the rest are a tap away. */
 function ReasonPicker({ reviewState, children }) {
-  const { context, drafts, editor, refresh } = reviewState;
+  const { values, context, drafts, editor, refresh } = reviewState;
   const [showsAll, setShowsAll] = useState(false);
   const chosen = drafts.map(({ item }) => item.reason);
   const suggested = listSuggestedReasons(context);
-  const earlier = context.earlierItems.map(({ reason }) => reason);
   const orderedReasons = [...new Set([...suggested, ...Object.keys(REASONS)])];
-  const visibleCount = Math.max(suggested.length, MIN_VISIBLE_REASONS);
+  const visibleCount =
+    context.earlierItems.length > 0
+      ? suggested.length
+      : Math.max(suggested.length, MIN_VISIBLE_REASONS);
   const visibleReasons = orderedReasons.filter(
     (reason, index) =>
       showsAll ||
       index < visibleCount ||
-      [...chosen, ...earlier].includes(reason),
+      chosen.includes(reason) ||
+      reason in values.advice.items,
   );
 
   function handleToggle(reason) {

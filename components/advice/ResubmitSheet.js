@@ -12,18 +12,18 @@ function ResubmitSheet({ working, rejected, onEdit, onClose }) {
   const { data, error } = dealFormSchema(working.values, useToday()).safeParse(
     working.values,
   );
-  const problem = error?.issues[0];
+  const validationError = error?.issues[0];
 
   function handleFix() {
     onClose();
-    onEdit(problem.path[0]);
+    onEdit(validationError.path[0]);
   }
 
   return (
     <Sheet title="Ready to resubmit?" onClose={onClose}>
       <FixesSummary fixes={working} />
-      <Notice tone="danger" text={problem?.message} />
-      {problem ? (
+      <Notice tone="danger" text={validationError?.message} />
+      {validationError ? (
         <PillButton label="Fix it in the form" onPress={handleFix} />
       ) : (
         <SendButton

@@ -65,11 +65,13 @@ function SuppliedEvidence({ item, deal }) {
   );
 }
 
-/** `isSuperseded` marks an unmet item that the reviewer's current figures no longer support. */
-function EarlierItem({ item, isSuperseded, reviewCase, reviewState }) {
+/** `isClosed` is true for an item that resolves without a tap. */
+function EarlierItem({ item, isClosed, reviewCase, reviewState }) {
   const { context, verdicts, editor, refresh } = reviewState;
   const title = getItemTitle(item);
   const { reason, state } = item;
+  const isSuperseded = isClosed && state !== "met";
+  const hasTargetMoved = !isClosed && state === "met";
 
   function handleVerdict(verdict) {
     editor.editItems({ [reason]: { isIncluded: verdict === STILL_OPEN } });
@@ -86,12 +88,15 @@ function EarlierItem({ item, isSuperseded, reviewCase, reviewState }) {
               getItemWeight(item),
               item.isReopened && `Reopened from round ${item.round}`,
               isSuperseded && "No longer applies on your figures",
+              hasTargetMoved && "The figures have since moved its target",
             )}
           </AppText>
         </Column>
         <Chip
           label={ITEM_STATES[state].label}
-          tone={isSuperseded ? "neutral" : STATE_LOOKS[state].tone}
+          tone={
+            isSuperseded || hasTargetMoved ? "neutral" : STATE_LOOKS[state].tone
+          }
         />
       </Row>
       {state === "added" && (
@@ -124,17 +129,18 @@ function SinceLastRound({ reviewCase, reviewState }) {
     submission.content,
   );
   // Grouped by the default verdict, so that no card moves under the finger on a tap.
-  const listItems = (verdict) =>
-    context.earlierItems.filter(
-      (item) => getDefaultVerdict(item, context) === verdict,
-    );
-  const openItems = listItems(STILL_OPEN);
-  const metItems = listItems(RESOLVED);
+  const closedItems = context.earlierItems.filter(
+    (item) => getDefaultVerdict(item, context) === RESOLVED,
+  );
+  const openItems = context.earlierItems.filter(
+    (item) => !closedItems.includes(item),
+  );
+  const isEveryItemMet = closedItems.every(({ state }) => state === "met");
   const renderItem = (item) => (
     <EarlierItem
       key={item.reason}
       item={item}
-      isSuperseded={metItems.includes(item) && item.state !== "met"}
+      isClosed={closedItems.includes(item)}
       reviewCase={reviewCase}
       reviewState={reviewState}
     />
@@ -153,12 +159,12 @@ function SinceLastRound({ reviewCase, reviewState }) {
       {openItems.length > 0 && (
         <Section title="To resolve">{openItems.map(renderItem)}</Section>
       )}
-      {metItems.length > 0 && (
+      {closedItems.length > 0 && (
         <Collapsible
-          title={`${formatCount(metItems.length, "item")} met`}
-          summary={joinWithDots(...metItems.map(getItemTitle))}
+          title={`${formatCount(closedItems.length, "item")} ${isEveryItemMet ? "met" : "settled"}`}
+          summary={joinWithDots(...closedItems.map(getItemTitle))}
         >
-          {metItems.map(renderItem)}
+          {closedItems.map(renderItem)}
         </Collapsible>
       )}
       <Collapsible

@@ -10,14 +10,15 @@ import {
   MIN_ADVICE_LENGTH,
   OUTLOOKS,
   resolveOutlook,
-  UNCHECKED,
 } from "@gablemark/domain";
+import AdviceOmissions, {
+  isPriceOmitted,
+} from "../../components/advice/AdviceOmissions";
 import AdviceRecord from "../../components/advice/AdviceRecord";
 import ItemEditor, { CarriedNotice } from "../../components/advice/ItemEditor";
 import ReasonPicker from "../../components/advice/ReasonPicker";
 import AppText from "../../components/common/AppText";
 import Card from "../../components/common/Card";
-import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import PillGroup from "../../components/common/PillGroup";
 import Section from "../../components/common/Section";
@@ -32,10 +33,11 @@ import Sheet from "../../components/modals/Sheet";
 import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
+import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
 import { useDraftForm } from "../../hooks/useDraft";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewState from "../../hooks/useReviewState";
-import { joinWithDots, optionsOf } from "../../utils/deals";
+import { optionsOf } from "../../utils/deals";
 
 /** Stops rendering once the text is long enough. */
 function LengthHint() {
@@ -98,8 +100,7 @@ function Composer({ reviewCase }) {
   const { deal, isOpen } = reviewCase;
   const colleague = useClaim(reviewCase);
   const reviewState = useReviewState(reviewCase);
-  const { values, drafts, verdicts, unresolvedItems, figuresError, editor } =
-    reviewState;
+  const { values, drafts, unresolvedItems, figuresError, editor } = reviewState;
   // A submit reads the draft again, because the last keystrokes may not be rendered yet.
   const readContext = () => ({
     ...editor.readState().context,
@@ -114,10 +115,12 @@ function Composer({ reviewCase }) {
   const generalItem = unresolvedItems.find(
     ({ reason }) => reason === GENERAL_REASON,
   );
-  const uncheckedItems = unresolvedItems.filter(
-    ({ reason }) => verdicts[reason] === UNCHECKED,
-  );
   const itemError = drafts.find(({ error }) => error)?.error;
+
+  const handleResolve = useDoubleTapGuard((reason) => {
+    editor.editItems({ [reason]: { isIncluded: false } });
+    reviewState.refresh();
+  });
 
   /** An unreadable figure would otherwise fall back, unnoticed, to the wholesaler's. */
   const submitAdvice = (onValid) =>
@@ -153,6 +156,9 @@ function Composer({ reviewCase }) {
           <SendFooter
             task={reject}
             error={form.formState.isSubmitted ? validationError : null}
+            caption={
+              isPriceOmitted(reviewState) && "This advice leaves out the price."
+            }
             label="Reject with advice"
             disabled={!isOpen}
             onPress={handleReject}
@@ -164,17 +170,15 @@ function Composer({ reviewCase }) {
         <ReasonPicker reviewState={reviewState}>
           <OwnWords isOnlyAdvice={drafts.length === 0 && !generalItem} />
         </ReasonPicker>
-        {uncheckedItems.length > 0 && (
-          <Notice
-            tone="info"
-            title="Added, and not checked yet"
-            text={`${joinWithDots(...uncheckedItems.map(getItemTitle))}. We won’t ask again, and it waits for the next review unless you go back and resolve it.`}
-          />
-        )}
+        <AdviceOmissions reviewState={reviewState} />
         {generalItem && (
           <Card testID={`item-${GENERAL_REASON}`}>
             <AppText variant="title">{getItemTitle(generalItem)}</AppText>
-            <CarriedNotice reason={GENERAL_REASON} reviewState={reviewState} />
+            <CarriedNotice
+              reason={GENERAL_REASON}
+              context={reviewState.context}
+              onResolve={handleResolve}
+            />
             <AppText>{generalItem.text}</AppText>
           </Card>
         )}
@@ -183,6 +187,7 @@ function Composer({ reviewCase }) {
             key={item.reason}
             item={item}
             error={error}
+            onResolve={handleResolve}
             reviewState={reviewState}
           />
         ))}

@@ -46,7 +46,12 @@ function Detail({ deal, events, unsentValues, children, ...screen }) {
         />
       )}
       <SubmissionSections deal={deal} content={content} />
-      <OwnerActions deal={deal} content={content} unsentValues={unsentValues} />
+      <OwnerActions
+        deal={deal}
+        events={events}
+        content={content}
+        unsentValues={unsentValues}
+      />
     </Screen>
   );
 }

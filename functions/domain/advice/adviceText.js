@@ -9,6 +9,9 @@ import { getItemTitle } from "./reasons.js";
 export const getItemWeight = (item) =>
   item.mustFix ? "Must fix" : "Suggestion";
 
+export const formatTarget = (target) =>
+  typeof target === "number" ? formatDollars(target) : formatDay(target);
+
 /** The price item's table as { label, value } rows. Empty for other items. */
 export function listPriceRows({ target, plan }) {
   if (!plan || target === null) return [];

@@ -92,6 +92,9 @@ function draftCompsAdvice(target, context) {
   ];
   return joinSentences(
     ...exclusions,
+    context.valuation &&
+      exclusions.some(Boolean) &&
+      "Ours can be older or farther away, because we adjust each one.",
     `${opening} with ${sales} that closed in the last six months, within a mile and within 20% of this property’s size.`,
   );
 }

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { OUTLOOKS } from "../vocabulary.js";
 import { listRaisedItems } from "./history.js";
 import { GENERAL_REASON, REASONS } from "./reasons.js";
@@ -55,23 +56,40 @@ export function draftItem(request, context) {
   };
 }
 
+/** True if the figures have changed since `item` was met, and the deal fails its check on the new ones. */
+function hasTargetMoved({ reason, target, advice }, context) {
+  const { arv, repairs } = context.pricing;
+  return (
+    typeof target === "number" &&
+    !dequal(advice.figures, { arv, repairs }) &&
+    REASONS[reason].getFlag(context) !== null
+  );
+}
+
 /** An earlier item resolves by itself only if it is met, or the reviewer's figures no longer support it. */
-export function getDefaultVerdict({ reason, state }, context) {
+export function getDefaultVerdict(item, context) {
+  const { reason, state } = item;
   if (reason === GENERAL_REASON) return STILL_OPEN;
-  if (state === "met") return RESOLVED;
+  if (state === "met")
+    return hasTargetMoved(item, context) ? STILL_OPEN : RESOLVED;
+
   const { error } = draftItem(buildDefaultRequest(reason, context), context);
-  if (error) return RESOLVED;
+  const isSuperseded = error !== null;
+  if (reason === "price") {
+    // Neither evidence nor the wholesaler's own figures settle a price.
+    if (!isSuperseded) return STILL_OPEN;
+    return Object.values(context.figures).includes(null) ? UNCHECKED : RESOLVED;
+  }
+  if (isSuperseded) return RESOLVED;
   return state === "added" ? UNCHECKED : STILL_OPEN;
 }
 
-/** The hardest outlook of `items`, and any harder. A suggestion counts only when it is unlikely to fit. */
+/** The hardest outlook of `items`, and any harder. */
 export function listAllowedOutlooks(items) {
   const outlooks = Object.keys(OUTLOOKS);
-  const indexes = items.map((item) => {
-    const outlook = REASONS[item.reason].getOutlook?.(item);
-    const counts = item.mustFix || outlook === "unlikely";
-    return counts ? outlooks.indexOf(outlook) : 0;
-  });
+  const indexes = items.map((item) =>
+    outlooks.indexOf(REASONS[item.reason].getOutlook?.(item)),
+  );
   return outlooks.slice(Math.max(0, ...indexes));
 }
 

@@ -1,3 +1,4 @@
+import { isSameAddress } from "../addressKey.js";
 import { typedDollars } from "../fields.js";
 import { roundOf } from "../lifecycle.js";
 import { sum } from "../money.js";
@@ -37,13 +38,14 @@ const listRepairs = (systems) =>
     .filter(({ cost }) => cost > 0)
     .sort((first, second) => second.cost - first.cost);
 
-/** The wholesaler's least favorable estimates since a price item, so that improving them never clears it. */
+/** The wholesaler's least favorable estimates of this house since a price item, so that improving them never clears it. */
 function getClaimedFigures(deal, earlierEvents) {
   const overpricedContents = earlierEvents
     .filter(({ advice }) =>
       advice?.items.some(({ reason }) => reason === "price"),
     )
-    .map(({ round }) => roundOf(earlierEvents, round).submission.content);
+    .map(({ round }) => roundOf(earlierEvents, round).submission.content)
+    .filter((content) => isSameAddress(content, deal));
   const contents = [deal, ...overpricedContents];
   return {
     arv: Math.min(...contents.map(({ arvEstimate }) => arvEstimate)),

@@ -94,13 +94,13 @@ export const repliesSchema = z.record(reasonKey, replySchema).default({});
 
 export const RESOLVED = "confirmed";
 export const STILL_OPEN = "reopened";
-/** Evidence was added and no reviewer has judged it. The item is neither asked for again nor dropped. */
+/** Something changed that only a reviewer can judge, and none has. The item is neither asked for again nor dropped. */
 export const UNCHECKED = "unchecked";
 
 export const VERDICTS = {
   [RESOLVED]: { label: "Resolved" },
   [STILL_OPEN]: { label: "Still open" },
-  [UNCHECKED]: { label: "Added, not checked yet" },
+  [UNCHECKED]: { label: "Not checked yet" },
 };
 
 /** What the reviewer made of each earlier item, by reason. */

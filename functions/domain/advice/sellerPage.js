@@ -2,7 +2,6 @@ import { formatDollars } from "../money.js";
 import { buildPricePlan } from "../pricing.js";
 import { readDollars } from "../typing.js";
 import { listRepairLines } from "./adviceText.js";
-import { needsBetterFigures } from "./priceReason.js";
 
 /** The shots that can illustrate a system for which the report has no photo. */
 const SYSTEM_SHOTS = {
@@ -18,9 +17,7 @@ const SYSTEM_SHOTS = {
 const findItem = (advice, reason) =>
   advice.items.find((item) => item.reason === reason);
 
-/** False when the advice says that no seller is likely to agree. */
-export const canShareWithSeller = (advice) =>
-  !advice.items.some(needsBetterFigures);
+export const canShareWithSeller = (advice) => advice.outlook !== "unlikely";
 
 /** Our repair figure, or null. Format 1 didn't record whose it was, so there it is ours only if it isn't theirs. */
 function getReviewerRepairs(advice, deal) {

@@ -153,7 +153,7 @@ test("must-fix items come before suggestions", () => {
 test.each([
   [{}, null, null],
   [{ photos: {} }, null, "quick_fix"],
-  [{ title: { mustFix: false } }, null, "quick_fix"],
+  [{ price: { mustFix: false } }, null, "needs_seller"],
   [{ photos: {}, price: {} }, null, "needs_seller"],
   [{ time: {}, market: {} }, null, "unlikely"],
   [{ photos: {} }, "unlikely", "unlikely"],

@@ -68,6 +68,46 @@ describe("a carried price item", () => {
     expect(items).toMatchObject([{ target: 147_500 }]);
   });
 
+  test("stays unlikely after a bid that doesn't change the reviewer's figures", () => {
+    const figures = { arv: 65_000, repairs: 39_750 };
+    const { outlook } = getLastAdvice(
+      { figures, items: { price: {} } },
+      { figures, deal: { documents: [buildDocument("bid")] } },
+    );
+
+    expect(outlook).toBe("unlikely");
+  });
+
+  test("that was met returns when new figures lower its target", () => {
+    const { items } = getLastAdvice(
+      { items: { price: {} } },
+      {
+        deal: { askingPrice: 109_750 },
+        figures: { arv: 205_000, repairs: 55_000 },
+      },
+    );
+
+    expect(items).toMatchObject([{ target: 98_750 }]);
+  });
+
+  describe("at another address", () => {
+    const context = buildContext({
+      earlierEvents: rejectRounds({ items: { price: {} } }),
+      deal: { address: "9 Birch Ln", arvEstimate: 300_000 },
+      figures: NO_FIGURES,
+    });
+
+    test("uses none of the old house's estimates", () => {
+      expect(context.pricing.arv).toBe(300_000);
+    });
+
+    test("waits for the reviewer's figures before it resolves", () => {
+      const { verdicts } = readAdviceForm(buildAdviceForm({}), context);
+
+      expect(verdicts).toEqual({ price: "unchecked" });
+    });
+  });
+
   test("is resolved once the reviewer's figures allow the price", () => {
     const [{ verdicts }] = rejectRounds(
       { items: { price: {} } },

@@ -36,3 +36,14 @@ test("a shared PDF is deleted with the other shared files", async () => {
 
   expect(file.exists).toBe(false);
 });
+
+test("a local photo is printed from a data URI", async () => {
+  const photo = new File(Paths.cache, "roof.jpg");
+  photo.write("JPEG");
+
+  await shareHtml(`<img src="${photo.uri}">`);
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: '<img src="data:image/jpeg;base64,SlBFRw==">',
+  });
+});

@@ -155,3 +155,12 @@ test("the math shows the sales behind the after-repair value", async () => {
 
   expect(screen.getByText(/these \d sales point to/)).toBeOnTheScreen();
 });
+
+test("raising a live deal's price says that it reopens earlier advice", async () => {
+  await renderApp({ user: "Dana", path: `my-deals/${DEAL_IDS.live}` });
+  await tapControl(/^Change price or occupancy/);
+
+  await fillFields({ "Asking price": "200k" });
+
+  expect(screen.getByText(/reopens our advice from round 1/)).toBeOnTheScreen();
+});

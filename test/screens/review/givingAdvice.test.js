@@ -102,3 +102,14 @@ test("the reviewer's comps are frozen into the advice and its text", async () =>
   const deal = await getDocument(app, `deals/${DEAL_IDS.submitted}`);
   expect(deal.advice).toContain(comp.address);
 });
+
+test("advice that leaves out a price which its figures break offers to add it", async () => {
+  await openSubmittedDeal();
+  await tapControl("Reject");
+  await tapControl("ARV unsupported", "checkbox");
+  await fillFields({ "Our after-repair value": "200k" });
+
+  await tapControl("Add the price");
+
+  expect(screen.getByTestId("item-price")).toHaveTextContent(/\$125,000/);
+});

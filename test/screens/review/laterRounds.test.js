@@ -139,3 +139,11 @@ test("a revised deal says that it was live", async () => {
 
   expect(screen.getByText("This deal was live")).toBeOnTheScreen();
 });
+
+test("an added item shows its evidence, with neither verdict chosen", async () => {
+  await renderApp({ user: "Renee", path: `queue/${DEAL_IDS.resubmitted}` });
+  const card = within(screen.getByTestId("earlier-contract"));
+
+  expect(card.getByText(/^Purchase contract\./)).toBeOnTheScreen();
+  expect(card.queryByRole("radio", { checked: true })).not.toBeOnTheScreen();
+});
