@@ -8,7 +8,7 @@ import {
 import useCopyDeal from "../../hooks/useCopyDeal";
 import { useArchiveDeal, useReviseDeal } from "../../hooks/useDealActions";
 import { optionsOf } from "../../utils/deals";
-import { TypedPriceLossWarning } from "../advice/LossWarning";
+import RevisedPriceWarnings from "../advice/RevisedPriceWarnings";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import Notice from "../common/Notice";
@@ -21,7 +21,7 @@ import ClosingDateSheet from "./ClosingDateSheet";
 import ShowingsAtStake from "./ShowingsAtStake";
 import TransitionSheet from "./TransitionSheet";
 
-function ReviseSheet({ deal, contractPrice, onClose }) {
+function ReviseSheet({ deal, events, onClose }) {
   const revise = useReviseDeal();
   return (
     <FormSheet
@@ -41,7 +41,7 @@ function ReviseSheet({ deal, contractPrice, onClose }) {
         again.
       </AppText>
       <MoneyField name="askingPrice" label="Asking price" />
-      <TypedPriceLossWarning contractPrice={contractPrice} />
+      <RevisedPriceWarnings events={events} />
       <ChoiceField
         name="occupancy"
         label="Occupancy"
@@ -53,7 +53,7 @@ function ReviseSheet({ deal, contractPrice, onClose }) {
 }
 
 /** What a wholesaler can do with their deal in its present status. */
-function OwnerActions({ deal, content, unsentValues }) {
+function OwnerActions({ deal, events, content, unsentValues }) {
   const copyDeal = useCopyDeal(deal, content, unsentValues);
   const archive = useArchiveDeal();
   const [sheet, setSheet] = useState(null);
@@ -105,11 +105,7 @@ function OwnerActions({ deal, content, unsentValues }) {
         )}
       </RowGroup>
       {sheet === "revise" && (
-        <ReviseSheet
-          deal={deal}
-          contractPrice={content.contractPrice}
-          onClose={handleClose}
-        />
+        <ReviseSheet deal={deal} events={events} onClose={handleClose} />
       )}
       {sheet === "closing" && (
         <ClosingDateSheet deal={deal} onClose={handleClose} />
