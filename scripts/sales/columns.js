@@ -6,11 +6,11 @@ const USUAL_HEADERS = {
   price:
     "sale price, sales price, sold price, close price, closed price, closing price, selling price, price sold, sale amount, sales amount, sale amt, sale prc, last sale price, last sold price, last sale amount, transfer amount, consideration, purchase price, price",
   date: "sale date, sales date, sold date, close date, closed date, closing date, date sold, date of sale, sold on, sale dt, settlement date, settled date, last sale date, last sold date, transfer date, deed date, document date, recording date, recorded date, date",
-  sqft: "living area, living area sqft, living sqft, sqft living, living square feet, total living area, tot lvg area, gross living area, gla, sfla, sqft tot living, finished sqft, finished square feet, finished area, heated sqft, heated area, sqft, square feet, square footage, square foot, sq feet, approx sqft, building sqft, bldg sqft, building square feet, building area, building area total, total sqft, sqft total, gross square feet, house size, home size, floor area, sf, size",
-  lat: "latitude, lat, geo lat",
-  lng: "longitude, lng, lon, long, geo lon",
+  sqft: "living area, living area sqft, living sqft, sqft living, living square feet, total living area, tot lvg area, total livable area, gross living area, gr liv area, gla, sfla, sqft tot living, finished sqft, finished square feet, finished area, heated sqft, heated area, sqft, square feet, square footage, square foot, sq feet, approx sqft, building sqft, bldg sqft, building square feet, building area, building area total, total sqft, sqft total, gross square feet, house size, home size, floor area, sf, size",
+  lat: "latitude, lat, geo lat, point y, y",
+  lng: "longitude, lng, lon, long, geo lon, point x, x",
   address:
-    "street address, property address, situs address, site address, address line 1, address, full street line, unparsed address, full address, situs, addr",
+    "street address, property address, situs address, site address, address line 1, address, full street line, unparsed address, full address, situs, addr, street",
   unit: "unit number, unit no, unit, apartment number, apt",
   zip: "zip, zip code, postal code, zip or postal code, situs zip, property zip",
   type: "property sub type, property type, home type, prop type, dwelling type, building type, land use description, land use, property use, type",

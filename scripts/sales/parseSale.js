@@ -19,6 +19,9 @@ const EARLIEST_SALE_DAY = "1950-01-01";
 const SOLD_STATUS =
   /\b(sold|closed?|settled|past sale|completed?|recorded|sld|cls|clsd)\b|^s$/;
 
+/** 1420, 1420.000 or 1.42e+3. After four digits a period can't be a thousands separator. */
+const PLAIN_NUMBER = /^(\d+|\d{4,}\.\d+|\d+(\.\d+)?e\+?\d+)$/i;
+
 const readPrice = (text) => readDollars(text.replace(/\.\d\d$/, ""));
 
 /** The reader and the plausible range of each numeric field. */
@@ -55,8 +58,9 @@ function parseNumber(cells, field, format) {
   if (!text) return null;
   const { noun, min, max, read } = NUMBER_FIELDS[field];
   const normalized = normalizeSeparators(text, format);
-  const isPlain = /^\d+((\.\d+)?e\+?\d+)?$/i.test(normalized);
-  const value = isPlain ? Number(normalized) : read(normalized).value;
+  const value = PLAIN_NUMBER.test(normalized)
+    ? Number(normalized)
+    : read(normalized).value;
   if (value === undefined) throw new CellError(`unreadable ${noun}`, text);
   if (value === 0) return null;
   if (value < min || value > max) {
