@@ -46,16 +46,17 @@ export const {
   codeSecret: () => "for-the-emulators-only",
 });
 
-/** The bench's baseline: the least that a callable which changes something can do, with one query if `data` names a collection. */
-export const bare = onCall(({ data: { queriedCollection } }) => {
+/** The bench's baseline: the least that a callable which changes something can do, plus one query on each of `collections`. */
+export const bare = onCall(({ data: { collections = [] } }) => {
   const db = getFirestore();
   const counter = db.doc("bench/bare");
   return db.runTransaction(async (tx) => {
     const calls = ((await tx.get(counter)).get("calls") ?? 0) + 1;
-    if (queriedCollection)
-      await tx.get(
-        db.collection(queriedCollection).where("dealId", "==", "none"),
-      );
+    await Promise.all(
+      collections.map((name) =>
+        tx.get(db.collection(name).where("dealId", "==", "none")),
+      ),
+    );
     tx.set(counter, { calls });
     return { calls };
   });
