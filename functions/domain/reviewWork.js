@@ -17,7 +17,7 @@ export function mergeCarriedReport({ carried, unsent }) {
 }
 
 /** The ARV alone doesn't count, because it is also one of the reviewer's figures. */
-export const isReportStarted = (report) =>
+const isReportStarted = (report) =>
   !dequal({ ...report, assessedArv: "" }, BLANK_REPORT_FORM);
 
 /** Land has no building, so only "other" applies. */

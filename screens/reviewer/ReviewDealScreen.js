@@ -208,8 +208,8 @@ function Review({ reviewCase, navigation }) {
         <>
           {numbers}
           {team}
-          <SinceLastRound reviewCase={reviewCase} reviewState={reviewState} />
           <ConversationRow dealId={deal.id} />
+          <SinceLastRound reviewCase={reviewCase} reviewState={reviewState} />
           <Collapsible
             title="Worth a look"
             summary={joinWithDots(

@@ -16,7 +16,7 @@ import { RESOLVED } from "./schema.js";
  */
 
 /** The items of `advice`, with its free text as one more. */
-export function listAdviceItems({ items, text }) {
+function listAdviceItems({ items, text }) {
   if (!text) return items;
   const generalItem = {
     reason: GENERAL_REASON,
