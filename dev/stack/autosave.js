@@ -1,4 +1,5 @@
 import fs from "node:fs";
+import path from "node:path";
 import { request } from "../request.js";
 import { originOf } from "../stacks.js";
 
@@ -7,10 +8,25 @@ const MIN_SAVE_INTERVAL_MS = 10_000;
 /** Keeps the saving of a large data set to a tenth of the time. */
 const INTERVAL_TO_DURATION_RATIO = 10;
 
+const getPreviousDirectory = (directory) => `${directory}.previous`;
+
+const hasExport = (directory) =>
+  fs.existsSync(path.join(directory, "firebase-export-metadata.json"));
+
+/** Creates `directory`, from the previous export if a save was interrupted while replacing it. */
+export function prepareSaveDirectory(directory) {
+  const previousDirectory = getPreviousDirectory(directory);
+  if (!hasExport(directory) && hasExport(previousDirectory)) {
+    fs.rmSync(directory, { recursive: true, force: true });
+    fs.renameSync(previousDirectory, directory);
+  }
+  fs.mkdirSync(directory, { recursive: true });
+}
+
 /** Exports beside `directory` and then renames, so an interrupted export leaves the previous one whole. */
 export async function saveEmulatorData(stack, directory) {
   const nextDirectory = `${directory}.next`;
-  const previousDirectory = `${directory}.previous`;
+  const previousDirectory = getPreviousDirectory(directory);
   await request(`${originOf(stack, "hub")}/_admin/export`, {
     method: "POST",
     json: { path: nextDirectory },

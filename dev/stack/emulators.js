@@ -3,7 +3,7 @@ import path from "node:path";
 import { watch } from "chokidar";
 import { request } from "../request.js";
 import { callableUrl, LOOPBACK, originOf } from "../stacks.js";
-import { saveEmulatorData } from "./autosave.js";
+import { prepareSaveDirectory, saveEmulatorData } from "./autosave.js";
 import { fromRoot } from "./paths.js";
 import { startServer } from "./programs.js";
 import { SetupError, tempFolder } from "./scope.js";
@@ -92,7 +92,7 @@ export async function startEmulators(scope, { stack, host, saveTo, reload }) {
       firebaseConfig({ ports: stack.ports, host, folder, reload }),
     ),
   );
-  if (saveTo) fs.mkdirSync(saveTo, { recursive: true });
+  if (saveTo) prepareSaveDirectory(saveTo);
   const cli = await startServer(
     scope,
     [

@@ -14,6 +14,7 @@ import useTask from "../../hooks/useTask";
 import { announce } from "../../utils/announce";
 
 const SECOND = 1000;
+const INVALID_CODE_REASONS = ["code_wrong", "code_expired"];
 
 function CodeEntryScreen({ route }) {
   const { email, wasSent } = route.params;
@@ -29,7 +30,7 @@ function CodeEntryScreen({ route }) {
     try {
       await signInWithCode(email, enteredCode);
     } catch (error) {
-      if (error.details?.reason) setCode("");
+      if (INVALID_CODE_REASONS.includes(error.details?.reason)) setCode("");
       throw error;
     }
   }, "signIn");
@@ -63,7 +64,7 @@ function CodeEntryScreen({ route }) {
         </Column>
         <CodeBoxes
           value={code}
-          invalid={Boolean(verify.error)}
+          invalid={INVALID_CODE_REASONS.includes(verify.error?.reason)}
           onChange={handleChange}
         />
         <Notice tone="danger" text={resend.error?.message} />

@@ -40,6 +40,19 @@ test("a link marks its notification as read", async () => {
   expect((await backend.read("notifications/advice-1")).read).toBe(true);
 });
 
+test("a link whose notification has expired opens without an error", async () => {
+  const update = jest.fn().mockRejectedValue({ code: "permission-denied" });
+
+  await renderApp({
+    user: "Dana",
+    path: ADVICE_LINK,
+    backendOverrides: () => ({ update }),
+  });
+
+  expect(update).toHaveBeenCalledWith("notifications/advice-1", { read: true });
+  expect(screen.queryByText(/isn’t allowed/)).toBeNull();
+});
+
 test.each([
   ["Jordan", ADVICE_LINK],
   ["Priya", `open?kind=new_match&dealId=${DEAL_IDS.live}`],
