@@ -18,7 +18,11 @@ export function useMarkRead() {
   const { backend } = useAdapters();
   return useMemo(
     () => ({
-      markRead: (id) => markRead(backend, id).catch(handleMarkError),
+      markRead: (id) =>
+        markRead(backend, id).catch((error) => {
+          // An old mail can name a notification that has expired, which the rules deny.
+          if (error.code !== "permission-denied") handleMarkError(error);
+        }),
       markAllRead: () => markAllRead(backend).catch(handleMarkError),
     }),
     [backend],
