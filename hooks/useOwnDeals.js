@@ -1,7 +1,12 @@
-import { buildAddressKey } from "@gablemark/domain";
+import {
+  buildAddressKey,
+  CLOSING_REMINDER_DAYS,
+  plusDays,
+} from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
 import {
   buildDealsToFixQuery,
+  buildOwnClosingDealsQuery,
   buildOwnDealsAtAddressQuery,
   buildOwnDealsByStatusQuery,
   buildOwnDealsQuery,
@@ -9,6 +14,7 @@ import {
 import useCounts from "./useCounts";
 import usePaged from "./usePaged";
 import useSubscription from "./useSubscription";
+import useToday from "./useToday";
 
 export const useOwnDeals = () =>
   usePaged(buildOwnDealsQuery(useSession().uid), { cacheKey: "my-deals" });
@@ -30,6 +36,17 @@ export function useOwnDuplicate({ address, zip }) {
       : null,
   );
   return data?.find((deal) => !deal.archived && !deal.fellThrough);
+}
+
+/** The live deal whose contract runs out first, if that is within the reminder's days. */
+export function useFirstClosingDeal() {
+  const { uid } = useSession();
+  const lastDay = plusDays(useToday(), CLOSING_REMINDER_DAYS);
+  const { data } = useSubscription(
+    { ...buildOwnClosingDealsQuery(uid, lastDay), limit: 1 },
+    { cacheKey: "closing-deal" },
+  );
+  return data?.[0];
 }
 
 export const useDealsToFix = () =>

@@ -24,6 +24,17 @@ export const buildDealsToFixQuery = (uid) =>
     ["archived", "==", false],
   );
 
+/** The wholesaler's live deals that close on or before `day`, soonest first. */
+export const buildOwnClosingDealsQuery = (uid, day) => ({
+  collection: "deals",
+  where: [
+    ["wholesalerId", "==", uid],
+    ["status", "==", "live"],
+    ["closingDate", "<=", day],
+  ],
+  orderBy: ["closingDate", "asc"],
+});
+
 export const buildOwnDealsAtAddressQuery = (uid, addressKey) => ({
   collection: "deals",
   where: [

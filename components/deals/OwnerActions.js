@@ -52,6 +52,11 @@ function ReviseSheet({ deal, events, onClose }) {
   );
 }
 
+const describeArchiving = ({ reportVersion }) =>
+  reportVersion > 0
+    ? "Stops it asking for your attention, and ends any paused offers"
+    : "Stops it asking for your attention";
+
 /** What a wholesaler can do with their deal in its present status. */
 function OwnerActions({ deal, events, content, unsentValues }) {
   const copyDeal = useCopyDeal(deal, content, unsentValues);
@@ -88,7 +93,7 @@ function OwnerActions({ deal, events, content, unsentValues }) {
           <ListRow
             icon="archive-outline"
             title={deal.archived ? "Restore from the archive" : "Archive"}
-            subtitle={!deal.archived && "Stops it asking for your attention"}
+            subtitle={!deal.archived && describeArchiving(deal)}
             onPress={() =>
               archive.run({ dealId: deal.id, archived: !deal.archived })
             }

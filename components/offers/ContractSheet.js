@@ -9,8 +9,12 @@ import ListRow from "../common/ListRow";
 import Loaded from "../common/Loaded";
 import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
+import { Row } from "../common/Stack";
+import ClosingChip from "../deals/ClosingChip";
 import ShowingsAtStake from "../deals/ShowingsAtStake";
 import ConfirmSheet from "../modals/ConfirmSheet";
+import FeeChip from "./FeeChip";
+import OfferWarnings from "./OfferWarnings";
 
 const isSameRevision = (offer, other) =>
   offer.id === other?.id && offer.revision === other.revision;
@@ -28,11 +32,12 @@ function RadioRow({ isSelected, ...row }) {
   );
 }
 
-function OfferRadioRow({ offer, ...row }) {
+function OfferRadioRow({ offer, contractPrice, ...row }) {
   const buyer = usePerson(offer.buyerId);
   return (
     <RadioRow
       title={joinWithDots(formatDollars(offer.amount), buyer?.name)}
+      badge={<FeeChip amount={offer.amount} contractPrice={contractPrice} />}
       subtitle={`Closes by ${formatDay(offer.closingDate)}`}
       {...row}
     />
@@ -40,7 +45,7 @@ function OfferRadioRow({ offer, ...row }) {
 }
 
 /** Marks a live deal under contract with one of its open offers, or with none. */
-function ContractSheet({ deal, onClose }) {
+function ContractSheet({ deal, contractPrice, onClose }) {
   const transition = useDealTransition("markUnderContract");
   const offersResult = useDealOffers(deal.id);
   // `{ offer }` as the offer was when it was tapped, where a null offer is "None of these".
@@ -73,6 +78,7 @@ function ContractSheet({ deal, onClose }) {
             <OfferRadioRow
               key={offer.id}
               offer={offer}
+              contractPrice={contractPrice}
               isSelected={isSameRevision(offer, selectedOffer)}
               onPress={() => setSelection({ offer })}
             />
@@ -104,6 +110,11 @@ function ContractSheet({ deal, onClose }) {
       onConfirm={handleConfirm}
       onClose={onClose}
     >
+      {deal.closingDate && (
+        <Row>
+          <ClosingChip deal={deal} />
+        </Row>
+      )}
       <Loaded queryResult={offersResult} rows={1}>
         {renderChoices}
       </Loaded>
@@ -112,6 +123,9 @@ function ContractSheet({ deal, onClose }) {
           tone="caution"
           text="The buyer has just changed or withdrawn that offer. Choose again."
         />
+      )}
+      {selectedOffer && !isSelectionStale && (
+        <OfferWarnings offer={selectedOffer} deal={deal} />
       )}
       <ShowingsAtStake deal={deal} />
     </ConfirmSheet>

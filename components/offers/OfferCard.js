@@ -1,25 +1,20 @@
-import { formatDay, formatDollars, listOfferWarnings } from "@gablemark/domain";
+import { formatDay, formatDollars } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
-import usePropertyToday from "../../hooks/usePropertyToday";
-import { useBuyerQualification } from "../../hooks/useQualification";
 import { displayAgo } from "../../utils/times";
 import ContactRow from "../account/ContactRow";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
-import Notice from "../common/Notice";
 import { Divider } from "../common/RowGroup";
 import { Column, Row } from "../common/Stack";
 import StatusChip from "../deals/StatusChip";
 import FeeChip from "./FeeChip";
+import OfferWarnings from "./OfferWarnings";
 
 /** One offer with its note and its buyer's contact. For reviewers. */
 function OfferCard({ offer, deal, contractPrice = null }) {
   const now = useNow();
-  const today = usePropertyToday(deal);
   const buyer = usePerson(offer.buyerId);
-  const qualification = useBuyerQualification(offer.buyerId).data;
-  const warnings = listOfferWarnings({ offer, deal, qualification, today });
   return (
     <Card testID="offer">
       <Row spread wrap>
@@ -34,7 +29,7 @@ function OfferCard({ offer, deal, contractPrice = null }) {
         )}
       </Row>
       {Boolean(offer.note) && <AppText selectable>{offer.note}</AppText>}
-      <Notice tone="caution" text={warnings.join(" ")} />
+      <OfferWarnings offer={offer} deal={deal} />
       <Divider />
       <ContactRow
         person={buyer}

@@ -41,7 +41,7 @@ function FellThroughSheet({ deal, onClose }) {
   );
 }
 
-function LiveFooter({ deal }) {
+function LiveFooter({ deal, contractPrice }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -53,7 +53,11 @@ function LiveFooter({ deal }) {
         />
       </Footer>
       {isConfirming && (
-        <ContractSheet deal={deal} onClose={() => setIsConfirming(false)} />
+        <ContractSheet
+          deal={deal}
+          contractPrice={contractPrice}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );
@@ -88,9 +92,9 @@ function ContractFooter({ deal }) {
 }
 
 /** A reviewer's next step toward the sale of a deal for which `hasSaleActions` is true. */
-function SaleFooter({ deal }) {
+function SaleFooter({ deal, contractPrice }) {
   return deal.status === "live" ? (
-    <LiveFooter deal={deal} />
+    <LiveFooter deal={deal} contractPrice={contractPrice} />
   ) : (
     <ContractFooter deal={deal} />
   );

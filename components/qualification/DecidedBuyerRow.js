@@ -38,7 +38,7 @@ function WithdrawApprovalSheet({ application, name, onClose }) {
     >
       <AppText>
         They stop seeing deals at once. Their upcoming showings are canceled and
-        their open offers lapse.
+        their open offers lapse. A contract they have signed stands.
       </AppText>
     </DenialSheet>
   );

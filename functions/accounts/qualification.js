@@ -9,8 +9,7 @@ import {
   throwIf,
 } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
-import { lapseBuyerOffers } from "../offers/accounts.js";
-import { readPendingOffers } from "../offers/offerStore.js";
+import { endBuyerOffers, readBuyerOffers } from "../offers/accounts.js";
 import {
   cancelShowing,
   readBuyerFutureShowings,
@@ -130,13 +129,13 @@ export const withdrawApproval = {
     requireApplicationStatus(context, qualification, "approved");
     const [showings, offers, reviewerIds] = await Promise.all([
       readBuyerFutureShowings(context, buyerId),
-      readPendingOffers(context, "buyerId", buyerId),
+      readBuyerOffers(context, buyerId),
       listActiveReviewerIds({ db: context.db }),
     ]);
     for (const showing of showings) {
       cancelShowing(context, showing, "The buyer is no longer pre-qualified.");
     }
-    lapseBuyerOffers(context, offers, reviewerIds);
+    endBuyerOffers(context, offers, reviewerIds);
     recordBuyerDecision(
       context,
       "denied",

@@ -4,12 +4,14 @@ import {
   dayField,
   formatDay,
   isAfterClosing,
+  isDayAfterClosing,
   plusDays,
   throwIf,
 } from "@gablemark/domain";
 import { getZonedInstant } from "../lib/propertyTime.js";
 import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
 import { notify } from "../notifications/notify.js";
+import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
 import { applyClosingDateToShowings } from "../showings/closingDate.js";
 import { requireTimely } from "./datedRules.js";
 import {
@@ -47,7 +49,15 @@ export const moveClosingDate = {
       return { status: deal.status, round: deal.round, version: deal.version };
 
     const changedDeal = { ...deal, closingDate };
+    const isExtension = isDayAfterClosing(deal, closingDate);
+    const offers = isExtension
+      ? []
+      : await readAffectedOffers(context, deal, "moveClosingDate");
     await applyClosingDateToShowings(context, changedDeal, bookings);
+    const lateOffers = offers.filter((offer) =>
+      isDayAfterClosing(changedDeal, offer.closingDate),
+    );
+    transitionOffers(context, lateOffers, "moveClosingDate", changedDeal);
     return recordChange(context, deal, "moveClosingDate", {
       changes: { closingDate },
       event: { closingDate },

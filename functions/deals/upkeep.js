@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 import { rankOffers, throwIf } from "@gablemark/domain";
 import { countOf } from "../lib/store.js";
 import { readPendingOffers } from "../offers/offerStore.js";
+import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
 import { buildFutureShowingsQuery } from "../showings/cancelShowing.js";
 import { dealInput, readsDeal, requireVisible } from "./transitionDeal.js";
 
@@ -9,10 +10,16 @@ export const archive = {
   allowedRoles: ["wholesaler"],
   input: dealInput({ archived: z.boolean() }),
   reads: readsDeal,
-  change({ db, tx, input }, docs) {
+  async change(context, docs) {
+    const { db, tx, input } = context;
+    const { deal } = docs;
     requireVisible(docs);
-    throwIf(docs.deal.status !== "rejected", "wrong_status");
-    tx.update(db.doc(`deals/${input.dealId}`), { archived: input.archived });
+    throwIf(deal.status !== "rejected", "wrong_status");
+    if (input.archived) {
+      const offers = await readAffectedOffers(context, deal, "archive");
+      transitionOffers(context, offers, "archive", deal);
+    }
+    tx.update(db.doc(`deals/${deal.id}`), { archived: input.archived });
   },
 };
 

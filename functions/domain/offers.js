@@ -1,4 +1,5 @@
 import { z } from "zod/v3";
+import { isApprovedBuyer } from "./accounts.js";
 import { ActionError } from "./actionErrors.js";
 import { isDayAfterClosing } from "./closingDate.js";
 import {
@@ -77,13 +78,27 @@ export function findOfferErrorReason({ deal, reportView, now }) {
   return null;
 }
 
-/** What a reviewer should check before choosing `offer`. `qualification` is its buyer's, if known. */
-export function listOfferWarnings({ offer, deal, qualification, today }) {
+/** True for an amount that has probably lost a digit. */
+export const isImplausiblyLow = (amount, deal) => amount * 2 < deal.askingPrice;
+
+/** What a reviewer should check about `offer`. `buyer` and `qualification` are its buyer's, once known. */
+export function listOfferWarnings({
+  offer,
+  deal,
+  buyer,
+  qualification,
+  today,
+}) {
+  if (offer.status === "chosen" && buyer && !isApprovedBuyer(buyer))
+    return [
+      "This buyer’s access has ended. Check that the contract still stands.",
+    ];
   if (!isOfferPending(offer)) return [];
   const shortfall = qualification
     ? offer.amount - qualification.maxPurchase
     : 0;
   return [
+    isImplausiblyLow(offer.amount, deal) && "Less than half the asking price.",
     shortfall > 0 && `${formatDollars(shortfall)} over their proof of funds.`,
     offer.reportVersion < deal.reportVersion &&
       "Made on an earlier Damage Report.",

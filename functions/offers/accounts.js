@@ -1,22 +1,48 @@
-import { formatDollars } from "@gablemark/domain";
+import { formatDollars, isOfferPending } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { settleAll } from "../lib/settleAll.js";
 import { transact } from "../lib/store.js";
 import { notifyOfferRecipients } from "./notifications.js";
-import { readPendingOffers, updateOffer } from "./offerStore.js";
+import {
+  readChosenOffers,
+  readPendingOffers,
+  updateOffer,
+} from "./offerStore.js";
 import { applyOfferTransition, DEAL_WITHDRAWN_LAPSE } from "./transitions.js";
 
-/** For a buyer whose access has ended. Only writes. */
-export function lapseBuyerOffers(context, offers, reviewerIds) {
+/** The pending and chosen offers that the end of a buyer's access concerns. */
+export async function readBuyerOffers(context, buyerId) {
+  const offerLists = await Promise.all([
+    readPendingOffers(context, "buyerId", buyerId),
+    readChosenOffers(context, "buyerId", buyerId),
+  ]);
+  return offerLists.flat();
+}
+
+/** Lapses each pending offer. A chosen one stands, and the reviewers are told once. Only writes. */
+export function endBuyerOffers(context, offers, reviewerIds) {
   for (const offer of offers) {
-    updateOffer(context, offer, {
-      status: "lapsed",
-      lapseReason: "The buyer’s access to deals ended.",
-    });
-    notifyOfferRecipients(context, offer, reviewerIds, {
-      title: "An offer has lapsed",
-      body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
-    });
+    if (isOfferPending(offer)) {
+      updateOffer(context, offer, {
+        status: "lapsed",
+        lapseReason: "Your access to deals ended.",
+      });
+      notifyOfferRecipients(
+        context,
+        offer,
+        [offer.wholesalerId, ...reviewerIds],
+        {
+          title: "An offer has lapsed",
+          body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
+        },
+      );
+    } else if (!offer.accessEndReported) {
+      updateOffer(context, offer, { accessEndReported: true });
+      notifyOfferRecipients(context, offer, reviewerIds, {
+        title: "A buyer under contract has lost access",
+        body: `Check that the contract for ${offer.address} still stands.`,
+      });
+    }
   }
 }
 
@@ -28,10 +54,10 @@ export async function lapseOffersOfAccount(server, uid) {
   const reviewerIds = await listActiveReviewerIds(server);
   await transact(server, async (context) => {
     const [madeOffers, receivedOffers] = await Promise.all([
-      readPendingOffers(context, "buyerId", uid),
+      readBuyerOffers(context, uid),
       readPendingOffers(context, "wholesalerId", uid),
     ]);
-    lapseBuyerOffers(context, madeOffers, reviewerIds);
+    endBuyerOffers(context, madeOffers, reviewerIds);
     for (const offer of receivedOffers) {
       applyOfferTransition(context, offer, DEAL_WITHDRAWN_LAPSE);
     }

@@ -13,13 +13,13 @@ export function inviteOffer(context, showing, deal) {
     kind: "offer_invited",
     dealId: deal.id,
     address: deal.address,
-    body: `Thanks for seeing ${deal.address}. The asking price is ${formatDollars(deal.askingPrice)}. If you want it, tell us what you’d pay.`,
+    body: `Thanks for seeing ${deal.address}. The asking price is ${formatDollars(deal.askingPrice)}. You can make an offer now, or change one that you’ve made.`,
   });
 }
 
-/** The text names no buyer and quotes no note, since the wholesaler reads it too. */
-export function notifyOfferRecipients(context, offer, reviewerIds, message) {
-  for (const userId of [offer.wholesalerId, ...reviewerIds]) {
+/** The text names no buyer and quotes no note, since the wholesaler may be a recipient. */
+export function notifyOfferRecipients(context, offer, userIds, message) {
+  for (const userId of userIds) {
     notify(context, {
       ...message,
       userId,

@@ -14,12 +14,12 @@ export const readPendingOffers = (context, field, value) =>
       .where("status", "in", PENDING_OFFER_STATUSES),
   );
 
-export const readChosenOffers = (context, dealId) =>
+export const readChosenOffers = (context, field, value) =>
   readQuery(
     context,
     context.db
       .collection("offers")
-      .where("dealId", "==", dealId)
+      .where(field, "==", value)
       .where("status", "==", "chosen"),
   );
 

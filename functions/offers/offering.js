@@ -69,10 +69,15 @@ export const makeOffer = {
       updatedAt: new Date(now),
     };
     tx.set(offerReference, offer);
-    notifyOfferRecipients(context, offer, reviewerIds, {
-      title: isChange ? "An offer changed" : "New offer",
-      body: `${formatDollars(offer.amount)} for ${offer.address}, closing by ${formatDay(offer.closingDate)}.`,
-    });
+    notifyOfferRecipients(
+      context,
+      offer,
+      [offer.wholesalerId, ...reviewerIds],
+      {
+        title: isChange ? "An offer changed" : "New offer",
+        body: `${formatDollars(offer.amount)} for ${offer.address}, closing by ${formatDay(offer.closingDate)}.`,
+      },
+    );
     return { revision };
   },
 };
@@ -86,10 +91,15 @@ export const withdrawOffer = {
     throwIf(!isOfferPending(offer), "offer_not_pending");
     const reviewerIds = await listActiveReviewerIds({ db: context.db });
     updateOffer(context, offer, { status: "withdrawn" });
-    notifyOfferRecipients(context, offer, reviewerIds, {
-      title: "An offer was withdrawn",
-      body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
-    });
+    notifyOfferRecipients(
+      context,
+      offer,
+      [offer.wholesalerId, ...reviewerIds],
+      {
+        title: "An offer was withdrawn",
+        body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
+      },
+    );
   },
 };
 

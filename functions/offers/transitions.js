@@ -1,4 +1,4 @@
-import { formatDollars, isSameAddress } from "@gablemark/domain";
+import { formatDay, formatDollars, isSameAddress } from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
 import {
   readChosenOffers,
@@ -35,6 +35,7 @@ const OFFER_TRANSITIONS = {
     title: "Your offer is open again",
     detail: `It’s back at ${formatDollars(deal.askingPrice)}. Read the new Damage Report, then keep, change or withdraw your offer of ${formatDollars(offer.amount)}.`,
   }),
+  archive: () => DEAL_WITHDRAWN_LAPSE,
   withdraw: () => DEAL_WITHDRAWN_LAPSE,
   markUnderContract: (offer, deal, { uid, input }) =>
     offer.buyerId === input.offer?.buyerId
@@ -44,6 +45,11 @@ const OFFER_TRANSITIONS = {
           detail: `It’s under contract to you at ${formatDollars(offer.amount)}. Your reviewer’s contact is in the app.`,
         }
       : buildLapse("It went under contract with another buyer."),
+  moveClosingDate: (offer, deal) => ({
+    fields: {},
+    title: "The deal now closes sooner",
+    detail: `It closes on ${formatDay(deal.closingDate)}, before the date in your offer. Change your offer if you can close by then.`,
+  }),
   markSold: (offer) => ({
     fields: { status: "sold" },
     title: "Your purchase has closed",
@@ -61,7 +67,7 @@ export async function readAffectedOffers(context, deal, action, changes) {
   if (deal.reportVersion === 0 || !OFFER_TRANSITIONS[action]) return [];
   if (action === "resubmit" && isSameAddress(deal, changes)) return [];
   return deal.status === "under_contract"
-    ? readChosenOffers(context, deal.id)
+    ? readChosenOffers(context, "dealId", deal.id)
     : readPendingOffers(context, "dealId", deal.id);
 }
 

@@ -7,6 +7,7 @@ import {
   findOfferErrorReason,
   formatDay,
   formatDollars,
+  isImplausiblyLow,
   isOfferPending,
   typedOfferAmountField,
 } from "@gablemark/domain";
@@ -57,6 +58,12 @@ function AmountFigures({ deal }) {
           },
         ]}
       />
+      {isImplausiblyLow(price, deal) && (
+        <Notice
+          tone="caution"
+          text="That’s less than half the asking price. Check the amount."
+        />
+      )}
       {qualification && amount > qualification.maxPurchase && (
         <Notice
           tone="caution"

@@ -13,7 +13,6 @@ import FactList from "../../components/common/FactList";
 import Intro from "../../components/common/Intro";
 import ListRow from "../../components/common/ListRow";
 import Loaded from "../../components/common/Loaded";
-import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
 import RowGroup, { Divider } from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
@@ -24,6 +23,7 @@ import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import Photo from "../../components/media/Photo";
 import ConfirmSheet from "../../components/modals/ConfirmSheet";
+import OpenOfferNotice from "../../components/offers/OpenOfferNotice";
 import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
 import {
@@ -115,15 +115,10 @@ function OfferFooter({ offer }) {
   );
 }
 
-function ChangedReportNotice({ offer }) {
+/** Mounted only while the offer is open, since the buyer can't read the deal of a paused or lapsed one. */
+function DealChanges({ offer }) {
   const deal = useDeal(offer.dealId).data;
-  if (!deal || deal.reportVersion <= offer.reportVersion) return null;
-  return (
-    <Notice
-      tone="caution"
-      text="There’s a newer Damage Report than the one you offered on."
-    />
-  );
+  return deal ? <OpenOfferNotice offer={offer} deal={deal} /> : null;
 }
 
 function ReviewerContact({ dealId }) {
@@ -193,7 +188,7 @@ function OfferScreen({ route }) {
               title={formatDollars(offer.amount)}
               text={offer.lapseReason ?? STATUS_TEXTS[offer.status]}
             />
-            {offer.status === "open" && <ChangedReportNotice offer={offer} />}
+            {offer.status === "open" && <DealChanges offer={offer} />}
             <Divider />
             <FactList
               facts={[

@@ -50,7 +50,11 @@ function DealOffersScreen({ navigation, route }) {
             onPress={() => navigation.popTo("DealRecord", { dealId })}
           />
         }
-        footer={hasSaleActions(deal) && <SaleFooter deal={deal} />}
+        footer={
+          hasSaleActions(deal) && (
+            <SaleFooter deal={deal} contractPrice={contractPrice} />
+          )
+        }
       >
         <Card>
           <StatusLine deal={deal} />

@@ -1,10 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
-import {
-  formatCount,
-  getDisplayStatus,
-  needsNewClosingDate,
-} from "@gablemark/domain";
+import { formatCount, getDisplayStatus } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
 import Intro from "../../components/common/Intro";
@@ -21,6 +17,7 @@ import { useNewDealDrafts } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
 import {
   useDealsToFix,
+  useFirstClosingDeal,
   useOwnDealCounts,
   useOwnDeals,
   useOwnDealsByStatus,
@@ -63,7 +60,7 @@ function FirstDeal() {
 }
 
 /** The lead card's headline, and the deal that its button opens. */
-function findNextTask({ unsentEdits, dealsToFix, toFixCount, closingDeals }) {
+function findNextTask({ unsentEdits, dealsToFix, toFixCount, closingDeal }) {
   if (unsentEdits.length > 0)
     return {
       title: "Some edits weren’t sent",
@@ -76,11 +73,11 @@ function findNextTask({ unsentEdits, dealsToFix, toFixCount, closingDeals }) {
       buttonLabel: "See the advice",
       deal: dealsToFix[0],
     };
-  if (closingDeals.length > 0)
+  if (closingDeal)
     return {
-      title: `${formatCount(closingDeals.length, "contract is", "contracts are")} running out`,
+      title: "A closing date needs you",
       buttonLabel: "Check the closing date",
-      deal: closingDeals[0],
+      deal: closingDeal,
     };
   return { title: "Nothing needs you now" };
 }
@@ -118,6 +115,7 @@ function MyDealsScreen({ navigation }) {
   const latest = useOwnDeals();
   // Asked for separately, so that an old rejection can't fall off the first page.
   const rejected = useDealsToFix();
+  const closingDeal = useFirstClosingDeal();
   const deals = latest.data ?? [];
   const toFix = (rejected.data ?? []).filter(
     ({ id }) =>
@@ -142,7 +140,7 @@ function MyDealsScreen({ navigation }) {
     unsentEdits,
     dealsToFix: toFix,
     toFixCount: Math.max(counts?.toFix ?? 0, toFix.length),
-    closingDeals: deals.filter((deal) => needsNewClosingDate(deal, now)),
+    closingDeal,
   });
 
   const fullListProps = {

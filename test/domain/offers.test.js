@@ -13,6 +13,7 @@ const TODAY = "2027-01-11";
 
 const DEAL = {
   status: "live",
+  askingPrice: 135_000,
   closingDate: "2027-01-25",
   timeZone: "America/Phoenix",
   reportVersion: 2,
@@ -71,6 +72,7 @@ test.each([
 test.each([
   [{}, []],
   [{ amount: 160_000 }, ["$10,000 over their proof of funds."]],
+  [{ amount: 13_100 }, ["Less than half the asking price."]],
   [{ reportVersion: 1 }, ["Made on an earlier Damage Report."]],
   [
     { closingDate: "2027-01-10" },

@@ -1,6 +1,11 @@
 import { remindOfClosingDates } from "../../../functions/deals/closingDate.js";
 import { runScheduledJobs } from "../../../functions/housekeeping.js";
-import { addWindow, bookShowing, getDeal } from "../../support/server/index.js";
+import {
+  addWindow,
+  bookShowing,
+  getDeal,
+  makeOffer,
+} from "../../support/server/index.js";
 import {
   expectRefusal,
   getShowing,
@@ -12,10 +17,11 @@ import { startMarket } from "../offers/market.js";
 /** 9:00 AM in Columbus, three days before the deal closes. */
 const REMINDER_TIME = Date.parse("2027-01-22T14:00Z");
 
-let server, wholesaler, buyer, deal, callDealAction;
+let server, wholesaler, buyer, otherBuyer, deal, callDealAction;
 
 beforeEach(async () => {
-  ({ server, wholesaler, buyer, deal, callDealAction } = await startMarket());
+  ({ server, wholesaler, buyer, otherBuyer, deal, callDealAction } =
+    await startMarket());
 });
 
 const moveClosingDate = (input) =>
@@ -31,6 +37,15 @@ test("saving an unchanged date adds no event", async () => {
   await moveClosingDate({ closingDate: deal.closingDate });
 
   expect(await getDeal(server, deal)).toEqual(deal);
+});
+
+test("an earlier date notifies only the buyers whose offers would close after it", async () => {
+  await makeOffer(server, buyer, deal, { closingDate: "2027-01-25" });
+  await makeOffer(server, otherBuyer, deal, { closingDate: "2027-01-20" });
+
+  await moveClosingDate({ closingDate: "2027-01-20" });
+
+  expect(await listRecipients(server, "offer_updated")).toEqual([buyer.uid]);
 });
 
 describe("with a booking on Jan 14", () => {

@@ -79,6 +79,14 @@ describe("an offer lapses when", () => {
     expect(await getOfferStatus()).toBe("lapsed");
   });
 
+  test("the deal is rejected and archived", async () => {
+    await rejectRevision();
+
+    await callDealAction(wholesaler, "archive", { archived: true });
+
+    expect(await getOfferStatus()).toBe("lapsed");
+  });
+
   test("the wholesaler of a rejected deal deletes their account", async () => {
     await rejectRevision();
 

@@ -1,4 +1,7 @@
-import { deleteUser } from "../../../functions/accounts/closing.js";
+import {
+  deleteUser,
+  suspendUser,
+} from "../../../functions/accounts/closing.js";
 import { buildDealsByStatusQuery } from "../../../services/DealService.js";
 import {
   chooseOffer,
@@ -123,6 +126,18 @@ describe("under contract", () => {
     for (const secret of [buyer.uid, otherBuyer.uid, buyer.name, offer.note]) {
       expect(readableText).not.toContain(secret);
     }
+  });
+
+  test("the reviewers are told once when the chosen buyer's access ends", async () => {
+    await suspendUser(server, buyer.uid);
+    await deleteUser(server, buyer.uid);
+
+    expect(
+      await listDocuments(server, "notifications", {
+        title: "A buyer under contract has lost access",
+      }),
+    ).toMatchObject([{ userId: reviewer.uid }]);
+    expect(await getOfferStatuses()).toEqual(["chosen", "lapsed"]);
   });
 
   test("the other buyer isn't told the price", async () => {

@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { DAY } from "@gablemark/domain";
 import { fillFields, renderApp, tapControl } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { buildReport } from "../../support/server/inputs.js";
 import { callActionAs } from "./support";
 
 const dealId = DEAL_IDS.live;
@@ -89,6 +90,32 @@ describe("an open offer", () => {
 
     expect(screen.getByText("Paused")).toBeOnTheScreen();
     expect(screen.queryByText("Change offer")).toBeNull();
+  });
+
+  test("says when the deal closes before its date", async () => {
+    const app = await renderOffer();
+
+    await callActionAs(app, "dana", "deals.moveClosingDate", {
+      dealId,
+      closingDate: "2027-03-10",
+    });
+
+    expect(screen.getByText(/now closes on Mar 10/)).toBeOnTheScreen();
+  });
+
+  test("is kept once its buyer has read a newer report", async () => {
+    const app = await renderOffer();
+    await callActionAs(app, "renee", "reviews.correctReport", {
+      dealId,
+      reportVersion: 1,
+      report: buildReport(),
+    });
+
+    await tapControl("Read the new report");
+    await tapControl("Back");
+    await tapControl("Keep my offer");
+
+    expect(screen.queryByText(/newer Damage Report/)).toBeNull();
   });
 
   test("sets the price in Run the numbers", async () => {

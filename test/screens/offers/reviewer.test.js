@@ -40,6 +40,22 @@ describe("marking under contract", () => {
     ]);
   });
 
+  test("shows the loss and the warnings of the selected offer", async () => {
+    const app = await openSheet();
+    await callActionAs(app, "alicia", "deals.makeOffer", {
+      dealId,
+      amount: 12_600,
+      closingDate: "2027-03-20",
+    });
+
+    await tapControl(/Alicia Thornton/, "radio");
+
+    expect(
+      screen.getByText("$106,400 under the seller’s price"),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/Less than half/)).toBeOnTheScreen();
+  });
+
   test("asks again when the selected offer changes", async () => {
     const app = await openSheet();
     await tapControl(/Alicia Thornton/, "radio");
@@ -63,6 +79,21 @@ test("a contract that fell through can no longer be marked sold", async () => {
 
   expect(screen.queryByText("Under contract")).toBeNull();
   expect(screen.queryByText("Mark sold")).toBeNull();
+});
+
+test("a contract whose buyer has lost access says so", async () => {
+  const app = await renderApp({
+    user: "Renee",
+    path: `records/${DEAL_IDS.underContract}`,
+  });
+
+  await callActionAs(app, "sam", "accounts.withdrawApproval", {
+    buyerId: "jordan",
+    round: 1,
+    explanation: "The statement was altered.",
+  });
+
+  expect(screen.getByText(/access has ended/)).toBeOnTheScreen();
 });
 
 describe("Buyer Qualification", () => {

@@ -103,6 +103,21 @@ describe("My Deals", () => {
     expect(screen.getByText("412 Alder Row")).toBeOnTheScreen();
   });
 
+  test("leads to a deal whose contract has run out", async () => {
+    skipPastClosing();
+    const app = await renderApp({ user: "Dana" });
+    for (const id of [DEAL_IDS.rejected, DEAL_IDS.overpriced]) {
+      await callActionAs(app, "dana", "deals.archive", {
+        dealId: id,
+        archived: true,
+      });
+    }
+
+    await tapControl("Check the closing date");
+
+    expect(screen.getByText("Your contract has run out")).toBeOnTheScreen();
+  });
+
   test("shows the days to closing", async () => {
     await renderApp({ user: "Dana" });
 

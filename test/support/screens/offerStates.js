@@ -31,6 +31,13 @@ export const OFFER_STATES = [
   ...defineStates({ audience: "reviewer", user: "Renee" }, [
     ["offers", `records/${live}/offers`, "$7,000 fee"],
     ["offers-extreme", `records/${extremeLive}/offers`, "proof of funds"],
+    [
+      "offers-choose",
+      `records/${extremeLive}`,
+      "proof of funds",
+      tapOn("Mark under contract"),
+      tapOn(/Jordan Mercer/, "radio"),
+    ],
     ["record-contract", `records/${underContract}`, "Jordan Mercer"],
     [
       "record-fell-through",
