@@ -36,7 +36,7 @@ export const NOTIFICATION_KINDS = {
     roles: ["buyer"],
   },
   offer_invited: {
-    title: "Do you want to make an offer?",
+    title: "Do you want this house?",
     setting: "Offers and contracts",
     roles: ["buyer"],
   },

@@ -24,6 +24,7 @@ import { displayPlace, displaySize } from "../../utils/deals";
 
 function Record({ deal, events, navigation }) {
   const activity = useDealActivity(deal);
+  const { content } = findLatestSubmission(events);
   const isLive = deal.status === "live";
   const reviewFooter = deal.status === "submitted" && (
     <Footer>
@@ -41,7 +42,13 @@ function Record({ deal, events, navigation }) {
       title={deal.address}
       subtitle={displayPlace(deal)}
       onRefresh={activity.retry}
-      footer={hasSaleActions(deal) ? <SaleFooter deal={deal} /> : reviewFooter}
+      footer={
+        hasSaleActions(deal) ? (
+          <SaleFooter deal={deal} contractPrice={content.contractPrice} />
+        ) : (
+          reviewFooter
+        )
+      }
     >
       <Card>
         <StatusLine deal={deal} />
@@ -57,10 +64,7 @@ function Record({ deal, events, navigation }) {
       <ConversationRow dealId={deal.id} />
       <RecordLinks deal={deal} />
       <Timeline events={events} />
-      <SubmissionSections
-        deal={deal}
-        content={findLatestSubmission(events).content}
-      />
+      <SubmissionSections deal={deal} content={content} />
       <WholesalerSection deal={deal} />
     </Screen>
   );

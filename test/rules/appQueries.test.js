@@ -64,6 +64,7 @@ const QUERIES = {
     ["buildOwnDealsQuery", "wholesaler"],
     ["buildOwnDealsByStatusQuery", "wholesaler", "submitted"],
     ["buildOwnDealsAtAddressQuery", "wholesaler", "43215|418 alder st"],
+    ["buildOwnClosingDealsQuery", "wholesaler", "2027-01-11"],
     ["buildDealsToFixQuery", "wholesaler"],
   ],
   pendingBuyer: [
