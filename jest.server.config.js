@@ -2,12 +2,14 @@ import {
   MAX_WORKERS,
   nodeProject,
   phoneProjects,
+  WORKER_MEMORY_LIMIT,
 } from "./test/support/jest/projects.js";
 
 /** The tests that need the test stack, which `npm run test:server` starts. */
 export default {
   testTimeout: 60_000,
   maxWorkers: MAX_WORKERS,
+  workerIdleMemoryLimit: WORKER_MEMORY_LIMIT,
   projects: [
     {
       ...nodeProject("server", ["{rules,functions,dev/server}/**/*.test.js"]),

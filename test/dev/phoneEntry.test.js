@@ -42,6 +42,7 @@ test("the app gets every adapter, aimed at the computer that served it", () => {
   render(<PhoneRoot />);
   const { adapters } = App.mock.lastCall[0];
   expect(Object.keys(adapters).sort()).toEqual([
+    "DateTimePicker",
     "MapView",
     "appVersion",
     "calendar",

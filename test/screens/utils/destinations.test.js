@@ -14,6 +14,8 @@ const CASES = [
   ["offer_received", "wholesaler", ["DealDetail", { dealId }]],
   ["offer_received", "reviewer", ["DealOffers", { dealId }]],
   ["offer_updated", "buyer", ["Offer", { dealId }]],
+  ["new_message", "wholesaler", ["Conversation", { dealId }]],
+  ["new_message", "reviewer", ["Conversation", { dealId }]],
   ["new_match", "buyer", ["DealView", { dealId }]],
   ["showing_booked", "buyer", ["Showing", { showingId }]],
   ["showing_booked", "reviewer", ["DealCalendar", { dealId }]],

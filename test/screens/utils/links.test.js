@@ -38,6 +38,7 @@ test("a link that no app handles gives a message", async () => {
   await openLink("tel:+16145550142");
 
   expect(Toast.show).toHaveBeenCalledWith({
+    position: "bottom",
     text1: "No app on this device can open that.",
   });
 });

@@ -6,6 +6,12 @@ import ios from "jest-expo/ios/jest-preset.js";
 /** Jest's default leaves one core idle, which halves the speed on two cores. */
 export const MAX_WORKERS = Math.min(availableParallelism(), 4);
 
+/**
+ * A worker retains the modules of each file that it has run. At 3 GB it can take longer
+ * to exit than the 500 ms that Jest allows, and is force-exited with no handle open.
+ */
+export const WORKER_MEMORY_LIMIT = "800MB";
+
 const PRESETS = { ios, android };
 const SCRIPTS = "\\.[jt]sx?$";
 
