@@ -16,44 +16,48 @@ const [SessionContext, useSession] = createRequiredContext("Session");
 /** Long enough for Firebase Auth to report from disk that nobody is signed in. */
 const AUTH_TIMEOUT_MS = 200;
 
-/** Reports the account's state each time it changes: from the device's copy at once, then from the server. */
-function followAccount(backend, identity, storage, report) {
-  let heard = 0;
-  const stored = storage.read("profile");
-  stored.then(
-    (profile) => profile && heard === 0 && report({ status: "ready", profile }),
-  );
-  const reportUnreachable = async () =>
-    !(await stored) && heard === 0 && report({ status: "unreachable" });
+/** Calls `onState` each time the account changes: from the stored profile at once, then from the server. */
+function watchAccount(backend, identity, storage, onState) {
+  let snapshotCount = 0;
+  const storedProfile = storage.read("profile");
+  storedProfile.then((profile) => {
+    if (profile && snapshotCount === 0) onState({ status: "ready", profile });
+  });
 
-  async function hear({ data: profile, confirmed }) {
-    if (!confirmed && (heard === 0 || !profile)) return reportUnreachable();
-    const turn = ++heard;
-    if (!profile) return report({ status: "joining" });
-    if (profile.deletedAt) return report({ status: "deleted" });
+  async function handleUnconfirmedSnapshot() {
+    if (!(await storedProfile) && snapshotCount === 0)
+      onState({ status: "unreachable" });
+  }
+
+  async function handleSnapshot({ data: profile, confirmed }) {
+    if (!confirmed && (snapshotCount === 0 || !profile))
+      return handleUnconfirmedSnapshot();
+    const snapshotNumber = ++snapshotCount;
+    if (!profile) return onState({ status: "joining" });
+    if (profile.deletedAt) return onState({ status: "deleted" });
     if (profile.suspendedAt) {
       await Promise.all([storage.remove("profile"), storage.clearCache()]);
-      return report({ status: "suspended" });
+      return onState({ status: "suspended" });
     }
-    // The rules want the role in the token, which trails the profile at sign-up.
+    // The rules require the role in the token, which trails the profile at sign-up.
     if (!(await identity.readRole())) {
       const { role, name, phone } = profile;
       await backend.call("accounts.register", { role, name, phone });
       await identity.readRole({ refresh: true });
     }
-    if (turn !== heard) return;
-    report({ status: "ready", profile });
+    if (snapshotNumber !== snapshotCount) return;
+    onState({ status: "ready", profile });
     await storage.write("profile", profile);
   }
 
   async function handleError(error) {
     reportError(error, "watchAccount");
-    if (!(await storage.read("profile"))) report({ status: "unreachable" });
+    if (!(await storage.read("profile"))) onState({ status: "unreachable" });
   }
 
   return backend.watch(
     buildUserQuery(identity.uid),
-    (snapshot) => hear(snapshot).catch(handleError),
+    (snapshot) => handleSnapshot(snapshot).catch(handleError),
     handleError,
   );
 }
@@ -99,7 +103,7 @@ function watchSession(backend, onSession) {
     if (!identity) return;
     const { uid, email } = identity;
     const storage = resumedSession?.storage ?? createUserStorage(uid);
-    unsubscribeAccount = followAccount(backend, identity, storage, (state) => {
+    unsubscribeAccount = watchAccount(backend, identity, storage, (state) => {
       if (currentIdentity === identity)
         onSession({ uid, email, storage, ...state });
     });
@@ -126,14 +130,14 @@ function SessionProvider({ children }) {
   const { status, storage } = session;
 
   /** Erases the user's data from the device and signs out, even if a cleanup step fails. */
-  const leaveDevice = useCallback(async () => {
+  const eraseAndSignOut = useCallback(async () => {
     await eraseUserData({ device, storage });
     await backend.signOut();
   }, [backend, device, storage]);
 
   useEffect(() => {
-    if (status === "deleted") leaveDevice();
-  }, [status, leaveDevice]);
+    if (status === "deleted") eraseAndSignOut();
+  }, [status, eraseAndSignOut]);
 
   // Firebase Auth also signs out by itself, when the account was deleted while the app was closed.
   useEffect(() => {
@@ -147,10 +151,10 @@ function SessionProvider({ children }) {
   const value = useMemo(
     () => ({
       ...session,
-      leaveDevice,
+      eraseAndSignOut,
       retry: () => setAttempt((count) => count + 1),
     }),
-    [session, leaveDevice],
+    [session, eraseAndSignOut],
   );
   return <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { formatCount } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import {
   validateDocument,
   pickDocuments,
@@ -63,7 +63,7 @@ function useAttacher(
   { name, maxCount, noun, pickFiles, recoverFiles, validateFile, createEntry },
 ) {
   const { storage } = useSession();
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const list = useDraftList(draft, name);
   const isMounted = useIsMountedRef();
   const [deniedSource, setDeniedSource] = useState(null);
@@ -156,17 +156,17 @@ function useAttacher(
   return {
     addFrom,
     noun,
-    denied: deniedSource,
+    deniedSource,
     errorMessages: pickerError ? [pickerError] : (rejections ?? []),
     isPicking: Boolean(batch?.isPicking),
-    preparing: batch?.pendingCount ?? 0,
+    preparingCount: batch?.pendingCount ?? 0,
   };
 }
 
 /** `buildEntry(key, details)` is what the form stores for each photo. */
 export function usePhotoAttacher(draft, { name, maxCount, buildEntry }) {
   const { device } = useAdapters();
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   return useAttacher(draft, {
     name,
     maxCount,
@@ -186,7 +186,7 @@ export function usePhotoAttacher(draft, { name, maxCount, buildEntry }) {
 
 export function useDocumentAttacher(draft, { name, kind, maxCount }) {
   const { device } = useAdapters();
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   return useAttacher(draft, {
     name,
     maxCount,

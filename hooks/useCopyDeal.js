@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { dealToForm, isAfterClosing } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import useNow from "./useNow";
 
 /**
@@ -10,7 +10,7 @@ import useNow from "./useNow";
  */
 export default function useCopyDeal(deal, content, unsentValues) {
   const navigation = useNavigation();
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const now = useNow();
 
   return function copyDeal() {

@@ -5,13 +5,13 @@ import {
   reportToForm,
 } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import useDraftAction from "./useDraftAction";
 import useObservedTask from "./useObservedTask";
 
 /** Returns a function that removes the named parts of a draft, and the draft once it holds no other form. */
 export function useRemoveDraftParts(draft) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   return (partNames) => {
     const hasOtherParts = Object.entries(drafts.getParts(draft)).some(
       ([name, part]) => part && name !== "files" && !partNames.includes(name),
@@ -24,7 +24,7 @@ export function useRemoveDraftParts(draft) {
 
 /** The reviewer's correction of the published `report`. It shares a draft with their unsent reviews of the deal. */
 export function useCorrectionDraft(review, report) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const draft = { id: review.id, round: review.round };
   const part = getCorrectionPartName(report.version);
   const removeParts = useRemoveDraftParts(draft);

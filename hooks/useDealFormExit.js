@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { announce } from "../utils/announce";
 import { useDeal } from "./useDeal";
 
 function useIsDeletedRemotely(draftId) {
-  const { store } = useWork().drafts;
+  const { store } = useDraftStores().drafts;
   const [isDeleted, setIsDeleted] = useState(false);
   useEffect(
     () =>

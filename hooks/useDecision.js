@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { MOVES } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import useDraftAction from "./useDraftAction";
 import useObservedTask from "./useObservedTask";
 import useReviewAdvice from "./useReviewAdvice";
@@ -13,7 +13,7 @@ export default function useDecision(decision, reviewCase) {
   const dealId = deal.id;
   const navigation = useNavigation();
   const { uid } = useSession();
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const reviewAdvice = useReviewAdvice(reviewCase);
   const { selection } = useCompSelection(reviewCase);
 

@@ -3,7 +3,7 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 import { get, set, useFormContext } from "react-hook-form";
 import { useStore } from "zustand";
 import { useConnectivity } from "../context/ConnectivityContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import useSchemaForm from "./useSchemaForm";
 
 /** Maps a draft form's `control` to { part, initialValues, isMounted }. FormProvider passes on no custom property. */
@@ -13,7 +13,7 @@ const ignoreChanges = () => () => {};
 
 /** A screen that is covered skips updates, so typing in the one on top stays cheap. */
 function useWhileInView(select) {
-  const { store } = useWork().drafts;
+  const { store } = useDraftStores().drafts;
   return useSyncExternalStore(
     useIsFocused() ? store.subscribe : ignoreChanges,
     () => select(store.getState()),
@@ -22,7 +22,7 @@ function useWhileInView(select) {
 
 /** Ready once a form may open on this draft without missing a copy from another device. */
 export function useDraftLoading(id) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const { isOnline } = useConnectivity();
   const isStoreLoaded = useStore(drafts.store, ({ loaded }) => loaded);
   const isKnown = useStore(
@@ -42,13 +42,13 @@ export function useDraftLoading(id) {
 }
 
 export function useDraftValues(draft) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   return useWhileInView(() => drafts.getParts(draft));
 }
 
 /** The wholesaler's deals that have never been submitted, newest first. */
 export function useNewDealDrafts() {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   return Object.values(useWhileInView(({ byId }) => byId))
     .filter((draft) => draft.round === 0 && drafts.getParts(draft).deal)
     .sort((a, b) => b.savedAt - a.savedAt);
@@ -61,7 +61,7 @@ const savePart = (drafts, draft, { part, initialValues }, values) =>
 
 /** A form that saves itself as one part of a draft at each change, and follows changes made to that part elsewhere. */
 export function useDraftForm({ id, round }, part, { schema, initial }) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const form = useSchemaForm(
     schema,
     drafts.getParts({ id, round })[part] ?? initial,
@@ -110,7 +110,7 @@ export function useDraftForm({ id, round }, part, { schema, initial }) {
 
 /** The list `name` of the enclosing draft form. It stays usable after the form has closed, which a picker can outlast. */
 export function useDraftList(draft, name) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const form = useFormContext();
 
   function readValues() {

@@ -1,5 +1,5 @@
 import { mediaKeysIn } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import useServerAction from "./useServerAction";
 import { usePendingUploads } from "./useUploads";
 
@@ -8,7 +8,7 @@ import { usePendingUploads } from "./useUploads";
  * discards the draft if it succeeds. With `keepsDraft`, the caller removes it.
  */
 export function useDraftTask(task, draftId, { keepsDraft } = {}) {
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const pendingUploads = usePendingUploads(draftId);
 
   async function run(input) {

@@ -10,7 +10,7 @@ import {
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { reportError } from "../utils/errors";
 import useLookup from "./useLookup";
 import usePerson from "./usePerson";
@@ -24,7 +24,7 @@ function useProgressSync({ review, isCorrection, isEnabled, countSystems }) {
   const { id: dealId, round } = review;
   const { backend } = useAdapters();
   const { uid } = useSession();
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
 
   const sendProgress = useDebouncedCallback(() => {
     const systemsDone = countSystems(drafts.getPartsById(dealId));
@@ -98,7 +98,7 @@ export const useCopyEarlierReport = (reviewCase) =>
 /** The profile of a colleague whose edits of a published report the reviewer has not copied, if there is one. */
 export function useUncopiedEditsAuthor({ review, round }) {
   const { uid } = useSession();
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const partName = getReviewPartName("copySource", round);
   const copiedId = useStore(
     drafts.store,

@@ -6,7 +6,7 @@ import {
   messageFormSchema,
 } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { removeStoredRequest } from "../services/RequestService";
 import { useDraftForm, useDraftLoading } from "./useDraft";
 import useDraftAction from "./useDraftAction";
@@ -25,7 +25,7 @@ export const useMessageDraftLoading = (dealId) =>
  */
 export function useMessageDraft({ dealId, topic, messages, onSent }) {
   const { uid, storage } = useSession();
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const draft = { id: getDraftId(dealId), round: 0 };
   const form = useDraftForm(draft, "message", {
     schema: messageFormSchema,

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { thumbnailKey } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { reportError } from "../utils/errors";
 
 /** A store may need the network to give a URL. Without it, a photo that was shown before comes from the disk cache. */
@@ -23,7 +23,7 @@ async function fetchStoredUri(mediaStore, key) {
 export default function usePhotoSource(key, { thumbnail }) {
   const { mediaStore } = useAdapters();
   const { isOnline } = useConnectivity();
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   const isWaiting = useStore(uploads.store, ({ byKey }) => key in byKey);
   const areUploadsLoaded = useStore(uploads.store, ({ loaded }) => loaded);
   const storedKey = thumbnail ? thumbnailKey(key) : key;

@@ -2,10 +2,10 @@ import { useAdapters } from "../context/AdaptersContext";
 import useLookup from "./useLookup";
 import useTask from "./useTask";
 
-const MAX_SEARCH_LENGTH = 300;
+const MAX_PLACE_QUERY_LENGTH = 300;
 
 const buildSearchInput = (text) => ({
-  text: text.trim().slice(-MAX_SEARCH_LENGTH),
+  text: text.trim().slice(-MAX_PLACE_QUERY_LENGTH),
 });
 
 /** `text` is null for no search. Results never outlive the text that they match. */

@@ -12,12 +12,12 @@ export default function useRemembered(name, fallback) {
         .read(name)
         .catch((error) => reportError(error, "readPreference"))) ?? fallback,
   );
-  function remember(value) {
+  function saveValue(value) {
     mutate(value, { revalidate: false });
     // If the write fails, the value still lasts for this session.
     storage
       .write(name, value)
       .catch((error) => reportError(error, "savePreference"));
   }
-  return [data, remember];
+  return [data, saveValue];
 }

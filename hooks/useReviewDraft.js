@@ -4,14 +4,14 @@ import {
   getReviewPartName,
   readReviewValues,
 } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 
 /**
  * Reads and saves the reviewer's own figures, report and advice for a round.
  * @param {import("./useReviewCase").ReviewCase} reviewCase
  */
 export default function useReviewDraft({ deal, review, round }) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const draft = { id: deal.id, round };
   return {
     draft,

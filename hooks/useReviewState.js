@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useReducer } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { getPriceTarget, readAdviceForm } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import theme from "../styles/theme";
 import useReviewAdvice from "./useReviewAdvice";
 import { useDemand } from "./useReviewEvidence";
@@ -25,7 +25,7 @@ import { useDemand } from "./useReviewEvidence";
  * @returns {ReviewState}
  */
 export default function useReviewState(reviewCase) {
-  const { store } = useWork().drafts;
+  const { store } = useDraftStores().drafts;
   const editor = useReviewAdvice(reviewCase);
   const isFocused = useIsFocused();
   const [, forceRender] = useReducer((count) => count + 1, 0);

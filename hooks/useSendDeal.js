@@ -1,5 +1,5 @@
 import { ActionError } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { announce } from "../utils/announce";
 import { describeError } from "../utils/errors";
 import { useDraftTask } from "./useDraftAction";
@@ -20,7 +20,7 @@ async function resolveDraftRevision(drafts, dealId) {
 
 /** Submits a draft, or resubmits the working copy that answers `rejection`. */
 export default function useSendDeal(dealId, rejection) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const actionName = rejection ? "deals.resubmit" : "deals.submit";
   const sendAction = useActionSender(actionName);
 

@@ -6,7 +6,7 @@ import useTask from "./useTask";
 
 export default function useSignOut() {
   const { backend, pushSender } = useAdapters();
-  const { leaveDevice, storage } = useSession();
+  const { eraseAndSignOut, storage } = useSession();
   return useTask(async () => {
     // Not awaited, since a push service may wait for a connection.
     settleAndReport([pushSender?.unregister()], "unregisterPush");
@@ -14,6 +14,6 @@ export default function useSignOut() {
       [detachPushToken({ backend, storage })],
       "detachPushToken",
     );
-    await leaveDevice();
+    await eraseAndSignOut();
   }, "signOut");
 }

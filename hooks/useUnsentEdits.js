@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { buildUnsentEditMessages, mediaKeysIn } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { announce } from "../utils/announce";
 import { useActionSender } from "./useServerAction";
 import useTask from "./useTask";
@@ -9,13 +9,13 @@ import useTask from "./useTask";
 /** @returns {import("../services/UnsentEditsService").UnsentEdits[]} */
 export const useUnsentEdits = () =>
   useStore(
-    useWork().unsentEdits.store,
+    useDraftStores().unsentEdits.store,
     useShallow(({ byId }) => Object.values(byId)),
   );
 
 /** Sends the edits to the deal's conversation. A retry continues after the last message that was sent. */
 export function useSendUnsentEdits(edits) {
-  const { unsentEdits } = useWork();
+  const { unsentEdits } = useDraftStores();
   const sendMessage = useActionSender("deals.sendMessage");
   return useTask(async () => {
     const messages = buildUnsentEditMessages(edits);
@@ -35,7 +35,7 @@ export function useDiscardUnsentEdits({
   documents,
   sentMessageCount,
 }) {
-  const { unsentEdits, uploads } = useWork();
+  const { unsentEdits, uploads } = useDraftStores();
   return useTask(async () => {
     await unsentEdits.remove(id);
     // After an attempt to send them, a message may list the files.

@@ -1,11 +1,11 @@
 import { useStore } from "zustand";
 import { useConnectivity } from "../context/ConnectivityContext";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { useUpload } from "./useUploads";
 
 /** What to show over a draft's file until it has arrived, or null. */
 export default function useUploadDisplay(draftId, key) {
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const { isOnline } = useConnectivity();
   const upload = useUpload(key);
   const isUnsent = useStore(

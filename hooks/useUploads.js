@@ -2,11 +2,11 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { formatCount } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 
 /** { status, progress } while this device is still sending the file. */
 export const useUpload = (key) =>
-  useStore(useWork().uploads.store, ({ byKey }) => byKey[key]);
+  useStore(useDraftStores().uploads.store, ({ byKey }) => byKey[key]);
 
 /** A picker that has not returned counts as one file. */
 function getPreparingCount({ batches }, draftId) {
@@ -17,7 +17,7 @@ function getPreparingCount({ batches }, draftId) {
 /** The messages about each file that the draft's latest picks refused. */
 export const useFileRejections = (draftId) =>
   useStore(
-    useWork().uploads.store,
+    useDraftStores().uploads.store,
     useShallow(({ rejections }) =>
       Object.values(rejections[draftId] ?? {}).flat(),
     ),
@@ -25,7 +25,7 @@ export const useFileRejections = (draftId) =>
 
 /** How many files the draft lost when another device deleted it. */
 export function useDeletedFiles(draftId) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const count = useStore(
     drafts.store,
     () => drafts.getPartsById(draftId).deletedFileCount ?? 0,
@@ -38,13 +38,13 @@ export function useDeletedFiles(draftId) {
 /** True while the draft has picked files that are not yet saved on the device. */
 export const useIsPreparingFiles = (draftId) =>
   useStore(
-    useWork().uploads.store,
+    useDraftStores().uploads.store,
     (state) => getPreparingCount(state, draftId) > 0,
   );
 
 /** The draft's files that this device has not uploaded. `pendingCount` includes the failed ones. */
 export function useDraftUploads(draftId) {
-  const { store } = useWork().uploads;
+  const { store } = useDraftStores().uploads;
   const listUploads = ({ byKey }) =>
     Object.values(byKey).filter(({ draft }) => draft.id === draftId);
   const failedKeys = useStore(
@@ -74,7 +74,7 @@ function describePendingUploads(statuses, preparingCount) {
 
 /** `check(keys)` says whether any of a draft's files has yet to arrive. `error` then says why, until they all have. */
 export function usePendingUploads(draftId) {
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const [checkedKeys, setCheckedKeys] = useState(null);
 
   function getMessage(keys) {

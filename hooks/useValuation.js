@@ -5,7 +5,7 @@ import {
   buildSubject,
   DEFAULT_COMP_SELECTION,
 } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { buildValuationQuery } from "../services/ValuationService";
 import { getDealCacheKey } from "./useDeal";
 import useLookup from "./useLookup";
@@ -16,7 +16,7 @@ import useSubscription from "./useSubscription";
  * @param {import("./useReviewCase").ReviewCase} reviewCase
  */
 export function useCompSelection({ deal, review, round, submission }) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const draft = { id: deal.id, round };
   const partName = `compSelection${round}`;
 

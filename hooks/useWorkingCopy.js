@@ -1,5 +1,5 @@
 import { checkWorkingCopy, dealToForm } from "@gablemark/domain";
-import { useWork } from "../context/WorkContext";
+import { useDraftStores } from "../context/DraftStoresContext";
 import { useDraftValues } from "./useDraft";
 import useToday from "./useToday";
 
@@ -12,7 +12,7 @@ export function useCheckWorkingCopy(rejected) {
 
 /** A rejected deal as the wholesaler has edited it so far, checked against the advice. */
 export default function useWorkingCopy(dealId, rejected) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const { submission, rejection } = rejected;
   const draft = { id: dealId, round: rejection.round };
   const values = useDraftValues(draft).deal ?? dealToForm(submission.content);

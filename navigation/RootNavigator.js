@@ -1,7 +1,7 @@
 import { SWRConfig } from "swr";
 import { InboxProvider } from "../context/InboxContext";
 import { useSession } from "../context/SessionContext";
-import { WorkProvider } from "../context/WorkContext";
+import { DraftStoresProvider } from "../context/DraftStoresContext";
 import useEraseDeletedAccounts from "../hooks/useEraseDeletedAccounts";
 import useRequiredUpdate from "../hooks/useRequiredUpdate";
 import LaunchScreen from "../screens/entry/LaunchScreen";
@@ -22,7 +22,7 @@ function RootNavigator() {
   const { status, uid, profile } = useSession();
   const requiredUpdate = useRequiredUpdate();
   useEraseDeletedAccounts();
-  // Unmounts WorkProvider, so an outdated app neither syncs nor removes a draft.
+  // Unmounts DraftStoresProvider, so an outdated app neither syncs nor removes a draft.
   if (requiredUpdate) return <UpdateRequiredScreen {...requiredUpdate} />;
   if (status === "signedOut" || status === "joining")
     return <AudienceNavigator key={status} audience={status} />;
@@ -33,11 +33,11 @@ function RootNavigator() {
   const audience = getAudience(profile);
   return (
     <SWRConfig key={uid} value={LOOKUPS}>
-      <WorkProvider>
+      <DraftStoresProvider>
         <InboxProvider>
           <AudienceNavigator key={audience} audience={audience} />
         </InboxProvider>
-      </WorkProvider>
+      </DraftStoresProvider>
     </SWRConfig>
   );
 }

@@ -40,14 +40,14 @@ async function openInViewerApp({ key, url }) {
 /** The phone's files, document viewer and share sheet. The entry point adds `flattenImage`. */
 const device = {
   /** Copies a picked file out of the cache, which the system may empty. */
-  async keepFile(uri, name) {
+  async saveFile(uri, name) {
     getUploadDirectory().create({ idempotent: true });
     await new File(uri).copy(getUploadFile(name));
   },
-  fileUri: async (name) =>
+  getFileUri: async (name) =>
     getUploadFile(name).exists ? getUploadFile(name).uri : null,
-  dropFile: async (name) => deleteIfExists(getUploadFile(name)),
-  dropTemporary: async (uri) => deleteIfExists(new File(uri)),
+  deleteFile: async (name) => deleteIfExists(getUploadFile(name)),
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
 
   /** Shows a private document without adding it to the browser's history or downloads. */
   openDocument: ({ key, url }) =>

@@ -71,7 +71,7 @@ export async function prepareDocument(document, device, onReady) {
     return await onReady([document.uri]);
   } finally {
     await settleAndReport(
-      [device.dropTemporary(document.uri)],
+      [device.deleteTemporaryFile(document.uri)],
       "deletePickedDocument",
     );
   }

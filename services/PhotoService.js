@@ -141,7 +141,7 @@ export async function downscalePhoto(picked, device, onEncoded) {
     return await onEncoded([thumbnail.uri, full.uri]);
   } finally {
     await settleAndReport(
-      [...temporaryUris].map(device.dropTemporary),
+      [...temporaryUris].map(device.deleteTemporaryFile),
       "deleteTemporaryPhoto",
     );
   }

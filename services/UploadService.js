@@ -81,9 +81,9 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     await settleAndReport([storage.remove(`upload/${key}`)], "dequeueUpload");
     await settleAndReport(
       storedKeys(key).map((storedKey) =>
-        device.dropFile(toLocalFileName(storedKey)),
+        device.deleteFile(toLocalFileName(storedKey)),
       ),
-      "dropFile",
+      "deleteFile",
     );
   }
 
@@ -93,7 +93,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       for (const [index, storedKey] of keys.entries()) {
         if (!isQueued(key)) return;
         const file = {
-          uri: await device.fileUri(toLocalFileName(storedKey)),
+          uri: await device.getFileUri(toLocalFileName(storedKey)),
           mimeType: mediaType(storedKey),
         };
         await putWithTimeout(mediaStore, storedKey, file, (fraction) =>
@@ -193,7 +193,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       });
       try {
         for (const [index, storedKey] of storedKeys(key).entries())
-          await device.keepFile(uris[index], toLocalFileName(storedKey));
+          await device.saveFile(uris[index], toLocalFileName(storedKey));
         await storage.write(`upload/${key}`, { key, draft });
       } catch (cause) {
         await dequeueUpload(key);
@@ -215,7 +215,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       await Promise.all(keys.map(dequeueUpload));
       await settleAndReport([removeFromMediaStore(keys)], "deleteFiles");
     },
-    getLocalUri: (stored) => device.fileUri(toLocalFileName(stored)),
+    getLocalUri: (stored) => device.getFileUri(toLocalFileName(stored)),
     async restore() {
       const saved = await storage.readAll("upload/");
       saved.forEach((upload) =>
@@ -235,9 +235,9 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
 }
 
 /** Deletes a user's waiting files from the device. */
-export async function dropWaitingFiles({ device, storage }) {
+export async function deleteWaitingFiles({ device, storage }) {
   const keys = (await storage.readAll("upload/")).flatMap(({ key }) =>
     storedKeys(key),
   );
-  await Promise.all(keys.map((key) => device.dropFile(toLocalFileName(key))));
+  await Promise.all(keys.map((key) => device.deleteFile(toLocalFileName(key))));
 }

@@ -1,12 +1,12 @@
 import { settleAndReport } from "../utils/errors";
-import { dropWaitingFiles } from "./UploadService";
+import { deleteWaitingFiles } from "./UploadService";
 
 /** Erases everything that one user has on this device. A failed step is reported and skipped. */
 export default async function eraseUserData({ device, storage }) {
   // Runs first, because the list of waiting files is in `storage`.
   await settleAndReport(
-    [dropWaitingFiles({ device, storage })],
-    "dropWaitingFiles",
+    [deleteWaitingFiles({ device, storage })],
+    "deleteWaitingFiles",
   );
   await settleAndReport(
     [storage.erase(), device.deleteSharedFiles()],

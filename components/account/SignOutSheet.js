@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 import { formatCount, formatList } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import useSignOut from "../../hooks/useSignOut";
 import { useUnsentEdits } from "../../hooks/useUnsentEdits";
 import Notice from "../common/Notice";
@@ -8,7 +8,7 @@ import ConfirmSheet from "../modals/ConfirmSheet";
 
 function SignOutSheet({ onClose }) {
   const signOut = useSignOut();
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const unsyncedCount = useStore(
     drafts.store,
     ({ byId }) =>
@@ -19,28 +19,28 @@ function SignOutSheet({ onClose }) {
     uploads.store,
     ({ byKey }) => Object.keys(byKey).length,
   );
-  const atRisk = [
+  const unsyncedItems = [
     unsyncedCount > 0 && `changes to ${formatCount(unsyncedCount, "draft")}`,
     uploadCount > 0 && formatCount(uploadCount, "upload"),
   ].filter(Boolean);
   const unsentEdits = useUnsentEdits();
-  const losesWork = atRisk.length > 0 || unsentEdits.length > 0;
+  const hasUnsyncedData = unsyncedItems.length > 0 || unsentEdits.length > 0;
 
   return (
     <ConfirmSheet
       title="Sign out?"
       text="Everything of yours is removed from this device. It comes back when you sign in again."
-      confirmLabel={losesWork ? "Sign out and lose them" : "Sign out"}
-      kind={losesWork ? "danger" : "solid"}
+      confirmLabel={hasUnsyncedData ? "Sign out and lose them" : "Sign out"}
+      kind={hasUnsyncedData ? "danger" : "solid"}
       busy={signOut.busy}
       onConfirm={signOut.run}
       onClose={onClose}
     >
-      {atRisk.length > 0 && (
+      {unsyncedItems.length > 0 && (
         <Notice
           tone="caution"
           title="Not saved to your account yet"
-          text={`Signing out now loses ${formatList(atRisk)}. Get back online first to keep your work.`}
+          text={`Signing out now loses ${formatList(unsyncedItems)}. Get back online first to keep your work.`}
         />
       )}
       {unsentEdits.length > 0 && (

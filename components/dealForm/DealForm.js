@@ -7,7 +7,7 @@ import {
   dealToForm,
   listDealFields,
 } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import { useDraftForm } from "../../hooks/useDraft";
 import useSendDeal from "../../hooks/useSendDeal";
 import useSystemBack from "../../hooks/useSystemBack";
@@ -63,7 +63,7 @@ const listStepFields = (stepName) =>
 
 /** A new draft, or with `rejected` ({ submission, rejection }) a working copy. `openAt` is { field, reason }: where to start, and why. */
 function DealForm({ dealId, rejected, openAt = {}, onSent }) {
-  const { drafts } = useWork();
+  const { drafts } = useDraftStores();
   const today = useToday();
   const round = rejected?.rejection.round ?? 0;
   const draft = useMemo(() => ({ id: dealId, round }), [dealId, round]);

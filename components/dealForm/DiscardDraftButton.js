@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import { useIsPreparingFiles } from "../../hooks/useUploads";
 import IconButton from "../common/IconButton";
 import ConfirmSheet from "../modals/ConfirmSheet";
@@ -17,7 +17,7 @@ const WORKING_COPY = {
 
 function DiscardDraftButton() {
   const navigation = useNavigation();
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const { draft, rejected } = useDealForm();
   const [isConfirming, setIsConfirming] = useState(false);
   const isPreparingFiles = useIsPreparingFiles(draft.id);

@@ -27,12 +27,16 @@ function CompsField({ sqft }) {
   } = useController({ name: "comps" });
   const { focus } = useDealForm();
   const startsWithNewComp = focus.reason === "arv" && comps.length < MOST_COMPS;
-  const [editing, setEditing] = useState(
+  const [editedIndex, setEditedIndex] = useState(
     startsWithNewComp ? comps.length : null,
   );
-  const replace = (at, ...replacement) =>
-    onChange([...comps.slice(0, at), ...replacement, ...comps.slice(at + 1)]);
-  const handleRemove = useDoubleTapGuard(replace);
+  const replaceComp = (index, ...replacement) =>
+    onChange([
+      ...comps.slice(0, index),
+      ...replacement,
+      ...comps.slice(index + 1),
+    ]);
+  const handleRemove = useDoubleTapGuard(replaceComp);
 
   return (
     <FieldFrame
@@ -41,18 +45,18 @@ function CompsField({ sqft }) {
       error={fieldState.error?.message}
     >
       <RowGroup bare>
-        {comps.map((comp, at) => (
+        {comps.map((comp, index) => (
           <CompRow
-            key={at}
+            key={index}
             comp={comp}
             sqft={sqft}
-            onPress={() => setEditing(at)}
+            onPress={() => setEditedIndex(index)}
             control={
               <IconButton
                 icon="trash-outline"
                 label={`Remove ${comp.address}`}
                 color="muted"
-                onPress={() => handleRemove(at)}
+                onPress={() => handleRemove(index)}
               />
             }
           />
@@ -63,14 +67,14 @@ function CompsField({ sqft }) {
           label="Add a comp"
           icon="add"
           kind="outline"
-          onPress={() => setEditing(comps.length)}
+          onPress={() => setEditedIndex(comps.length)}
         />
       )}
-      {editing !== null && (
+      {editedIndex !== null && (
         <CompSheet
-          comp={comps[editing]}
-          onSave={(comp) => replace(editing, comp)}
-          onClose={() => setEditing(null)}
+          comp={comps[editedIndex]}
+          onSave={(comp) => replaceComp(editedIndex, comp)}
+          onClose={() => setEditedIndex(null)}
         />
       )}
     </FieldFrame>

@@ -12,7 +12,7 @@ import Section from "../common/Section";
 function ExpectedShots({ title, shots, attacher }) {
   const { mediaStore } = useAdapters();
   if (shots.length === 0 || !mediaStore) return null;
-  const isBusy = attacher.isPicking || attacher.preparing > 0;
+  const isBusy = attacher.isPicking || attacher.preparingCount > 0;
 
   const renderButtons = (shot) => (
     <>

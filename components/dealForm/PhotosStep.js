@@ -8,7 +8,7 @@ import {
   SHOTS,
   findPendingShots,
 } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import { usePhotoAttacher } from "../../hooks/useAttacher";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
@@ -24,7 +24,7 @@ import ExpectedShots from "./ExpectedShots";
 import PhotoOptionsSheet from "./PhotoOptionsSheet";
 
 function PhotosStep() {
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   const { draft, rejected } = useDealForm();
   const {
     field: { value: photos, onChange },

@@ -6,12 +6,12 @@ import {
 import usePropertyToday from "../../hooks/usePropertyToday";
 import Chip from "../common/Chip";
 
-const CLOSING_SOON_DAYS = 7;
+const MAX_CAUTION_DAYS = 7;
 const FINAL_STATUSES = ["sold", "withdrawn", "fell_through"];
 
 function getClosingTone(daysLeft) {
   if (daysLeft < 0) return "danger";
-  return daysLeft <= CLOSING_SOON_DAYS ? "caution" : "neutral";
+  return daysLeft <= MAX_CAUTION_DAYS ? "caution" : "neutral";
 }
 
 /** The days left on a deal's contract. Renders nothing without a date, or once the deal has ended. */

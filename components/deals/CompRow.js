@@ -12,15 +12,15 @@ import ListRow from "../common/ListRow";
 
 /** A comparable sale, and whether it can be used for a property of `sqft`. */
 function CompRow({ comp, sqft, ...row }) {
-  const faults = findCompFaults(comp, {
+  const errors = findCompFaults(comp, {
     sqft: sqft ?? comp.sqft,
     today: useToday(),
   });
-  const usable = faults.length === 0;
+  const isUsable = errors.length === 0;
   return (
     <ListRow
-      icon={usable ? "checkmark-circle" : "alert-circle"}
-      iconColor={usable ? "action" : "caution"}
+      icon={isUsable ? "checkmark-circle" : "alert-circle"}
+      iconColor={isUsable ? "action" : "caution"}
       title={joinWithDots(comp.address, formatDollars(comp.price))}
       subtitle={joinWithDots(
         `${groupDigits(comp.sqft)} sq ft`,
@@ -29,8 +29,8 @@ function CompRow({ comp, sqft, ...row }) {
       )}
       {...row}
     >
-      <AppText variant="tag" color={usable ? "action" : "caution"}>
-        {usable ? "Usable" : `Not usable: it ${formatList(faults)}`}
+      <AppText variant="tag" color={isUsable ? "action" : "caution"}>
+        {isUsable ? "Usable" : `Not usable: it ${formatList(errors)}`}
       </AppText>
     </ListRow>
   );

@@ -11,8 +11,8 @@ function CompsSection({ content: { comps, sqft } }) {
   return (
     <Section title="Submitted comps">
       <RowGroup>
-        {comps.map((comp, at) => (
-          <CompRow key={at} comp={comp} sqft={sqft} />
+        {comps.map((comp, index) => (
+          <CompRow key={index} comp={comp} sqft={sqft} />
         ))}
       </RowGroup>
       {value !== null && (

@@ -1,5 +1,5 @@
 import { formatCount } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import { useDraftUploads } from "../../hooks/useUploads";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
@@ -8,7 +8,7 @@ import DealRow from "./DealRow";
 import StatusChip from "./StatusChip";
 
 function DraftRow({ draft, now, onPress }) {
-  const { drafts, uploads } = useWork();
+  const { drafts, uploads } = useDraftStores();
   const { pendingCount } = useDraftUploads(draft.id);
   const { deal, files } = drafts.getPartsById(draft.id);
   // A covered My Deals screen keeps the row of a draft that has been sent or deleted.

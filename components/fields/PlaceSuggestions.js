@@ -11,7 +11,7 @@ import RowGroup from "../common/RowGroup";
 import { ScrollIntoView } from "../layout/FormScrollView";
 
 const MAX_SUGGESTIONS = 5;
-const MIN_SEARCH_LENGTH = 2;
+const MIN_PLACE_QUERY_LENGTH = 2;
 
 export const placeName = (place) =>
   place.wholeCity ? displayCity(place) : displayPlace(place);
@@ -21,7 +21,7 @@ function PlaceSuggestions({ text, otherwise = "", onChoose }) {
   const { isOnline } = useConnectivity();
   const searchText = text.trim();
   const [debouncedText] = useDebounce(searchText, theme.motion.quick);
-  const isSearchable = searchText.length >= MIN_SEARCH_LENGTH;
+  const isSearchable = searchText.length >= MIN_PLACE_QUERY_LENGTH;
   const { status, data } = usePlaceSearch(
     isSearchable && debouncedText === searchText ? searchText : null,
   );

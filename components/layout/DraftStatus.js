@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 
 function describe({ byId, deviceFull }, id) {
   const draft = byId[id];
@@ -10,7 +10,9 @@ function describe({ byId, deviceFull }, id) {
 
 /** Where a draft is saved, as text. A component of its own, so that saving redraws nothing else. */
 function DraftStatus({ id }) {
-  return useStore(useWork().drafts.store, (state) => describe(state, id));
+  return useStore(useDraftStores().drafts.store, (state) =>
+    describe(state, id),
+  );
 }
 
 export default DraftStatus;

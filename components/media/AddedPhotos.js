@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import theme from "../../styles/theme";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import Photo from "./Photo";
@@ -8,7 +8,7 @@ import PhotoTile, { PhotoGrid } from "./PhotoTile";
 
 /** The photos that the user added to a draft. A tap shows one and offers to remove it. */
 function AddedPhotos({ draft, photoKeys, onRemove }) {
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   const [openKey, setOpenKey] = useState(null);
 
   function handleRemove() {

@@ -6,8 +6,9 @@ import AppText from "../common/AppText";
 import Notice from "../common/Notice";
 import { Row } from "../common/Stack";
 
-function describeProgress({ isPicking, preparing, noun }) {
-  if (preparing > 0) return `Preparing ${formatCount(preparing, "file")}…`;
+function describeProgress({ isPicking, preparingCount, noun }) {
+  if (preparingCount > 0)
+    return `Preparing ${formatCount(preparingCount, "file")}…`;
   return isPicking ? `Loading your ${noun}…` : null;
 }
 

@@ -15,7 +15,7 @@ function DocumentSources({
   return (
     <AttachmentStatus attacher={attacher}>
       {children}
-      <PermissionNotice deniedSource={attacher.denied} />
+      <PermissionNotice deniedSource={attacher.deniedSource} />
       <PillButton
         label={label}
         icon="attach"

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { DOCUMENT_KINDS, MOST_DOCUMENTS } from "@gablemark/domain";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import { useDocumentAttacher } from "../../hooks/useAttacher";
 import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
 import { optionsOf } from "../../utils/deals";
@@ -15,7 +15,7 @@ import DocumentSources from "./DocumentSources";
 
 /** A form's `documents`. With a `firstKind`, each is filed under a kind chosen before it is picked. */
 function DocumentsField({ draft, mediaKind, firstKind, ...frame }) {
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   const { field, fieldState } = useController({ name: "documents" });
   const [kind, setKind] = useState(firstKind);
   const attacher = useDocumentAttacher(draft, {

@@ -8,14 +8,14 @@ import Tappable from "../common/Tappable";
 import Photo from "./Photo";
 import PhotoViewer, { photoName } from "./PhotoViewer";
 
-const SHOWN = 3;
+const VISIBLE_COUNT = 3;
 
 /** A deal's first three photos. Any of them opens all of them full screen. */
 function PhotoMosaic({ photos, tall }) {
-  const [openAt, setOpenAt] = useState(null);
-  const more = photos.length - SHOWN;
+  const [openIndex, setOpenIndex] = useState(null);
+  const hiddenCount = photos.length - VISIBLE_COUNT;
   // A deal is submitted with at least three, so only erasure leaves fewer.
-  if (more < 0) {
+  if (hiddenCount < 0) {
     return (
       <Card>
         <AppText>The photos were erased with the wholesaler’s account.</AppText>
@@ -23,16 +23,16 @@ function PhotoMosaic({ photos, tall }) {
     );
   }
 
-  const tile = (at, style) => (
+  const renderTile = (index, style) => (
     <Tappable
-      label={`${photoName(photos[at], at)}, of ${photos.length}`}
-      onPress={() => setOpenAt(at)}
+      label={`${photoName(photos[index], index)}, of ${photos.length}`}
+      onPress={() => setOpenIndex(index)}
       style={style}
     >
-      <Photo photoKey={photos[at].key} style={StyleSheet.absoluteFill} />
-      {at === SHOWN - 1 && more > 0 && (
+      <Photo photoKey={photos[index].key} style={StyleSheet.absoluteFill} />
+      {index === VISIBLE_COUNT - 1 && hiddenCount > 0 && (
         <View style={[StyleSheet.absoluteFill, styles.more]}>
-          <AppText variant="title" color="card">{`+${more}`}</AppText>
+          <AppText variant="title" color="card">{`+${hiddenCount}`}</AppText>
         </View>
       )}
     </Tappable>
@@ -40,16 +40,16 @@ function PhotoMosaic({ photos, tall }) {
 
   return (
     <Card flush gap="hair" style={[styles.mosaic, tall && styles.tall]}>
-      {tile(0, styles.cover)}
+      {renderTile(0, styles.cover)}
       <Column gap="hair" grow>
-        {tile(1, styles.side)}
-        {tile(2, styles.side)}
+        {renderTile(1, styles.side)}
+        {renderTile(2, styles.side)}
       </Column>
-      {openAt !== null && (
+      {openIndex !== null && (
         <PhotoViewer
           photos={photos}
-          startAt={openAt}
-          onClose={() => setOpenAt(null)}
+          startAt={openIndex}
+          onClose={() => setOpenIndex(null)}
         />
       )}
     </Card>

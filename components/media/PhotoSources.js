@@ -7,7 +7,7 @@ import PermissionNotice from "./PermissionNotice";
 function PhotoSources({ attacher }) {
   return (
     <AttachmentStatus attacher={attacher}>
-      <PermissionNotice deniedSource={attacher.denied} />
+      <PermissionNotice deniedSource={attacher.deniedSource} />
       <Row wrap>
         <PillButton
           label="Library"

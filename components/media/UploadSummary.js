@@ -1,6 +1,6 @@
 import { formatCount } from "@gablemark/domain";
 import { useConnectivity } from "../../context/ConnectivityContext";
-import { useWork } from "../../context/WorkContext";
+import { useDraftStores } from "../../context/DraftStoresContext";
 import {
   useDeletedFiles,
   useDraftUploads,
@@ -35,7 +35,7 @@ function RejectedFilesNotice({ draftId }) {
 }
 
 function ProgressNotice({ draftId, showsPending }) {
-  const { uploads } = useWork();
+  const { uploads } = useDraftStores();
   const { isOnline } = useConnectivity();
   const { failedKeys, pendingCount } = useDraftUploads(draftId);
 

@@ -12,7 +12,7 @@ import { chooseComps } from "./sales.js";
 // Each step takes the `replay` of one deal, which tracks its current content and version.
 
 /** Triggers are off while seeding, so this runs the event's follow-up itself. */
-async function moveDeal(replay, { actor, hoursAgo }, name, input) {
+async function transitionDeal(replay, { actor, hoursAgo }, name, input) {
   const { dealId, userIds, db } = replay;
   const { version } = await replay.callAction(
     { uid: userIds[actor], hoursAgo },
@@ -42,9 +42,14 @@ export async function saveDraft(
 }
 
 export const submitDeal = (replay, { hoursAgo }) =>
-  moveDeal(replay, { actor: replay.deal.owner, hoursAgo }, "deals.submit", {
-    content: replay.content,
-  });
+  transitionDeal(
+    replay,
+    { actor: replay.deal.owner, hoursAgo },
+    "deals.submit",
+    {
+      content: replay.content,
+    },
+  );
 
 /** Adds whatever the first submission omitted, and applies `changes`. */
 export async function resubmitDeal(replay, { hoursAgo, changes, replies }) {
@@ -60,11 +65,16 @@ export async function resubmitDeal(replay, { hoursAgo, changes, replies }) {
       ? content.documents
       : [await storeContract(replay, { ...deal, ...changes })],
   };
-  await moveDeal(replay, { actor: deal.owner, hoursAgo }, "deals.resubmit", {
-    version,
-    content: replay.content,
-    replies,
-  });
+  await transitionDeal(
+    replay,
+    { actor: deal.owner, hoursAgo },
+    "deals.resubmit",
+    {
+      version,
+      content: replay.content,
+      replies,
+    },
+  );
 }
 
 export async function rejectDeal(
@@ -84,13 +94,18 @@ export async function rejectDeal(
     mustFix: reasons.includes(reason),
     shots: reason === "photos" ? findMissingShots(content) : [],
   }));
-  await moveDeal(replay, { actor: deal.reviewer, hoursAgo }, "reviews.reject", {
-    version,
-    figures: { arv: deal.arv, repairs: getTotalRepairs(deal.repairs) },
-    advice: { items, praise },
-    compSelection: await chooseComps(replay, hoursAgo),
-    reportDraft: reportToForm(buildReport(deal, content, today)),
-  });
+  await transitionDeal(
+    replay,
+    { actor: deal.reviewer, hoursAgo },
+    "reviews.reject",
+    {
+      version,
+      figures: { arv: deal.arv, repairs: getTotalRepairs(deal.repairs) },
+      advice: { items, praise },
+      compSelection: await chooseComps(replay, hoursAgo),
+      reportDraft: reportToForm(buildReport(deal, content, today)),
+    },
+  );
 }
 
 export async function acceptDeal(replay, { hoursAgo }) {
@@ -100,7 +115,7 @@ export async function acceptDeal(replay, { hoursAgo }) {
     content,
     utcDay(replay.getTime(hoursAgo + 12)),
   );
-  return moveDeal(
+  return transitionDeal(
     replay,
     { actor: deal.reviewer, hoursAgo },
     "reviews.accept",
@@ -118,14 +133,22 @@ export const addNote = (
   });
 
 export const withdrawDeal = (replay, { hoursAgo }) =>
-  moveDeal(replay, { actor: replay.deal.owner, hoursAgo }, "deals.withdraw");
+  transitionDeal(
+    replay,
+    { actor: replay.deal.owner, hoursAgo },
+    "deals.withdraw",
+  );
 
 export const markUnderContract = (replay, { hoursAgo }) =>
-  moveDeal(
+  transitionDeal(
     replay,
     { actor: replay.deal.reviewer, hoursAgo },
     "deals.markUnderContract",
   );
 
 export const markSold = (replay, { hoursAgo }) =>
-  moveDeal(replay, { actor: replay.deal.reviewer, hoursAgo }, "deals.markSold");
+  transitionDeal(
+    replay,
+    { actor: replay.deal.reviewer, hoursAgo },
+    "deals.markSold",
+  );

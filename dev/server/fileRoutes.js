@@ -21,7 +21,7 @@ const fileOf = (req) => parseKey(req.params.key.join("/"));
 export function deviceFileRoutes({ files, auth }) {
   const secret = randomBytes(32);
 
-  async function callerOf(req) {
+  async function verifyCaller(req) {
     const token = req.get("Authorization")?.replace(/^Bearer /, "");
     try {
       return await auth.verifyIdToken(token);
@@ -30,8 +30,8 @@ export function deviceFileRoutes({ files, auth }) {
     }
   }
 
-  async function ownerOnly(req, res, next) {
-    if ((await callerOf(req)).uid !== fileOf(req).owner) {
+  async function requireOwner(req, res, next) {
+    if ((await verifyCaller(req)).uid !== fileOf(req).owner) {
       throw createError(403, "Only its owner can change a file.");
     }
     next();
@@ -50,16 +50,16 @@ export function deviceFileRoutes({ files, auth }) {
 
   return express
     .Router()
-    .put("/files/*key", ownerOnly, readBytes, (req, res) => {
+    .put("/files/*key", requireOwner, readBytes, (req, res) => {
       files.put(fileOf(req).key, req.body);
       res.sendStatus(204);
     })
-    .delete("/files/*key", ownerOnly, (req, res) => {
+    .delete("/files/*key", requireOwner, (req, res) => {
       files.remove(fileOf(req).key);
       res.sendStatus(204);
     })
     .post("/signatures/*key", async (req, res) => {
-      const { uid, role } = await callerOf(req);
+      const { uid, role } = await verifyCaller(req);
       const { key, kind, owner } = fileOf(req);
       if (uid !== owner && !READER_ROLES[kind]?.includes(role)) {
         throw createError(403, `The role ${role} cannot open a ${kind} key.`);

@@ -31,7 +31,7 @@ import { useOwnOffer } from "../../hooks/useOffers";
 import { useReportView } from "../../hooks/useReportView";
 import { displayPlace, displaySize } from "../../utils/deals";
 
-const noticesFor = ({ yearBuilt }) =>
+const buildDisclosures = ({ yearBuilt }) =>
   joinSentences(
     "What is offered is an interest in a purchase contract, not the property itself.",
     "Values are estimates, not an appraisal, and the Damage Report is not a licensed inspection.",
@@ -134,7 +134,7 @@ function DealViewScreen({ navigation, route }) {
             </Section>
             <PropertySections deal={deal} />
             <Section title="Before you buy">
-              <AppText variant="caption">{noticesFor(deal)}</AppText>
+              <AppText variant="caption">{buildDisclosures(deal)}</AppText>
               {deal.status === "live" && <ComplaintButton dealId={dealId} />}
             </Section>
           </Screen>

@@ -33,7 +33,7 @@ function SearchEditor({ search, onDone }) {
   });
   const save = useSaveSearch();
   const removal = useDeleteSearch();
-  const [deleting, setDeleting] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
 
   async function handleSave({ placeQuery, ...changes }) {
     const { status } = await save.run({ searchId, ...changes });
@@ -54,7 +54,7 @@ function SearchEditor({ search, onDone }) {
           icon="trash-outline"
           label="Delete search"
           color="card"
-          onPress={() => setDeleting(true)}
+          onPress={() => setIsDeleting(true)}
         />
       }
       footer={
@@ -71,7 +71,7 @@ function SearchEditor({ search, onDone }) {
         </Card>
         <CriteriaFields />
       </FormProvider>
-      {deleting && (
+      {isDeleting && (
         <ConfirmSheet
           title={`Delete “${label}”?`}
           text="Its alerts stop too."
@@ -79,7 +79,7 @@ function SearchEditor({ search, onDone }) {
           keepLabel="Keep it"
           task={removal}
           onConfirm={handleDelete}
-          onClose={() => setDeleting(false)}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </Screen>

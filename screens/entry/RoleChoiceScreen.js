@@ -29,7 +29,7 @@ const CHOICES = [
 ];
 
 function RoleChoiceScreen({ navigation }) {
-  const { email, storage, leaveDevice } = useSession();
+  const { email, storage, eraseAndSignOut } = useSession();
   const [chosen, setChosen] = useState(null);
 
   useEffect(() => {
@@ -47,7 +47,7 @@ function RoleChoiceScreen({ navigation }) {
     <Screen
       title="Join Gablemark"
       subtitle={email}
-      onBack={leaveDevice}
+      onBack={eraseAndSignOut}
       banner={<StepLine step={1} of={2} />}
       footer={
         <Footer>

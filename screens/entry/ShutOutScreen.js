@@ -36,12 +36,12 @@ function SignOutConfirmation({ onConfirm, onCancel }) {
 }
 
 function ShutOutScreen() {
-  const { status, retry, leaveDevice } = useSession();
+  const { status, retry, eraseAndSignOut } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
   if (isConfirming) {
     return (
       <SignOutConfirmation
-        onConfirm={leaveDevice}
+        onConfirm={eraseAndSignOut}
         onCancel={() => setIsConfirming(false)}
       />
     );

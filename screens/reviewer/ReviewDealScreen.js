@@ -40,28 +40,28 @@ import { joinWithDots } from "../../utils/deals";
 import { displayWait } from "../../utils/times";
 
 function TimeToAnswer({ reviewCase: { round, isOpen, submission } }) {
-  const left = submission.at + ANSWER_WITHIN - useNow();
+  const timeLeft = submission.at + ANSWER_WITHIN - useNow();
   return joinWithDots(
     `Round ${round}`,
     isOpen &&
-      (left < 0
-        ? `${displayWait(-left)} overdue`
-        : `${displayWait(left)} left to answer`),
+      (timeLeft < 0
+        ? `${displayWait(-timeLeft)} overdue`
+        : `${displayWait(timeLeft)} left to answer`),
   );
 }
 
 function TakeOverButton({ dealId }) {
   const claim = useClaimDeal();
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <PillButton
         label="Take over"
         kind="onInk"
         grow
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
-      {asking && (
+      {isConfirming && (
         <ConfirmSheet
           title="Take this deal over?"
           text="Your colleague sees at once that you have it, and keeps their draft. Whoever decides first is the one that counts."
@@ -69,7 +69,7 @@ function TakeOverButton({ dealId }) {
           kind="solid"
           task={claim}
           onConfirm={() => claim.run({ dealId, takeOver: true })}
-          onClose={() => setAsking(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -58,7 +58,7 @@ function Detail({ deal, events, unsentValues, children, ...screen }) {
 
 function RejectedDeal({ deal, events, rejected, onEdit }) {
   const working = useWorkingCopy(deal.id, rejected);
-  const [confirming, setConfirming] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const footer = (
     <Footer>
       <PillButton
@@ -68,7 +68,11 @@ function RejectedDeal({ deal, events, rejected, onEdit }) {
         onPress={onEdit}
       />
       {working.isChanged && (
-        <PillButton label="Resubmit" grow onPress={() => setConfirming(true)} />
+        <PillButton
+          label="Resubmit"
+          grow
+          onPress={() => setIsConfirming(true)}
+        />
       )}
     </Footer>
   );
@@ -81,12 +85,12 @@ function RejectedDeal({ deal, events, rejected, onEdit }) {
     >
       <AdviceChecklist deal={deal} working={working} onEdit={onEdit} />
       {working.isChanged && <EditList title="Not sent yet" fixes={working} />}
-      {confirming && (
+      {isConfirming && (
         <ResubmitSheet
           working={working}
           rejected={rejected}
           onEdit={onEdit}
-          onClose={() => setConfirming(false)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Detail>

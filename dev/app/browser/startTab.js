@@ -61,8 +61,8 @@ export async function startTab(stack) {
     }),
     sharePdf: printInBrowser,
     device: createBrowserDevice({
-      announce: (words) =>
-        showBanner({ testID: "copied-banner", icon: "copy", ...words }),
+      announce: (texts) =>
+        showBanner({ testID: "copied-banner", icon: "copy", ...texts }),
     }),
   };
   const missingSettings = takeParam("missingSettings")?.split(",");

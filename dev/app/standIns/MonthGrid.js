@@ -18,9 +18,7 @@ const WEEKDAYS = ["Su", "Mo", "Tu", "We", "Th", "Fr", "Sa"];
 
 /** Chooses a calendar day, no earlier than `from` and no later than `to`. */
 function MonthGrid({ value, from, to, onChange }) {
-  const [month, setMonth] = useState(() =>
-    startOfMonth(parseISO(value ?? from ?? to)),
-  );
+  const [month, setMonth] = useState(() => startOfMonth(parseISO(value)));
   const dates = eachDayOfInterval({ start: month, end: endOfMonth(month) });
 
   return (
@@ -56,18 +54,18 @@ function MonthGrid({ value, from, to, onChange }) {
         {WEEKDAYS.slice(0, month.getDay()).map((weekday) => (
           <View key={`before ${weekday}`} style={styles.cell} />
         ))}
-        {dates.map(localDay).map((day, at) => {
-          const outside = day < from || day > to;
+        {dates.map(localDay).map((day, index) => {
+          const isOutOfRange = day < from || day > to;
           return (
             <Tappable
               key={day}
               label={formatDay(day)}
-              disabled={outside}
+              disabled={isOutOfRange}
               onPress={() => onChange(day)}
               style={[
                 styles.cell,
                 day === value && styles.chosen,
-                outside && styles.outside,
+                isOutOfRange && styles.outside,
               ]}
             >
               <AppText
@@ -75,7 +73,7 @@ function MonthGrid({ value, from, to, onChange }) {
                 color={day === value ? "card" : "ink"}
                 align="center"
               >
-                {at + 1}
+                {index + 1}
               </AppText>
             </Tappable>
           );

@@ -8,28 +8,28 @@ export function createBrowserDevice({ announce }) {
   // An object URL holds on to its file until revoked, so make one per name.
   const urls = new Map();
 
-  function forgetUrl(name) {
+  function revokeUrl(name) {
     URL.revokeObjectURL(urls.get(name));
     urls.delete(name);
   }
 
   return {
-    async keepFile(uri, name) {
+    async saveFile(uri, name) {
       const picked = await fetch(uri);
       await set(name, await picked.blob(), store);
-      forgetUrl(name);
+      revokeUrl(name);
     },
-    async fileUri(name) {
+    async getFileUri(name) {
       const blob = await get(name, store);
       if (!blob) return null;
       if (!urls.has(name)) urls.set(name, URL.createObjectURL(blob));
       return urls.get(name);
     },
-    async dropFile(name) {
+    async deleteFile(name) {
       await del(name, store);
-      forgetUrl(name);
+      revokeUrl(name);
     },
-    dropTemporary: async (uri) => URL.revokeObjectURL(uri),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     flattenImage,
     async openDocument({ url }) {
       window.open(url, "_blank", "noopener");

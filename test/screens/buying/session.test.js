@@ -46,11 +46,11 @@ test("stored cards go when Auth reports another user", async () => {
 });
 
 test("sign-out completes even if a waiting file cannot be deleted", async () => {
-  const dropFile = () => Promise.reject(new Error("File is locked"));
+  const deleteFile = () => Promise.reject(new Error("File is locked"));
   await renderApp({
     user: "Jordan",
     path: "profile",
-    adapters: { device: { ...device, dropFile } },
+    adapters: { device: { ...device, deleteFile } },
   });
   await AsyncStorage.setItem(
     "gablemark/jordan/upload/1",
@@ -61,7 +61,7 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
 
   expect(screen.getByText("Send code")).toBeVisible();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(takeErrorReports()).toEqual(["dropWaitingFiles"]);
+  expect(takeErrorReports()).toEqual(["deleteWaitingFiles"]);
 });
 
 test("sign-out deletes a file that was handed to another app", async () => {

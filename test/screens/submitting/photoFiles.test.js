@@ -73,10 +73,10 @@ describe("downscalePhoto", () => {
   });
 
   test("succeeds when a cache file can't be deleted", async () => {
-    const dropTemporary = () => Promise.reject(new Error("EPERM"));
+    const deleteTemporaryFile = () => Promise.reject(new Error("EPERM"));
     const images = await downscalePhoto(
       await pickPhoto(),
-      { dropTemporary },
+      { deleteTemporaryFile },
       readImages,
     );
     expect(images).toHaveLength(2);

@@ -114,8 +114,8 @@ test("each refused file is named, and the others are added", async () => {
 });
 
 test("a full device is given as the reason", async () => {
-  const keepFile = () => Promise.reject(new Error("ENOSPC"));
-  await openStep("photos", { adapters: { device: { ...device, keepFile } } });
+  const saveFile = () => Promise.reject(new Error("ENOSPC"));
+  await openStep("photos", { adapters: { device: { ...device, saveFile } } });
   await chooseFromLibrary({ fileName: "front.jpg" });
 
   expect(
@@ -145,7 +145,7 @@ describe("continuing while photos are being prepared", () => {
     let resume;
     const paused = new Promise((resolve) => (resume = resolve));
     const app = await openStep("photos", {
-      adapters: { device: { ...device, keepFile: () => paused } },
+      adapters: { device: { ...device, saveFile: () => paused } },
     });
     await chooseFromLibrary(...assets);
     await tapControl("Continue");

@@ -12,7 +12,7 @@ import { createUserStorage } from "../../../services/StorageService";
 import {
   createUploads,
   DeviceWriteError,
-  dropWaitingFiles,
+  deleteWaitingFiles,
 } from "../../../services/UploadService";
 import { createDraftServer } from "./support/draftServer";
 
@@ -223,7 +223,7 @@ describe("offline", () => {
     await app.addPhoto();
     expect(listQueuedFiles()).toHaveLength(2);
 
-    await dropWaitingFiles({ device, storage: app.storage });
+    await deleteWaitingFiles({ device, storage: app.storage });
     expect(listQueuedFiles()).toEqual([]);
   });
 });
