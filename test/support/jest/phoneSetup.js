@@ -13,3 +13,6 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
+
+// React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
