@@ -82,7 +82,8 @@ function hidesBuyerFromWholesaler({ dealId, buyerId, wholesalerId }, state) {
 function isInQuotaWhileWaiting(deal, state) {
   const quota = findById(state.submissionQuotas, deal.wholesalerId);
   const isWaiting = deal.status === "submitted" && deal.round === 1;
-  return Boolean(quota.dealIds[deal.id]) === isWaiting;
+  // Deleting an account erases its quota.
+  return Boolean(quota?.dealIds[deal.id]) === isWaiting;
 }
 
 /** `isValid` must hold for every document that `select` returns. */
