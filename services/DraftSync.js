@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { getServerTime } from "./ClockService";
 import {
+  getValuesWithoutFiles,
   hasRemoteChanged,
   rebaseDraft,
   toBase,
@@ -65,14 +66,24 @@ export function createDraftSync({
     }
   }
 
+  /**
+   * The write that creates the server's copy lists no files. If its response is lost and the copy
+   * is later missing, the device can't tell whether another one deleted it along with its files.
+   */
+  function getValuesToWrite(draft, remote) {
+    if (remote || !kind.deletesFiles) return draft.values;
+    return getValuesWithoutFiles(draft);
+  }
+
   /** Returns the draft's fields that it wrote, or null for a deletion. */
   function pushDraft(transaction, draft, remote) {
-    const { id, values, round, savedAt } = draft;
+    const { id, round, savedAt } = draft;
     if (draft.discarded) {
       transaction.remove(toPath(id));
       return null;
     }
     const revision = `${writerId}-${++writeCount}`;
+    const values = getValuesToWrite(draft, remote);
     const write = { values, round, savedAt, revision };
     const otherRevisions = (remote?.writerRevisions ?? []).filter(
       (writerRevision) => !writerRevision.startsWith(writerId),
@@ -112,9 +123,12 @@ export function createDraftSync({
       await pullDraft(transaction, id, remote);
       const draft = localDrafts.get(id);
       if (!draft || draft.synced) return null;
-      return { write: pushDraft(transaction, draft, remote) };
+      const write = pushDraft(transaction, draft, remote);
+      return { write, isPartial: write?.values !== draft.values };
     });
-    if (result) acknowledgeWrite(id, result.write);
+    if (!result) return;
+    acknowledgeWrite(id, result.write);
+    if (result.isPartial) await exchangeDraft(id);
   }
 
   return {

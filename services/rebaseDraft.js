@@ -52,27 +52,41 @@ export const toBase = ({ values, round, revision }) => ({
   revision,
 });
 
+const listFileKeys = (draft) => Object.keys(parseParts(draft).files ?? {});
+
+function stringifyWithoutFiles({ files = {}, ...parts }, omittedKeys) {
+  const isRetained = (key) => !omittedKeys.includes(key);
+  const retainedFiles = Object.fromEntries(
+    Object.entries(files).filter(([key]) => isRetained(key)),
+  );
+  return JSON.stringify({ ...parts, files: retainedFiles }, (name, value) =>
+    Array.isArray(value)
+      ? value.filter((entry) => isRetained(entry?.key ?? entry))
+      : value,
+  );
+}
+
+/** The draft's `values` without the files that were added in it. */
+export function getValuesWithoutFiles(draft) {
+  const keys = listFileKeys(draft);
+  if (keys.length === 0) return draft.values;
+  return stringifyWithoutFiles(parseParts(draft), keys);
+}
+
 /** Deleting a draft also deletes the files that it had uploaded, so the restored draft must not list them. */
 function restoreDeletedDraft(local) {
-  const deletedKeys = [local.base, ...(local.pendingWrites ?? [])].flatMap(
-    (serverCopy) => Object.keys(parseParts(serverCopy).files ?? {}),
-  );
-  const isDeleted = (key) => deletedKeys.includes(key);
-  const { files = {}, ...parts } = parseParts(local);
-  const restoredParts = {
-    ...parts,
-    files: Object.fromEntries(
-      Object.entries(files).filter(([key]) => !isDeleted(key)),
-    ),
-    deletedFileCount: mediaKeysIn(parts).filter(isDeleted).length,
-  };
-  const omitDeletedFiles = (name, value) =>
-    Array.isArray(value)
-      ? value.filter((entry) => !isDeleted(entry?.key ?? entry))
-      : value;
+  const serverCopies = [local.base, ...(local.pendingWrites ?? [])];
+  const deletedKeys = serverCopies.flatMap(listFileKeys);
+  const { files, ...parts } = parseParts(local);
+  const deletedFileCount = mediaKeysIn(parts).filter((key) =>
+    deletedKeys.includes(key),
+  ).length;
   return {
     ...local,
-    values: JSON.stringify(restoredParts, omitDeletedFiles),
+    values: stringifyWithoutFiles(
+      { ...parts, files, deletedFileCount },
+      deletedKeys,
+    ),
     base: null,
   };
 }

@@ -167,6 +167,35 @@ describe("after a write whose response is lost", () => {
   });
 });
 
+describe("a draft that has a file before its first write", () => {
+  const draft = { id: "deal-2", round: 0 };
+  const key = "photo/wes/12345678.jpg";
+  const parts = { form: { photos: [{ key }] }, files: { [key]: true } };
+
+  beforeEach(async () => {
+    await phone.setOnline(true);
+    phone.drafts.save(draft, parts);
+  });
+
+  test("reaches the server whole in one sync", async () => {
+    await phone.drafts.sync(draft.id);
+    expect(server.getValues(draft.id)).toEqual(parts);
+  });
+
+  test("keeps its file if the response is lost and the other device deletes the draft", async () => {
+    phone.backend.dropNextResponse();
+    await jest.advanceTimersByTimeAsync(1000);
+    await phone.setOnline(false);
+    const deletedFiles = tablet.drafts.getParts(draft).files;
+    tablet.drafts.discard(draft.id);
+    await waitUntilSynced();
+    await phone.setOnline(true);
+
+    expect(deletedFiles).toEqual({});
+    expect(server.getValues(draft.id)).toEqual(parts);
+  });
+});
+
 describe("deleting a draft", () => {
   test("offline deletes it everywhere on reconnecting", async () => {
     phone.drafts.discard(DRAFT.id);
