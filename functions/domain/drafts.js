@@ -7,8 +7,9 @@ import {
 } from "./conversation.js";
 import { DEAL_FIELD_RULES } from "./dealFieldRules.js";
 import { readDealForm } from "./dealForm.js";
-import { DAY } from "./time.js";
-import { formatCount } from "./words.js";
+import { formatDollars } from "./money.js";
+import { DAY, formatDay } from "./time.js";
+import { formatCount, groupDigits } from "./words.js";
 
 /** A review draft expires this long after its deal's latest decision or its own last edit. */
 export const REVIEW_DRAFT_TTL_MS = 90 * DAY;
@@ -18,6 +19,9 @@ const listUnparsedFields = (values, content) =>
   Object.entries(DEAL_FIELD_RULES)
     .filter(([name]) => content[name] === null && values[name]?.trim?.())
     .map(([name, { comparison }]) => [comparison.label, values[name].trim()]);
+
+const formatComp = ({ address, price, sqft, miles, soldOn }) =>
+  `${address} (${formatDollars(price)}, ${groupDigits(sqft)} sq ft, ${miles} mi, ${formatDay(soldOn)})`;
 
 /**
  * What the Deal Form's `editedValues` hold that `submittedValues` do not.
@@ -41,8 +45,12 @@ export function describeUnsentEdits(submittedValues, editedValues) {
     ...newReplies.map(([, { text }]) => `Reply to the advice: ${text}`),
     removedPhotoCount > 0 &&
       `Removed ${formatCount(removedPhotoCount, "photo")}`,
-    changes.photosRearranged && "Reordered or relabeled the photos",
+    changes.photosReordered && "Reordered the photos",
+    changes.photosRelabeled.length > 0 &&
+      `Relabeled ${formatCount(changes.photosRelabeled.length, "photo")}`,
     ...changes.documentsRemoved.map(({ name }) => `Removed ${name}`),
+    ...changes.compsRemoved.map((comp) => `Removed comp: ${formatComp(comp)}`),
+    ...changes.compsAdded.map((comp) => `Added comp: ${formatComp(comp)}`),
   ].filter(Boolean);
 
   const edits = {

@@ -1,10 +1,10 @@
-import { endsWithState, findState } from "./states.js";
+import { endsWithState, findState, removeCountry } from "./states.js";
 import { readZip } from "./typing.js";
 import { tidyLine } from "./words.js";
 
 const COMMA_BEFORE_NAME = /,\s*\p{L}{2}/u;
 const TRAILING_STATE_CODE = /,\s*([a-z]{2})[\s,\d-]*$/i;
-const TRAILING_ZIP = /[\s,-](\d{5})(?:-?\d{4})?[\s,]*(?:usa?|united states)?$/i;
+const TRAILING_ZIP = /[\s,-](\d{5})(?:-?\d{4})?$/;
 const NUMBERED_ROAD =
   /\b(?:(?:county|private|state) (?:road|rd)|route|highway|hwy|cr|fm)\.? \d{5}$/i;
 
@@ -14,9 +14,13 @@ const isSameName = (first, second) =>
   tidyLine(first).toLowerCase() === tidyLine(second).toLowerCase();
 
 /** Whether the text of the street field seems to go on with a city, state or ZIP code. */
-export const mayContainPlace = (text) =>
-  COMMA_BEFORE_NAME.test(text) ||
-  (TRAILING_ZIP.test(text) && !NUMBERED_ROAD.test(text.trim()));
+export function mayContainPlace(text) {
+  const address = removeCountry(text);
+  return (
+    COMMA_BEFORE_NAME.test(text) ||
+    (TRAILING_ZIP.test(address) && !NUMBERED_ROAD.test(address))
+  );
+}
 
 /** The search result whose state or ZIP code the text itself names, with the text after its street. */
 function findNamedPlace(address, places) {
@@ -50,7 +54,8 @@ export function splitPastedAddress(values, places) {
   const place = findNamedPlace(values.address, places);
   if (!place) return removeRepeatedCity(values);
 
-  const { street: address, city, remainder } = place;
+  const { street: address, city } = place;
+  const remainder = removeCountry(place.remainder);
   const pastedZip = TRAILING_ZIP.exec(remainder)?.[1];
   if (!/\p{L}/u.test(remainder)) {
     // Beside another ZIP code, a trailing number is part of the street.

@@ -1,5 +1,5 @@
 import { listWordSpellings } from "./addressWords.js";
-import { findState } from "./states.js";
+import { findState, removeCountry } from "./states.js";
 
 // Firestore has no text search. A searchable document holds a map with a key for
 // every prefix of its words, and a query has one equality filter for each typed word.
@@ -58,8 +58,7 @@ function listQueryTerms(text) {
 
 /** A pasted address can end in a state's name, a ZIP+4 or the country, which no deal stores. */
 const shortenAddressEnding = (text) =>
-  text
-    .replace(/[,\s]+(usa|u\.s\.a\.|united states( of america)?)\s*$/i, "")
+  removeCountry(text)
     .replace(/\b(\d{5})-\d{0,4}\s*$/, "$1")
     .replace(
       CITY_AND_STATE,

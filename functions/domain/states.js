@@ -9,6 +9,12 @@ export const STATES = states.map(({ abbreviation, name, territory }) => ({
 
 const TERRITORY_ZIPS = { PR: /^00[679]/, VI: /^008/, GU: /^969[1-3]/ };
 
+const ADDRESS_ENDING =
+  /([\s,]{1,8}(u\.?s\.?a?|united states( of america)?))?[\s,.;]{0,8}$/i;
+
+/** An address without the country and the punctuation that can end it. */
+export const removeCountry = (address) => address.replace(ADDRESS_ENDING, "");
+
 /** Lower-case words, each after one space: "St. Paul, M.N." becomes " st paul mn". */
 const normalizeWords = (text) =>
   ` ${
@@ -28,16 +34,13 @@ export const findState = (text) =>
 
 /** Whether the last words of `text`, before any ZIP code or country, are the state's code or name. */
 export function endsWithState(text, state) {
-  const words = normalizeWords(text).replace(
-    / (usa?|united states( of america)?)$/,
-    "",
-  );
+  const words = normalizeWords(removeCountry(text));
   return listSpellings(state).some((spelling) => words.endsWith(spelling));
 }
 
 /** A message if `text` ends with a territory or one of its ZIP codes, or else null. */
 export function describeUncoveredArea(text) {
-  const zip = /\b(\d{5})(-\d{4})?\s*$/.exec(text)?.[1] ?? "";
+  const zip = /\b(\d{5})(-\d{4})?\s*$/.exec(removeCountry(text))?.[1] ?? "";
   const territory = STATES.find(
     (state) =>
       !state.isCovered &&

@@ -1,10 +1,9 @@
-import { isDirection, isStreetSuffix } from "@gablemark/domain";
+import { isDirection, isStreetSuffix, removeCountry } from "@gablemark/domain";
 import { buildNameKey, listWords } from "./cityNames.js";
 
 const MAX_STATE_WORDS = 3;
 const MAX_CITY_WORDS = 5;
 
-const COUNTRY = /[ ,]+(?:u\.?s\.?a?|united states(?: of america)?)$/i;
 const HYPHEN_BEFORE_ZIP = /(?<=\p{L}{2}) ?[-–] ?(?=\d{5}(?:-\d{4})?$)/u;
 const TRAILING_ZIP =
   /(?<![\d#/-])(?:(\d{5})(?: ?[-–] ?\d{0,4}| ?\d{4})?|(\d{3,4})-?\d{4}|(\d{1,4}))$/;
@@ -28,10 +27,7 @@ const trimSeparators = (text) => text.replace(/^[ ,]+|[ ,]+$/g, "");
 
 /** Separates the text from the ZIP, or the start of one, that ends it. */
 export function splitZip(text) {
-  const line = text
-    .replace(/[ ,.;]+$/, "")
-    .replace(COUNTRY, "")
-    .replace(HYPHEN_BEFORE_ZIP, " ");
+  const line = removeCountry(text).replace(HYPHEN_BEFORE_ZIP, " ");
   const match = TRAILING_ZIP.exec(line);
   const prefix = line.slice(0, match?.index);
   if (!match || UNIT_DESIGNATOR.test(prefix)) return { rest: line, digits: "" };

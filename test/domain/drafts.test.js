@@ -6,10 +6,19 @@ import {
 } from "@gablemark/domain";
 
 const PHOTO = { key: "photo/wes/12345678.jpg", shot: null };
+const SECOND_PHOTO = { key: "photo/wes/23456789.jpg", shot: null };
+const COMP = {
+  address: "9 Birch St",
+  price: 210_000,
+  sqft: 1400,
+  miles: 0.4,
+  soldOn: "2026-12-01",
+};
 const SUBMITTED = {
   ...BLANK_DEAL_FORM,
   askingPrice: "135,000",
-  photos: [PHOTO],
+  photos: [PHOTO, SECOND_PHOTO],
+  comps: [COMP],
 };
 
 const describeEdits = (fields) =>
@@ -26,7 +35,17 @@ test("a pin that only follows the ZIP code is no edit", () => {
 test.each([
   [{ askingPrice: "129k" }, "Asking price: $129,000"],
   [{ askingPrice: "ask the seller" }, "Asking price: ask the seller"],
-  [{ photos: [] }, "Removed 1 photo"],
+  [{ photos: [PHOTO] }, "Removed 1 photo"],
+  [{ photos: [SECOND_PHOTO, PHOTO] }, "Reordered the photos"],
+  [{ photos: [{ ...PHOTO, shot: "roof" }, SECOND_PHOTO] }, "Relabeled 1 photo"],
+  [
+    { comps: [] },
+    "Removed comp: 9 Birch St ($210,000, 1,400 sq ft, 0.4 mi, Dec 1, 2026)",
+  ],
+  [
+    { comps: [COMP, { ...COMP, address: "4 Ash St" }] },
+    "Added comp: 4 Ash St ($210,000, 1,400 sq ft, 0.4 mi, Dec 1, 2026)",
+  ],
   [
     { replies: { price: { text: "The seller won’t move." } } },
     "Reply to the advice: The seller won’t move.",

@@ -201,6 +201,7 @@ describe("splitPastedAddress", () => {
     ["40 Oak Blvd,Jersey City,NJ-07310", ["40 Oak Blvd", "Jersey City", "NJ", "07310"]],
     ["9  Elm St\nColumbus, Ohio 43211-0412, USA", ["9 Elm St", "Columbus", "OH", "43211"]],
     ["80 15th St N Bessemer, AL", ["80 15th St N", "Bessemer", "AL"]],
+    ["9 Elm St Columbus OH, USA", ["9 Elm St", "Columbus", "OH"]],
     ["1 Elm St, Dayton, OH 90210", ["1 Elm St", "Dayton", "OH", "90210"]],
     ["1 Elm St, Columbus, ZZ 43211", ["1 Elm St", "Columbus", "ZZ", "43211"]],
     ["12 Maple Ct 06385", ["12 Maple Ct", "06385"]],
@@ -216,6 +217,20 @@ describe("splitPastedAddress", () => {
   ])("leaves the street %j whole", async (address) => {
     expect(await splitAddress(address)).toBeNull();
   });
+
+  test.each([", US", ", U.S.A.", ", United States of America", "."])(
+    "ignores the ending %j",
+    async (ending) => {
+      expect(
+        await splitAddress(`9 Elm St, Columbus, OH 43211${ending}`),
+      ).toEqual({
+        address: "9 Elm St",
+        city: "Columbus",
+        state: "OH",
+        zip: "43211",
+      });
+    },
+  );
 
   const COLUMBUS = { city: "Columbus", zip: "43215" };
 

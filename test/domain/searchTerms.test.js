@@ -24,6 +24,7 @@ describe("a deal at 412 N O’Fallon St, San José, CA 95112", () => {
     "jose 412",
     "San Jose, California",
     "412 N O’Fallon St, San Jose, California 95112-1234, USA",
+    "San Jose, CA 95112, US",
     "north ofallon street",
     "412 N. O’Fallon St., San Jose, CA 95112",
   ])("matches %j", (text) => {
