@@ -1,9 +1,10 @@
 import {
   buildReviewContext,
   editAdviceItems,
+  FIGURE_REASONS,
   figuresFormSchema,
   getItemTitle,
-  listSuggestedReasons,
+  listUnwaivedSuggestions,
   readAdviceForm,
   readLeniently,
 } from "@gablemark/domain";
@@ -11,8 +12,6 @@ import usePropertyToday from "./usePropertyToday";
 import useReviewDraft from "./useReviewDraft";
 import useReviewEvidence from "./useReviewEvidence";
 import { useValuation } from "./useValuation";
-
-const FIGURE_REASONS = ["price", "arv", "repairs"];
 
 /**
  * The advice in a reviewer's draft. Each function reads the draft when it is called,
@@ -66,17 +65,18 @@ export default function useReviewAdvice(reviewCase) {
       ),
     );
 
+  function addFigureItems() {
+    const { values, context } = readState();
+    const reasons = listUnwaivedSuggestions(values.advice, context);
+    addItems(reasons.filter((reason) => FIGURE_REASONS.includes(reason)));
+  }
+
   return {
     ...reviewDraft,
     readState,
     editItems,
     addItems,
-    addFigureItems: () =>
-      addItems(
-        listSuggestedReasons(readState().context).filter((reason) =>
-          FIGURE_REASONS.includes(reason),
-        ),
-      ),
+    addFigureItems,
     getVerdicts: () => readState().verdicts,
     listOpenMustFixes: () =>
       readState()

@@ -99,6 +99,7 @@ function ItemActions({ item, working, onApply, onEdit }) {
         <Sheet title="The math" onClose={handleClose}>
           <PriceWorking
             figures={advice.figures}
+            reviewerArv={advice.reviewerFigures?.arv}
             reviewPolicy={advice.standard}
             repairList={advice.repairList}
             valuation={advice.valuation}

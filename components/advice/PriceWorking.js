@@ -34,9 +34,10 @@ function TargetSection({ target, deal, reviewPolicy, buyerSpread }) {
   );
 }
 
-/** How the figures lead to a target price, and what that target leaves the wholesaler. */
+/** How the figures lead to a target price, and what that target leaves the wholesaler. `reviewerArv` is null while the ARV is theirs. */
 function PriceWorking({
   figures: { arv, repairs },
+  reviewerArv,
   reviewPolicy,
   repairList,
   valuation,
@@ -96,7 +97,7 @@ function PriceWorking({
       )}
       {valuation && (
         <Section title="Comparable sales">
-          <FrozenComps valuation={valuation} arv={arv} />
+          <FrozenComps valuation={valuation} arv={reviewerArv} />
         </Section>
       )}
     </>

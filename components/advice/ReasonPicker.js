@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { listSuggestedReasons, REASONS } from "@gablemark/domain";
+import { listUnwaivedSuggestions, REASONS } from "@gablemark/domain";
 import OptionPill from "../common/OptionPill";
 import Section from "../common/Section";
 import { Row } from "../common/Stack";
@@ -12,7 +12,7 @@ function ReasonPicker({ reviewState, children }) {
   const { values, context, drafts, editor, refresh } = reviewState;
   const [showsAll, setShowsAll] = useState(false);
   const chosen = drafts.map(({ item }) => item.reason);
-  const suggested = listSuggestedReasons(context);
+  const suggested = listUnwaivedSuggestions(values.advice, context);
   const orderedReasons = [...new Set([...suggested, ...Object.keys(REASONS)])];
   const visibleCount =
     context.earlierItems.length > 0

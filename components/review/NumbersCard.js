@@ -212,6 +212,7 @@ function NumbersCard({ reviewCase, reviewState }) {
         <Sheet title="The math" onClose={() => setShowsMath(false)}>
           <PriceWorking
             figures={pricing}
+            reviewerArv={figures.arv}
             reviewPolicy={context.reviewPolicy}
             repairList={repairList}
             valuation={context.valuation}

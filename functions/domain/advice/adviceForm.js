@@ -7,7 +7,9 @@ import {
   draftItem,
   getDefaultVerdict,
 } from "./compose.js";
-import { REASONS } from "./reasons.js";
+import { listSuggestedReasons } from "./flags.js";
+import { listRaisedItems } from "./history.js";
+import { FIGURE_REASONS, REASONS } from "./reasons.js";
 import { adviceSchema, RESOLVED, STILL_OPEN } from "./schema.js";
 
 /**
@@ -37,6 +39,18 @@ export function editAdviceItems(form, editsByReason) {
     items[reason] = { ...items[reason], ...edits };
   }
   return { ...form, items };
+}
+
+/** The suggested reasons, less those that a reviewer has resolved although their flag stands. */
+export function listUnwaivedSuggestions(form, context) {
+  const raisedItems = listRaisedItems(context.earlierEvents);
+  return listSuggestedReasons(context).filter((reason) => {
+    const hasReason = (item) => item.reason === reason;
+    if (context.earlierItems.some(hasReason))
+      return form.items[reason]?.isIncluded !== false;
+    // The figures may have changed since an earlier round's verdict.
+    return FIGURE_REASONS.includes(reason) || !raisedItems.some(hasReason);
+  });
 }
 
 const typedPriceField = typedDollars(DEAL_FIELDS.askingPrice.nullable());

@@ -64,6 +64,9 @@ export const REASONS = {
   market,
 };
 
+/** The reasons whose targets rest on the reviewer's figures. */
+export const FIGURE_REASONS = ["price", "arv", "repairs"];
+
 /** The reason under which free-text advice is tracked, replied to and resolved. */
 export const GENERAL_REASON = "general";
 

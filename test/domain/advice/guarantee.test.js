@@ -118,6 +118,20 @@ function expectAmountsToAgree({ advice, context: { deal } }) {
   if (costs.length > 0) expect(sum(costs)).toBe(repairs);
 }
 
+/** An item of an earlier round, unjudged or reopened by `content`, rests on the latest figures. */
+function expectEarlierItemsToAgree({ advice, context, events }, content) {
+  const { today } = context;
+  const items = listOutstandingItems({ events, content, today });
+  const { arv, repairs } = advice.figures;
+  const priceItem = findItem({ items }, "price");
+
+  expect(findItem({ items }, "arv")?.target ?? arv).toBe(arv);
+  expect(findItem({ items }, "repairs")?.target ?? repairs).toBe(repairs);
+  if (priceItem) expect(readAmounts(priceItem.text)).toEqual([arv, repairs]);
+  if (priceItem?.target)
+    expect(priceItem.target).toBeLessThanOrEqual(calculateMaxPrice(advice));
+}
+
 /** No item is ticked before the deal changes. */
 function expectNothingTickedUnchanged({ context, events, round }) {
   const tickedItems = listUnchangedItems({ context, events }).filter(
@@ -178,6 +192,7 @@ test("the guarantee holds over edits, several rounds and two reviewers", () => {
       expectPriceToMeetStandard(rejection);
       expectOneSetOfFigures(rejection);
       expectAmountsToAgree(rejection);
+      expectEarlierItemsToAgree(rejection, rejections[0].context.deal);
       expectNothingTickedUnchanged(rejection);
       expectNothingDropped(rejection, rejections[index - 1]);
       expectNothingStale(rejection);

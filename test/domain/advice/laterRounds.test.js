@@ -2,6 +2,7 @@ import {
   checkWorkingCopy,
   dealToForm,
   getRejectedRound,
+  listUnwaivedSuggestions,
   readAdviceForm,
 } from "@gablemark/domain";
 import {
@@ -146,6 +147,69 @@ describe("an added item that no reviewer judged", () => {
     expect(earlierItems).toContainEqual(
       expect.objectContaining({ reason: "title", state: "added" }),
     );
+  });
+});
+
+test("an unjudged repairs item takes the next rejection's figures, which its seller's page uses", () => {
+  const deal = { documents: [buildDocument("bid")] };
+  const figures = { arv: 205_000, repairs: 55_000 };
+  const earlierEvents = rejectRounds(
+    { items: { price: {}, repairs: {} } },
+    { deal, figures },
+  );
+
+  expect(buildContext({ earlierEvents, deal }).earlierItems).toMatchObject([
+    { reason: "price", target: 98_750 },
+    { reason: "repairs", state: "added", target: 55_000, advice: { figures } },
+  ]);
+});
+
+describe("raising a met price after a rejection on new figures", () => {
+  const listItems = ({ repairs, askingPrice }) => {
+    const deal = { askingPrice: 100_000, contractPrice: 95_000 };
+    const earlierEvents = rejectRounds(
+      { items: { price: {} } },
+      { deal, figures: { arv: 205_000, repairs }, text: TEXT },
+    );
+    return buildContext({
+      earlierEvents,
+      deal: { ...deal, askingPrice },
+    }).earlierItems.filter(({ reason }) => reason === "price");
+  };
+
+  test("reopens it on those figures and the renegotiated contract", () => {
+    expect(listItems({ repairs: 50_000, askingPrice: 109_000 })).toMatchObject([
+      { target: 103_750, plan: { contractPrice: 95_000, fee: 8_750 } },
+    ]);
+  });
+
+  test("reopens nothing if those figures allow the price", () => {
+    expect(listItems({ repairs: 30_000, askingPrice: 120_000 })).toEqual([]);
+  });
+});
+
+describe("listUnwaivedSuggestions", () => {
+  const overrides = { deal: { sqft: 420 }, figures: NO_FIGURES };
+  const firstRound = { ...overrides, items: { facts: {} } };
+  const secondRound = { ...overrides, items: { facts: RESOLVED }, text: TEXT };
+
+  test.each([
+    ["keeps a reason that was only deselected", [], RESOLVED, ["facts"]],
+    ["keeps an open item", [firstRound], { isIncluded: undefined }, ["facts"]],
+    ["omits an item resolved in this round", [firstRound], RESOLVED, []],
+    [
+      "omits an item resolved in an earlier round",
+      [firstRound, secondRound],
+      { isIncluded: undefined },
+      [],
+    ],
+  ])("%s", (_, rounds, facts, expected) => {
+    const earlierEvents = rejectRounds(...rounds);
+    const context = buildContext({ ...overrides, earlierEvents });
+
+    expect(
+      listUnwaivedSuggestions(buildAdviceForm({ facts }), context),
+    ).toEqual(expected);
   });
 });
 

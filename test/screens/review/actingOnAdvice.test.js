@@ -156,6 +156,16 @@ test("the math shows the sales behind the after-repair value", async () => {
   expect(screen.getByText(/these \d sales point to/)).toBeOnTheScreen();
 });
 
+test("the math doesn't credit the wholesaler's own ARV to us", async () => {
+  await openRejectedDeal({
+    figures: { arv: 230_000, repairs: 25_000 },
+    reviewerFigures: { arv: null, repairs: null },
+  });
+  await tapControl("See the math");
+
+  expect(screen.getByText(/sales point to/)).not.toHaveTextContent(/We put/);
+});
+
 test("raising a live deal's price says that it reopens earlier advice", async () => {
   await renderApp({ user: "Dana", path: `my-deals/${DEAL_IDS.live}` });
   await tapControl(/^Change price or occupancy/);
