@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { isAccessReleased, isApprovedBuyer } from "@gablemark/domain";
+import { isAccessReleased, isApprovedBuyer, isHeld } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useSession } from "../context/SessionContext";
 import {
@@ -82,9 +82,11 @@ export function useStoredAccessCleanup() {
   }, [secureStore, releasedIds, status]);
 }
 
-/** For reviewers. False until the server has answered, and for a null `dealId`. */
-export function useLacksAccessInstructions(dealId) {
-  const review = useSubscription(dealId && buildReviewQuery(dealId)).data;
+/** For reviewers. False until the server has answered, and for a `showing` that is no longer held. */
+export function useLacksAccessInstructions(showing, now) {
+  const review = useSubscription(
+    isHeld(showing, now) ? buildReviewQuery(showing.dealId) : null,
+  ).data;
   return review?.accessInstructions === "";
 }
 

@@ -18,7 +18,8 @@ export const usePlaceSearch = (text, { shouldRetryOnError = false } = {}) =>
 /** A task whose `run(text)` searches once, for text that was submitted without choosing a suggestion. */
 export function usePlaceSearchTask() {
   const { backend } = useAdapters();
-  return useTask((text) =>
-    backend.call("places.search", buildSearchInput(text)),
+  return useTask(
+    (text) => backend.call("places.search", buildSearchInput(text)),
+    "places.search",
   );
 }

@@ -4,6 +4,7 @@ import {
   applyCompSelection,
   buildSubject,
   DEFAULT_COMP_SELECTION,
+  getReviewPartName,
 } from "@gablemark/domain";
 import { useDraftStores } from "../context/DraftStoresContext";
 import { buildValuationQuery } from "../services/ValuationService";
@@ -18,7 +19,7 @@ import useSubscription from "./useSubscription";
 export function useCompSelection({ deal, review, round, submission }) {
   const { drafts } = useDraftStores();
   const draft = { id: deal.id, round };
-  const partName = `compSelection${round}`;
+  const partName = getReviewPartName("compSelection", round);
 
   function readSelection() {
     const selection =

@@ -1,3 +1,5 @@
+import { buildUserQuery } from "./AccountService";
+
 /** The bell counts this far and then says "9+". */
 export const MAX_UNREAD_COUNT = 9;
 
@@ -29,7 +31,7 @@ export async function markAllRead(backend) {
 /** Reads the current list first, so that a change from another switch or device stays. */
 export const setKindsEnabled = (backend, uid, { channel, kinds, isEnabled }) =>
   backend.transact(async (transaction) => {
-    const path = `users/${uid}`;
+    const path = buildUserQuery(uid).doc;
     const { notificationSettings } = await transaction.read(path);
     const otherKinds = notificationSettings.muted[channel].filter(
       (kind) => !kinds.includes(kind),

@@ -1,8 +1,9 @@
 import {
   formatCount,
+  formatDay,
   formatDollars,
-  groupDigits,
   formatList,
+  groupDigits,
   PROPERTY_TYPES,
 } from "@gablemark/domain";
 
@@ -19,10 +20,25 @@ export const displayCity = ({ city, state }) => displayPlace({ city, state });
 export const displayMiles = (miles) =>
   `${miles < 10 ? miles.toFixed(1) : groupDigits(Math.round(miles))} mi`;
 
+export const displayArea = (sqft) => `${groupDigits(sqft)} sq ft`;
+
 export const displaySize = ({ propertyType, beds, baths, sqft }) =>
   propertyType === "land"
-    ? `Land · ${groupDigits(sqft)} sq ft lot`
-    : `${beds} bd · ${baths} ba · ${groupDigits(sqft)} sq ft`;
+    ? `Land · ${displayArea(sqft)} lot`
+    : `${beds} bd · ${baths} ba · ${displayArea(sqft)}`;
+
+export const describeComp = ({ sqft, miles, soldOn }) =>
+  joinWithDots(displayArea(sqft), displayMiles(miles), formatDay(soldOn));
+
+export const describeAssessment = ({ assessedArv, totalRepairs }) =>
+  `ARV ${formatDollars(assessedArv)}, repairs ${formatDollars(totalRepairs)}`;
+
+/** "3 deals", or "20+ deals" while a list has more pages. */
+export const formatPagedCount = (
+  { count, hasMore },
+  singular,
+  plural = `${singular}s`,
+) => (hasMore ? `${count}+ ${plural}` : formatCount(count, singular, plural));
 
 /** "$110k", "$1.2M" */
 export function shortDollars(amount) {

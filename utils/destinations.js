@@ -3,6 +3,12 @@ import { isApprovedBuyer } from "@gablemark/domain";
 /** The arguments to `navigate` for a tab, closing whatever is open above it. */
 export const toTab = (screen) => ["Home", { screen }, { pop: true }];
 
+/** The screen on which a wholesaler or a reviewer opens a deal. */
+export function getDealScreen(role, { status }) {
+  if (role === "wholesaler") return "DealDetail";
+  return status === "submitted" ? "ReviewDeal" : "DealRecord";
+}
+
 const toDealScreen =
   (screen) =>
   ({ dealId }) => [screen, { dealId }];

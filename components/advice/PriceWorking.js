@@ -4,29 +4,26 @@ import {
   listRepairLines,
   priceDeal,
 } from "@gablemark/domain";
+import { buildMoneyFact } from "../../utils/facts";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Section from "../common/Section";
 import FrozenComps from "../valuation/FrozenComps";
 
-/** Null for a null `amount`, which FactList skips. */
-const buildFact = (label, amount, options) =>
-  amount === null ? null : { label, value: formatDollars(amount), ...options };
-
 function TargetSection({ target, deal, reviewPolicy, buyerSpread }) {
   const plan = buildPricePlan({ target, deal, reviewPolicy });
   const feeFacts = [
-    buildFact("New asking price", target, { total: true }),
+    buildMoneyFact("New asking price", target, { total: true }),
     plan.sellerPrice === null
-      ? buildFact("Contract price", -plan.contractPrice)
-      : buildFact("Price to ask the seller for", -plan.sellerPrice),
-    buildFact("Fee", plan.fee, { total: true }),
+      ? buildMoneyFact("Contract price", -plan.contractPrice)
+      : buildMoneyFact("Price to ask the seller for", -plan.sellerPrice),
+    buildMoneyFact("Fee", plan.fee, { total: true }),
   ];
   return (
     <Section title={`At ${formatDollars(target)}`}>
       <FactList
         facts={[
-          buildFact("Buyer’s spread", buyerSpread),
+          buildMoneyFact("Buyer’s spread", buyerSpread),
           ...(plan.fee === null ? [] : feeFacts),
         ]}
       />
@@ -61,21 +58,26 @@ function PriceWorking({
       <AppText>{`Buyers pay at most ${ceilingPercent}% of the after-repair value (ARV), less repairs, and need a spread of at least ${formatDollars(leastSpread)}. The rest covers their closing, holding and selling costs, and their profit.`}</AppText>
       <FactList
         facts={[
-          buildFact("After-repair value", arv),
-          buildFact(`${ceilingPercent}% of that`, pricing.ceiling + repairs),
-          buildFact("Repairs", -repairs),
-          buildFact("Price ceiling", pricing.ceiling, { total: true }),
+          buildMoneyFact("After-repair value", arv),
+          buildMoneyFact(
+            `${ceilingPercent}% of that`,
+            pricing.ceiling + repairs,
+          ),
+          buildMoneyFact("Repairs", -repairs),
+          buildMoneyFact("Price ceiling", pricing.ceiling, { total: true }),
           pricing.spreadLimit < pricing.ceiling &&
-            buildFact(
+            buildMoneyFact(
               `Most that leaves a ${formatDollars(leastSpread)} spread`,
               pricing.spreadLimit,
               { total: true },
             ),
           target !== pricing.target &&
-            buildFact("Target set by the reviewer", target, { total: true }),
-          buildFact("Asking price", askingPrice),
+            buildMoneyFact("Target set by the reviewer", target, {
+              total: true,
+            }),
+          buildMoneyFact("Asking price", askingPrice),
           hasTarget &&
-            buildFact(gap > 0 ? "Over by" : "Under by", Math.abs(gap), {
+            buildMoneyFact(gap > 0 ? "Over by" : "Under by", Math.abs(gap), {
               color: gap > 0 ? "danger" : "action",
             }),
         ]}
@@ -91,7 +93,9 @@ function PriceWorking({
       {repairLines.length > 0 && (
         <Section title="Repairs">
           <FactList
-            facts={repairLines.map(({ label, cost }) => buildFact(label, cost))}
+            facts={repairLines.map(({ label, cost }) =>
+              buildMoneyFact(label, cost),
+            )}
           />
         </Section>
       )}

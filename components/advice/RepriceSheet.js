@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import {
   asTyped,
+  calculateFee,
   formatDollars,
   joinSentences,
   parseDollars,
@@ -17,7 +18,7 @@ function Outcome({ target, figures }) {
     name: ["askingPrice", "contractPrice"],
   }).map(parseDollars);
   if (askingPrice === null) return null;
-  const fee = contractPrice === null ? null : askingPrice - contractPrice;
+  const fee = calculateFee(askingPrice, contractPrice);
   return (
     <>
       <Figures

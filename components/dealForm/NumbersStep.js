@@ -8,12 +8,12 @@ import {
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import useReviewPolicy from "../../hooks/useReviewPolicy";
 import useToday from "../../hooks/useToday";
+import { buildFeeFact } from "../../utils/facts";
 import LossWarning from "../advice/LossWarning";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
 import Notice from "../common/Notice";
 import Section from "../common/Section";
-import { feeFact } from "../deals/PrivateSection";
 import SpreadCard from "../deals/SpreadCard";
 import DayField from "../fields/DayField";
 import MoneyField from "../fields/MoneyField";
@@ -86,7 +86,7 @@ function OwnFee() {
     "askingPrice",
     "contractPrice",
   );
-  const fact = feeFact(askingPrice, contractPrice, "Your fee");
+  const fact = buildFeeFact("Your fee", { askingPrice, contractPrice });
   if (!fact) return null;
   return (
     <>

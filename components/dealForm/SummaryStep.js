@@ -12,6 +12,11 @@ import {
 import useReviewPolicy from "../../hooks/useReviewPolicy";
 import useToday from "../../hooks/useToday";
 import { useCheckWorkingCopy } from "../../hooks/useWorkingCopy";
+import {
+  buildMoneyFact,
+  buildPropertyFacts,
+  buildTermsFacts,
+} from "../../utils/facts";
 import { ReviewerNote } from "../advice/AdviceRecord";
 import FixesSummary from "../advice/FixesSummary";
 import AppText from "../common/AppText";
@@ -23,11 +28,6 @@ import RowGroup from "../common/RowGroup";
 import Section from "../common/Section";
 import TextButton from "../common/TextButton";
 import OwnDuplicateNotice from "../deals/OwnDuplicateNotice";
-import {
-  moneyFact,
-  propertyFacts,
-  termsFacts,
-} from "../deals/PropertySections";
 import SpreadCard from "../deals/SpreadCard";
 import PhotoMosaic from "../media/PhotoMosaic";
 import PhotoRow from "../media/PhotoRow";
@@ -102,13 +102,13 @@ function PhotosCard({ photos }) {
 function NumbersCards({ deal }) {
   const { askingPrice, arvEstimate: arv, repairEstimate: repairs } = deal;
   const estimates = [
-    moneyFact("Asking price", askingPrice),
-    moneyFact("After-repair value", arv),
-    moneyFact("Repairs", repairs),
+    buildMoneyFact("Asking price", askingPrice),
+    buildMoneyFact("After-repair value", arv),
+    buildMoneyFact("Repairs", repairs),
   ];
   const terms = [
-    moneyFact("Contract price", deal.contractPrice),
-    ...termsFacts(deal),
+    buildMoneyFact("Contract price", deal.contractPrice),
+    ...buildTermsFacts(deal),
   ];
   if (!estimates.every(Boolean))
     return <FactsCard facts={[...estimates, ...terms]} />;
@@ -182,7 +182,7 @@ function SummaryStep() {
         )}
       </StepSection>
       <StepSection title="Property" step="property">
-        <FactsCard facts={propertyFacts(deal)} />
+        <FactsCard facts={buildPropertyFacts(deal)} />
       </StepSection>
       <StepSection title="Numbers" step="numbers">
         <NumbersCards deal={deal} />

@@ -1,12 +1,10 @@
 import {
   DOCUMENT_KINDS,
   formatCount,
-  formatDay,
   formatDollars,
-  groupDigits,
   SHOTS,
 } from "@gablemark/domain";
-import { displayMiles, joinWithDots } from "../../utils/deals";
+import { describeComp, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import Chip from "../common/Chip";
 import ListRow from "../common/ListRow";
@@ -77,12 +75,7 @@ const renderCompRows = (comps, chip) =>
     <ListRow
       key={index}
       title={`Comp at ${comp.address}`}
-      subtitle={joinWithDots(
-        formatDollars(comp.price),
-        `${groupDigits(comp.sqft)} sq ft`,
-        displayMiles(comp.miles),
-        formatDay(comp.soldOn),
-      )}
+      subtitle={joinWithDots(formatDollars(comp.price), describeComp(comp))}
       trailing={chip}
     />
   ));

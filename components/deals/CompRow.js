@@ -1,12 +1,6 @@
-import {
-  findCompFaults,
-  formatDay,
-  formatDollars,
-  groupDigits,
-  formatList,
-} from "@gablemark/domain";
+import { findCompFaults, formatDollars, formatList } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
-import { displayMiles, joinWithDots } from "../../utils/deals";
+import { describeComp, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 
@@ -22,11 +16,7 @@ function CompRow({ comp, sqft, ...row }) {
       icon={isUsable ? "checkmark-circle" : "alert-circle"}
       iconColor={isUsable ? "action" : "caution"}
       title={joinWithDots(comp.address, formatDollars(comp.price))}
-      subtitle={joinWithDots(
-        `${groupDigits(comp.sqft)} sq ft`,
-        displayMiles(comp.miles),
-        formatDay(comp.soldOn),
-      )}
+      subtitle={describeComp(comp)}
       {...row}
     >
       <AppText variant="tag" color={isUsable ? "action" : "caution"}>

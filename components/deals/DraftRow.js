@@ -30,7 +30,7 @@ function DraftRow({ draft, now, onPress }) {
     >
       <StatusChip status="draft" />
       <AppText variant="caption">
-        {`Edited ${displayAgo(draft.savedAt, now)}`}{" "}
+        {`Edited ${displayAgo(draft.savedAt, now)}`}
       </AppText>
     </DealRow>
   );

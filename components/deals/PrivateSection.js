@@ -1,5 +1,5 @@
-import { formatDollars } from "@gablemark/domain";
 import { useMessagesWithFiles } from "../../hooks/useConversation";
+import { buildFeeFact, buildMoneyFact } from "../../utils/facts";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
@@ -8,19 +8,6 @@ import Section from "../common/Section";
 import { Column } from "../common/Stack";
 import DocumentRow from "../media/DocumentRow";
 import PhotoRow, { unlabeled } from "../media/PhotoRow";
-import { moneyFact } from "./PropertySections";
-
-export function feeFact(askingPrice, contractPrice, label) {
-  const fee = askingPrice - contractPrice;
-  return (
-    askingPrice !== null &&
-    contractPrice !== null && {
-      label,
-      value: formatDollars(fee),
-      color: fee > 0 ? "ink" : "danger",
-    }
-  );
-}
 
 function MessageFiles({ messages }) {
   return (
@@ -60,8 +47,11 @@ function PrivateSection({
           {contractPrice !== null && (
             <FactList
               facts={[
-                moneyFact("Contract price", contractPrice),
-                feeFact(askingPrice, contractPrice, "Fee in the asking price"),
+                buildMoneyFact("Contract price", contractPrice),
+                buildFeeFact("Fee in the asking price", {
+                  askingPrice,
+                  contractPrice,
+                }),
               ]}
             />
           )}

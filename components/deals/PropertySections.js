@@ -1,14 +1,8 @@
 import { StyleSheet } from "react-native";
-import {
-  formatDay,
-  formatDollars,
-  groupDigits,
-  OCCUPANCIES,
-  PROPERTY_TYPES,
-} from "@gablemark/domain";
 
 import theme from "../../styles/theme";
 import { displayPlace } from "../../utils/deals";
+import { buildPropertyFacts, buildTermsFacts } from "../../utils/facts";
 import AppText from "../common/AppText";
 import Card from "../common/Card";
 import FactList from "../common/FactList";
@@ -22,46 +16,15 @@ export const pinAccuracy = (pinPlaced) =>
     ? "The pin was placed by hand."
     : "The pin is approximate: it marks the center of the ZIP code.";
 
-const formatArea = (sqft) => `${groupDigits(sqft)} sq ft`;
-
-/** Skips what isn't known, so it serves a half-filled form too. */
-export function propertyFacts(deal) {
-  const isLand = deal.propertyType === "land";
-  const buildFact = (label, value, format = String) =>
-    value !== null && { label, value: format(value) };
-  return [
-    buildFact("Type", deal.propertyType, (type) => PROPERTY_TYPES[type].label),
-    !isLand && buildFact("Beds", deal.beds),
-    !isLand && buildFact("Baths", deal.baths),
-    buildFact(isLand ? "Lot size" : "Size", deal.sqft, formatArea),
-    buildFact("Lot size", deal.lotSqft, formatArea),
-    buildFact("Year built", deal.yearBuilt),
-    buildFact(
-      "Occupancy",
-      deal.occupancy,
-      (occupancy) => OCCUPANCIES[occupancy].label,
-    ),
-  ];
-}
-
-export const moneyFact = (label, amount) =>
-  amount !== null && { label, value: formatDollars(amount) };
-
-export const termsFacts = (deal) => [
-  deal.closingDate && {
-    label: "Closing date",
-    value: formatDay(deal.closingDate),
-  },
-  moneyFact("Monthly rent", deal.monthlyRent),
-];
-
 /** The facts, notes and position that every role sees. */
 function PropertySections({ deal }) {
   return (
     <>
       <Section title="Property">
         <Card>
-          <FactList facts={[...propertyFacts(deal), ...termsFacts(deal)]} />
+          <FactList
+            facts={[...buildPropertyFacts(deal), ...buildTermsFacts(deal)]}
+          />
           {Boolean(deal.notes) && (
             <>
               <Divider />

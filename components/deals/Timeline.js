@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { formatDay, formatDollars, getItemTitle } from "@gablemark/domain";
 import useNow from "../../hooks/useNow";
-import { joinWithDots } from "../../utils/deals";
+import { describeAssessment, joinWithDots } from "../../utils/deals";
 import { displayMoment } from "../../utils/times";
 import AdviceRecord from "../advice/AdviceRecord";
 import EventResponses from "../advice/EventResponses";
@@ -18,9 +18,6 @@ const describeSubmission =
     icon: "paper-plane",
     title: `${verb} at ${formatDollars(content.askingPrice)}`,
   });
-
-const describeAssessment = ({ assessedArv, totalRepairs }) =>
-  `ARV ${formatDollars(assessedArv)}, repairs ${formatDollars(totalRepairs)}`;
 
 const appendSalePrice = (title, { salePrice }) =>
   salePrice ? `${title} at ${formatDollars(salePrice)}` : title;

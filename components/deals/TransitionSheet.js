@@ -21,16 +21,11 @@ const SHEET_PROPS = {
 function TransitionSheet({ deal, action, onClose }) {
   const transition = useDealTransition(action);
 
-  async function handleConfirm() {
-    const { status } = await transition.run({ dealId: deal.id });
-    if (status === "succeeded") onClose();
-  }
-
   return (
     <ConfirmSheet
       {...SHEET_PROPS[action]}
       task={transition}
-      onConfirm={handleConfirm}
+      onConfirm={() => transition.run({ dealId: deal.id })}
       onClose={onClose}
     >
       <ShowingsAtStake deal={deal} offersVerb="ends" />

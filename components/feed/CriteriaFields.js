@@ -3,13 +3,13 @@ import { formatCount, PROPERTY_TYPES } from "@gablemark/domain";
 import { optionsOf } from "../../utils/deals";
 import CapsuleSwitch from "../common/CapsuleSwitch";
 import Card from "../common/Card";
-import Icon from "../common/Icon";
 import OptionPill from "../common/OptionPill";
 import Section from "../common/Section";
 import { Row } from "../common/Stack";
 import { SPREAD_MEANING } from "../deals/SpreadCard";
 import ChoiceField from "../fields/ChoiceField";
 import FieldFrame from "../fields/FieldFrame";
+import { SEARCH_ICON } from "../fields/InputBox";
 import MoneyField from "../fields/MoneyField";
 import PickerField from "../fields/PickerField";
 import PlaceSuggestions, { placeName } from "../fields/PlaceSuggestions";
@@ -71,7 +71,7 @@ function LocationFields() {
           label="City or ZIP"
           placeholder="Anywhere"
           hint={!placeQuery && "Or use “Search this area” on the map."}
-          prefix={<Icon name="search" color="ink" size="iconSmall" />}
+          prefix={SEARCH_ICON}
           shownValue=""
           autoCorrect={false}
           autoCapitalize="words"

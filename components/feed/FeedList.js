@@ -1,6 +1,10 @@
-import { formatCount, NO_CRITERIA } from "@gablemark/domain";
+import { NO_CRITERIA } from "@gablemark/domain";
 import useFeed from "../../hooks/useFeed";
-import { activeFilters, joinWithDots } from "../../utils/deals";
+import {
+  activeFilters,
+  formatPagedCount,
+  joinWithDots,
+} from "../../utils/deals";
 import AppText from "../common/AppText";
 import EmptyState from "../common/EmptyState";
 import PillButton from "../common/PillButton";
@@ -14,10 +18,10 @@ function describeResults(
   { deals, confirmed, hasMore, canLookFurther },
   origin,
 ) {
-  const count =
-    hasMore || canLookFurther
-      ? `${deals.length}+ deals`
-      : formatCount(deals.length, "deal");
+  const count = formatPagedCount(
+    { count: deals.length, hasMore: hasMore || canLookFurther },
+    "deal",
+  );
   return joinWithDots(
     confirmed ? count : "Last seen",
     origin && `distance from ${origin.name}`,

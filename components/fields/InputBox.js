@@ -8,8 +8,12 @@ import {
 import { StyleSheet, TextInput, View } from "react-native";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
+import Icon from "../common/Icon";
 import { IsPresentedContext } from "../modals/AppModal";
 import { useFocusOrder } from "./FocusOrder";
+
+/** The `prefix` of a search input. */
+export const SEARCH_ICON = <Icon name="search" color="ink" size="iconSmall" />;
 
 export const fieldBox = {
   minHeight: theme.size.button,

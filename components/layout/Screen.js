@@ -21,7 +21,7 @@ export function useBottomRoom({ home, footer, floating }) {
 /** A scrolling screen. A new `scrollKey` starts it at the top again; `onRefresh` is for content that isn't live. */
 function Screen({ lead, scrollKey, scrollRef, onRefresh, children, ...frame }) {
   const paddingBottom = useBottomRoom(frame);
-  const refresh = useTask(onRefresh);
+  const refresh = useTask(onRefresh, "refreshScreen");
   const defaultScrollRef = useRef(null);
   const scrollViewRef = scrollRef ?? defaultScrollRef;
   useScrollToTop(scrollViewRef);

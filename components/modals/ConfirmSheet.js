@@ -4,7 +4,10 @@ import { Column } from "../common/Stack";
 import SendButton from "./SendButton";
 import Sheet from "./Sheet";
 
-/** Asks before something that can't be undone. With a `task`, it shows that task's progress and failure. */
+/**
+ * Asks before something that can't be undone. With a `task`, it shows that task's
+ * progress and failure. It closes if `onConfirm` returns a TaskResult that succeeded.
+ */
 function ConfirmSheet({
   title,
   text,
@@ -18,12 +21,17 @@ function ConfirmSheet({
   onClose,
   children,
 }) {
+  async function handleConfirm() {
+    const result = await onConfirm();
+    if (result?.status === "succeeded") onClose();
+  }
+
   const button = {
     label: confirmLabel,
     kind,
     busy,
     disabled,
-    onPress: onConfirm,
+    onPress: handleConfirm,
   };
   return (
     <Sheet title={title} onClose={onClose}>

@@ -59,16 +59,14 @@ function ContractSheet({ deal, contractPrice, onClose }) {
     !openOffers.some((offer) => isSameRevision(offer, selectedOffer));
   const needsSelection = openOffers.length > 0 && selection === null;
 
-  async function handleConfirm() {
-    const { status } = await transition.run({
+  const handleConfirm = () =>
+    transition.run({
       dealId: deal.id,
       offer: selectedOffer && {
         buyerId: selectedOffer.buyerId,
         revision: selectedOffer.revision,
       },
     });
-    if (status === "succeeded") onClose();
-  }
 
   const renderChoices = () =>
     openOffers.length > 0 && (

@@ -36,11 +36,6 @@ function ApplicantCard({ application, now }) {
     setOpenSheet(null);
   }
 
-  async function handleApprove() {
-    const { status } = await decideBuyer({ status: "approved" });
-    if (status === "succeeded") handleClose();
-  }
-
   return (
     <Card testID="applicant">
       <ContactRow
@@ -74,7 +69,7 @@ function ApplicantCard({ application, now }) {
           confirmLabel="Approve this buyer"
           kind="solid"
           task={decision}
-          onConfirm={handleApprove}
+          onConfirm={() => decideBuyer({ status: "approved" })}
           onClose={handleClose}
         />
       )}

@@ -1,12 +1,10 @@
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import useDoubleTapGuard from "../../hooks/useDoubleTapGuard";
-import Icon from "../common/Icon";
 import OptionPill from "../common/OptionPill";
 import { Column, Row } from "../common/Stack";
+import { SEARCH_ICON } from "../fields/InputBox";
 import PlaceSuggestions, { placeName } from "../fields/PlaceSuggestions";
 import TextField from "../fields/TextField";
-
-const SEARCH_ICON = <Icon name="search" color="ink" size="iconSmall" />;
 
 const removeMarket = (markets, name) =>
   markets.filter((market) => market.name !== name);

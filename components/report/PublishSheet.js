@@ -1,7 +1,5 @@
 import {
-  ACTION_ERRORS,
   formatCount,
-  formatDollars,
   listReportChanges,
   listReportWarnings,
   reportToForm,
@@ -9,6 +7,8 @@ import {
   summarizeReport,
 } from "@gablemark/domain";
 import usePropertyToday from "../../hooks/usePropertyToday";
+import { getActionErrorMessage } from "../../utils/errors";
+import { buildMoneyFact } from "../../utils/facts";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
 import Notice from "../common/Notice";
@@ -16,8 +16,6 @@ import { Row } from "../common/Stack";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import ReportChangeList from "./ReportChangeList";
 import { describeFailedUploads } from "./reportMessages";
-
-const [, UNCHANGED_MESSAGE] = ACTION_ERRORS.report_unchanged;
 
 /** The last look at a finished `report` before buyers get it. `listReviewWarnings(report)` adds what only the round's review knows. */
 function PublishSheet({
@@ -40,7 +38,7 @@ function PublishSheet({
     publishedForm && listReportChanges(publishedForm, reportToForm(report));
   const error =
     changes?.length === 0
-      ? UNCHANGED_MESSAGE
+      ? getActionErrorMessage("report_unchanged")
       : describeFailedUploads(report.items, failedKeys);
   const warnings = [
     ...listReportWarnings({ report, deal, reviewPolicy, today }),
@@ -66,19 +64,14 @@ function PublishSheet({
         )}
       <FactList
         facts={[
-          { label: "As-is value", value: formatDollars(report.asIsValue) },
-          {
-            label: "After-repair value",
-            value: formatDollars(report.assessedArv),
-          },
-          { label: "Asking price", value: formatDollars(deal.askingPrice) },
-          { label: "Repairs", value: formatDollars(totalRepairs) },
-          {
-            label: "Spread",
-            value: formatDollars(buyerSpread),
+          buildMoneyFact("As-is value", report.asIsValue),
+          buildMoneyFact("After-repair value", report.assessedArv),
+          buildMoneyFact("Asking price", deal.askingPrice),
+          buildMoneyFact("Repairs", totalRepairs),
+          buildMoneyFact("Spread", buyerSpread, {
             color: buyerSpread < 0 ? "danger" : "ink",
             total: true,
-          },
+          }),
         ]}
       />
       {warnings.length > 0 && (

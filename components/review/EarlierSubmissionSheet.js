@@ -8,6 +8,7 @@ import { useCopyEarlierReport } from "../../hooks/useHandOver";
 import useNow from "../../hooks/useNow";
 import { announce } from "../../utils/announce";
 import { joinWithDots } from "../../utils/deals";
+import { buildMoneyFact } from "../../utils/facts";
 import { displayAgo } from "../../utils/times";
 import AdviceRecord from "../advice/AdviceRecord";
 import AppText from "../common/AppText";
@@ -125,15 +126,9 @@ function EarlierSubmissionSheet({ reviewCase, submission, onClose }) {
     >
       <FactList
         facts={[
-          { label: "Asking price", value: formatDollars(deal.askingPrice) },
-          figures.arv !== null && {
-            label: "Our after-repair value",
-            value: formatDollars(figures.arv),
-          },
-          figures.repairs !== null && {
-            label: "Our repairs",
-            value: formatDollars(figures.repairs),
-          },
+          buildMoneyFact("Asking price", deal.askingPrice),
+          buildMoneyFact("Our after-repair value", figures.arv),
+          buildMoneyFact("Our repairs", figures.repairs),
         ]}
       />
       <RowGroup>

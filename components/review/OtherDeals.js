@@ -1,6 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDollars, groupDigits } from "@gablemark/domain";
-import { displayMiles, joinWithDots } from "../../utils/deals";
+import {
+  describeAssessment,
+  displayArea,
+  displayMiles,
+  joinWithDots,
+} from "../../utils/deals";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
 import RowGroup from "../common/RowGroup";
@@ -19,13 +23,13 @@ function OtherDeals({ evidence: { nearby } }) {
             title={deal.address}
             subtitle={joinWithDots(
               displayMiles(deal.miles),
-              `${groupDigits(deal.sqft)} sq ft`,
+              displayArea(deal.sqft),
             )}
             trailing={<StatusChip status={deal.status} />}
             onPress={() => navigation.push("DealRecord", { dealId: deal.id })}
           >
             <AppText variant="caption" color="ink">
-              {`ARV ${formatDollars(deal.assessedArv)}, repairs ${formatDollars(deal.totalRepairs)}`}
+              {describeAssessment(deal)}
             </AppText>
           </ListRow>
         ))}

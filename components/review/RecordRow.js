@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatDollars, getDisplayStatus } from "@gablemark/domain";
 import { displayPlace, joinWithDots } from "../../utils/deals";
+import { getDealScreen } from "../../utils/destinations";
 import { displayAgo } from "../../utils/times";
 import AppText from "../common/AppText";
 import ClosingChip from "../deals/ClosingChip";
@@ -10,7 +11,7 @@ import StatusChip from "../deals/StatusChip";
 /** A deal of any status in a reviewer's list. A waiting one opens for review, and the rest on their record. */
 function RecordRow({ deal, now }) {
   const navigation = useNavigation();
-  const screen = deal.status === "submitted" ? "ReviewDeal" : "DealRecord";
+  const screen = getDealScreen("reviewer", deal);
   return (
     <DealRow
       testID="record-row"

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import {
   applyReportChanges,
-  formatDollars,
   listReportChanges,
   listRoundPartNames,
   mergeCarriedReport,
@@ -18,6 +17,7 @@ import {
 import { useDraftValues } from "../../hooks/useDraft";
 import { useCurrentReport } from "../../hooks/useReport";
 import useReviewCase from "../../hooks/useReviewCase";
+import { buildMoneyFact } from "../../utils/facts";
 import UnsentAdvice from "../advice/UnsentAdvice";
 import AppText from "../common/AppText";
 import FactList from "../common/FactList";
@@ -93,18 +93,13 @@ function DraftContents({ reviewCase, parts, onClose }) {
     systemsDone,
     totalRepairs,
   } = readReportForm(report);
-  const amounts = {
-    "As-is value": parseDollars(report.asIsValue),
-    "After-repair value": parseDollars(figures.arv),
-    Repairs:
-      systemsDone === SYSTEM_COUNT
-        ? totalRepairs
-        : parseDollars(figures.repairs),
-  };
-  const facts = Object.entries(amounts).map(
-    ([label, amount]) =>
-      amount !== null && { label, value: formatDollars(amount) },
-  );
+  const repairs =
+    systemsDone === SYSTEM_COUNT ? totalRepairs : parseDollars(figures.repairs);
+  const facts = [
+    buildMoneyFact("As-is value", parseDollars(report.asIsValue)),
+    buildMoneyFact("After-repair value", parseDollars(figures.arv)),
+    buildMoneyFact("Repairs", repairs),
+  ];
 
   return (
     <>

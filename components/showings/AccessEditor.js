@@ -1,11 +1,12 @@
 import { useState } from "react";
-import { accessSchema, formatCount } from "@gablemark/domain";
+import { accessSchema } from "@gablemark/domain";
 import {
   useAccessReads,
   useSaveAccessInstructions,
 } from "../../hooks/useAccessInstructions";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
+import { formatPagedCount } from "../../utils/deals";
 import { displayZonedMoment } from "../../utils/times";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
@@ -110,7 +111,7 @@ function AccessEditor({ review }) {
           <ListRow
             icon="eye-outline"
             iconColor={isExposed ? "caution" : "action"}
-            title={`Read by ${reads.hasMore ? `${buyerCount}+ buyers` : formatCount(buyerCount, "buyer")}`}
+            title={`Read by ${formatPagedCount({ count: buyerCount, hasMore: reads.hasMore }, "buyer")}`}
             subtitle={
               isExposed && "A buyer whose showing was canceled knows them."
             }

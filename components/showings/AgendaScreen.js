@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { isHeld } from "@gablemark/domain";
 import { useLacksAccessInstructions } from "../../hooks/useAccessInstructions";
 import useNow from "../../hooks/useNow";
 import usePerson from "../../hooks/usePerson";
@@ -32,9 +31,7 @@ const LISTS = {
 };
 
 function Booking({ showing, now, onPress }) {
-  const lacksInstructions = useLacksAccessInstructions(
-    isHeld(showing, now) ? showing.dealId : null,
-  );
+  const lacksInstructions = useLacksAccessInstructions(showing, now);
 
   function getRemark() {
     if (lacksInstructions) return "No access instructions yet";

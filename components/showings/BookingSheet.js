@@ -2,7 +2,6 @@ import { useState } from "react";
 import {
   canChangeShowing,
   canRecordOutcome,
-  isHeld,
   overlaps,
 } from "@gablemark/domain";
 import { useLacksAccessInstructions } from "../../hooks/useAccessInstructions";
@@ -58,10 +57,8 @@ function CloseSlotButton({ showing, onClosed }) {
 }
 
 function AccessNotice({ showing, now }) {
-  const { dealId, accessReadAt, timeZone } = showing;
-  const lacksInstructions = useLacksAccessInstructions(
-    isHeld(showing, now) ? dealId : null,
-  );
+  const { accessReadAt, timeZone } = showing;
+  const lacksInstructions = useLacksAccessInstructions(showing, now);
   if (lacksInstructions)
     return (
       <Notice

@@ -6,18 +6,13 @@ import TimeToCancel from "./TimeToCancel";
 function CancelShowingSheet({ showing, onClose }) {
   const cancellation = useCancelShowing(showing);
 
-  async function handleConfirm() {
-    const { status } = await cancellation.run();
-    if (status === "succeeded") onClose();
-  }
-
   return (
     <ConfirmSheet
       title="Cancel this showing?"
       confirmLabel="Cancel showing"
       keepLabel="Keep it"
       task={cancellation}
-      onConfirm={handleConfirm}
+      onConfirm={cancellation.run}
       onClose={onClose}
     >
       <TimeToCancel

@@ -27,11 +27,6 @@ const FIRST_PAGE_SIZE = 5;
 function RemoveTimeSheet({ window: { id, name, bookings }, onClose }) {
   const removal = useRemoveTime();
 
-  async function handleConfirm() {
-    const { status } = await removal.run({ windowId: id, bookings });
-    if (status === "succeeded") onClose();
-  }
-
   return (
     <ConfirmSheet
       title="Remove this time?"
@@ -39,7 +34,7 @@ function RemoveTimeSheet({ window: { id, name, bookings }, onClose }) {
       confirmLabel={bookings > 0 ? "Remove and cancel" : "Remove"}
       keepLabel="Keep it"
       task={removal}
-      onConfirm={handleConfirm}
+      onConfirm={() => removal.run({ windowId: id, bookings })}
       onClose={onClose}
     />
   );

@@ -4,9 +4,8 @@ import RowGroup from "../common/RowGroup";
 import { Column } from "../common/Stack";
 import SaleRow from "./SaleRow";
 
-/** The sales behind a decision's after-repair value, `arv`. Renders nothing without a `valuation`. */
+/** The sales behind a decision's after-repair value, `arv`. */
 function FrozenComps({ valuation, arv }) {
-  if (!valuation) return null;
   const { value, comps } = valuation;
   const subject =
     comps.length === 1

@@ -1,12 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import {
-  ADJUSTMENTS,
-  formatDay,
-  formatDollars,
-  groupDigits,
-} from "@gablemark/domain";
+import { ADJUSTMENTS, formatDay, formatDollars } from "@gablemark/domain";
 import theme from "../../styles/theme";
-import { displayMiles, joinWithDots } from "../../utils/deals";
+import { displayArea, displayMiles, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
 import { Column, Row } from "../common/Stack";
 
@@ -19,11 +14,11 @@ const joinUnbroken = (...parts) =>
 
 const formatFacts = ({ sqft, beds, baths, yearBuilt, lotSqft }) =>
   joinUnbroken(
-    `${groupDigits(sqft)} sq ft`,
+    displayArea(sqft),
     beds && `${beds} bd`,
     baths && `${baths} ba`,
     yearBuilt && String(yearBuilt),
-    lotSqft && `${groupDigits(lotSqft)} sq ft lot`,
+    lotSqft && `${displayArea(lotSqft)} lot`,
   );
 
 function formatAdjustments(adjustments) {

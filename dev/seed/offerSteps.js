@@ -1,18 +1,14 @@
 import { plusDays, utcDay } from "@gablemark/domain";
 import { getOfferPath } from "../../functions/offers/offerStore.js";
+import { recordReportView } from "./reportViews.js";
 
 export async function makeOffer(
-  { db, dealId, userIds, callAction, getTime },
+  replay,
   { hoursAgo, buyer, amount, closesInDays, note },
 ) {
+  const { dealId, userIds, callAction, getTime } = replay;
   const buyerId = userIds[buyer];
-  const deal = await db.doc(`deals/${dealId}`).get();
-  await db.doc(`reportViews/${dealId}_${buyerId}`).set({
-    dealId,
-    buyerId,
-    reportVersion: deal.get("reportVersion"),
-    viewedAt: new Date(getTime(hoursAgo)),
-  });
+  await recordReportView(replay, { buyerId, hoursAgo });
   await callAction({ uid: buyerId, hoursAgo }, "deals.makeOffer", {
     dealId,
     amount,

@@ -2,6 +2,7 @@ import { getZonedDay, plusDays, SLOT_MINUTES } from "@gablemark/domain";
 import { getZonedInstant } from "../../functions/lib/propertyTime.js";
 import { readPath } from "../../functions/lib/store.js";
 import { readOpenWindows } from "../../functions/showings/availability.js";
+import { recordReportView } from "./reportViews.js";
 
 const toFixedSlot = (hour) => ({
   from: hour * 60,
@@ -49,16 +50,10 @@ export async function bookShowing(
   replay,
   { hoursAgo, buyer, dayOffset, hour, outcome },
 ) {
-  const { db, dealId, callAction } = replay;
-  const { timeZone, reportVersion, reviewerId } = await readDeal(replay);
+  const { dealId, callAction } = replay;
+  const { timeZone, reviewerId } = await readDeal(replay);
   const buyerId = replay.userIds[buyer];
-  // The app writes a report view directly, so there is no action to call.
-  await db.doc(`reportViews/${dealId}_${buyerId}`).set({
-    dealId,
-    buyerId,
-    reportVersion,
-    viewedAt: new Date(replay.getTime(hoursAgo)),
-  });
+  await recordReportView(replay, { buyerId, hoursAgo });
 
   const start = getZonedInstant(
     timeZone,

@@ -141,8 +141,7 @@ function OfferForm({ deal, offer, reportView }) {
             name="closingDate"
             label="You can close by"
             from={today}
-            // The system picker throws on a range that ends before it starts.
-            to={errorReason === "offers_closed" ? today : deal.closingDate}
+            to={deal.closingDate}
             hint={
               deal.closingDate &&
               `The seller’s contract closes on ${formatDay(deal.closingDate)}.`

@@ -51,11 +51,6 @@ const STATUS_TEXTS = {
 function WithdrawOfferSheet({ offer: { dealId, amount }, onClose }) {
   const withdrawOffer = useWithdrawOffer();
 
-  async function handleConfirm() {
-    const { status } = await withdrawOffer.run({ dealId });
-    if (status === "succeeded") onClose();
-  }
-
   return (
     <ConfirmSheet
       title={`Withdraw your offer of ${formatDollars(amount)}?`}
@@ -63,7 +58,7 @@ function WithdrawOfferSheet({ offer: { dealId, amount }, onClose }) {
       confirmLabel="Withdraw offer"
       keepLabel="Keep it"
       task={withdrawOffer}
-      onConfirm={handleConfirm}
+      onConfirm={() => withdrawOffer.run({ dealId })}
       onClose={onClose}
     />
   );

@@ -22,7 +22,7 @@ import PlaceCard from "../../components/showings/PlaceCard";
 import TimePill from "../../components/showings/TimePill";
 import { useAddTimes, useBookableWindows } from "../../hooks/useAvailability";
 import useDealHistory from "../../hooks/useDealHistory";
-import useNow from "../../hooks/useNow";
+import usePropertyToday from "../../hooks/usePropertyToday";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { announce } from "../../utils/announce";
 import { displayMinuteOfDay, displayZoneOnDay } from "../../utils/times";
@@ -74,7 +74,7 @@ function AddTimes({ deal, events, onDone }) {
     control: form.control,
     name: ["days", "starts", "from", "to"],
   });
-  const today = getZonedDay(deal.timeZone, useNow());
+  const today = usePropertyToday(deal);
   const openDays = (useBookableWindows(deal.id).data ?? []).map(({ start }) =>
     getZonedDay(deal.timeZone, start),
   );

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { formatCount } from "@gablemark/domain";
 import CapsuleSwitch from "../../components/common/CapsuleSwitch";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
@@ -9,7 +8,7 @@ import ApplicantCard from "../../components/qualification/ApplicantCard";
 import DecidedBuyerRow from "../../components/qualification/DecidedBuyerRow";
 import useNow from "../../hooks/useNow";
 import { useApplications } from "../../hooks/useQualification";
-import { optionsOf } from "../../utils/deals";
+import { formatPagedCount, optionsOf } from "../../utils/deals";
 
 /** By application status. */
 const LISTS = {
@@ -38,9 +37,10 @@ function ApplicantsScreen() {
   const { label, text, emptyText } = LISTS[status];
   const isPending = status === "pending";
   const ApplicationRow = isPending ? ApplicantCard : DecidedBuyerRow;
-  const countText = queryResult.hasMore
-    ? `${rows.length}+ buyers`
-    : formatCount(rows.length, "buyer");
+  const countText = formatPagedCount(
+    { count: rows.length, hasMore: queryResult.hasMore },
+    "buyer",
+  );
 
   return (
     <ListScreen

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatCount, OCCUPANCIES } from "@gablemark/domain";
+import { OCCUPANCIES } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Chip from "../../components/common/Chip";
 import Icon from "../../components/common/Icon";
@@ -13,7 +13,7 @@ import DealRow from "../../components/deals/DealRow";
 import Sheet from "../../components/modals/Sheet";
 import AgendaScreen from "../../components/showings/AgendaScreen";
 import { useDealsWithoutTimes } from "../../hooks/useAvailability";
-import { displayCity } from "../../utils/deals";
+import { displayCity, formatPagedCount } from "../../utils/deals";
 
 function LeadCard({ queryResult: { data, hasMore }, onPress }) {
   if (!data)
@@ -31,9 +31,11 @@ function LeadCard({ queryResult: { data, hasMore }, onPress }) {
         />
       </Card>
     );
-  const subject = hasMore
-    ? `${data.length}+ deals need`
-    : formatCount(data.length, "deal needs", "deals need");
+  const subject = formatPagedCount(
+    { count: data.length, hasMore },
+    "deal needs",
+    "deals need",
+  );
   return (
     <Tappable onPress={onPress}>
       <Card>

@@ -3,14 +3,11 @@ import { useDebouncedCallback } from "use-debounce";
 import { MAX_SEARCH_LENGTH, MIN_SEARCH_LENGTH } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import EmptyState from "../../components/common/EmptyState";
-import Icon from "../../components/common/Icon";
-import InputBox from "../../components/fields/InputBox";
+import InputBox, { SEARCH_ICON } from "../../components/fields/InputBox";
 import Screen from "../../components/layout/Screen";
 import { SEARCH_PLACEHOLDER } from "../../components/review/SearchButton";
 import SearchResults from "../../components/review/SearchResults";
 import theme from "../../styles/theme";
-
-const MAGNIFIER = <Icon name="search" color="ink" size="iconSmall" />;
 
 /** Holds the text itself, so that a keystroke doesn't render the results again. */
 function SearchInput({ onSearch }) {
@@ -25,7 +22,7 @@ function SearchInput({ onSearch }) {
   return (
     <InputBox
       label="Search"
-      prefix={MAGNIFIER}
+      prefix={SEARCH_ICON}
       placeholder={SEARCH_PLACEHOLDER}
       autoFocus
       autoCorrect={false}

@@ -29,6 +29,7 @@ import {
 import { useDeal } from "../../hooks/useDeal";
 import { useMessageDraftLoading } from "../../hooks/useMessageDraft";
 import useNow from "../../hooks/useNow";
+import { getDealScreen } from "../../utils/destinations";
 import { combineQueryResults } from "../../utils/queryResults";
 
 const EMPTY_STATES = {
@@ -43,11 +44,6 @@ const EMPTY_STATES = {
 };
 
 const LIMITS = `Buyers never see this. A message doesn’t change the submission or the 24 hours, and an answer isn’t a decision. Up to ${MAX_CONVERSATION_MESSAGES} messages of ${groupDigits(MAX_MESSAGE_LENGTH)} characters, and ${MAX_CONVERSATION_FILES} files.`;
-
-function getDealScreen(role, { status }) {
-  if (role === "wholesaler") return "DealDetail";
-  return status === "submitted" ? "ReviewDeal" : "DealRecord";
-}
 
 function WaitingStatus({ dealId, waitingOn, shownCount }) {
   const { role } = useSession().profile;
