@@ -45,13 +45,14 @@ export function useCorrectionDraft(review, report) {
 }
 
 /** A task that replaces the published `report` with the one that `run` is given. */
-export function usePublishCorrection(report, onPublished) {
+export function usePublishCorrection(report, { discardDraft, onPublished }) {
   const { dealId, version, reviewerId } = report;
   const { uid } = useSession();
   const task = useObservedTask(
     useDraftAction("reviews.correctReport", dealId, { keepsDraft: true }),
     {
       isApplied: (input) => version > input.reportVersion && reviewerId === uid,
+      discardDraft,
       onApplied: onPublished,
     },
   );

@@ -18,7 +18,6 @@ export default function useDecision(decision, reviewCase) {
   const { selection } = useCompSelection(reviewCase);
 
   function handleDecided() {
-    drafts.discard(dealId);
     navigation.reset({
       routes: [
         navigation.getState().routes[0],
@@ -34,6 +33,7 @@ export default function useDecision(decision, reviewCase) {
         deal.round === round &&
         deal.reviewerId === uid &&
         deal.status === MOVES[decision].to,
+      discardDraft: () => drafts.discard(dealId),
       onApplied: handleDecided,
     },
   );

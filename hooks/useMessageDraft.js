@@ -34,7 +34,10 @@ export function useMessageDraft({ dealId, topic, messages, onSent }) {
       topic: topic ? formatMessageTopic(topic) : null,
     },
   });
-  const [initialCount] = useState(messages[0]?.number ?? 0);
+  // Saved with the draft on Send, so that the message is recognized after the screen has closed.
+  const [initialCount] = useState(
+    drafts.getParts(draft).initialCount ?? messages[0]?.number ?? 0,
+  );
 
   /** A file is uploaded for one message, so it identifies that message even after a restart. */
   function isSent(message) {
@@ -47,22 +50,23 @@ export function useMessageDraft({ dealId, topic, messages, onSent }) {
     );
   }
 
-  function handleSent() {
+  function discardDraft() {
     drafts.discard(draft.id);
     // After a lost reply, the same text would otherwise count as a retry of this message.
     removeStoredRequest(storage, SEND_ACTION);
-    onSent();
   }
 
   const task = useObservedTask(
     useDraftAction(SEND_ACTION, draft.id, { keepsDraft: true }),
-    { isApplied: isSent, onApplied: handleSent },
+    { isApplied: isSent, discardDraft, onApplied: onSent },
   );
 
   // The draft may have been sent by another device, or just before the app closed.
   const discardIfSent = useEffectEvent(() => {
     const { data: message } = messageFormSchema.safeParse(form.getValues());
-    if (message && isSent(message)) handleSent();
+    if (!message || !isSent(message)) return;
+    discardDraft();
+    onSent();
   });
   useEffect(() => discardIfSent(), [messages]);
 
@@ -71,12 +75,10 @@ export function useMessageDraft({ dealId, topic, messages, onSent }) {
     if (topic) form.setValue("topic", formatMessageTopic(topic));
   }, [form, topic]);
 
-  return {
-    draft,
-    form,
-    task,
-    sendMessage: form.handleSubmit((message) =>
-      task.run({ dealId, ...message }),
-    ),
-  };
+  function sendMessage(message) {
+    drafts.save(draft, { initialCount });
+    return task.run({ dealId, ...message });
+  }
+
+  return { draft, form, task, sendMessage: form.handleSubmit(sendMessage) };
 }

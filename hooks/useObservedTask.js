@@ -1,24 +1,43 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 /**
- * Wraps a `task` whose change a listener also shows. Calls `onApplied` once, when the
- * task succeeds or `isApplied(input)` turns true, so a lost reply is never shown as a failure.
+ * Wraps a `task` whose change a listener also shows. It is complete when it succeeds or
+ * `isApplied(input)` turns true, so a lost reply is never shown as a failure. `discardDraft`
+ * then runs once, even if the screen has closed. `onApplied` waits until the screen is focused.
  */
-export default function useObservedTask(task, { isApplied, onApplied }) {
+export default function useObservedTask(
+  task,
+  { isApplied, discardDraft, onApplied },
+) {
+  const isFocused = useIsFocused();
   const [sentInput, setSentInput] = useState(null);
   const [hasSucceeded, setHasSucceeded] = useState(false);
+  const isDraftDiscarded = useRef(false);
   const isComplete =
     hasSucceeded || (sentInput !== null && isApplied(sentInput));
 
-  const handleComplete = useEffectEvent(onApplied);
+  function discardDraftOnce() {
+    if (isDraftDiscarded.current) return;
+    isDraftDiscarded.current = true;
+    discardDraft?.();
+  }
+
+  const handleComplete = useEffectEvent(() => {
+    discardDraftOnce();
+    if (isFocused) onApplied();
+  });
   useEffect(() => {
     if (isComplete) handleComplete();
-  }, [isComplete]);
+  }, [isComplete, isFocused]);
 
   async function run(input) {
     setSentInput(input);
     const result = await task.run(input);
-    if (result.status === "succeeded") setHasSucceeded(true);
+    if (result.status === "succeeded") {
+      discardDraftOnce();
+      setHasSucceeded(true);
+    }
     return result;
   }
 

@@ -43,7 +43,12 @@ function ConfirmSheet({
         ) : (
           <PillButton {...button} />
         )}
-        <PillButton label={keepLabel} kind="outline" onPress={onClose} />
+        <PillButton
+          label={keepLabel}
+          kind="outline"
+          disabled={busy}
+          onPress={onClose}
+        />
       </Column>
     </Sheet>
   );

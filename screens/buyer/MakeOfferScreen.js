@@ -1,4 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import {
   asTyped,
@@ -7,9 +8,11 @@ import {
   findOfferErrorReason,
   formatDay,
   formatDollars,
+  hasSameOfferTerms,
   isImplausiblyLow,
   isOfferPending,
   typedOfferAmountField,
+  wasOfferChosen,
 } from "@gablemark/domain";
 import Card from "../../components/common/Card";
 import Figures from "../../components/common/Figures";
@@ -24,6 +27,7 @@ import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
+import useObservedTask from "../../hooks/useObservedTask";
 import { useMakeOffer, useOwnOffer } from "../../hooks/useOffers";
 import usePropertyToday from "../../hooks/usePropertyToday";
 import { useOwnQualification } from "../../hooks/useQualification";
@@ -83,7 +87,7 @@ function AmountFigures({ deal }) {
 
 function OfferForm({ deal, offer, reportView }) {
   const navigation = useNavigation();
-  const makeOffer = useMakeOffer();
+  const isFocused = useIsFocused();
   const today = usePropertyToday(deal);
   const errorReason = findOfferErrorReason({ deal, reportView, now: useNow() });
   const form = useSchemaForm(buildOfferFormSchema(deal, today), {
@@ -92,13 +96,24 @@ function OfferForm({ deal, offer, reportView }) {
     note: offer?.note ?? "",
   });
   const dealId = deal.id;
+  const makeOffer = useObservedTask(useMakeOffer(), {
+    isApplied: (terms) =>
+      isOfferPending(offer) &&
+      offer.reportVersion === deal.reportVersion &&
+      hasSameOfferTerms(offer, terms),
+    onApplied: handleSent,
+  });
+  const sendOffer = (terms) => makeOffer.run({ dealId, ...terms });
 
-  async function sendOffer(terms) {
-    const { status } = await makeOffer.run({ dealId, ...terms });
-    if (status !== "succeeded") return;
+  function handleSent() {
     announce("Your offer is with our reviewers.");
-    if (navigation.isFocused()) navigation.popTo("Offer", { dealId });
+    navigation.popTo("Offer", { dealId });
   }
+
+  const isChosen = wasOfferChosen(offer);
+  useEffect(() => {
+    if (isChosen && isFocused) navigation.popTo("Offer", { dealId });
+  }, [navigation, dealId, isChosen, isFocused]);
 
   return (
     <Screen

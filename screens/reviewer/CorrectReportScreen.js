@@ -59,11 +59,13 @@ function Correction({ deal, report, review, reviewPolicy, navigation }) {
   const correction = useCorrectionDraft(review, report);
   const [openedVersion] = useState(report.version);
   const [discardCount, setDiscardCount] = useState(0);
-  const publishTask = usePublishCorrection(report, handlePublished);
+  const publishTask = usePublishCorrection(report, {
+    discardDraft: correction.discard,
+    onPublished: handlePublished,
+  });
   useCorrectionProgress(review, correction);
 
   function handlePublished() {
-    correction.discard();
     announce("Buyers now see the corrected report.");
     navigation.popTo("DealRecord", { dealId: deal.id });
   }

@@ -7,6 +7,11 @@ import {
   waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
+import {
+  advanceSeconds,
+  delayRequests,
+  dropFirstResponse,
+} from "../offline/support/network";
 
 const EMPTY_PATH = `messages/${DEAL_IDS.submitted}`;
 
@@ -54,6 +59,22 @@ test("unsent text is still there after leaving", async () => {
   await tapControl("Back");
   await tapControl(/Ask the wholesaler/);
   expect(screen.getByLabelText("Message")).toHaveDisplayValue("Half a thought");
+});
+
+test("a message that arrives after Back, with no reply, leaves the composer", async () => {
+  const action = "deals.sendMessage";
+  await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.submitted}`,
+    backendOverrides: (backend) =>
+      dropFirstResponse(action)(delayRequests(action, 3)(backend)),
+  });
+  await tapControl(/Ask a reviewer/);
+  await sendText("Would 235k work?");
+  await tapControl("Back");
+  await advanceSeconds(2);
+  await tapControl(/^Messages/);
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("");
 });
 
 describe("a message whose reply is lost", () => {

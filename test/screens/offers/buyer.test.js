@@ -3,6 +3,7 @@ import { DAY } from "@gablemark/domain";
 import { fillFields, renderApp, tapControl } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { buildReport } from "../../support/server/inputs.js";
+import { dropFirstResponse } from "../offline/support/network";
 import { callActionAs } from "./support";
 
 const dealId = DEAL_IDS.live;
@@ -10,8 +11,12 @@ const dealId = DEAL_IDS.live;
 const getButton = (name) => screen.getByRole("button", { name });
 
 describe("making an offer", () => {
-  test("sends the terms and shows the offer", async () => {
-    const app = await renderApp({ user: "Jordan", path: `deals/${dealId}` });
+  test("sends the terms and shows the offer, even if the reply is lost", async () => {
+    const app = await renderApp({
+      user: "Jordan",
+      path: `deals/${dealId}`,
+      backendOverrides: dropFirstResponse("deals.makeOffer"),
+    });
 
     await tapControl("Make an offer");
     await fillFields({ "Your offer": "$124k" });
@@ -123,6 +128,15 @@ describe("an open offer", () => {
 
     expect(screen.getByLabelText("Your price")).toHaveDisplayValue("123,500");
   });
+});
+
+test("the chosen buyer's old invitation opens their contract", async () => {
+  await renderApp({
+    user: "Jordan",
+    path: `deals/${DEAL_IDS.underContract}/offer`,
+  });
+
+  expect(screen.getByText(/under contract to you/)).toBeOnTheScreen();
 });
 
 test("a deal past its closing date says so, and takes no showing or offer", async () => {

@@ -8,6 +8,7 @@ import {
   waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { advanceSeconds, delayRequests } from "../offline/support/network";
 import { finishReport } from "./support/reviewSteps";
 
 const openEditor = (options) =>
@@ -80,6 +81,23 @@ test("an accept whose reply never arrives still ends on the decision", async () 
   await tapControl("Publish to buyers");
 
   expect(screen.getByText("412 Alder Row is live")).toBeOnTheScreen();
+});
+
+test("an accept that arrives after Back leaves no unsent draft", async () => {
+  const { backend } = await openEditor({
+    backendOverrides: delayRequests("reviews.accept", 4),
+  });
+  await finishReport();
+  await tapControl("Accept and publish");
+  await tapControl("Publish to buyers");
+  expect(screen.getByRole("button", { name: "Keep editing" })).toBeDisabled();
+  await tapControl("Close");
+  await tapControl("Back");
+  await advanceSeconds(3);
+
+  expect(await backend.count({ collection: "users/renee/reviewDrafts" })).toBe(
+    0,
+  );
 });
 
 describe("the reviewer's own photo", () => {

@@ -21,6 +21,15 @@ export function mockAppState() {
     });
 }
 
+/** For renderApp's `backendOverrides`: each call of `actionName` reaches the server after `seconds`. */
+export const delayRequests = (actionName, seconds) => (backend) => ({
+  async call(name, ...args) {
+    if (name === actionName)
+      await new Promise((resolve) => setTimeout(resolve, seconds * 1000));
+    return backend.call(name, ...args);
+  },
+});
+
 /** For renderApp's `backendOverrides`: the server runs the first call of `actionName`, and its response is lost. */
 export const dropFirstResponse = (actionName) => (backend) => {
   let isDropped = false;
