@@ -27,6 +27,8 @@ import { listActiveReviewerIds } from "./reviewers.js";
 // Closing marks the user first, which shuts them out at once. Every later step
 // can be repeated, and housekeeping repeats them while `closing` is set.
 
+const MAX_CLOSINGS_PER_RUN = 20;
+
 async function withdrawDeals(server, uid) {
   const { from: statuses } = MOVES.withdraw;
   const query = server.db
@@ -104,7 +106,10 @@ export async function resumeOwnerErasure(server, dealId) {
 export async function finishInterruptedClosings(server) {
   const users = await readQuery(
     server,
-    server.db.collection("users").where("closing", "==", true),
+    server.db
+      .collection("users")
+      .where("closing", "==", true)
+      .limit(MAX_CLOSINGS_PER_RUN),
   );
   await settleAll(users.map((user) => finishClosing(server, user)));
 }

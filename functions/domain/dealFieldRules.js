@@ -9,7 +9,8 @@ import { groupDigits } from "./words.js";
  * @property {"public" | "private"} audience Buyers read public fields of a live deal.
  *   Only the owner and reviewers read private ones.
  * @property {string} step The Deal Form step that edits the field.
- * @property {"keep" | "clear"} erasure "clear" resets the field to its default when the owner's account is deleted.
+ * @property {"keep" | "clear" | "byItem"} erasure When the owner's account is deleted, "clear" resets
+ *   the field to its default. dealErasure.js decides each file of a "byItem" list.
  * @property {{ label: string, format: (value: any) => string } | "byItem"} comparison
  *   The field's row in the change list. Fields with the same label share a row.
  *   `diffContent` compares a "byItem" list itself.
@@ -50,7 +51,7 @@ export const DEAL_FIELD_RULES = {
   contractPrice:  { audience: "private", step: "numbers",  erasure: "keep",  comparison: compareAs("Contract price", formatDollars) },
   closingDate:    { audience: "public",  step: "numbers",  erasure: "keep",  comparison: compareAs("Closing date", formatDay) },
   monthlyRent:    { audience: "public",  step: "numbers",  erasure: "keep",  comparison: compareAs("Monthly rent", formatDollars) },
-  photos:         { audience: "public",  step: "photos",   erasure: "keep",  comparison: "byItem" },
+  photos:         { audience: "public",  step: "photos",   erasure: "byItem", comparison: "byItem" },
   documents:      { audience: "private", step: "evidence", erasure: "clear", comparison: "byItem" },
   comps:          { audience: "private", step: "evidence", erasure: "keep",  comparison: "byItem" },
   accessNote:     { audience: "private", step: "evidence", erasure: "clear", comparison: compareAs("Access note") },

@@ -7,6 +7,7 @@ import {
   dealHoldsMigration,
 } from "./showings.js";
 import { attributeDecisions, indexDeals, indexUsers } from "./reviewTeam.js";
+import { wholesalersMigration } from "./wholesalers.js";
 
 /**
  * @typedef {object} Migration
@@ -33,4 +34,5 @@ export const MIGRATIONS = [
   { number: 7, ...contractsMigration },
   { number: 8, ...reviewDraftExpiryMigration },
   { number: 9, ...addressKeysMigration },
+  { number: 10, ...wholesalersMigration },
 ];

@@ -11,7 +11,7 @@ import { buildDeal } from "./fixtures.js";
 const ALLOWED_VALUES = {
   audience: ["public", "private"],
   step: ["place", "property", "numbers", "photos", "evidence"],
-  erasure: ["keep", "clear"],
+  erasure: ["keep", "clear", "byItem"],
 };
 
 const CONTENT = buildDeal();

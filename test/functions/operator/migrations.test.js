@@ -1,9 +1,11 @@
+import { finishInterruptedClosings } from "../../../functions/accounts/closing.js";
 import { runMigrations } from "../../../scripts/migrations/runMigrations.js";
 import { MIGRATIONS } from "../../../scripts/migrations/steps.js";
 import { runCommand } from "../../../scripts/operatorCommands.js";
 import { readFormat1Documents } from "../../support/format1.js";
 import {
   createTestServer,
+  getDocument,
   listDocuments,
   writeDocuments,
 } from "../../support/server/index.js";
@@ -93,6 +95,11 @@ describe("the migrate command on format 1", () => {
     await runMigrate();
   });
 
+  test("counts the waiting first submissions toward their owner's quota", async () => {
+    const { dealIds } = await getDocument(server, "submissionQuotas/wes");
+    expect(dealIds).toEqual({ reported: true, submitted: true });
+  });
+
   test("has nothing to do the second time", async () => {
     expect(await runMigrate()).toBe("Ran 0 steps. The data is up to date.");
   });
@@ -105,5 +112,18 @@ describe("the migrate command on format 1", () => {
     await runMigrate();
     await deleteProgress();
     expect(await dumpDatabase(server)).toEqual(expected);
+  });
+});
+
+test("the photos of a wholesaler deleted under format 1 are erased after the migration", async () => {
+  await writeDocuments(server, readFormat1Documents());
+  await server.db
+    .doc("users/wes")
+    .update({ deletedAt: new Date(server.now), closing: false });
+  await runMigrations(server);
+  await finishInterruptedClosings(server);
+
+  expect(await getDocument(server, "deals/withdrawn")).toMatchObject({
+    photoKeys: [],
   });
 });
