@@ -39,7 +39,9 @@ export default {
       "expo-calendar",
       {
         calendarPermission: "Gablemark adds your showings to your calendar.",
-        remindersPermission: false,
+        // expo-calendar links the Reminders API, and the App Store checks linked APIs for usage strings.
+        remindersPermission:
+          "Gablemark’s calendar library includes reminders. Gablemark never reads your reminders.",
       },
     ],
     [

@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
 import { useRef } from "react";
-import useSWRImmutable from "swr/immutable";
 import { useStore } from "zustand";
 import { thumbnailKey } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useDraftStores } from "../context/DraftStoresContext";
 import { reportError } from "../utils/errors";
+import useSWRImmutable from "./useSWRImmutable";
 
 /** A store may need the network to give a URL. Without it, a photo that was shown before comes from the disk cache. */
 async function fetchStoredUri(mediaStore, key) {

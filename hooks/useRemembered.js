@@ -1,6 +1,6 @@
-import useSWRImmutable from "swr/immutable";
 import { useSession } from "../context/SessionContext";
 import { reportError } from "../utils/errors";
+import useSWRImmutable from "./useSWRImmutable";
 
 /** A preference kept on the device and shared by every screen. It is undefined until read. */
 export default function useRemembered(name, fallback) {

@@ -1,4 +1,4 @@
-import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { toNestErrors } from "@hookform/resolvers";
 import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 
@@ -10,14 +10,29 @@ const listInvalidFields = (errors) =>
       : listInvalidFields(error).map((child) => `${name}.${child}`),
   );
 
+/**
+ * A react-hook-form resolver's result, with each field's first message. The package's
+ * own resolvers would add a second copy of react-hook-form to the phone bundles.
+ */
+function validateValues(schema, values, options) {
+  const { success, data, error } = schema.safeParse(values);
+  if (success) return { values: data, errors: {} };
+  const errorsByName = {};
+  for (const { path, message } of error.issues)
+    errorsByName[path.join(".") || "root"] ??= { message };
+  return { values: {}, errors: toNestErrors(errorsByName, options) };
+}
+
 /** A form checked by a domain schema, or by a function from its values to one. */
 export default function useSchemaForm(schema, defaultValues) {
   const form = useForm({
     defaultValues,
-    resolver: (values, ...rest) =>
-      standardSchemaResolver(
+    resolver: async (values, context, options) =>
+      validateValues(
         typeof schema === "function" ? schema(values) : schema,
-      )(values, ...rest),
+        values,
+        options,
+      ),
   });
 
   // The library revalidates only the edited field, but an edit can resolve another field's error.

@@ -17,6 +17,8 @@ async function inlineLocalImages(html) {
 export default async function sharePdf({ name, html }) {
   const { uri } = await printToFileAsync({
     html: await inlineLocalImages(html),
+    // Android would otherwise scale the page's text by the phone's font size.
+    textZoom: 100,
   });
   const file = prepareSharedFile(name);
   await new File(uri).move(file, { overwrite: true });

@@ -34,6 +34,8 @@ describe("Info.plist", () => {
       "NSLocationWhenInUseUsageDescription",
       "NSMotionUsageDescription",
       "NSPhotoLibraryUsageDescription",
+      "NSRemindersFullAccessUsageDescription",
+      "NSRemindersUsageDescription",
     ]);
   });
 

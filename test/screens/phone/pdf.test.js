@@ -43,7 +43,17 @@ test("a local photo is printed from a data URI", async () => {
 
   await shareHtml(`<img src="${photo.uri}">`);
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({
-    html: '<img src="data:image/jpeg;base64,SlBFRw==">',
-  });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      html: '<img src="data:image/jpeg;base64,SlBFRw==">',
+    }),
+  );
+});
+
+test("the phone's font size does not scale the page", async () => {
+  await shareHtml("page");
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ textZoom: 100 }),
+  );
 });
