@@ -1,6 +1,7 @@
 export * from "./accounts.js";
 export * from "./actionErrors.js";
 export * from "./addressKey.js";
+export * from "./addressText.js";
 export * from "./advice/adviceForm.js";
 export * from "./advice/adviceText.js";
 export * from "./addressWords.js";

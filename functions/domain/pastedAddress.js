@@ -1,10 +1,11 @@
-import { endsWithState, findState, removeCountry } from "./states.js";
+import { normalizeAddressText, splitZip } from "./addressText.js";
+import { isDirection, isStreetSuffix } from "./addressWords.js";
+import { endsWithState, findState } from "./states.js";
 import { readZip } from "./typing.js";
 import { tidyLine } from "./words.js";
 
 const COMMA_BEFORE_NAME = /,\s*\p{L}{2}/u;
-const TRAILING_STATE_CODE = /,\s*([a-z]{2})[\s,\d-]*$/i;
-const TRAILING_ZIP = /[\s,-](\d{5})(?:-?\d{4})?$/;
+const TRAILING_STATE_CODE = /, ?([a-z]{2})$/i;
 const NUMBERED_ROAD =
   /\b(?:(?:county|private|state) (?:road|rd)|route|highway|hwy|cr|fm)\.? \d{5}$/i;
 
@@ -13,24 +14,42 @@ const NO_LOCATION = { zip: "", lat: null, lng: null, pinPlaced: false };
 const isSameName = (first, second) =>
   tidyLine(first).toLowerCase() === tidyLine(second).toLowerCase();
 
+/** True for "40 Oak Blvd Jersey City NJ". "Ct" and "NE" could end the street instead. */
+function hasStateAfterStreet(line) {
+  const words = line.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  const lastWord = words.at(-1);
+  return (
+    words.slice(2, -2).some(isStreetSuffix) &&
+    findState(lastWord) !== null &&
+    !isStreetSuffix(lastWord) &&
+    !isDirection(lastWord)
+  );
+}
+
+function hasZipAfterStreet(line) {
+  const { rest, digits } = splitZip(line);
+  return rest !== "" && digits.length === 5 && !NUMBERED_ROAD.test(line);
+}
+
+const endsWithPlace = (line) =>
+  hasZipAfterStreet(line) || hasStateAfterStreet(line);
+
 /** Whether the text of the street field seems to go on with a city, state or ZIP code. */
 export function mayContainPlace(text) {
-  const address = removeCountry(text);
-  return (
-    COMMA_BEFORE_NAME.test(text) ||
-    (TRAILING_ZIP.test(address) && !NUMBERED_ROAD.test(address))
-  );
+  const line = normalizeAddressText(text);
+  return COMMA_BEFORE_NAME.test(line) || endsWithPlace(line);
 }
 
 /** The search result whose state or ZIP code the text itself names, with the text after its street. */
 function findNamedPlace(address, places) {
+  const line = normalizeAddressText(address);
   const candidates = places
     .filter(({ street }) => street)
-    .map((place) => ({
-      ...place,
-      remainder: tidyLine(address).slice(place.street.length),
-    }))
-    .filter(({ remainder }) => mayContainPlace(remainder));
+    .map((place) => ({ ...place, remainder: line.slice(place.street.length) }))
+    .filter(
+      ({ remainder }) =>
+        COMMA_BEFORE_NAME.test(remainder) || endsWithPlace(line),
+    );
   return (
     candidates.find(({ remainder, state }) =>
       endsWithState(remainder, findState(state)),
@@ -54,10 +73,12 @@ export function splitPastedAddress(values, places) {
   const place = findNamedPlace(values.address, places);
   if (!place) return removeRepeatedCity(values);
 
-  const { street: address, city } = place;
-  const remainder = removeCountry(place.remainder);
-  const pastedZip = TRAILING_ZIP.exec(remainder)?.[1];
-  if (!/\p{L}/u.test(remainder)) {
+  const { street: address, city, remainder } = place;
+  const { rest: cityAndState, digits } = splitZip(remainder);
+  // Spreadsheets drop leading zeros.
+  const pastedZip =
+    digits.padStart(5, "0") === place.zip ? place.zip : readZip(digits).value;
+  if (cityAndState === "") {
     // Beside another ZIP code, a trailing number is part of the street.
     const zip = readZip(values.zip).value ?? pastedZip;
     return zip === pastedZip ? { address, zip } : null;
@@ -65,7 +86,7 @@ export function splitPastedAddress(values, places) {
 
   // A code that disagrees with the ZIP is kept, so that the form can point it out.
   const state =
-    TRAILING_STATE_CODE.exec(remainder)?.[1].toUpperCase() ?? place.state;
+    TRAILING_STATE_CODE.exec(cityAndState)?.[1].toUpperCase() ?? place.state;
   if (pastedZip) return { address, city, state, zip: pastedZip };
   const isAnotherCity =
     values.city.trim() !== "" && !isSameName(values.city, city);

@@ -1,4 +1,5 @@
 import { states } from "states-us";
+import { normalizeAddressText, splitZip } from "./addressText.js";
 
 /** The states, the District of Columbia and the territories, as { code, name, isCovered }. */
 export const STATES = states.map(({ abbreviation, name, territory }) => ({
@@ -8,12 +9,6 @@ export const STATES = states.map(({ abbreviation, name, territory }) => ({
 }));
 
 const TERRITORY_ZIPS = { PR: /^00[679]/, VI: /^008/, GU: /^969[1-3]/ };
-
-const ADDRESS_ENDING =
-  /([\s,]{1,8}(u\.?s\.?a?|united states( of america)?))?[\s,.;]{0,8}$/i;
-
-/** An address without the country and the punctuation that can end it. */
-export const removeCountry = (address) => address.replace(ADDRESS_ENDING, "");
 
 /** Lower-case words, each after one space: "St. Paul, M.N." becomes " st paul mn". */
 const normalizeWords = (text) =>
@@ -32,19 +27,21 @@ export const findState = (text) =>
   STATES.find((state) => listSpellings(state).includes(normalizeWords(text))) ??
   null;
 
-/** Whether the last words of `text`, before any ZIP code or country, are the state's code or name. */
+/** Whether the last words of `text`, before any ZIP code, are the state's code or name. */
 export function endsWithState(text, state) {
-  const words = normalizeWords(removeCountry(text));
+  const words = normalizeWords(text);
   return listSpellings(state).some((spelling) => words.endsWith(spelling));
 }
 
 /** A message if `text` ends with a territory or one of its ZIP codes, or else null. */
 export function describeUncoveredArea(text) {
-  const zip = /\b(\d{5})(-\d{4})?\s*$/.exec(removeCountry(text))?.[1] ?? "";
+  const line = normalizeAddressText(text);
+  const { digits } = splitZip(line);
+  const zip = digits.length === 5 ? digits : "";
   const territory = STATES.find(
     (state) =>
       !state.isCovered &&
-      (endsWithState(text, state) || TERRITORY_ZIPS[state.code]?.test(zip)),
+      (endsWithState(line, state) || TERRITORY_ZIPS[state.code]?.test(zip)),
   );
   return territory ? `We don’t cover ${territory.name}.` : null;
 }

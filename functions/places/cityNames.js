@@ -11,6 +11,7 @@ const LONG_FORMS = new Map(
     bch: "beach",
     hts: "heights",
     spgs: "springs",
+    twp: "township",
   }),
 );
 

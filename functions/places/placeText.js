@@ -1,15 +1,9 @@
-import { isDirection, isStreetSuffix, removeCountry } from "@gablemark/domain";
+import { isDirection, isStreetSuffix, trimSeparators } from "@gablemark/domain";
 import { buildNameKey, listWords } from "./cityNames.js";
 
 const MAX_STATE_WORDS = 3;
 const MAX_CITY_WORDS = 5;
 
-const HYPHEN_BEFORE_ZIP = /(?<=\p{L}{2}) ?[-–] ?(?=\d{5}(?:-\d{4})?$)/u;
-const TRAILING_ZIP =
-  /(?<![\d#/-])(?:(\d{5})(?: ?[-–] ?\d{0,4}| ?\d{4})?|(\d{3,4})-?\d{4}|(\d{1,4}))$/;
-/** Words after which a number belongs to the street address. */
-const UNIT_DESIGNATOR =
-  /(?:#|\b(?:apt|apartment|unit|suite|ste|box|lot)\.?) ?$/i;
 /** A part after a comma that continues the street, such as "Suite A". */
 const STREET_PART =
   /[\d#]|^(?:apt|apartment|unit|suite|ste\.? \w|bldg|floor|[ns]\.?[ew])\b|^(?:rear|front|upper|lower)$/i;
@@ -22,20 +16,6 @@ const STREET_BEFORE_CITY = new RegExp(
   `${STREET_END.source}(?= [^\\d#]{8,}$)`,
   "i",
 );
-
-const trimSeparators = (text) => text.replace(/^[ ,]+|[ ,]+$/g, "");
-
-/** Separates the text from the ZIP, or the start of one, that ends it. */
-export function splitZip(text) {
-  const line = removeCountry(text).replace(HYPHEN_BEFORE_ZIP, " ");
-  const match = TRAILING_ZIP.exec(line);
-  const prefix = line.slice(0, match?.index);
-  if (!match || UNIT_DESIGNATOR.test(prefix)) return { rest: line, digits: "" };
-  return {
-    rest: trimSeparators(prefix),
-    digits: match[1] ?? match[2] ?? match[3],
-  };
-}
 
 /**
  * Each way to parse a state, or the start of one, from the end of the text, longest

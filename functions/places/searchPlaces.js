@@ -1,4 +1,8 @@
-import { milesBetween } from "@gablemark/domain";
+import {
+  milesBetween,
+  normalizeAddressText,
+  splitZip,
+} from "@gablemark/domain";
 import {
   addStreet,
   findCitiesByPrefix,
@@ -12,7 +16,6 @@ import {
   listStateSplits,
   listStreetSplits,
   mayEndStreet,
-  splitZip,
 } from "./placeText.js";
 
 const MAX_TEXT_LENGTH = 300;
@@ -43,7 +46,12 @@ function splitStreetAndCity(table, text, zipPlace) {
 
   const splits = listStreetSplits(text);
   if (splits[0]?.followsComma) {
-    const { street, cityText } = splits[0];
+    // A county or an informal state can follow the city: "Tampa, Fla."
+    const [previousSplit] = listStreetSplits(splits[0].street);
+    const { street, cityText } =
+      [splits[0], previousSplit].find(
+        (split) => split?.followsComma && findCity(split.cityText),
+      ) ?? splits[0];
     return { street, city: findCity(cityText)?.name ?? cityText };
   }
 
@@ -107,9 +115,8 @@ function searchTable(table, text) {
  * address have its `street`, as typed.
  */
 export async function searchPlaces(text) {
-  const line = text
-    .trim()
-    .replace(/\s+/g, (gap) => (gap.includes("\n") ? ", " : " "));
-  if (!line || line.length > MAX_TEXT_LENGTH) return [];
+  if (text.length > MAX_TEXT_LENGTH) return [];
+  const line = normalizeAddressText(text);
+  if (!line) return [];
   return searchTable(await loadPlaceTable(), line).slice(0, MAX_RESULTS);
 }

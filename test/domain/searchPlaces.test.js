@@ -204,13 +204,37 @@ describe("splitPastedAddress", () => {
     ["9 Elm St Columbus OH, USA", ["9 Elm St", "Columbus", "OH"]],
     ["1 Elm St, Dayton, OH 90210", ["1 Elm St", "Dayton", "OH", "90210"]],
     ["1 Elm St, Columbus, ZZ 43211", ["1 Elm St", "Columbus", "ZZ", "43211"]],
+    ["12 Elm St, Tampa, Fla. 33602", ["12 Elm St", "Tampa", "FL", "33602"]],
+    ["80 15th st n bessemer al", ["80 15th st n", "Bessemer", "AL"]],
     ["12 Maple Ct 06385", ["12 Maple Ct", "06385"]],
   ])("%j gives %j", async (address, expected) => {
     expect(Object.values(await splitAddress(address))).toEqual(expected);
   });
 
   test.each([
+    "40 Oak Blvd, Jersey City, NJ 07310.",
+    "40 Oak Blvd, Jersey City, NJ 07310, U.S.A.",
+    "40 Oak Blvd, Jersey City, NJ 07310–1234",
+    "40 Oak Blvd,Jersey City,NJ07310",
+    "40 Oak Blvd\tJersey City\tNJ\t7310",
+    "40 Oak Blvd; Jersey City; NJ; 07310",
+    "40 Oak Blvd - Jersey City, NJ 07310",
+    "\u202a40 Oak Blvd, Jersey City, NJ 07310\u202c",
+    '"40 Oak Blvd, Jersey City, NJ 07310"',
+    "📍 Address: 40 Oak Blvd · Jersey City, NJ 07310",
+    "40 Oak Blvd, Jersey City, Hudson County, NJ 07310",
+  ])("%j gives the same parts as clean text", async (address) => {
+    expect(await splitAddress(address)).toEqual({
+      address: "40 Oak Blvd",
+      city: "Jersey City",
+      state: "NJ",
+      zip: "07310",
+    });
+  });
+
+  test.each([
     "12 Elm St, Garden",
+    "12 Old Mill Windsor Ct",
     "123 West Old Windsor Ct",
     "Rear, Unit 123 Old Windsor Ct",
     "40 County Road 10001",

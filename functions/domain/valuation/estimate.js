@@ -9,6 +9,7 @@ import {
   subtractFeatures,
 } from "./features.js";
 import { krigeResiduals } from "./kriging.js";
+import { removePackageSales } from "./packageSales.js";
 import { fitRates, USUAL_RATES } from "./rates.js";
 import {
   calculateOutlierWeight,
@@ -28,6 +29,8 @@ const MIN_RELATIVE_AGREEMENT = 1 / 25;
 
 const RANGE_COVERAGE = 0.8;
 const MIN_MARGIN = 0.04;
+/** A price over four times the predicted one, or under a quarter, is not a market price. */
+const MAX_MARKET_ERROR = Math.log(4);
 /** A left-out sale helped to fit the rates and is predicted from later sales too. The subject has neither. */
 const FORECAST_WIDENING = 1.07;
 const ZIP_CENTER_WIDENING = 4 / 3;
@@ -46,9 +49,11 @@ function findNeighbors({ subject, sales, today }) {
   const types = listComparableTypes(subject);
   const subjectFeatures = readSubjectFeatures(subject, today);
   const toleranceMiles = getToleranceMiles(subject);
-  return sales
+  const usableSales = sales
+    .filter(({ price, sqft }) => price > 0 && sqft > 0)
     .filter(({ soldOn }) => soldOn >= earliestDay && soldOn <= today)
-    .filter(({ propertyType = null }) => types.includes(propertyType))
+    .filter(({ propertyType = null }) => types.includes(propertyType));
+  return removePackageSales(usableSales)
     .map((sale) => ({ sale, miles: milesBetween(subject, sale) }))
     .filter(({ miles }) => miles <= MAX_SALE_MILES)
     .sort(
@@ -131,12 +136,14 @@ export function analyzeSales({ subject, sales, today }) {
   };
   const { expectedResidual, errors } = krigeResiduals(pool);
   const adjustedSales = adjustAll(rates);
+  const compIndexes = selectCompIndexes(pool, expectedResidual);
   const valuation = weighComps(
-    selectCompIndexes(pool, expectedResidual).map(
-      (index) => adjustedSales[index],
-    ),
+    compIndexes.map((index) => adjustedSales[index]),
   );
-  const margin = calculateMargin(subject, errors, valuation);
+  const marketErrors = errors.filter(
+    (error, index) => error <= MAX_MARKET_ERROR || compIndexes.includes(index),
+  );
+  const margin = calculateMargin(subject, marketErrors, valuation);
   const estimate = {
     ...valuation,
     low: roundEstimate(valuation.value * Math.exp(-margin)),

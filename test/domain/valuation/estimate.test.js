@@ -81,6 +81,26 @@ test("one giveaway among six sales barely moves the value", () => {
   expect(estimate(sales).value).toBeGreaterThan(175_000);
 });
 
+test("homes that each record the price of their package are left out", () => {
+  const sales = SALES.slice(0, 7);
+  const packageSales = [..."abcde"].map((id) =>
+    buildTwinSale({ id, price: 1_000_000 }),
+  );
+  expect(estimate([...sales, ...packageSales])).toEqual(estimate(sales));
+});
+
+test("homes that sold on one day at the market's price are comps", () => {
+  const twins = [..."ab"].map((id) => buildTwinSale({ id }));
+  expect(listCompIds([...SALES, ...twins]).slice(0, 2)).toEqual(["a", "b"]);
+});
+
+test.each([{ price: 0 }, { sqft: null }])(
+  "a sale with %j is left out",
+  (facts) => {
+    expect(estimate([...SALES, buildTwinSale(facts)])).toEqual(estimate());
+  },
+);
+
 test("the order of the sales doesn't matter", () => {
   expect(estimate([...SALES].reverse())).toEqual(estimate());
 });
@@ -124,6 +144,11 @@ describe("the range", () => {
     expect(getRangeRatio(mansion)).toBeGreaterThan(
       1.3 * getRangeRatio(estimate()),
     );
+  });
+
+  test("ignores a nominal price among six sales", () => {
+    const sales = [...SALES.slice(0, 5), buildTwinSale({ price: 1_000 })];
+    expect(getRangeRatio(estimate(sales))).toBeLessThan(1.5);
   });
 
   test("keeps a width when every sale is identical", () => {
