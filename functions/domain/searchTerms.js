@@ -1,5 +1,6 @@
+import { normalizeAddressText } from "./addressText.js";
 import { listWordSpellings } from "./addressWords.js";
-import { findState, removeCountry } from "./states.js";
+import { findState } from "./states.js";
 
 // Firestore has no text search. A searchable document holds a map with a key for
 // every prefix of its words, and a query has one equality filter for each typed word.
@@ -58,7 +59,7 @@ function listQueryTerms(text) {
 
 /** A pasted address can end in a state's name, a ZIP+4 or the country, which no deal stores. */
 const shortenAddressEnding = (text) =>
-  removeCountry(text)
+  normalizeAddressText(text)
     .replace(/\b(\d{5})-\d{0,4}\s*$/, "$1")
     .replace(
       CITY_AND_STATE,
