@@ -1,13 +1,5 @@
 import { parseArgs } from "node:util";
 import {
-  readDollars,
-  readQuantity,
-  standardFrom,
-  standardSchema,
-  createInputSchema,
-} from "@gablemark/domain";
-import { readPath } from "../functions/lib/store.js";
-import {
   addReviewer,
   deleteAccount,
   reinstateAccount,
@@ -20,17 +12,9 @@ import {
   removeImport,
 } from "./commands/salesCommands.js";
 import { setMinVersion } from "./commands/setMinVersion.js";
+import { setStandard } from "./commands/setStandard.js";
 import { withdrawDeal } from "./commands/withdrawDeal.js";
 import { migrate } from "./migrations/runMigrations.js";
-import { readOption } from "./options.js";
-
-const STANDARD_OPTIONS = {
-  "ceiling-percent": ["ceilingPercent", readQuantity("75")],
-  "least-spread": ["leastSpread", readDollars],
-  "fee-to-keep": ["feeToKeep", readDollars],
-  "least-days-vacant": ["leastDaysVacant", readQuantity("7")],
-  "least-days-occupied": ["leastDaysOccupied", readQuantity("10")],
-};
 
 /**
  * @typedef {object} Command
@@ -53,24 +37,7 @@ const COMMANDS = {
   "remove-import": removeImport,
   migrate,
   "set-min-version": setMinVersion,
-  "set-standard": {
-    options: Object.keys(STANDARD_OPTIONS),
-    async run(server, options) {
-      const standard = standardFrom(await readPath(server, "settings/review"));
-      for (const [option, [name, read]] of Object.entries(STANDARD_OPTIONS)) {
-        if (option in options)
-          standard[name] = readOption(
-            options,
-            option,
-            createInputSchema(read, standardSchema.shape[name]),
-          );
-      }
-      await server.db.doc("settings/review").set(standard);
-      return Object.entries(STANDARD_OPTIONS)
-        .map(([option, [name]]) => `${option}: ${standard[name]}`)
-        .join("\n");
-    },
-  },
+  "set-standard": setStandard,
 };
 
 const USAGE = [

@@ -1,4 +1,4 @@
-import { findCompFaults, formatDollars, formatList } from "@gablemark/domain";
+import { formatDollars, formatList, listCompErrors } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
 import { describeComp, joinWithDots } from "../../utils/deals";
 import AppText from "../common/AppText";
@@ -6,7 +6,7 @@ import ListRow from "../common/ListRow";
 
 /** A comparable sale, and whether it can be used for a property of `sqft`. */
 function CompRow({ comp, sqft, ...row }) {
-  const errors = findCompFaults(comp, {
+  const errors = listCompErrors(comp, {
     sqft: sqft ?? comp.sqft,
     today: useToday(),
   });

@@ -1,4 +1,4 @@
-import { formatDollars, valueFromComps } from "@gablemark/domain";
+import { formatDollars, calculateCompsValue } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
 import AppText from "../common/AppText";
 import RowGroup from "../common/RowGroup";
@@ -6,7 +6,7 @@ import Section from "../common/Section";
 import CompRow from "./CompRow";
 
 function CompsSection({ content: { comps, sqft } }) {
-  const value = valueFromComps({ comps, sqft, today: useToday() });
+  const value = calculateCompsValue({ comps, sqft, today: useToday() });
   if (comps.length === 0) return null;
   return (
     <Section title="Submitted comps">

@@ -1,6 +1,6 @@
 import { formatDollars, NO_CRITERIA } from "@gablemark/domain";
 import { findOrCreateAuthUser } from "../../functions/accounts/authUsers.js";
-import { enroll } from "../../functions/accounts/registration.js";
+import { enrollUser } from "../../functions/accounts/registration.js";
 import { DEMO_ACCOUNTS } from "../demoAccounts.js";
 import { storeDocument } from "./media.js";
 import { COLUMBUS, INDIANAPOLIS, KANSAS_CITY } from "./metros.js";
@@ -119,7 +119,7 @@ export async function seedAccounts(server) {
     const { role, name, email } = account;
     const authUser = await findOrCreateAuthUser(context, email);
     // 555-0100 to 555-0199 are reserved for fiction.
-    await enroll(context, authUser, {
+    await enrollUser(context, authUser, {
       role,
       name,
       phone: `+16145550${110 + index}`,

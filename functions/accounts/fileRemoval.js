@@ -1,7 +1,7 @@
 import { error as logError } from "firebase-functions/logger";
 import pTimeout from "p-timeout";
 import { mediaOwner, storedKeys } from "@gablemark/domain";
-import { forEachPage } from "../lib/paging.js";
+import { forEachPage, writeInBulk } from "../lib/paging.js";
 import { settleAll } from "../lib/settleAll.js";
 import { countOf } from "../lib/store.js";
 
@@ -22,13 +22,12 @@ function buildRemovalsQuery({ db }, ownerId) {
 
 /** Call this before deleting the documents that hold `keys`. A photo's thumbnail is included. */
 export async function scheduleFileRemoval(server, keys) {
-  const writer = server.db.bulkWriter();
-  const writes = [...new Set(keys)]
-    .flatMap(storedKeys)
-    .map((key) =>
+  const fileKeys = [...new Set(keys)].flatMap(storedKeys);
+  await writeInBulk(server, (writer) =>
+    fileKeys.map((key) =>
       writer.set(getRemovalRef(server, key), { key, ownerId: mediaOwner(key) }),
-    );
-  await settleAll([...writes, writer.close()]);
+    ),
+  );
 }
 
 export const countScheduledFiles = (server, ownerId) =>

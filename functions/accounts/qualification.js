@@ -61,7 +61,7 @@ export const apply = {
 
 const APPLICATION_FIELDS = { buyerId: idField, round: z.number().int().min(1) };
 
-const readsApplication = ({ buyerId }) => ({
+const getApplicationReads = ({ buyerId }) => ({
   qualification: `buyerQualifications/${buyerId}`,
   buyer: `users/${buyerId}`,
 });
@@ -110,7 +110,7 @@ export const decideBuyer = {
       status: z.literal("denied"),
     }),
   ]),
-  reads: readsApplication,
+  reads: getApplicationReads,
   change(context, { qualification, buyer }) {
     const { status } = context.input;
     throwIf(status === "approved" && !isActive(buyer), "not_found");
@@ -123,7 +123,7 @@ export const decideBuyer = {
 export const withdrawApproval = {
   allowedRoles: ["reviewer"],
   input: explanationSchema.extend(APPLICATION_FIELDS),
-  reads: readsApplication,
+  reads: getApplicationReads,
   async change(context, { qualification }) {
     const { buyerId } = context.input;
     requireApplicationStatus(context, qualification, "approved");

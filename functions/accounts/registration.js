@@ -9,12 +9,16 @@ import { readPath, transact } from "../lib/store.js";
 import { ignoreMissingUser, listProfilesByEmail } from "./authUsers.js";
 
 /** Gives an Auth user their one role. Repeating it finishes an interrupted attempt. */
-export async function enroll(server, { uid, email }, { role, name, phone }) {
-  await transact(server, async (call) => {
-    const user = await readPath(call, `users/${uid}`);
+export async function enrollUser(
+  server,
+  { uid, email },
+  { role, name, phone },
+) {
+  await transact(server, async (context) => {
+    const user = await readPath(context, `users/${uid}`);
     throwIf(user && user.role !== role, "role_taken");
     if (user) return;
-    call.tx.set(call.db.doc(`users/${uid}`), {
+    context.tx.set(context.db.doc(`users/${uid}`), {
       role,
       name,
       phone,
@@ -23,7 +27,7 @@ export async function enroll(server, { uid, email }, { role, name, phone }) {
       pushToken: null,
       buyerStatus: null,
       notificationSettings: { muted: { push: [], email: [] } },
-      createdAt: new Date(call.now),
+      createdAt: new Date(context.now),
       deletedAt: null,
       suspendedAt: null,
     });
@@ -49,6 +53,6 @@ export const register = {
       const profiles = await listProfilesByEmail(context, authUser.email);
       throwIf(profiles.length > 0, "signed_out");
     }
-    await enroll(context, authUser, input);
+    await enrollUser(context, authUser, input);
   },
 };

@@ -13,7 +13,7 @@ const seenInput = dealInput({
   messageCount: z.number().int().min(1).max(MAX_CONVERSATION_MESSAGES),
 });
 
-const readsConversation = (input) => ({
+const getConversationReads = (input) => ({
   ...readsDeal(input),
   conversation: `conversations/${input.dealId}`,
 });
@@ -27,7 +27,7 @@ function requireConversation(docs) {
 export const markMessagesRead = {
   allowedRoles: ["wholesaler", "reviewer"],
   input: seenInput,
-  reads: readsConversation,
+  reads: getConversationReads,
   async change({ db, tx, uid, input }, docs) {
     requireConversation(docs);
     const { messageCount, unreadCounts } = docs.conversation;
@@ -62,7 +62,7 @@ function clearWaitingSide({ db, tx }, dealId) {
 export const dismissQuestion = {
   allowedRoles: ["reviewer"],
   input: seenInput,
-  reads: readsConversation,
+  reads: getConversationReads,
   change(context, docs) {
     const { dealId, messageCount } = context.input;
     requireConversation(docs);

@@ -16,13 +16,13 @@ import {
   throwIf,
 } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
+import { notifyOfDeal } from "../deals/notifications.js";
 import {
   dealInput,
   readsDeal,
   requireVisible,
 } from "../deals/transitionDeal.js";
 import { readPath, readPaths } from "../lib/store.js";
-import { notify } from "../notifications/notify.js";
 
 /** Past this many unread messages, further ones send no notification. */
 const MAX_NOTIFIED_UNREAD_COUNT = 3;
@@ -71,16 +71,11 @@ async function listRecipientIds(context, docs) {
 function notifyRecipients(context, { deal, message, recipientIds }) {
   const author =
     message.authorRole === "reviewer" ? "A reviewer" : "The wholesaler";
-  for (const userId of recipientIds) {
-    notify(context, {
-      userId,
-      kind: "new_message",
-      dealId: deal.id,
-      address: deal.address,
-      body: `${author} wrote about ${deal.address}.`,
-      excerpt: buildMessageExcerpt(message),
-    });
-  }
+  notifyOfDeal(context, recipientIds, deal, {
+    kind: "new_message",
+    body: `${author} wrote about ${deal.address}.`,
+    excerpt: buildMessageExcerpt(message),
+  });
 }
 
 /** Writes nothing to the deal or its timeline, so its status, version and 24 hours are unchanged. */

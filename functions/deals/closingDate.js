@@ -10,10 +10,10 @@ import {
 } from "@gablemark/domain";
 import { getZonedInstant } from "../lib/propertyTime.js";
 import { readPath, readPaths, readQuery, transact } from "../lib/store.js";
-import { notify } from "../notifications/notify.js";
 import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
 import { applyClosingDateToShowings } from "../showings/closingDate.js";
 import { requireTimely } from "./datedRules.js";
+import { notifyDealOwner } from "./notifications.js";
 import {
   dealInput,
   readsDeal,
@@ -94,12 +94,9 @@ async function sendClosingReminder(context, dealId) {
   context.tx.update(context.db.doc(`reviews/${dealId}`), {
     closingReminderAt: null,
   });
-  notify(context, {
+  notifyDealOwner(context, deal, {
     ...buildClosingReminder(deal, context.now),
-    userId: deal.wholesalerId,
     kind: "closing_reminder",
-    dealId,
-    address: deal.address,
     closingDate: deal.closingDate,
   });
 }

@@ -1,6 +1,6 @@
 import { COMPLAINT_REASONS, complaintSchema, throwIf } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
-import { notify } from "../notifications/notify.js";
+import { notifyOfDeal } from "./notifications.js";
 import { dealInput, readsDeal } from "./transitionDeal.js";
 
 const getComplaintPath = (dealId, buyerId) => `complaints/${dealId}_${buyerId}`;
@@ -23,14 +23,9 @@ export const fileComplaint = {
       buyerId: uid,
       createdAt: new Date(now),
     });
-    for (const userId of reviewerIds) {
-      notify(context, {
-        userId,
-        kind: "deal_reported",
-        dealId: deal.id,
-        address: deal.address,
-        body: `${deal.address}: ${COMPLAINT_REASONS[input.reason].label}.`,
-      });
-    }
+    notifyOfDeal(context, reviewerIds, deal, {
+      kind: "deal_reported",
+      body: `${deal.address}: ${COMPLAINT_REASONS[input.reason].label}.`,
+    });
   },
 };

@@ -9,9 +9,9 @@ import {
   versionField,
 } from "@gablemark/domain";
 import { readPath, transact } from "../lib/store.js";
-import { notify } from "../notifications/notify.js";
 import { getOfferPath } from "../offers/offerStore.js";
 import { readAffectedOffers, transitionOffers } from "../offers/transitions.js";
+import { notifyDealOwner } from "./notifications.js";
 import {
   dealInput,
   transitionDeal,
@@ -21,16 +21,8 @@ import {
   requireVisible,
 } from "./transitionDeal.js";
 
-function notifyWholesaler(context, deal, title, body) {
-  notify(context, {
-    userId: deal.wholesalerId,
-    kind: "deal_status_changed",
-    dealId: deal.id,
-    address: deal.address,
-    title,
-    body,
-  });
-}
+const notifyOfStatusChange = (context, deal, title, body) =>
+  notifyDealOwner(context, deal, { kind: "deal_status_changed", title, body });
 
 const describeSalePrice = (salePrice) =>
   salePrice === null ? "" : ` at ${formatDollars(salePrice)}`;
@@ -60,7 +52,7 @@ export const withdrawDealAsOperator = (server, dealId, explanation) =>
         `Deal ${dealId} has the status ${deal.status}. Only a submitted or live deal can be withdrawn.`,
       );
     await transitionDeal(context, deal, "withdraw", { event: { explanation } });
-    notifyWholesaler(
+    notifyOfStatusChange(
       context,
       deal,
       "We withdrew your deal",
@@ -98,7 +90,7 @@ export const markUnderContract = {
       changes: { salePrice, fellThrough: false },
       event: { salePrice, reviewerId: context.uid },
     });
-    notifyWholesaler(
+    notifyOfStatusChange(
       context,
       deal,
       "Your deal is under contract",
@@ -118,7 +110,7 @@ export const markSold = {
     const result = await transitionDeal(context, deal, "markSold", {
       event: { salePrice: deal.salePrice, reviewerId: context.uid },
     });
-    notifyWholesaler(
+    notifyOfStatusChange(
       context,
       deal,
       "Your deal is sold",
@@ -139,7 +131,7 @@ export const markFellThrough = {
     requireStandingContract(docs);
     const offers = await readAffectedOffers(context, deal, action);
     transitionOffers(context, offers, action, deal);
-    notifyWholesaler(
+    notifyOfStatusChange(
       context,
       deal,
       "The contract fell through",

@@ -1,3 +1,4 @@
+import { PUBLICATION_ACTIONS } from "@gablemark/domain";
 import { resumeOwnerErasure } from "../accounts/closing.js";
 import { stopWaitingOnWholesaler } from "../conversations/marking.js";
 import { readPath } from "../lib/store.js";
@@ -14,7 +15,7 @@ export async function followUpDealEvent(server, dealId, event) {
   await stopWaitingOnWholesaler(server, dealId, event);
   if (event.action === "markFellThrough")
     await resumeOwnerErasure(server, dealId);
-  const isPublication = ["accept", "correctReport"].includes(event.action);
+  const isPublication = PUBLICATION_ACTIONS.includes(event.action);
   if (!isPublication && !event.content) return;
   const deal = await readPath(server, `deals/${dealId}`);
   if (deal?.status !== event.status || deal.round !== event.round) return;

@@ -4,7 +4,7 @@ import { formatCount } from "./words.js";
 const MAX_MILES = 1;
 const MAX_AGE_MONTHS = 6;
 const MAX_SIZE_PERCENT = 20;
-const MIN_USABLE_COUNT = 3;
+export const MIN_USABLE_COMPS = 3;
 
 /** Counts calendar months, since six of them are anywhere from 181 to 184 days. */
 function isSaleTooOld(soldOn, today) {
@@ -17,7 +17,7 @@ function isSaleTooOld(soldOn, today) {
 }
 
 /** Why a comparable sale can't be used. Empty when it can. */
-export function findCompFaults(comp, { sqft, today }) {
+export function listCompErrors(comp, { sqft, today }) {
   const sizePercent = (Math.abs(comp.sqft - sqft) * 100) / sqft;
   return [
     comp.miles > MAX_MILES && `is ${formatCount(comp.miles, "mile")} away`,
@@ -28,10 +28,10 @@ export function findCompFaults(comp, { sqft, today }) {
 }
 
 /** Median price per square foot of the usable comps, times the area. Null with fewer than three. */
-export function valueFromComps({ comps, sqft, today }) {
+export function calculateCompsValue({ comps, sqft, today }) {
   const rates = comps
-    .filter((comp) => findCompFaults(comp, { sqft, today }).length === 0)
+    .filter((comp) => listCompErrors(comp, { sqft, today }).length === 0)
     .map((comp) => comp.price / comp.sqft);
-  if (rates.length < MIN_USABLE_COUNT) return null;
+  if (rates.length < MIN_USABLE_COMPS) return null;
   return Math.round(calculateMedian(rates) * sqft);
 }

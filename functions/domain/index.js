@@ -64,5 +64,6 @@ export {
 } from "./valuation/estimate.js";
 export { ADJUSTMENTS } from "./valuation/features.js";
 export * from "./valuation/selection.js";
+export { calculateMedian } from "./valuation/statistics.js";
 export * from "./vocabulary.js";
 export * from "./words.js";

@@ -52,31 +52,31 @@ export function rentalReturn({
   };
 }
 
-function buildAssumptionField(unit, least, most) {
-  const message = `Enter ${least} to ${most}.`;
+function buildAssumptionField(unit, min, max) {
+  const message = `Enter ${min} to ${max}.`;
   return createInputSchema(
     readQuantity("7.5", unit),
-    z.number({ message }).min(least, message).max(most, message),
+    z.number({ message }).min(min, message).max(max, message),
   );
 }
 
-const assumedDollars = (name) =>
+const buildDollarAssumptionField = (name) =>
   createInputSchema(readMonthlyRent, dollarsField(name, 0, 1_000_000));
 
 export const flipAssumptionsSchema = z.object({
   buyingPercent: buildAssumptionField("percent", 0, 100),
   sellingPercent: buildAssumptionField("percent", 0, 100),
   months: buildAssumptionField("months", 0, 120),
-  monthlyHolding: assumedDollars("the monthly cost, or 0"),
+  monthlyHolding: buildDollarAssumptionField("the monthly cost, or 0"),
   borrowedPercent: buildAssumptionField("percent", 0, 100),
   ratePercent: buildAssumptionField("percent", 0, 100),
 });
 
 export const rentalAssumptionsSchema = z.object({
-  monthlyRent: assumedDollars("the rent you expect"),
+  monthlyRent: buildDollarAssumptionField("the rent you expect"),
   vacancyPercent: buildAssumptionField("percent", 0, 100),
   managementPercent: buildAssumptionField("percent", 0, 100),
-  yearlyCosts: assumedDollars("the yearly cost, or 0"),
+  yearlyCosts: buildDollarAssumptionField("the yearly cost, or 0"),
   downPercent: buildAssumptionField("percent", 0, 100),
   ratePercent: buildAssumptionField("percent", 0, 100),
   years: buildAssumptionField("years", 1, 50),

@@ -44,6 +44,11 @@ export const MOVES = {
   markSold: { actor: "reviewer", from: ["under_contract"], to: "sold" },
 };
 
+export const DECISION_ACTIONS = ["accept", "reject"];
+
+/** The actions that publish a version of the Damage Report. */
+export const PUBLICATION_ACTIONS = ["accept", "correctReport"];
+
 export const canMove = ({ action, role, status }) =>
   MOVES[action].actor === role && MOVES[action].from.includes(status);
 

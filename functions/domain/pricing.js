@@ -28,15 +28,15 @@ export function priceDeal({ askingPrice, arv, repairs, standard }) {
     percent: standard.ceilingPercent,
   });
   const spreadLimit = arv - repairs - standard.leastSpread;
-  const most = Math.min(ceiling, spreadLimit, MOST_PRICE);
+  const maxPrice = Math.min(ceiling, spreadLimit, MOST_PRICE);
   return {
     arv,
     repairs,
     ceiling,
     spreadLimit,
     spread: spread({ arv, askingPrice, repairs }),
-    target: most >= LEAST_PRICE ? most : null,
-    gap: askingPrice - most,
+    target: maxPrice >= LEAST_PRICE ? maxPrice : null,
+    gap: askingPrice - maxPrice,
   };
 }
 

@@ -159,9 +159,8 @@ const matchesMoney = (criteria, deal) =>
 export const matches = (criteria, deal) =>
   matchesProperty(criteria, deal) && matchesMoney(criteria, deal);
 
-// An "appetite" lists the buyers whose searches fit a property, each as nothing
-// but the money limits of those searches. From it, demand at any figures is
-// arithmetic. It is null while the marketplace has too few searches to tell.
+// `buyerPriceLimits` has an entry for each buyer whose searches fit a property: the
+// money limits of those searches. Demand on any figures follows from it without a read.
 
 const pricedAt = (askingPrice, { arv, repairs }) => ({
   askingPrice,
@@ -169,15 +168,15 @@ const pricedAt = (askingPrice, { arv, repairs }) => ({
   spread: spread({ arv, askingPrice, repairs }),
 });
 
-export function demandAt(appetite, askingPrice, figures) {
+export function countBuyersAtPrice(buyerPriceLimits, askingPrice, figures) {
   const deal = pricedAt(askingPrice, figures);
-  return appetite.filter((searches) =>
+  return buyerPriceLimits.filter((searches) =>
     searches.some((limits) => matchesMoney(limits, deal)),
   ).length;
 }
 
-export const hasDemandAtAnyPrice = (appetite, figures) =>
-  appetite.some((searches) =>
+export const hasDemandAtAnyPrice = (buyerPriceLimits, figures) =>
+  buyerPriceLimits.some((searches) =>
     searches.some((limits) =>
       matchesMoney(
         limits,

@@ -2,7 +2,7 @@ import { BLANK_APPLICATION_FORM } from "./accounts.js";
 import { BLANK_ADVICE_FORM } from "./advice/adviceForm.js";
 import { CONTENT_DEFAULTS, PUBLIC_CONTENT_DEFAULTS } from "./dealFieldRules.js";
 import { BLANK_DEAL_FORM } from "./dealForm.js";
-import { BLANK_REPORT_FORM } from "./reportForm.js";
+import { BLANK_REPORT_FORM, mapSystems } from "./reportForm.js";
 import { upgradeReviewDraft } from "./reviewDraftUpgrade.js";
 
 // Data from an earlier release lacks the fields added since. Every read of Firestore,
@@ -11,12 +11,10 @@ import { upgradeReviewDraft } from "./reviewDraftUpgrade.js";
 const fillReportFormDefaults = (form) => ({
   ...BLANK_REPORT_FORM,
   ...form,
-  systems: Object.fromEntries(
-    Object.entries(BLANK_REPORT_FORM.systems).map(([system, defaults]) => [
-      system,
-      { ...defaults, ...form.systems[system] },
-    ]),
-  ),
+  systems: mapSystems((system) => ({
+    ...BLANK_REPORT_FORM.systems[system],
+    ...form.systems[system],
+  })),
 });
 
 /** By collection id. */

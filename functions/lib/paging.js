@@ -17,10 +17,14 @@ export async function forEachPage(query, pageSize, handlePage) {
   }
 }
 
-export async function deleteDocuments({ db }, refs) {
+/** `queueWrites(writer)` returns the promises of its writes. They are not atomic, and every one is attempted. */
+export async function writeInBulk({ db }, queueWrites) {
   const writer = db.bulkWriter();
-  await settleAll([...refs.map((ref) => writer.delete(ref)), writer.close()]);
+  await settleAll([...queueWrites(writer), writer.close()]);
 }
+
+export const deleteDocuments = (server, refs) =>
+  writeInBulk(server, (writer) => refs.map((ref) => writer.delete(ref)));
 
 /** Deletes every document that `query` matches, without loading its fields. */
 export async function deleteQueryResults(server, query) {

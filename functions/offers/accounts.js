@@ -1,8 +1,8 @@
-import { formatDollars, isOfferPending } from "@gablemark/domain";
+import { isOfferPending } from "@gablemark/domain";
 import { listActiveReviewerIds } from "../accounts/reviewers.js";
-import { settleAll } from "../lib/settleAll.js";
+import { writeInBulk } from "../lib/paging.js";
 import { transact } from "../lib/store.js";
-import { notifyOfferRecipients } from "./notifications.js";
+import { notifyOfEndedOffer, notifyOfferRecipients } from "./notifications.js";
 import {
   readChosenOffers,
   readPendingOffers,
@@ -27,15 +27,7 @@ export function endBuyerOffers(context, offers, reviewerIds) {
         status: "lapsed",
         lapseReason: "Your access to deals ended.",
       });
-      notifyOfferRecipients(
-        context,
-        offer,
-        [offer.wholesalerId, ...reviewerIds],
-        {
-          title: "An offer has lapsed",
-          body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
-        },
-      );
+      notifyOfEndedOffer(context, offer, reviewerIds, "An offer has lapsed");
     } else if (!offer.accessEndReported) {
       updateOffer(context, offer, { accessEndReported: true });
       notifyOfferRecipients(context, offer, reviewerIds, {
@@ -71,10 +63,8 @@ export async function eraseOffersAndComplaints({ db }, uid) {
       db.collection(collection).where("buyerId", "==", uid).select().get(),
     ),
   );
-  const writer = db.bulkWriter();
-  await settleAll([
+  await writeInBulk({ db }, (writer) => [
     ...offers.docs.map(({ ref }) => writer.update(ref, { note: "" })),
     ...complaints.docs.map(({ ref }) => writer.delete(ref)),
-    writer.close(),
   ]);
 }

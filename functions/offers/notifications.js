@@ -30,6 +30,12 @@ export function notifyOfferRecipients(context, offer, userIds, message) {
   }
 }
 
+export const notifyOfEndedOffer = (context, offer, reviewerIds, title) =>
+  notifyOfferRecipients(context, offer, [offer.wholesalerId, ...reviewerIds], {
+    title,
+    body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
+  });
+
 /** True until the offer changes again. It is found by time, since a wholesaler's notification can't name its buyer. */
 export async function isOfferNotificationCurrent({ db }, { dealId, sentAt }) {
   const offerQuery = db

@@ -15,10 +15,10 @@ import { listActiveReviewerIds } from "../accounts/reviewers.js";
 import { requireTimely } from "../deals/datedRules.js";
 import { dealInput, readsDeal } from "../deals/transitionDeal.js";
 import { readPath } from "../lib/store.js";
-import { notifyOfferRecipients } from "./notifications.js";
+import { notifyOfEndedOffer, notifyOfferRecipients } from "./notifications.js";
 import { getOfferPath, updateOffer } from "./offerStore.js";
 
-const readsOwnOffer = ({ dealId }, uid) => ({
+const getOwnOfferReads = ({ dealId }, uid) => ({
   offer: getOfferPath(dealId, uid),
 });
 
@@ -28,7 +28,7 @@ export const makeOffer = {
   input: dealInput(offerTermsSchema.shape),
   reads: (input, uid) => ({
     ...readsDeal(input),
-    ...readsOwnOffer(input, uid),
+    ...getOwnOfferReads(input, uid),
     reportView: `reportViews/${input.dealId}_${uid}`,
   }),
   async change(context, { deal, offer: previousOffer, reportView }) {
@@ -85,21 +85,13 @@ export const makeOffer = {
 export const withdrawOffer = {
   allowedRoles: ["approvedBuyer"],
   input: dealInput(),
-  reads: readsOwnOffer,
+  reads: getOwnOfferReads,
   async change(context, { offer }) {
     throwIf(!offer, "not_found");
     throwIf(!isOfferPending(offer), "offer_not_pending");
     const reviewerIds = await listActiveReviewerIds({ db: context.db });
     updateOffer(context, offer, { status: "withdrawn" });
-    notifyOfferRecipients(
-      context,
-      offer,
-      [offer.wholesalerId, ...reviewerIds],
-      {
-        title: "An offer was withdrawn",
-        body: `The offer of ${formatDollars(offer.amount)} for ${offer.address} no longer stands.`,
-      },
-    );
+    notifyOfEndedOffer(context, offer, reviewerIds, "An offer was withdrawn");
   },
 };
 
@@ -115,7 +107,7 @@ async function findContactReviewer(context, offer) {
 export const getReviewerContact = {
   allowedRoles: ["approvedBuyer"],
   input: dealInput(),
-  reads: readsOwnOffer,
+  reads: getOwnOfferReads,
   async run(context, { offer }) {
     throwIf(!wasOfferChosen(offer), "not_found");
     const reviewer = await findContactReviewer(context, offer);

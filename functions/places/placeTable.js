@@ -1,4 +1,9 @@
-import { findState, milesBetween, STATES } from "@gablemark/domain";
+import {
+  calculateMedian,
+  findState,
+  milesBetween,
+  STATES,
+} from "@gablemark/domain";
 import { buildNameKey, displayCity } from "./cityNames.js";
 
 /**
@@ -28,12 +33,8 @@ function groupBy(items, getKey) {
   return groups;
 }
 
-function calculateMedian(values) {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  const value = (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-  return Number(value.toFixed(4));
-}
+const calculateMedianDegrees = (coordinates) =>
+  Number(calculateMedian(coordinates).toFixed(4));
 
 export const findNearest = (places, point) =>
   places.reduce((nearest, place) =>
@@ -53,8 +54,8 @@ function listLocatedPlaces(places) {
 function calculateCenter(places) {
   if (places.length === 1) return places[0];
   const located = listLocatedPlaces(places);
-  const lat = calculateMedian(located.map((place) => place.lat));
-  const lng = calculateMedian(located.map((place) => place.lng));
+  const lat = calculateMedianDegrees(located.map((place) => place.lat));
+  const lng = calculateMedianDegrees(located.map((place) => place.lng));
   return { zip: findNearest(located, { lat, lng }).zip, lat, lng };
 }
 

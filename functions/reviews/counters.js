@@ -14,7 +14,7 @@ const addToCounters = ({ db, tx }, day, counts) =>
   tx.set(db.doc(`reviewTallies/${day}`), { ...counts, day }, { merge: true });
 
 /** The day each of a deal's reasons was first raised. */
-export const noteReasons = ({ now }, review, reasons) => ({
+export const addRaisedReasons = ({ now }, review, reasons) => ({
   ...Object.fromEntries(reasons.map((reason) => [reason, utcDay(now)])),
   ...review.reasonsRaisedOn,
 });

@@ -3,7 +3,7 @@ import { mediaOwner, ActionError, throwIf } from "@gablemark/domain";
 import { readsDeal, requireVisible } from "../deals/transitionDeal.js";
 import { readsReview } from "./claims.js";
 
-export const readsCase = (input) => ({
+export const getDealAndReviewReads = (input) => ({
   ...readsDeal(input),
   ...readsReview(input),
 });
@@ -43,13 +43,7 @@ export function sharePhotos(systems) {
   return { photoKeysSeen: FieldValue.arrayUnion(...keys) };
 }
 
-export const decidedBy = ({ uid, now }) => ({
+export const buildDecisionFields = ({ uid, now }) => ({
   reviewerId: uid,
   decidedAt: new Date(now),
-});
-
-export const aboutDeal = (deal) => ({
-  userId: deal.wholesalerId,
-  dealId: deal.id,
-  address: deal.address,
 });

@@ -21,7 +21,7 @@ import { searchesByBuyer } from "../searches/matching.js";
 
 const DEMAND_TTL_MS = 7 * DAY;
 
-export const readsDemand = ({ dealId }) => ({ demand: `demand/${dealId}` });
+export const getDemandReads = ({ dealId }) => ({ demand: `demand/${dealId}` });
 
 /** A search's money limits, with its highest price capped at what the buyer is qualified for. */
 function getPriceLimits(search, maxPurchase = MOST_PRICE) {
@@ -89,7 +89,7 @@ export const demand = {
     repairs: DEAL_FIELDS.repairEstimate,
     target: DEAL_FIELDS.askingPrice.nullable(),
   }),
-  reads: (input) => ({ ...readsDeal(input), ...readsDemand(input) }),
+  reads: (input) => ({ ...readsDeal(input), ...getDemandReads(input) }),
   run({ input }, docs) {
     requireVisible(docs);
     return { demand: countStoredDemand(docs, input) };

@@ -1,11 +1,9 @@
-import { REVIEW_DRAFT_TTL_MS } from "@gablemark/domain";
+import { DECISION_ACTIONS, REVIEW_DRAFT_TTL_MS } from "@gablemark/domain";
 import { readPaths, readQuery, transact } from "../lib/store.js";
-
-const DECISIONS = ["accept", "reject"];
 
 /** After a decision, sets the TTL of every reviewer's draft of the deal. Safe to repeat. */
 export async function scheduleReviewDraftExpiry(server, dealId, event) {
-  if (!DECISIONS.includes(event.action)) return;
+  if (!DECISION_ACTIONS.includes(event.action)) return;
   const reviewers = await readQuery(
     server,
     server.db.collection("users").where("role", "==", "reviewer").select(),

@@ -5,7 +5,7 @@ import {
   requireVisible,
 } from "../deals/transitionDeal.js";
 import { countOf, readQuery } from "../lib/store.js";
-import { readsDemand, storeDemandOnce } from "./demand.js";
+import { getDemandReads, storeDemandOnce } from "./demand.js";
 
 const ACTIVE = ["submitted", "live", "under_contract"];
 const ASSESSED = ["live", "under_contract", "sold"];
@@ -60,14 +60,14 @@ async function findNearby(server, deal) {
 }
 
 async function countDealsOfWholesaler({ db }, { wholesalerId }) {
-  const theirs = db
+  const wholesalerDeals = db
     .collection("deals")
     .where("wholesalerId", "==", wholesalerId);
   const [submitted, accepted, sold] = await Promise.all(
     [
-      theirs,
-      theirs.where("reportVersion", ">", 0),
-      theirs.where("status", "==", "sold"),
+      wholesalerDeals,
+      wholesalerDeals.where("reportVersion", ">", 0),
+      wholesalerDeals.where("status", "==", "sold"),
     ].map(countOf),
   );
   return { submitted, accepted, sold };
@@ -77,7 +77,7 @@ async function countDealsOfWholesaler({ db }, { wholesalerId }) {
 export const evidence = {
   allowedRoles: ["reviewer"],
   input: dealInput(),
-  reads: (input) => ({ ...readsDeal(input), ...readsDemand(input) }),
+  reads: (input) => ({ ...readsDeal(input), ...getDemandReads(input) }),
   async run(context, docs) {
     requireVisible(docs);
     const { deal } = docs;

@@ -14,7 +14,7 @@ import {
 } from "@gablemark/domain";
 import { dealInput, requireVisible } from "../deals/transitionDeal.js";
 import { readsReview } from "./claims.js";
-import { readsCase, sharePhotos } from "./decisions.js";
+import { getDealAndReviewReads, sharePhotos } from "./decisions.js";
 
 // Only its owner reads or writes a draft. A colleague gets a copy from these
 // actions, as { figures, report } in the form's text, and saves it as their own.
@@ -87,7 +87,7 @@ export const copyEarlierReport = {
   allowedRoles: ["reviewer"],
   input: dealInput({ sourceDealId: idField }),
   reads: (input) => ({
-    ...readsCase(input),
+    ...getDealAndReviewReads(input),
     sourceDeal: `deals/${input.sourceDealId}`,
     sourceReview: `reviews/${input.sourceDealId}`,
   }),

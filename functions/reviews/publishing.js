@@ -13,33 +13,32 @@ import {
   versionField,
 } from "@gablemark/domain";
 import { getLatestToday } from "../deals/datedRules.js";
+import { notifyDealOwner, notifyOfDeal } from "../deals/notifications.js";
 import {
   dealInput,
   transitionDeal,
   recordChange,
   requireVisible,
 } from "../deals/transitionDeal.js";
-import { notify } from "../notifications/notify.js";
 import { readPendingOffers } from "../offers/offerStore.js";
 import { readFutureShowings } from "../showings/cancelShowing.js";
 import {
   freezeValuation,
   publishValuation,
-  readsEstimate,
+  getEstimateReads,
 } from "../valuation/freezing.js";
 import { NO_CLAIM } from "./claims.js";
 import {
-  aboutDeal,
-  decidedBy,
-  readsCase,
+  buildDecisionFields,
+  getDealAndReviewReads,
   requireUndecided,
   requireUsablePhotos,
   sharePhotos,
 } from "./decisions.js";
 import { countDecision } from "./counters.js";
 
-const readsCaseAndReport = (input) => ({
-  ...readsCase(input),
+const getPublicationReads = (input) => ({
+  ...getDealAndReviewReads(input),
   publishedReport: `damageReports/${input.dealId}`,
 });
 
@@ -106,7 +105,10 @@ export const accept = {
     verdicts: verdictsSchema,
     compSelection: compSelectionSchema,
   }),
-  reads: (input) => ({ ...readsCaseAndReport(input), ...readsEstimate(input) }),
+  reads: (input) => ({
+    ...getPublicationReads(input),
+    ...getEstimateReads(input),
+  }),
   async change(context, docs) {
     requireUndecided(context, docs);
     const { deal } = docs;
@@ -115,7 +117,7 @@ export const accept = {
     const result = await transitionDeal(context, deal, "accept", {
       changes: {
         ...changes,
-        ...decidedBy(context),
+        ...buildDecisionFields(context),
         liveAt: new Date(context.now),
       },
       event: { ...event, valuation, verdicts: context.input.verdicts },
@@ -130,8 +132,7 @@ export const accept = {
     publishReport(context, docs);
     publishValuation(context, deal.id, valuation);
     countDecision(context, docs, { accepted: true });
-    notify(context, {
-      ...aboutDeal(deal),
+    notifyDealOwner(context, deal, {
       kind: "deal_accepted",
       body: `${deal.address} is in front of our buyers at ${formatDollars(deal.askingPrice)}.`,
     });
@@ -151,7 +152,7 @@ function describeCorrection(deal, reportChanges, totalRepairs) {
 export const correctReport = {
   allowedRoles: ["reviewer"],
   input: dealInput({ reportVersion: versionField, report: reportSchema }),
-  reads: readsCaseAndReport,
+  reads: getPublicationReads,
   async change(context, docs) {
     requireVisible(docs);
     const { deal, publishedReport } = docs;
@@ -172,14 +173,11 @@ export const correctReport = {
     publishReport(context, docs);
     const { totalRepairs } = assessment.changes;
     const buyerIds = showingsAndOffers.flat().map(({ buyerId }) => buyerId);
-    for (const userId of new Set([deal.wholesalerId, ...buyerIds])) {
-      notify(context, {
-        ...aboutDeal(deal),
-        userId,
-        kind: "report_corrected",
-        body: describeCorrection(deal, reportChanges, totalRepairs),
-      });
-    }
+    const recipientIds = new Set([deal.wholesalerId, ...buyerIds]);
+    notifyOfDeal(context, recipientIds, deal, {
+      kind: "report_corrected",
+      body: describeCorrection(deal, reportChanges, totalRepairs),
+    });
     return recordChange(context, deal, "correctReport", assessment);
   },
 };

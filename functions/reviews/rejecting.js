@@ -17,19 +17,18 @@ import {
   verdictsSchema,
   versionField,
 } from "@gablemark/domain";
+import { notifyDealOwner } from "../deals/notifications.js";
 import { dealInput, transitionDeal } from "../deals/transitionDeal.js";
 import { readQuery } from "../lib/store.js";
-import { notify } from "../notifications/notify.js";
-import { freezeValuation, readsEstimate } from "../valuation/freezing.js";
+import { freezeValuation, getEstimateReads } from "../valuation/freezing.js";
 import {
-  aboutDeal,
-  decidedBy,
-  readsCase,
+  buildDecisionFields,
+  getDealAndReviewReads,
   requireUndecided,
   requireUsablePhotos,
 } from "./decisions.js";
-import { countStoredDemand, readsDemand } from "./demand.js";
-import { noteReasons, countDecision } from "./counters.js";
+import { countStoredDemand, getDemandReads } from "./demand.js";
+import { addRaisedReasons, countDecision } from "./counters.js";
 
 async function readEarlierEvents(context, deal) {
   if (deal.round === 1) return [];
@@ -61,8 +60,7 @@ async function loadReviewContext(context, docs) {
 }
 
 function notifyOfRejection(context, { deal, advice, mustFixCount, version }) {
-  notify(context, {
-    ...aboutDeal(deal),
+  notifyDealOwner(context, deal, {
     kind: "deal_rejected",
     adviceVersion: version,
     body: joinSentences(
@@ -88,9 +86,9 @@ export const reject = {
     compSelection: compSelectionSchema,
   }),
   reads: (input) => ({
-    ...readsCase(input),
-    ...readsDemand(input),
-    ...readsEstimate(input),
+    ...getDealAndReviewReads(input),
+    ...getDemandReads(input),
+    ...getEstimateReads(input),
     submission: `deals/${input.dealId}/events/${input.version}`,
     settings: "settings/review",
   }),
@@ -116,7 +114,7 @@ export const reject = {
     const mustFixCount = advice.items.filter(({ mustFix }) => mustFix).length;
     const result = await transitionDeal(context, deal, "reject", {
       changes: {
-        ...decidedBy(context),
+        ...buildDecisionFields(context),
         advice: formatAdvice(advice),
         adviceSummary: { outlook: advice.outlook, mustFix: mustFixCount },
       },
@@ -126,7 +124,7 @@ export const reject = {
         carriedCompSelection: context.input.compSelection,
         carriedFigures: reviewContext.figures,
         carriedReport: reportDraft ?? review.carriedReport,
-        reasonsRaisedOn: noteReasons(context, review, reasons),
+        reasonsRaisedOn: addRaisedReasons(context, review, reasons),
       },
     });
     countDecision(context, docs, { accepted: false, reasons });

@@ -1,3 +1,4 @@
+import { DECISION_ACTIONS } from "@gablemark/domain";
 import {
   dealInput,
   readsDeal,
@@ -38,7 +39,7 @@ async function readSubmissionHistory(context, deal) {
       context,
       db
         .collection(`deals/${deal.id}/events`)
-        .where("action", "in", ["accept", "reject"])
+        .where("action", "in", DECISION_ACTIONS)
         .orderBy("version", "desc")
         .limit(MAX_DECISIONS_PER_DEAL),
     ),

@@ -13,11 +13,11 @@ export const save = {
   input: savedSearchSchema.extend({
     searchId: idField.nullable().default(null),
   }),
-  async change(call) {
-    const { db, tx, uid, now } = call;
-    const { searchId, criteria, ...naming } = call.input;
+  async change(context) {
+    const { db, tx, uid, now } = context;
+    const { searchId, criteria, ...naming } = context.input;
     const searches = db.collection("savedCriteria");
-    const own = await readQuery(call, searches.where("buyerId", "==", uid));
+    const own = await readQuery(context, searches.where("buyerId", "==", uid));
     const replaced = own.find(({ id }) => id === searchId);
     throwIf(searchId && !replaced, "not_found");
     throwIf(!searchId && own.length >= MOST_SAVED_SEARCHES, "search_limit");

@@ -2,6 +2,7 @@ import {
   formatDollars,
   isSameAddress,
   matches,
+  PUBLICATION_ACTIONS,
   roundOf,
 } from "@gablemark/domain";
 import { readQuery } from "../lib/store.js";
@@ -79,8 +80,7 @@ export async function alertNewlyMatchingBuyers(server, deal, correction) {
   const events = await readEvents(server, deal);
   const { totalRepairs, spread } = events.findLast(
     ({ action, version }) =>
-      ["accept", "correctReport"].includes(action) &&
-      version < correction.version,
+      PUBLICATION_ACTIONS.includes(action) && version < correction.version,
   );
   if (deal.totalRepairs >= totalRepairs && deal.spread <= spread) return;
 

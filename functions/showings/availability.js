@@ -148,7 +148,7 @@ export const removeTime = {
 /** Splits the window that holds the slot at `start`, if any. It reads, so call it before the transaction's writes. */
 export async function removeSlot(context, deal, start) {
   const windows = await readOpenWindows(context, deal.id);
-  const window = windows.find((each) => overlaps(each, getSlotRange(start)));
+  const window = windows.find((range) => overlaps(range, getSlotRange(start)));
   if (!window) return;
   const remainders = subtractSlot(window, start);
   context.tx.delete(context.db.doc(`availabilityWindows/${window.id}`));

@@ -31,7 +31,7 @@ const COPIED_DEAL_FIELDS = [
 
 const slotInput = dealInput({ windowId: idField, start: startField });
 
-const readsForSlot = (input, buyerId) => ({
+const getSlotReads = (input, buyerId) => ({
   ...readsDeal(input),
   window: `availabilityWindows/${input.windowId}`,
   view: `reportViews/${input.dealId}_${buyerId}`,
@@ -104,7 +104,7 @@ function notifyOfBooking(context, showing, message) {
 export const book = {
   allowedRoles: ["approvedBuyer"],
   input: slotInput,
-  reads: readsForSlot,
+  reads: getSlotReads,
   whenTaken: "slot_taken",
   change(context, docs) {
     const showingId = context.db.collection("showings").doc().id;
@@ -122,7 +122,7 @@ export const reschedule = {
   allowedRoles: ["approvedBuyer"],
   input: slotInput.extend({ showingId: idField }),
   reads: (input, uid) => ({
-    ...readsForSlot(input, uid),
+    ...getSlotReads(input, uid),
     ...readsShowing(input),
   }),
   whenTaken: "slot_taken",

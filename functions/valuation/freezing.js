@@ -8,7 +8,7 @@ import {
 import { getLatestToday } from "../deals/datedRules.js";
 import { getEstimatePath } from "./estimates.js";
 
-export const readsEstimate = ({ dealId, version, compSelection }) => ({
+export const getEstimateReads = ({ dealId, version, compSelection }) => ({
   storedEstimate: getEstimatePath({ dealId, version, pin: compSelection.pin }),
 });
 

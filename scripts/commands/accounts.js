@@ -15,7 +15,7 @@ import {
   suspendUser,
 } from "../../functions/accounts/closing.js";
 import { countScheduledFiles } from "../../functions/accounts/fileRemoval.js";
-import { enroll } from "../../functions/accounts/registration.js";
+import { enrollUser } from "../../functions/accounts/registration.js";
 import { listActiveReviewerIds } from "../../functions/accounts/reviewers.js";
 import { readPath } from "../../functions/lib/store.js";
 import { readOption } from "../options.js";
@@ -76,7 +76,7 @@ export const addReviewer = {
     const email = readEmail(options);
     const name = readOption(options, "name", contactSchema.shape.name);
     const phone = readOption(options, "phone", contactSchema.shape.phone);
-    await enroll(server, await findOrCreateAuthUser(server, email), {
+    await enrollUser(server, await findOrCreateAuthUser(server, email), {
       role: "reviewer",
       name,
       phone,

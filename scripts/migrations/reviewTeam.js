@@ -1,5 +1,9 @@
 import { FieldValue } from "firebase-admin/firestore";
-import { buildPersonSearchTerms, utcDay } from "@gablemark/domain";
+import {
+  buildPersonSearchTerms,
+  DECISION_ACTIONS,
+  utcDay,
+} from "@gablemark/domain";
 import { readPaths } from "../../functions/lib/store.js";
 import { summarizeSubmission } from "../../functions/reviews/queueRow.js";
 import { buildSearchEntry } from "../../functions/reviews/search.js";
@@ -59,7 +63,7 @@ export const attributeDecisions = {
   description: "decisions by reviewer and kind",
   collectionId: "events",
   async listWrites(context, event, path) {
-    const isDecision = ["accept", "reject"].includes(event.action);
+    const isDecision = DECISION_ACTIONS.includes(event.action);
     if (!isDecision || "reviewerId" in event) return [];
     const [dealPath] = path.split("/events/");
     const [deal, submission] = await readPaths(context, [

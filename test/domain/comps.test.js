@@ -1,12 +1,12 @@
 import {
-  findCompFaults,
-  valueFromComps,
+  listCompErrors,
+  calculateCompsValue,
 } from "../../functions/domain/index.js";
 import { buildComp, TODAY } from "./fixtures.js";
 
-describe("findCompFaults", () => {
+describe("listCompErrors", () => {
   const getFaults = (overrides, today = TODAY) =>
-    findCompFaults(buildComp(overrides), { sqft: 1_400, today });
+    listCompErrors(buildComp(overrides), { sqft: 1_400, today });
 
   test.each([
     [{ miles: 1 }, []],
@@ -37,13 +37,13 @@ describe("findCompFaults", () => {
   });
 });
 
-describe("valueFromComps", () => {
+describe("calculateCompsValue", () => {
   const buildComps = (pricesPerSqft) =>
     pricesPerSqft.map((rate) =>
       buildComp({ price: rate * 1_100, sqft: 1_100 }),
     );
   const getValue = (comps) =>
-    valueFromComps({ comps, sqft: 1_000, today: TODAY });
+    calculateCompsValue({ comps, sqft: 1_000, today: TODAY });
 
   test.each([
     [[103, 98], null],

@@ -1,10 +1,12 @@
 import { dequal } from "dequal";
 import { buildAddressKey } from "../addressKey.js";
-import { findCompFaults, valueFromComps } from "../comps.js";
+import {
+  calculateCompsValue,
+  listCompErrors,
+  MIN_USABLE_COMPS,
+} from "../comps.js";
 import { formatDollars } from "../money.js";
 import { formatCount, formatList, joinSentences } from "../words.js";
-
-const MIN_USABLE_COMPS = 3;
 
 const isWithinTenPercent = (arvEstimate, value) =>
   arvEstimate * 100 <= value * 110;
@@ -13,7 +15,7 @@ const isWithinTenPercent = (arvEstimate, value) =>
 function assessComps({ comps, sqft }, today) {
   const usableComps = new Map(
     comps
-      .filter((comp) => findCompFaults(comp, { sqft, today }).length === 0)
+      .filter((comp) => listCompErrors(comp, { sqft, today }).length === 0)
       .map((comp) => [
         buildAddressKey({ address: comp.address, zip: "" }),
         comp,
@@ -21,7 +23,11 @@ function assessComps({ comps, sqft }, today) {
   );
   return {
     usableComps,
-    value: valueFromComps({ comps: [...usableComps.values()], sqft, today }),
+    value: calculateCompsValue({
+      comps: [...usableComps.values()],
+      sqft,
+      today,
+    }),
   };
 }
 
@@ -60,10 +66,10 @@ export function listArvDoubts({ deal, figures, estimate, today }) {
 }
 
 function describeWhyOursDiffer(value, { valuation }) {
-  const theirs = `Your comps give ${formatDollars(value)} by price per square foot alone`;
+  const opening = `Your comps give ${formatDollars(value)} by price per square foot alone`;
   return valuation
-    ? `${theirs}, while we compared ${formatCount(valuation.comps.length, "nearby sale")} and adjusted for size, rooms, age, lot and date.`
-    : `${theirs}, which doesn’t allow for condition, age or lot.`;
+    ? `${opening}, while we compared ${formatCount(valuation.comps.length, "nearby sale")} and adjusted for size, rooms, age, lot and date.`
+    : `${opening}, which doesn’t allow for condition, age or lot.`;
 }
 
 function draftCompsAdvice(target, context) {
@@ -72,16 +78,16 @@ function draftCompsAdvice(target, context) {
   const opening =
     target === null ? "Back it up" : "Use our figure, or back up yours";
   if (value !== null) {
-    const supportsTheirs = isWithinTenPercent(deal.arvEstimate, value);
+    const supportsClaim = isWithinTenPercent(deal.arvEstimate, value);
     return joinSentences(
-      supportsTheirs
+      supportsClaim
         ? describeWhyOursDiffer(value, context)
         : `Your own comps point to ${formatDollars(value)}.`,
-      `${opening} with ${supportsTheirs ? "a sale that is" : "sales that are"} a closer match.`,
+      `${opening} with ${supportsClaim ? "a sale that is" : "sales that are"} a closer match.`,
     );
   }
   const exclusions = deal.comps.map((comp) => {
-    const errors = findCompFaults(comp, { sqft: deal.sqft, today });
+    const errors = listCompErrors(comp, { sqft: deal.sqft, today });
     return (
       errors.length > 0 &&
       `We can’t use the comp at ${comp.address}: it ${formatList(errors)}.`
@@ -134,11 +140,11 @@ export const arv = {
       : `Bring the ARV near ${formatDollars(target)}`,
 
   draftText({ target }, context) {
-    const theirs = formatDollars(context.deal.arvEstimate);
+    const claimedArv = formatDollars(context.deal.arvEstimate);
     return joinSentences(
       target === null
-        ? `We can’t yet confirm your after-repair value of ${theirs}.`
-        : `We put the after-repair value at ${formatDollars(target)}; you have ${theirs}.`,
+        ? `We can’t yet confirm your after-repair value of ${claimedArv}.`
+        : `We put the after-repair value at ${formatDollars(target)}; you have ${claimedArv}.`,
       draftCompsAdvice(target, context),
     );
   },

@@ -51,14 +51,14 @@ export const repairs = {
       : `Allow about ${formatDollars(target)} for repairs`,
 
   draftText({ target }, { deal, repairList }) {
-    const theirs = formatDollars(deal.repairEstimate);
+    const claimedRepairs = formatDollars(deal.repairEstimate);
     const bid = hasDocument(deal, "bid")
       ? "a second contractor’s written bid"
       : "a contractor’s written bid";
     if (target === null)
-      return `We can’t yet confirm your repair estimate of ${theirs}. Attach ${bid} for all of the work.`;
+      return `We can’t yet confirm your repair estimate of ${claimedRepairs}. Attach ${bid} for all of the work.`;
     return joinSentences(
-      `We estimate repairs at ${formatDollars(target)}; you have ${theirs}.`,
+      `We estimate repairs at ${formatDollars(target)}; you have ${claimedRepairs}.`,
       describeRepairList(repairList, target),
       deal.propertyType === "land"
         ? "Use our figure for the work on the site."

@@ -1,5 +1,5 @@
 import { LEAST_PRICE } from "../fields.js";
-import { demandAt, hasDemandAtAnyPrice } from "../search.js";
+import { countBuyersAtPrice, hasDemandAtAnyPrice } from "../search.js";
 
 const CHART_STEPS = [0, 1, 2, 3, 4];
 const DEFAULT_STEP_PERCENT = 5;
@@ -31,7 +31,7 @@ export function summarizeDemand(
   { askingPrice, target, arv, repairs },
 ) {
   const countBuyers = (price) =>
-    demandAt(buyerPriceLimits, price, { arv, repairs });
+    countBuyersAtPrice(buyerPriceLimits, price, { arv, repairs });
   return {
     buyerCount: buyerPriceLimits.length,
     existsAtAnyPrice: hasDemandAtAnyPrice(buyerPriceLimits, { arv, repairs }),

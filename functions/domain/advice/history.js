@@ -1,4 +1,4 @@
-import { roundOf } from "../lifecycle.js";
+import { DECISION_ACTIONS, roundOf } from "../lifecycle.js";
 import { priceDeal } from "../pricing.js";
 import { utcDay } from "../time.js";
 import { checkAdvice, isItemFixed } from "./checklist.js";
@@ -33,7 +33,7 @@ function listAdviceItems({ items, text }) {
 
 const listDecisions = (events) =>
   events
-    .filter(({ action }) => action === "accept" || action === "reject")
+    .filter(({ action }) => DECISION_ACTIONS.includes(action))
     .sort((first, second) => second.version - first.version);
 
 /** The latest item that was raised for each reason in `events`, newest first. */

@@ -32,7 +32,7 @@ import { calculateWeightedMean } from "./statistics.js";
 const ADJUSTMENT_STEP = 100;
 
 /** Three significant digits, since an estimate is no more exact than that. */
-export const roundEstimate = (dollars) =>
+export const roundDollars = (dollars) =>
   Math.round(Number(dollars.toPrecision(3)));
 
 /** @returns {AdjustedSale} */
@@ -76,7 +76,7 @@ export function weighComps(adjustedSales) {
   );
   const prices = adjustedSales.map(({ adjustedPrice }) => adjustedPrice);
   return {
-    value: roundEstimate(calculateWeightedMean(prices, weights)),
+    value: roundDollars(calculateWeightedMean(prices, weights)),
     comps: adjustedSales.map((sale, index) => ({
       ...sale,
       weight: weights[index],

@@ -1,6 +1,6 @@
 import { milesBetween } from "../geo.js";
 import { plusDays } from "../time.js";
-import { adjustSale, roundEstimate, weighComps } from "./adjusting.js";
+import { adjustSale, roundDollars, weighComps } from "./adjusting.js";
 import {
   calculateSimilarity,
   getToleranceMiles,
@@ -146,8 +146,8 @@ export function analyzeSales({ subject, sales, today }) {
   const margin = calculateMargin(subject, marketErrors, valuation);
   const estimate = {
     ...valuation,
-    low: roundEstimate(valuation.value * Math.exp(-margin)),
-    high: roundEstimate(valuation.value * Math.exp(margin)),
+    low: roundDollars(valuation.value * Math.exp(-margin)),
+    high: roundDollars(valuation.value * Math.exp(margin)),
   };
   return { estimate, rates, adjustedSales };
 }

@@ -2,7 +2,8 @@ import { DAY } from "../time.js";
 
 const YEAR = 365.25 * DAY;
 
-const logOrNull = (number) => (number > 0 ? Math.log(number) : null);
+const calculateLogIfPositive = (number) =>
+  number > 0 ? Math.log(number) : null;
 
 export const ADJUSTMENTS = {
   size: { label: "Size" },
@@ -25,7 +26,7 @@ export const FEATURES = [
   { adjustment: "rooms", usualRate: 0,     rateDeviation: 0.02,  tolerance: 2,   read: (home) => home.beds ?? null },
   { adjustment: "rooms", usualRate: 0.05,  rateDeviation: 0.03,  tolerance: 1.5, read: (home) => home.baths ?? null },
   { adjustment: "age",   usualRate: 0.002, rateDeviation: 0.003, tolerance: 15,  read: (home) => home.yearBuilt ?? null },
-  { adjustment: "lot",   usualRate: 0.1,   rateDeviation: 0.05,  tolerance: 0.7, read: (home) => logOrNull(home.lotSqft) },
+  { adjustment: "lot",   usualRate: 0.1,   rateDeviation: 0.05,  tolerance: 0.7, read: (home) => calculateLogIfPositive(home.lotSqft) },
   { adjustment: "date",  usualRate: 0.04,  rateDeviation: 0.05,  tolerance: 1.5, read: (home) => Date.parse(home.soldOn) / YEAR },
 ];
 

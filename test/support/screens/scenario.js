@@ -5,7 +5,7 @@ import { DEMO_DEALS } from "../../../dev/seed/deals/index.js";
 import { seedSales } from "../../../dev/seed/sales.js";
 import { seedAccounts } from "../../../dev/seed/seedAccounts.js";
 import { seedDeal } from "../../../dev/seed/seedDeal.js";
-import { enroll } from "../../../functions/accounts/registration.js";
+import { enrollUser } from "../../../functions/accounts/registration.js";
 import { listDocuments } from "../server/documents.js";
 
 /** 120 characters, the longest address that the schema accepts. */
@@ -76,7 +76,7 @@ async function seedExtraAccounts(server) {
     });
   const newUser = await createAuthUser("Noah");
   const suspendedUser = await createAuthUser("Sid");
-  await enroll(context, suspendedUser, {
+  await enrollUser(context, suspendedUser, {
     role: "wholesaler",
     name: "Sid Marlow",
     phone: "+16145550199",

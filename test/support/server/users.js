@@ -1,4 +1,4 @@
-import { enroll } from "../../../functions/accounts/registration.js";
+import { enrollUser } from "../../../functions/accounts/registration.js";
 import { buildApplication, buildCriteria } from "./inputs.js";
 import { createId } from "./testServer.js";
 
@@ -24,7 +24,7 @@ export async function createUser(server, role, overrides = {}) {
     email: user.email,
     emailVerified: true,
   });
-  await enroll(server, authUser, user);
+  await enrollUser(server, authUser, user);
   return user;
 }
 
