@@ -12,7 +12,11 @@ export default {
     },
     "functions/domain": { entry: ["typedefs.js"] },
     dev: {
-      entry: ["functions/index.js", "pictures/drawAssets.js"],
+      entry: [
+        "functions/index.js",
+        "pictures/drawAssets.js",
+        "stack/supervisor.js",
+      ],
       // Expo's web build imports it.
       ignoreDependencies: ["react-native-web"],
     },
