@@ -75,6 +75,7 @@ function AdviceChecklist({ deal, working, onEdit }) {
     announce(`Changed to ${formatTarget(currentTarget)}.`);
   });
   const generalItem = items.find(({ reason }) => reason === GENERAL_REASON);
+  const nextItem = checked.find(({ state }) => state === "open");
   return (
     <>
       <Card>
@@ -94,6 +95,7 @@ function AdviceChecklist({ deal, working, onEdit }) {
           <ChecklistItem
             key={item.reason}
             item={item}
+            isNext={item === nextItem}
             working={working}
             onApply={handleApply}
             onEdit={onEdit}

@@ -45,10 +45,10 @@ export const ReplyNote = ({ reply, author }) =>
   ) : null;
 
 /** An item's drafted text, its price table and the reviewer's note. */
-export const ItemText = ({ item }) => (
+export const ItemText = ({ item, hideTable }) => (
   <>
     <AppText>{item.text}</AppText>
-    <PriceTable rows={listPriceRows(item)} />
+    {!hideTable && <PriceTable rows={listPriceRows(item)} />}
     {Boolean(item.note) && (
       <Notice
         tone="neutral"

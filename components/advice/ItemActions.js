@@ -2,6 +2,7 @@ import { useState } from "react";
 import {
   buildPricePlan,
   canShareWithSeller,
+  describeChangedFee,
   describeFullList,
   formatTarget,
   getItemTitle,
@@ -18,8 +19,8 @@ import RepriceSheet from "./RepriceSheet";
 import ReplyButton from "./ReplyButton";
 import SellerPageSheet from "./SellerPageSheet";
 
-/** The quickest ways to deal with one item: apply its target, add evidence, or reply. */
-function ItemActions({ item, working, onApply, onEdit }) {
+/** The quickest ways to deal with one item: apply its target, add evidence, or reply. Only the `isNext` item has a solid button. */
+function ItemActions({ item, isNext, working, onApply, onEdit }) {
   const { reason, target, advice, before } = item;
   const { content } = working;
   const [sheet, setSheet] = useState(null);
@@ -39,14 +40,17 @@ function ItemActions({ item, working, onApply, onEdit }) {
     (isPrice || reason === "repairs") &&
     hasTarget &&
     canShareWithSeller(advice);
+  const mainKind = isNext ? "solid" : "outline";
 
   return (
     <>
       <Notice tone="info" text={describeFullList(item, content)} />
+      {plan && <Notice tone="info" text={describeChangedFee(item, plan)} />}
       <Row wrap>
         {needsSeller && (
           <PillButton
             label="Enter new price"
+            kind={mainKind}
             grow
             onPress={() => setSheet("reprice")}
           />
@@ -54,6 +58,7 @@ function ItemActions({ item, working, onApply, onEdit }) {
         {canApply && item.state !== "met" && (
           <PillButton
             label={`Use ${formatTarget(item.currentTarget)}`}
+            kind={mainKind}
             grow
             onPress={() => onApply(item)}
           />
@@ -70,7 +75,7 @@ function ItemActions({ item, working, onApply, onEdit }) {
           <PillButton
             key={request.reason}
             label={request.label}
-            kind={hasTarget || isPrice ? "outline" : "solid"}
+            kind={hasTarget || isPrice ? "outline" : mainKind}
             grow
             onPress={() => onEdit(request.field, request.reason)}
           />

@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import {
   formatDollars,
   joinSentences,
+  listRaisedItems,
   parseDollars,
   priceDeal,
 } from "@gablemark/domain";
@@ -29,9 +30,11 @@ function PriceCeiling() {
   const amounts = useAmounts("askingPrice", "arvEstimate", "repairEstimate");
   const [askingPrice, ownArv, ownRepairs] = amounts;
   const reviewPolicy = useReviewPolicy().data;
-  const advice = useDealForm().rejected?.rejection.advice;
-  // A ceiling on their own estimates would contradict the reviewer's.
-  if (advice?.items.some(({ reason }) => reason === "price")) return null;
+  const { rejected } = useDealForm();
+  const advice = rejected?.rejection.advice;
+  const raisedItems = listRaisedItems(rejected?.events ?? []);
+  // A ceiling could contradict the target of any round's price item.
+  if (raisedItems.some(({ reason }) => reason === "price")) return null;
   const arv = advice?.reviewerFigures?.arv ?? ownArv;
   const repairs = advice?.reviewerFigures?.repairs ?? ownRepairs;
   if (arv === null || repairs === null) return null;

@@ -102,7 +102,10 @@ function EarlierItem({ item, isClosed, reviewCase, reviewState }) {
       {state === "added" && (
         <SuppliedEvidence item={item} deal={context.deal} />
       )}
-      {(state === "open" || state === "answered") && <ItemText item={item} />}
+      {/* The table holds the contract price of the item's own round. */}
+      {(state === "open" || state === "answered") && (
+        <ItemText item={item} hideTable />
+      )}
       <Notice tone="caution" text={item.shortfall} />
       <ReplyNote reply={item.reply} author="They" />
       {reviewCase.isOpen && (

@@ -31,7 +31,7 @@ function describeValuation(valuation, preset, hasEstimate) {
   const sales = formatCount(valuation.comps.length, "sale");
   const texts = {
     typical: `From ${sales}, for typical condition. A renovated home sells for more.`,
-    renovated: `From ${sales} that sold highest for their size and age. Records don’t show condition, so check that they were renovated.`,
+    renovated: `From the top ${sales}. Records don’t show condition, so check they were renovated.`,
   };
   return {
     title: formatDollars(valuation.value),

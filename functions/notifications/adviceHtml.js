@@ -18,12 +18,15 @@ const joinHtml = (...fragments) => fragments.filter(Boolean).join("\n");
 const renderSection = (title, text) =>
   text && renderTitle(title) + renderParagraph(text);
 
+const renderDetail = (detail) =>
+  detail ? `<br><span style="font-size:12px">${escapeHtml(detail)}</span>` : "";
+
 function renderTable(rows) {
   if (rows.length === 0) return null;
   const cellStyle = `padding:6px 0;border-top:1px solid ${MAIL_COLORS.divider}`;
   const rowsHtml = rows.map(
-    ({ label, value }) =>
-      `<tr><th scope="row" align="left" style="${cellStyle};font-weight:400;color:${MAIL_COLORS.body}">${escapeHtml(label)}</th><td align="right" style="${cellStyle};padding-left:12px;white-space:nowrap;font-weight:700;color:${MAIL_COLORS.ink}">${escapeHtml(value)}</td></tr>`,
+    ({ label, detail, value }) =>
+      `<tr><th scope="row" align="left" style="${cellStyle};font-weight:400;color:${MAIL_COLORS.body}">${escapeHtml(label)}${renderDetail(detail)}</th><td align="right" style="${cellStyle};padding-left:12px;white-space:nowrap;font-weight:700;color:${MAIL_COLORS.ink}">${escapeHtml(value)}</td></tr>`,
   );
   return `<table cellspacing="0" style="width:100%;margin:0 0 16px;font-size:16px">${rowsHtml.join("")}</table>`;
 }

@@ -26,14 +26,21 @@ export function listPriceRows({ target, plan }) {
     .map(([label, amount]) => ({ label, value: formatDollars(amount) }));
 }
 
-/** The reviewer's comps as { label, value } rows, for the ARV item in text and mail. Empty for other items. */
-const listCompRows = (item, { valuation }) =>
-  item.reason === "arv" && valuation
-    ? valuation.comps.map(({ address, price, soldOn, adjustedPrice }) => ({
-        label: `${address ?? "A nearby home"}, sold ${formatDay(soldOn)} for ${formatDollars(price)}, adjusted`,
-        value: formatDollars(adjustedPrice),
-      }))
-    : [];
+/** The reviewer's comps as { label, detail, value } rows under the value that they give, for the ARV item in text and mail. */
+function listCompRows(item, { valuation }) {
+  if (item.reason !== "arv" || !valuation) return [];
+  return [
+    {
+      label: "Our comps, adjusted to match",
+      value: formatDollars(valuation.value),
+    },
+    ...valuation.comps.map(({ address, price, soldOn, adjustedPrice }) => ({
+      label: address ?? "A nearby home",
+      detail: `${formatDollars(price)} on ${formatDay(soldOn)}`,
+      value: formatDollars(adjustedPrice),
+    })),
+  ];
+}
 
 export const listItemRows = (item, advice) => [
   ...listPriceRows(item),
@@ -46,6 +53,13 @@ export function describeDemandGain(item, { demand }) {
   const { atAsking, atTarget } = demand;
   if (atTarget <= atAsking) return null;
   return `${formatCount(atTarget, "buyer is", "buyers are")} looking at that price; ${atAsking} ${atAsking === 1 ? "is" : "are"} at yours.`;
+}
+
+/** Corrects a price item's table for `plan`, the plan on today's contract price. Null while the table's fee holds. */
+export function describeChangedFee(item, plan) {
+  if (plan.outlook !== "quick_fix" || plan.fee === null) return null;
+  if (!item.plan || plan.fee === item.plan.fee) return null;
+  return `With your contract now at ${formatDollars(plan.contractPrice)}, asking ${formatDollars(item.target)} leaves you a ${formatDollars(plan.fee)} fee.`;
 }
 
 /** `repairList` as labeled lines that add up to `total`. Empty when it exceeds the total, as format 1 allowed. */
@@ -61,13 +75,14 @@ export function listRepairLines(repairList, total) {
     : lines;
 }
 
+const formatRow = ({ label, detail, value }) =>
+  detail ? `${label} (${detail}): ${value}` : `${label}: ${value}`;
+
 const formatItem = (item, advice) =>
   [
     `${getItemWeight(item)}: ${getItemTitle(item)}`,
     item.text,
-    ...listItemRows(item, advice).map(
-      ({ label, value }) => `${label}: ${value}`,
-    ),
+    ...listItemRows(item, advice).map(formatRow),
     describeDemandGain(item, advice),
     item.note && `Reviewer’s note: ${item.note}`,
   ]

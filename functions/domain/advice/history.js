@@ -76,7 +76,13 @@ function redraftItem(item, { advice, content, decided, today }) {
   const request = { target: null, ...reason.getDefaults?.(context, item) };
   const fields = reason.deriveFields(request, context);
   const text = reason.draftText(fields, context);
-  return { ...item, ...fields, text, note: "", advice, before: deal };
+  const redrafted = { reason: item.reason, ...fields, text, note: "" };
+  // The seller's page reads its price from the advice's items.
+  const items = [
+    ...advice.items.filter((other) => other.reason !== item.reason),
+    redrafted,
+  ];
+  return { ...item, ...redrafted, advice: { ...advice, items }, before: deal };
 }
 
 /** True if `after` takes back what `item` was resolved on: its fix, or the value that the reviewer settled for. */

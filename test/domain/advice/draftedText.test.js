@@ -1,4 +1,6 @@
 import {
+  buildPricePlan,
+  describeChangedFee,
   describeDemandGain,
   formatAdvice,
   listEvidenceRequests,
@@ -100,6 +102,16 @@ describe("arv", () => {
     );
   });
 
+  test("lists our comps as ours", () => {
+    const comps = [buildComp({ adjustedPrice: 205_000 })];
+    const context = buildContext({ valuation: { value: 205_000, comps } });
+    const { advice } = sendAdvice(buildAdviceForm({ arv: {} }), context);
+
+    expect(formatAdvice(advice)).toContain(
+      "Our comps, adjusted to match: $205,000\n88 Birch St ($210,000 on Nov 20, 2026): $205,000",
+    );
+  });
+
   test("says when their own comps don't support their value", () => {
     expect(getText("arv", { deal: { comps: buildComps(190_000) } })).toContain(
       "Your own comps point to $190,000.",
@@ -177,3 +189,25 @@ test.each([
 ])("%s can say %j", (reason, expected, overrides) => {
   expect(getText(reason, overrides)).toContain(expected);
 });
+
+test.each([
+  [125_000, null],
+  [104_750, null],
+  [
+    108_000,
+    "With your contract now at $108,000, asking $109,750 leaves you a $1,750 fee.",
+  ],
+])(
+  "describeChangedFee on a contract of %i gives %j",
+  (contractPrice, expected) => {
+    const context = buildContext();
+    const { item } = draftReason("price", context);
+    const plan = buildPricePlan({
+      target: item.target,
+      deal: { ...context.deal, contractPrice },
+      reviewPolicy: context.reviewPolicy,
+    });
+
+    expect(describeChangedFee(item, plan)).toBe(expected);
+  },
+);

@@ -1,6 +1,7 @@
 import {
   checkWorkingCopy,
   dealToForm,
+  getOfferTerms,
   getRejectedRound,
   listUnwaivedSuggestions,
   readAdviceForm,
@@ -181,6 +182,12 @@ describe("raising a met price after a rejection on new figures", () => {
     expect(listItems({ repairs: 50_000, askingPrice: 109_000 })).toMatchObject([
       { target: 103_750, plan: { contractPrice: 95_000, fee: 8_750 } },
     ]);
+  });
+
+  test("gives the seller's page the new target", () => {
+    const [item] = listItems({ repairs: 50_000, askingPrice: 109_000 });
+
+    expect(getOfferTerms(item.advice, item.before).salePrice).toBe(103_750);
   });
 
   test("reopens nothing if those figures allow the price", () => {
