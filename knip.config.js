@@ -8,6 +8,8 @@ export default {
         "test/support/jest/*.cjs",
         "test/support/stack/{index,start,run,keep}.js",
       ],
+      // Installed by `firebase`. A test checks which of its builds resolves.
+      ignoreDependencies: ["@firebase/firestore"],
       jest: { config: ["jest.config.js", "jest.server.config.js"] },
     },
     "functions/domain": { entry: ["typedefs.js"] },

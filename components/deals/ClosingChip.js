@@ -1,4 +1,5 @@
 import {
+  CLOSING_SOON_DAYS,
   daysBetween,
   describeClosing,
   getDisplayStatus,
@@ -6,12 +7,11 @@ import {
 import usePropertyToday from "../../hooks/usePropertyToday";
 import Chip from "../common/Chip";
 
-const MAX_CAUTION_DAYS = 7;
 const FINAL_STATUSES = ["sold", "withdrawn", "fell_through"];
 
 function getClosingTone(daysLeft) {
   if (daysLeft < 0) return "danger";
-  return daysLeft <= MAX_CAUTION_DAYS ? "caution" : "neutral";
+  return daysLeft <= CLOSING_SOON_DAYS ? "caution" : "neutral";
 }
 
 /** The days left on a deal's contract. Renders nothing without a date, or once the deal has ended. */
