@@ -16,8 +16,11 @@ const NEGATIVE = /^[-\u2212] ?\$?\d/;
 const RANGE = /^[\d.,]+ ?[km]? ?([-~\u2013\u2014]|to) ?\$?[\d.,]+ ?[km]?$/;
 
 const APPROXIMATION_PREFIX =
-  /^([~≈±]|\+\/-|about|around|approx(imately|\.)?|est\.?) ?/;
-const APPROXIMATION_SUFFIX = / ?(\+|±|\+\/-|-?ish|obo)$/;
+  /^([~≈±]|\+\/-|about|around|roughly|approx(imately|\.)?|est\.?) ?/;
+const APPROXIMATION_SUFFIX =
+  / ?(\+|±|\+\/-|-?ish|obo|firm|\(?(approx|est)\.?\)?)$/;
+
+const HYPHEN_BEFORE_UNIT = /(?<=\d)-(?=[a-z])/;
 
 const ONE_HALF = /(\s?½|(^|[\s-])1\/2| and a half)(?!\d)/;
 const NUMBER_WORDS = new Map(
@@ -28,20 +31,21 @@ const NUMBER_WORDS = new Map(
 );
 
 const DOLLARS = {
-  labels:
-    /^(usd? ?\$|usd|\$)|(\$|usd|dollars?|monthly|(\/ ?|per |a )mo(nth|\.)?)$/g,
+  labels: /^(usd? ?\$|usd|\$)|(\$|usd|dollars?)$/g,
   hasThousands: true,
 };
+const PER_MONTH =
+  /(monthly|\/ ?m|(\/ ?|per |a )?(?<![a-z])(month|mth|mo\.?))(?![a-z])/;
 
 // Each field accepts only its own unit, so "1 year" is never read as 1 month.
 // Without `hasThousands`, three digits after a period are decimals: 6.875%.
 const UNITS = {
   sqft: {
-    labels: /(sq\.? ?f(ee)?t\.?|square f(ee|oo)t|s\.?f\.?|ft[2²])$/,
+    labels: /(sq(uare|\.)?[ -]?f(ee|oo)?t\.?|s\.?f\.?|ft[2²])$/,
     hasThousands: true,
   },
   acres: { labels: /ac(res?|\.)?$/ },
-  beds: { labels: /(bed(room)?s?|bds?|br)$/ },
+  beds: { labels: /(bed(room)?|bd(rm)?|br)s?$/ },
   baths: { labels: /(bath(room)?s?|ba)$/ },
   miles: { labels: /mi(les?|\.)?$/ },
   months: { labels: /mo(nth)?s?$/ },
@@ -76,7 +80,10 @@ function readFigure(rawText, { labels, hasThousands, example }) {
 
   // An approximation can stand on either side of the unit: "~$1,000+/mo".
   const unlabeledText = removeApproximation(
-    removeApproximation(text).replace(labels, "").trim(),
+    removeApproximation(text)
+      .replace(HYPHEN_BEFORE_UNIT, " ")
+      .replace(labels, "")
+      .trim(),
   );
   const match = FIGURE.exec(unlabeledText);
   if (!match)
@@ -117,10 +124,20 @@ const createDollarsReader = (example) => (text) => {
     : { validationError: "Use whole dollars, without cents." };
 };
 
-export const readDollars = createDollarsReader("125,000");
-export const readMonthlyRent = createDollarsReader("1,200");
+const readOneTimeAmount = createDollarsReader("125,000");
+const readMonthlyAmount = createDollarsReader("1,200");
 
-export const parseDollars = (text) => readDollars(String(text)).value ?? null;
+export const readDollars = (text) =>
+  PER_MONTH.test(normalizeText(text))
+    ? { validationError: "Enter the total, not a monthly amount." }
+    : readOneTimeAmount(text);
+
+export const readMonthlyRent = (text) =>
+  readMonthlyAmount(normalizeText(text).replace(PER_MONTH, ""));
+
+/** The amount in `text`, whether it is a price or a rent, or null. */
+export const parseDollars = (text) =>
+  readMonthlyRent(String(text)).value ?? null;
 
 /** Returns a reader for a number in `unit`, a key of UNITS. Its messages quote `example`. */
 export const readQuantity =
@@ -128,7 +145,10 @@ export const readQuantity =
   (text) =>
     readFigure(
       normalizeText(text)
-        .replace(/^[a-z-]+/, (word) => NUMBER_WORDS.get(word) ?? word)
+        .replace(
+          /^([a-z]+ty-)?[a-z]+/,
+          (word) => NUMBER_WORDS.get(word) ?? word,
+        )
         .replace(ONE_HALF, ".5"),
       { ...UNITS[unit], example },
     );
@@ -167,11 +187,13 @@ export function readLotSize(text) {
 
 // In "3/2/2", the last number is the garage.
 const BEDS_AND_BATHS =
-  /^(\d{1,2}) ?(?:(?:bed(?:room)?s?|bds?|br) ?[/,]?|\/) ?(\d{1,2}(?:\.\d+)?) ?(?:bath(?:room)?s?|ba)?(?: ?\/ ?\d)?$/;
+  /^(\d{1,2}) ?(?:(?:bed(?:room)?|bd(?:rm)?|br)s? ?[/,|·-]?|\/) ?(\d{1,2}(?:\.\d+)?) ?(?:bath(?:room)?s?|ba)?(?: ?\/ ?\d)?$/;
 
 /** Returns the texts { beds, baths } of "3/2" or "3 bd, 2 ba", or null for any other text. */
 export function splitBedsAndBaths(text) {
-  const match = BEDS_AND_BATHS.exec(normalizeText(text));
+  const match = BEDS_AND_BATHS.exec(
+    normalizeText(text).replace(/ ?½|(?<=\d)[ -]1\/2/, ".5"),
+  );
   return match && { beds: match[1], baths: match[2] };
 }
 

@@ -14,6 +14,8 @@ const USUAL_HEADERS = {
   unit: "unit number, unit no, unit, apartment number, apt",
   zip: "zip, zip code, postal code, zip or postal code, situs zip, property zip",
   type: "property sub type, property type, home type, prop type, dwelling type, building type, land use description, land use, property use, type",
+  "listing-type":
+    "transaction type, listing type, property type, property class, class, category",
   status: "standard status, mls status, listing status, home status, status",
   beds: "beds, bedrooms, bedrooms total, total bedrooms, beds total, number of bedrooms, bed, bedroom, bds, br",
   baths:

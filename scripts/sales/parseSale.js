@@ -19,6 +19,9 @@ const EARLIEST_SALE_DAY = "1950-01-01";
 const SOLD_STATUS =
   /\b(sold|closed?|settled|past sale|completed?|recorded|sld|cls|clsd)\b|^s$/;
 
+/** An MLS closes a lease as it does a sale, with the rent as its price. */
+const LEASE = /\b(leased?|rent(al|ed)?)s?\b|residentiallease/;
+
 /** 1420, 1420.000 or 1.42e+3. After four digits a period can't be a thousands separator. */
 const PLAIN_NUMBER = /^(\d+|\d{4,}\.\d+|\d+(\.\d+)?e\+?\d+)$/i;
 
@@ -116,6 +119,8 @@ function parseRequiredFields(cells, format) {
   const status = normalizeLabel(cells.status ?? "");
   if (status && (!SOLD_STATUS.test(status) || /\bnot\b/.test(status)))
     throw new CellError("not sold", cells.status);
+  if (LEASE.test(normalizeLabel(cells["listing-type"] ?? "")))
+    throw new CellError("lease, not a sale", cells["listing-type"]);
   const propertyType = parsePropertyType(cells.type ?? "", format.namedTypes);
   if (propertyType === undefined)
     throw new CellError("type that we don't list", cells.type);

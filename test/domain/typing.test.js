@@ -46,6 +46,8 @@ const READABLE_DOLLARS = [
   ["45k-ish", 45_000],
   ["$45,000 +/-", 45_000],
   ["$99,000 OBO", 99_000],
+  ["$99k firm", 99_000],
+  ["$200k (approx.)", 200_000],
   ["0", 0],
 ];
 
@@ -60,6 +62,7 @@ const UNREADABLE_DOLLARS = [
   ["12 50", /space/],
   ["125,000.50", /cents/],
   ["1.2345k", /cents/],
+  ["$1,200/mo", /monthly/],
   ["-5000", /negative/],
   ["−$5,000", /negative/],
   ["20-25k", /range/],
@@ -138,8 +141,20 @@ test.each([
   expect(read("tbd")).toEqual({ validationError: expected });
 });
 
+test.each([
+  "$1,200/m",
+  "1200 mo",
+  "1.2k a month",
+  "$1.2k/mo",
+  "$1,200 / mth+",
+  "1200 USD monthly",
+])("a rent of %j is 1,200", (text) => {
+  expect(readMonthlyRent(text)).toEqual({ value: 1_200 });
+});
+
 describe("readLotSize", () => {
   test.each([
+    ["1.5-acre", 65_340],
     ["1.5 acres", 65_340],
     ["1 ½ Acres", 65_340],
     [".25ac", 10_890],
@@ -168,6 +183,10 @@ describe("splitBedsAndBaths", () => {
     ["4/2/2", "4", "2"],
     ["3BR/1.5BA", "3", "1.5"],
     ["3 beds, 2 baths", "3", "2"],
+    ["3 bdrm | 2 ba", "3", "2"],
+    ["3/2½", "3", "2.5"],
+    ["3/1 1/2", "3", "1.5"],
+    ["1/2", "1", "2"],
   ])("%j is %s beds and %s baths", (text, beds, baths) => {
     expect(splitBedsAndBaths(text)).toEqual({ beds, baths });
   });
@@ -216,6 +235,7 @@ describe("readQuantity", () => {
     ["baths", "two and a half", 2.5],
     ["beds", "3 bd", 3],
     ["beds", "three", 3],
+    ["beds", "three-bedroom", 3],
     ["beds", "Four bedrooms", 4],
     ["miles", "1/2 mile", 0.5],
     ["miles", "1.125", 1.125],

@@ -145,6 +145,33 @@ test.each([
   });
 });
 
+test.each([
+  ["MultiFamily2To4", "multi_2_4"],
+  ["Vacant Multi-Family", "land"],
+  ["Half Duplex", "townhouse"],
+  ["1Fam", "single_family"],
+  ["Single Family w/ Garage", "single_family"],
+  ["MultiFamily5Plus", undefined],
+  ["Office building, multi-story", undefined],
+  ["Retail Condo", undefined],
+  ["Detached Garage", undefined],
+])("the type %j gives %s", async (type, expected) => {
+  const { sales } = await readCsv(buildCsv({ type }));
+  expect(sales[0]?.propertyType).toBe(expected);
+});
+
+test("an MLS's closed lease of a house is skipped", async () => {
+  const house = { PropertySubType: "Single Family Residence" };
+  const csv = buildCsv(
+    { ...house, PropertyType: "Residential" },
+    { ...house, PropertyType: "Residential Lease", price: "1800" },
+  );
+  expect(await readCsv(csv)).toMatchObject({
+    sales: [CLEAN_SALE],
+    skippedRows: [{ cause: "lease, not a sale" }],
+  });
+});
+
 test("a row that an unquoted comma shifted is skipped", async () => {
   const { skippedRows } = await readCsv(CLEAN_CSV.replace("215000", "215,000"));
   expect(skippedRows).toMatchObject([{ cause: "more cells than the header" }]);
