@@ -5,7 +5,7 @@ import theme from "../../styles/theme";
 import Card from "./Card";
 import { Column, Row } from "./Stack";
 
-function Skeleton({ rows = 3 }) {
+function Skeleton({ rows = 3, label = "Loading" }) {
   const [opacity] = useState(() => new Animated.Value(1));
   const isMotionReduced = useReducedMotion();
 
@@ -27,7 +27,7 @@ function Skeleton({ rows = 3 }) {
   }, [opacity, isMotionReduced]);
 
   return (
-    <Card accessible role="progressbar" aria-label="Loading">
+    <Card accessible role="progressbar" aria-label={label}>
       {Array.from({ length: rows }, (_, row) => (
         <Animated.View key={row} style={{ opacity }}>
           <Row gap="md">

@@ -103,7 +103,7 @@ function ListScreen({
             style={[styles.column, entries.length > 0 && styles.afterRows]}
           >
             {queryResult.hasMore ? (
-              <Skeleton rows={1} />
+              <Skeleton rows={1} label="Loading more" />
             ) : (
               <Loaded queryResult={queryResult}>
                 {() => entries.length === 0 && empty}

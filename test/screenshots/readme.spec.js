@@ -22,9 +22,7 @@ const screenshots = [];
 
 async function captureScreen(page, expectedText) {
   await expect(getText(page, expectedText).first()).toBeVisible();
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(
-    0,
-  );
+  await expect(getControl(page, "Loading", "progressbar")).toHaveCount(0);
   await expect(page.getByTestId("push-banner")).toBeHidden();
   await waitUntilPainted(page);
   screenshots.push(await page.screenshot());
