@@ -22,10 +22,10 @@ export function startServer(options) {
   return server;
 }
 
-export const expectRefusal = (promise, reason) =>
+export const expectActionError = (promise, reason) =>
   expect(promise).rejects.toMatchObject({ name: "ActionError", reason });
 
-/** Resolves to "ok" or the refusal's reason. Any other error is rethrown. */
+/** Resolves to "ok" or the ActionError's reason. Any other error is rethrown. */
 export async function getOutcome(promise) {
   try {
     await promise;

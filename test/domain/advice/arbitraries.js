@@ -10,49 +10,49 @@ import {
 } from "@gablemark/domain";
 import { buildComp, buildPhoto, LAND, STANDARD, TODAY } from "../fixtures.js";
 
-const integer = (min, max) => fc.noBias(fc.integer({ min, max }));
-const keyIn = (table) => fc.constantFrom(...Object.keys(table));
+const generateInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
+const generateKeyOf = (table) => fc.constantFrom(...Object.keys(table));
 
 /** Mostly up to `typicalMax`, sometimes up to the schema's `max`. */
-const dollars = (min, typicalMax, max) =>
+const generateDollars = (min, typicalMax, max) =>
   fc.oneof(
-    { weight: 9, arbitrary: integer(min, typicalMax) },
+    { weight: 9, arbitrary: generateInteger(min, typicalMax) },
     { weight: 1, arbitrary: fc.integer({ min, max }) },
   );
 
-const arv = dollars(1_000, 500_000, 100_000_000);
-const repairs = dollars(0, 70_000, 50_000_000);
-const price = dollars(1_000, 300_000, 50_000_000);
+const arv = generateDollars(1_000, 500_000, 100_000_000);
+const repairs = generateDollars(0, 70_000, 50_000_000);
+const price = generateDollars(1_000, 300_000, 50_000_000);
 
 const houseFacts = fc.record({
   propertyType: fc.constantFrom("single_family", "multi_2_4", "condo"),
-  beds: integer(0, 8),
-  baths: integer(0, 12).map((halves) => halves / 2),
-  yearBuilt: integer(1800, 2027),
+  beds: generateInteger(0, 8),
+  baths: generateInteger(0, 12).map((halves) => halves / 2),
+  yearBuilt: generateInteger(1800, 2027),
 });
 
 const comp = fc
   .record({
-    address: integer(1, 6).map((number) => `${number} Birch St`),
+    address: generateInteger(1, 6).map((number) => `${number} Birch St`),
     price: arv,
-    miles: integer(0, 13).map((tenths) => tenths / 10),
+    miles: generateInteger(0, 13).map((tenths) => tenths / 10),
   })
   .map(buildComp);
 
 const terms = fc
   .record({
-    sqft: fc.oneof(fc.constant(1_400), integer(100, 12_000)),
+    sqft: fc.oneof(fc.constant(1_400), generateInteger(100, 12_000)),
     occupancy: fc.constantFrom("vacant", "occupied"),
     askingPrice: price,
-    contractPercent: fc.option(integer(50, 100)),
+    contractPercent: fc.option(generateInteger(50, 100)),
     arvEstimate: arv,
     repairEstimate: repairs,
     closingDate: fc.option(
-      integer(-5, 60).map((offset) => plusDays(TODAY, offset)),
+      generateInteger(-5, 60).map((offset) => plusDays(TODAY, offset)),
     ),
     comps: fc.array(comp, { maxLength: 5 }),
     photos: fc
-      .array(fc.option(keyIn(SHOTS)), { minLength: 3, maxLength: 8 })
+      .array(fc.option(generateKeyOf(SHOTS)), { minLength: 3, maxLength: 8 })
       .map((shots) => shots.map((shot, index) => buildPhoto(index, shot))),
   })
   .map(({ contractPercent, ...fields }) => ({
@@ -63,14 +63,14 @@ const terms = fc
   }));
 
 const reviewPolicy = fc.record({
-  ceilingPercent: integer(50, 100),
-  leastSpread: integer(0, 60_000),
-  feeToKeep: integer(1, 20_000),
-  leastDaysVacant: integer(0, 90),
-  leastDaysOccupied: integer(0, 90),
+  ceilingPercent: generateInteger(50, 100),
+  leastSpread: generateInteger(0, 60_000),
+  feeToKeep: generateInteger(1, 20_000),
+  leastDaysVacant: generateInteger(0, 90),
+  leastDaysOccupied: generateInteger(0, 90),
 });
 
-const reason = fc.oneof(fc.constant("price"), keyIn(REASONS));
+const reason = fc.oneof(fc.constant("price"), generateKeyOf(REASONS));
 
 const edit = (type, fields, weight = 1) => ({
   weight,
@@ -81,32 +81,35 @@ const reviewerEdit = fc.oneof(
   edit("setArv", { amount: fc.option(arv) }),
   edit("setArvInReport", { amount: fc.option(arv) }),
   edit("setRepairs", { amount: fc.option(repairs) }),
-  edit("setSystemCost", { system: keyIn(SYSTEMS), amount: integer(0, 30_000) }),
+  edit("setSystemCost", {
+    system: generateKeyOf(SYSTEMS),
+    amount: generateInteger(0, 30_000),
+  }),
   edit("finishReport", {}),
   edit("includeItem", { reason, mustFix: fc.boolean() }, 5),
   edit("resolveItem", {
     reason: fc.oneof(reason, fc.constant(GENERAL_REASON)),
   }),
   edit("writeNote", { reason }),
-  edit("typePriceTarget", { percent: integer(60, 110) }),
-  edit("chooseDate", { dayOffset: integer(0, 100) }),
-  edit("chooseFact", { field: keyIn(FACTS) }),
+  edit("typePriceTarget", { percent: generateInteger(60, 110) }),
+  edit("chooseDate", { dayOffset: generateInteger(0, 100) }),
+  edit("chooseFact", { field: generateKeyOf(FACTS) }),
   edit("choosePhotos", {
-    shots: fc.uniqueArray(keyIn(SHOTS), { maxLength: 3 }),
-    markedCount: integer(0, 2),
+    shots: fc.uniqueArray(generateKeyOf(SHOTS), { maxLength: 3 }),
+    markedCount: generateInteger(0, 2),
   }),
-  edit("chooseOutlook", { outlook: keyIn(OUTLOOKS) }),
+  edit("chooseOutlook", { outlook: generateKeyOf(OUTLOOKS) }),
 );
 
 const reviewerEdits = fc.array(reviewerEdit, { maxLength: 14, size: "max" });
 
 const round = fc.record({
   editsByReviewer: fc.tuple(reviewerEdits, reviewerEdits),
-  deciderIndex: integer(0, 1),
+  deciderIndex: generateInteger(0, 1),
   followedReasons: fc.subarray(Object.keys(REASONS)),
   undoesFixes: fc.boolean(),
   ownArv: fc.option(arv, { freq: 2 }),
-  daysToResubmit: integer(0, 12),
+  daysToResubmit: generateInteger(0, 12),
 });
 
 /** A deal, a standard, and up to four rounds of edits by two reviewers and the wholesaler. */

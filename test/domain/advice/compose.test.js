@@ -12,7 +12,8 @@ import {
 } from "../fixtures.js";
 
 describe("the repair figure", () => {
-  const roofOnly = (cost) => buildReportForm({ systems: { roof: { cost } } });
+  const buildRoofOnlyReport = (cost) =>
+    buildReportForm({ systems: { roof: { cost } } });
   const finished = buildReportForm({
     defaults: SOUND_SYSTEM,
     systems: { roof: { cost: "11k" } },
@@ -23,12 +24,22 @@ describe("the repair figure", () => {
     [
       "the typed one over a lower partial total",
       44_000,
-      roofOnly("11k"),
+      buildRoofOnlyReport("11k"),
       44_000,
     ],
-    ["a partial total over a lower typed one", 44_000, roofOnly("50k"), 50_000],
-    ["unset under a partial total below theirs", null, roofOnly("11k"), null],
-    ["a partial total above theirs", null, roofOnly("30k"), 30_000],
+    [
+      "a partial total over a lower typed one",
+      44_000,
+      buildRoofOnlyReport("50k"),
+      50_000,
+    ],
+    [
+      "unset under a partial total below theirs",
+      null,
+      buildRoofOnlyReport("11k"),
+      null,
+    ],
+    ["a partial total above theirs", null, buildRoofOnlyReport("30k"), 30_000],
   ])("is %s", (_, repairs, report, expected) => {
     const { figures } = buildContext({
       figures: { arv: null, repairs },

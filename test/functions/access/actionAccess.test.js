@@ -1,5 +1,6 @@
 import { dumpDatabase } from "../../support/stack/dumpDatabase.js";
-import { expectRefusal, getOutcome, setUpServer } from "../accounts/helpers.js";
+import { setUpServer } from "../accounts/helpers.js";
+import { expectActionError, getOutcome } from "../helpers.js";
 import { ACTION_ACCESS, getExpectedOutcomes } from "./actionAccess.js";
 import { ACTION_NAMES, setUpCallers } from "./callers.js";
 import { VALID_INPUTS } from "./validInputs.js";
@@ -43,7 +44,7 @@ describe.each(ACTION_NAMES)("%s", (actionName) => {
       test.each(refusals)(
         "%s with %s, and writes nothing",
         async (callerName, reason) => {
-          await expectRefusal(callAs(callerName, input), reason);
+          await expectActionError(callAs(callerName, input), reason);
           expect(await dumpDatabase(server)).toEqual(initialDump);
         },
       );
@@ -57,7 +58,7 @@ describe.each(ACTION_NAMES)("%s", (actionName) => {
 
         test.each(allowedCallers.filter((name) => name !== "noRole"))(
           "%s",
-          (callerName) => expectRefusal(callAs(callerName, input), reason),
+          (callerName) => expectActionError(callAs(callerName, input), reason),
         );
       });
     });

@@ -4,7 +4,8 @@ import {
   rejectDeal,
   submitDeal,
 } from "../../support/server/index.js";
-import { getOutcome, setUpServer } from "../accounts/helpers.js";
+import { setUpServer } from "../accounts/helpers.js";
+import { getOutcome } from "../helpers.js";
 
 const server = setUpServer();
 

@@ -2,7 +2,8 @@ import { error as logError } from "firebase-functions/logger";
 import { HOUR } from "@gablemark/domain";
 import { MAX_ERROR_REPORTS_PER_HOUR } from "../../../functions/accounts/errorReports.js";
 import { buildErrorReport } from "../../support/server/index.js";
-import { expectRefusal, setUpServer } from "./helpers.js";
+import { expectActionError } from "../helpers.js";
+import { setUpServer } from "./helpers.js";
 
 jest.mock("firebase-functions/logger");
 
@@ -47,7 +48,7 @@ test("one user's limit does not affect another's reports", async () => {
 });
 
 test("free text is invalid input", () =>
-  expectRefusal(
+  expectActionError(
     sendReport("dana", { operation: "Call 614-555-0142" }),
     "invalid_input",
   ));

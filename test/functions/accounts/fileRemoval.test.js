@@ -132,10 +132,10 @@ test("400 drafts are erased with at most 20 documents in memory", async () => {
 });
 
 describe("a wholesaler's photos", () => {
-  async function createDealAfter(moves) {
+  async function createDealAfter(actions) {
     const deal = await createLiveDeal(server, { wholesaler });
-    for (const move of moves) {
-      await server.callAction(getReviewer(deal), `deals.${move}`, {
+    for (const action of actions) {
+      await server.callAction(getReviewer(deal), `deals.${action}`, {
         dealId: deal.id,
       });
     }

@@ -1,22 +1,13 @@
 import { signInCodeIn } from "../../../dev/standInClient.js";
 import { createTestServer, getDocument } from "../../support/server/index.js";
+import { expectActionError, NOW } from "../helpers.js";
 
-/** A test server with a frozen clock, closed when the calling file ends. */
+/** A test server with its clock frozen at NOW, closed when the calling file ends. */
 export function setUpServer(options) {
-  const server = createTestServer({ now: Date.now(), ...options });
+  const server = createTestServer({ now: NOW, ...options });
   afterAll(() => server.close());
   return server;
 }
-
-export const expectRefusal = (request, reason) =>
-  expect(request).rejects.toMatchObject({ name: "ActionError", reason });
-
-/** Resolves to "ok", or to the reason of the refusal. */
-export const getOutcome = (request) =>
-  request.then(
-    () => "ok",
-    (error) => error.reason ?? Promise.reject(error),
-  );
 
 export const getProfile = (server, { uid }) =>
   getDocument(server, `users/${uid}`);
@@ -51,6 +42,6 @@ export const buildWrongCodes = (code, count) =>
 
 export async function enterWrongCodes(server, email, code, count) {
   for (const wrongCode of buildWrongCodes(code, count)) {
-    await expectRefusal(verifyCode(server, email, wrongCode), "code_wrong");
+    await expectActionError(verifyCode(server, email, wrongCode), "code_wrong");
   }
 }

@@ -1,13 +1,8 @@
 import { suspendUser } from "../../../functions/accounts/closing.js";
 import { runCommand } from "../../../scripts/operatorCommands.js";
 import { createId, createUser } from "../../support/server/index.js";
-import {
-  expectRefusal,
-  getProfile,
-  getRoleClaim,
-  setUpServer,
-  signIn,
-} from "./helpers.js";
+import { expectActionError } from "../helpers.js";
+import { getProfile, getRoleClaim, setUpServer, signIn } from "./helpers.js";
 
 // Firebase's client SDK lets a user delete their Auth user or change its address.
 
@@ -34,12 +29,12 @@ describe("a suspended user who deleted their Auth user", () => {
   });
 
   test("cannot sign in", () =>
-    expectRefusal(signIn(server, user.email), "account_suspended"));
+    expectActionError(signIn(server, user.email), "account_suspended"));
 
   test("cannot register the address on another Auth user", async () => {
     const { email, name, phone, role } = user;
     const caller = await server.auth.createUser({ email, emailVerified: true });
-    await expectRefusal(
+    await expectActionError(
       server.callAction(caller, "accounts.register", { name, phone, role }),
       "signed_out",
     );

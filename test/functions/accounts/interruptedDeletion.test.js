@@ -6,7 +6,8 @@ import {
   listDocuments,
   submitDeal,
 } from "../../support/server/index.js";
-import { expectRefusal, getProfile, setUpServer, signIn } from "./helpers.js";
+import { expectActionError } from "../helpers.js";
+import { getProfile, setUpServer, signIn } from "./helpers.js";
 
 const server = setUpServer();
 
@@ -33,7 +34,7 @@ describe("a deletion interrupted before the Auth user is removed", () => {
   });
 
   test("already refuses the user's calls", () =>
-    expectRefusal(submitDeal(server, { wholesaler }), "account_closed"));
+    expectActionError(submitDeal(server, { wholesaler }), "account_closed"));
 
   test("is finished by housekeeping", async () => {
     await runScheduledJobs(server);

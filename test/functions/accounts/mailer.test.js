@@ -4,7 +4,8 @@ import { LOOPBACK, TEST_STACK } from "../../../dev/stacks.js";
 import { createMailer, getTlsOptions } from "../../../functions/lib/mailer.js";
 import { createId } from "../../support/server/index.js";
 import { latestCode } from "../../support/stack/index.js";
-import { expectRefusal, setUpServer } from "./helpers.js";
+import { expectActionError } from "../helpers.js";
+import { setUpServer } from "./helpers.js";
 
 jest.mock("firebase-functions/logger");
 
@@ -43,12 +44,12 @@ test("a working SMTP server receives the code", async () => {
 test("an SMTP server that is down gives mail_failed", async () => {
   const { port } = smtpServer.address();
   await once(smtpServer.close(), "close");
-  await expectRefusal(requestCodeThrough({ port }), "mail_failed");
+  await expectActionError(requestCodeThrough({ port }), "mail_failed");
 });
 
 test("an SMTP server that never responds gives mail_failed", async () => {
   const { port } = smtpServer.address();
-  await expectRefusal(
+  await expectActionError(
     requestCodeThrough({ port, timeoutMs: 300 }),
     "mail_failed",
   );
@@ -62,7 +63,7 @@ test("an SMTP server that never completes a response gives mail_failed", async (
     socket.on("error", () => socket.destroy());
   });
   const { port } = smtpServer.address();
-  await expectRefusal(
+  await expectActionError(
     requestCodeThrough({ port, timeoutMs: 300 }),
     "mail_failed",
   );

@@ -8,14 +8,8 @@ import {
   getDocument,
   saveSearch,
 } from "../../support/server/index.js";
-import {
-  expectRefusal,
-  getOutcome,
-  getProfile,
-  getRoleClaim,
-  setUpServer,
-  signIn,
-} from "./helpers.js";
+import { expectActionError, getOutcome } from "../helpers.js";
+import { getProfile, getRoleClaim, setUpServer, signIn } from "./helpers.js";
 
 const ERASED_PROFILE = { name: "", phone: "", email: "", closing: false };
 
@@ -51,13 +45,13 @@ describe("add-reviewer", () => {
 
   test("refuses an account with another role", async () => {
     const { email } = await createUser(server, "buyer");
-    await expectRefusal(addReviewer(email), "role_taken");
+    await expectActionError(addReviewer(email), "role_taken");
   });
 
   test("refuses a suspended reviewer", async () => {
     const reviewer = await createUser(server, "reviewer");
     await runOnAccount("suspend", reviewer);
-    await expectRefusal(addReviewer(reviewer.email), "account_suspended");
+    await expectActionError(addReviewer(reviewer.email), "account_suspended");
   });
 
   test("does not promote an Auth user who never verified the address", async () => {
@@ -104,7 +98,7 @@ describe("suspend", () => {
   });
 
   test("refuses sign-in", () =>
-    expectRefusal(signIn(server, buyer.email), "account_suspended"));
+    expectActionError(signIn(server, buyer.email), "account_suspended"));
 
   test("removes the role claim", async () => {
     expect(await getRoleClaim(server, buyer)).toBeUndefined();

@@ -6,12 +6,8 @@ import {
   getDocument,
   listDocuments,
 } from "../../support/server/index.js";
-import {
-  expectRefusal,
-  getOutcome,
-  getProfile,
-  setUpServer,
-} from "./helpers.js";
+import { expectActionError, getOutcome } from "../helpers.js";
+import { getProfile, setUpServer } from "./helpers.js";
 
 const APPROVAL = { status: "approved" };
 const DENIAL = { status: "denied", explanation: "The letter is unsigned." };
@@ -77,7 +73,7 @@ describe("applying", () => {
 
   test("refuses another user's document", async () => {
     const key = buildMediaKey({ uid: "other" }, "funds");
-    await expectRefusal(
+    await expectActionError(
       sendApplication({ documents: [{ key, name: "letter.pdf" }] }),
       "foreign_file",
     );
@@ -85,7 +81,7 @@ describe("applying", () => {
 
   test("refuses a photo key, which is not private", async () => {
     const key = buildMediaKey(buyer, "photo");
-    await expectRefusal(
+    await expectActionError(
       sendApplication({ documents: [{ key, name: "letter.jpg" }] }),
       "invalid_input",
     );
@@ -93,18 +89,18 @@ describe("applying", () => {
 
   test("is refused while an application is pending", async () => {
     await sendApplication();
-    await expectRefusal(sendApplication(), "application_open");
+    await expectActionError(sendApplication(), "application_open");
   });
 
   test("is refused after an approval", async () => {
     await sendApplication();
     await sendDecision(APPROVAL);
-    await expectRefusal(sendApplication(), "application_open");
+    await expectActionError(sendApplication(), "application_open");
   });
 });
 
 test("a buyer who has not applied cannot be approved", () =>
-  expectRefusal(sendDecision(APPROVAL), "not_found"));
+  expectActionError(sendDecision(APPROVAL), "not_found"));
 
 describe("deciding", () => {
   beforeEach(() => sendApplication());
@@ -130,7 +126,7 @@ describe("deciding", () => {
   });
 
   test("a denial requires a reason", () =>
-    expectRefusal(
+    expectActionError(
       sendDecision({ ...DENIAL, explanation: " " }),
       "invalid_input",
     ));
@@ -154,7 +150,7 @@ describe("deciding", () => {
 
   test("a suspended buyer cannot be approved", async () => {
     await suspendUser(server, buyer.uid);
-    await expectRefusal(sendDecision(APPROVAL), "not_found");
+    await expectActionError(sendDecision(APPROVAL), "not_found");
   });
 });
 
@@ -176,7 +172,7 @@ describe("reapplying after a denial", () => {
   });
 
   test("refuses a decision on the first round", () =>
-    expectRefusal(sendDecision(APPROVAL), "application_decided"));
+    expectActionError(sendDecision(APPROVAL), "application_decided"));
 
   test("can be approved", async () => {
     await sendDecision({ ...APPROVAL, round: 2 });

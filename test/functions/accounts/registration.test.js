@@ -1,12 +1,6 @@
 import { createId, createUser } from "../../support/server/index.js";
-import {
-  expectRefusal,
-  getOutcome,
-  getProfile,
-  getRoleClaim,
-  setUpServer,
-  signIn,
-} from "./helpers.js";
+import { expectActionError, getOutcome } from "../helpers.js";
+import { getProfile, getRoleClaim, setUpServer, signIn } from "./helpers.js";
 
 const server = setUpServer();
 let email;
@@ -48,7 +42,7 @@ describe.each(["wholesaler", "buyer"])("registering as a %s", (role) => {
 
 describe("the role", () => {
   test("cannot be reviewer for a new user", async () => {
-    await expectRefusal(
+    await expectActionError(
       registerUser(user, { role: "reviewer" }),
       "not_allowed",
     );
@@ -61,7 +55,7 @@ describe("the role", () => {
     ["reviewer", "not_allowed"],
   ])("cannot change from buyer to %s", async (role, reason) => {
     await registerUser(user);
-    await expectRefusal(registerUser(user, { role }), reason);
+    await expectActionError(registerUser(user, { role }), reason);
     expect(await getRoleClaim(server, user)).toBe("buyer");
   });
 
@@ -109,5 +103,5 @@ describe("an interrupted sign-up", () => {
 
 test("an Auth user with an unverified address cannot register", async () => {
   const unverified = await server.auth.createUser({ email: `other-${email}` });
-  await expectRefusal(registerUser(unverified), "signed_out");
+  await expectActionError(registerUser(unverified), "signed_out");
 });

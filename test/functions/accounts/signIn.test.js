@@ -4,14 +4,8 @@ import {
   dumpDatabase,
   findPathsContaining,
 } from "../../support/stack/dumpDatabase.js";
-import {
-  expectRefusal,
-  getOutcome,
-  requestCode,
-  setUpServer,
-  signIn,
-  verifyCode,
-} from "./helpers.js";
+import { expectActionError, getOutcome } from "../helpers.js";
+import { requestCode, setUpServer, signIn, verifyCode } from "./helpers.js";
 
 jest.mock("firebase-functions/logger");
 
@@ -55,13 +49,13 @@ describe("a code", () => {
   test("expires after ten minutes", async () => {
     const code = await requestCode(server, email);
     server.advanceClock(10 * MINUTE + 1);
-    await expectRefusal(verifyCode(server, email, code), "code_expired");
+    await expectActionError(verifyCode(server, email, code), "code_expired");
   });
 
   test("cannot be reused", async () => {
     const code = await requestCode(server, email);
     await verifyCode(server, email, code);
-    await expectRefusal(verifyCode(server, email, code), "code_expired");
+    await expectActionError(verifyCode(server, email, code), "code_expired");
   });
 
   test("works once when it is sent three times in parallel", async () => {
@@ -74,7 +68,7 @@ describe("a code", () => {
 
   test("does not work for another address", async () => {
     const code = await requestCode(server, email);
-    await expectRefusal(
+    await expectActionError(
       verifyCode(server, `other-${email}`, code),
       "code_expired",
     );
@@ -84,7 +78,7 @@ describe("a code", () => {
     const firstCode = await requestCode(server, email);
     server.advanceClock(MINUTE);
     await requestCode(server, email);
-    await expectRefusal(verifyCode(server, email, firstCode), "code_wrong");
+    await expectActionError(verifyCode(server, email, firstCode), "code_wrong");
   });
 });
 
@@ -102,14 +96,14 @@ describe("a correct code whose reply was lost", () => {
   });
 
   test("is refused with another requestId", () =>
-    expectRefusal(
+    expectActionError(
       verifyCode(server, email, code, { requestId: "request-2" }),
       "code_expired",
     ));
 
   test("is refused after the code's ten minutes", async () => {
     server.advanceClock(10 * MINUTE + 1);
-    await expectRefusal(
+    await expectActionError(
       verifyCode(server, email, code, options),
       "code_expired",
     );
@@ -147,7 +141,7 @@ describe("the address", () => {
     "Dana <dana@example.com>",
     `${"a".repeat(250)}@example.com`,
   ])("%j is refused without any mail", async (address) => {
-    await expectRefusal(requestCode(server, address), "invalid_input");
+    await expectActionError(requestCode(server, address), "invalid_input");
     expect(server.mailer.calls).toEqual([]);
   });
 
@@ -194,7 +188,7 @@ describe("privacy", () => {
     server.mailer.error = Object.assign(new Error(`550 No user ${email}`), {
       code: "EENVELOPE",
     });
-    await expectRefusal(requestCode(server, email), "mail_failed");
+    await expectActionError(requestCode(server, email), "mail_failed");
     expect(logger.error.mock.calls).toEqual([
       ["A sign-in code could not be mailed", { cause: "EENVELOPE" }],
     ]);

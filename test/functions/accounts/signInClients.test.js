@@ -5,10 +5,9 @@ import {
   dumpDatabase,
   findPathsContaining,
 } from "../../support/stack/dumpDatabase.js";
+import { expectActionError, getOutcome } from "../helpers.js";
 import {
   enterWrongCodes,
-  expectRefusal,
-  getOutcome,
   requestCode,
   setUpServer,
   signIn,
@@ -47,7 +46,7 @@ describe.each([
 ])("a client's daily share of %s", (_, exhaustShare) => {
   test("locks out that client alone", async () => {
     await exhaustShare();
-    await expectRefusal(requestCode(server, email), "code_limit");
+    await expectActionError(requestCode(server, email), "code_limit");
     expect(await signInAsOwner()).toBe("ok");
   });
 
@@ -94,7 +93,7 @@ describe.each(["sent", "wrong"])("200 %s codes from one client", (field) => {
   });
 
   test("stop that client", () =>
-    expectRefusal(requestCode(server, email), "network_limit"));
+    expectActionError(requestCode(server, email), "network_limit"));
 
   test("stop nobody else", async () => {
     expect(await signInAsOwner()).toBe("ok");

@@ -2,11 +2,10 @@ import { TimeoutError } from "p-timeout";
 import { DAY, HOUR, MINUTE } from "@gablemark/domain";
 import { signInCodeIn } from "../../../dev/standInClient.js";
 import { createId, listDocuments } from "../../support/server/index.js";
+import { expectActionError, getOutcome } from "../helpers.js";
 import {
   buildWrongCodes,
   enterWrongCodes,
-  expectRefusal,
-  getOutcome,
   requestCode,
   setUpServer,
   signIn,
@@ -42,12 +41,12 @@ describe("the minute between codes", () => {
   test("refuses an earlier request", async () => {
     await requestCode(server, email);
     server.advanceClock(MINUTE - 1);
-    await expectRefusal(requestCode(server, email), "code_too_soon");
+    await expectActionError(requestCode(server, email), "code_too_soon");
   });
 
   test("applies to every spelling of the address", async () => {
     await requestCode(server, email);
-    await expectRefusal(
+    await expectActionError(
       requestCode(server, ` ${email.toUpperCase()}`),
       "code_too_soon",
     );
@@ -74,7 +73,7 @@ describe("five attempts per code", () => {
 
   test("the sixth is refused even when it is correct", async () => {
     const code = await requestCodes([5]);
-    await expectRefusal(verifyCode(server, email, code), "code_expired");
+    await expectActionError(verifyCode(server, email, code), "code_expired");
   });
 
   test("parallel guesses get no extra attempts", async () => {
@@ -92,18 +91,18 @@ describe("five attempts per code", () => {
 describe("fifteen wrong attempts a day", () => {
   test("refuses a further code", async () => {
     await requestCodes([5, 5, 5]);
-    await expectRefusal(requestCode(server, email), "code_limit");
+    await expectActionError(requestCode(server, email), "code_limit");
   });
 
   test("refuses a code that has attempts left", async () => {
     const code = await requestCodes([5, 5, 4, 1]);
-    await expectRefusal(verifyCode(server, email, code), "code_limit");
+    await expectActionError(verifyCode(server, email, code), "code_limit");
   });
 
   test("is not reset by a successful sign-in", async () => {
     await verifyCode(server, email, await requestCodes([5, 5, 4]));
     await requestCodes([1]);
-    await expectRefusal(requestCode(server, email), "code_limit");
+    await expectActionError(requestCode(server, email), "code_limit");
   });
 
   test("resets the next day", async () => {
@@ -116,7 +115,7 @@ describe("fifteen wrong attempts a day", () => {
 describe("ten unanswered codes a day", () => {
   test("refuses the eleventh", async () => {
     await requestUnansweredCodes(10);
-    await expectRefusal(requestCode(server, email), "code_limit");
+    await expectActionError(requestCode(server, email), "code_limit");
   });
 
   test("resets when a code is used", async () => {
@@ -139,7 +138,7 @@ describe("2,000 codes an hour across all addresses", () => {
   });
 
   test("refuses the next", () =>
-    expectRefusal(requestCode(server, email), "mail_busy"));
+    expectActionError(requestCode(server, email), "mail_busy"));
 
   test("resets the next hour", async () => {
     server.advanceClock(HOUR);
@@ -154,7 +153,7 @@ describe("a failed mail", () => {
       await onSend?.(mail);
       throw new Error("SMTP timeout");
     });
-    return expectRefusal(requestCode(server, email), "mail_failed");
+    return expectActionError(requestCode(server, email), "mail_failed");
   }
 
   test("counts toward none of the address's limits", async () => {
@@ -178,7 +177,7 @@ describe("a failed mail", () => {
     const onSend = jest.fn();
     await requestFailingCode(onSend);
     const code = signInCodeIn(onSend.mock.lastCall[0]);
-    await expectRefusal(verifyCode(server, email, code), "code_expired");
+    await expectActionError(verifyCode(server, email, code), "code_expired");
   });
 
   test("keeps a newer code that was sent while it was pending", async () => {
@@ -195,7 +194,7 @@ test("a code whose mail is not confirmed in time still works", async () => {
   const send = jest
     .spyOn(server.mailer, "send")
     .mockRejectedValueOnce(new TimeoutError());
-  await expectRefusal(requestCode(server, email), "mail_slow");
+  await expectActionError(requestCode(server, email), "mail_slow");
   const code = signInCodeIn(send.mock.lastCall[0]);
   expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
 });
@@ -203,7 +202,7 @@ test("a code whose mail is not confirmed in time still works", async () => {
 test("a code that arrived still works after an unconfirmed resend", async () => {
   const code = await requestUnansweredCodes(1);
   jest.spyOn(server.mailer, "send").mockRejectedValueOnce(new TimeoutError());
-  await expectRefusal(requestCode(server, email), "mail_slow");
+  await expectActionError(requestCode(server, email), "mail_slow");
   expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
 });
 
@@ -211,7 +210,7 @@ test("a refused address counts for its client and not for everyone", async () =>
   jest
     .spyOn(server.mailer, "send")
     .mockRejectedValueOnce({ command: "RCPT TO", responseCode: 550 });
-  await expectRefusal(requestCode(server, email), "mail_failed");
+  await expectActionError(requestCode(server, email), "mail_failed");
   const counters = await listDocuments(server, "mailTallies");
   expect(counters.slice(-2)).toMatchObject([{ sent: 0 }, { sent: 1 }]);
 });

@@ -12,7 +12,7 @@ import {
 } from "../../support/server/index.js";
 import {
   createMany,
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getReview,
   getSortedUids,
@@ -100,13 +100,13 @@ describe("a message", () => {
   });
 
   test("can't hold another user's file", () =>
-    expectRefusal(
+    expectActionError(
       sendMessage(wholesaler, { photoKeys: [buildMediaKey(reviewer)] }),
       "foreign_file",
     ));
 
   test("can't hold a reviewer's document that the wholesaler couldn't open", () =>
-    expectRefusal(
+    expectActionError(
       sendMessage(reviewer, { documents: [buildDocument(reviewer, "paper")] }),
       "foreign_file",
     ));
@@ -117,7 +117,7 @@ describe("a message", () => {
   ])("is refused with %s", async (reason, counts) => {
     await sendMessage(wholesaler);
     await server.db.doc(`conversations/${deal.id}`).update(counts);
-    await expectRefusal(
+    await expectActionError(
       sendMessage(wholesaler, { photoKeys: [buildMediaKey(wholesaler)] }),
       reason,
     );
@@ -197,7 +197,7 @@ describe("dismissing a question", () => {
   test("is refused once a newer one has arrived", async () => {
     await sendMessage(wholesaler);
     await sendMessage(wholesaler);
-    await expectRefusal(
+    await expectActionError(
       callAction(reviewer, "dismissQuestion", { messageCount: 1 }),
       "conversation_changed",
     );
@@ -266,5 +266,5 @@ describe("the wholesaler's deletion", () => {
   });
 
   test("closes it to reviewers", () =>
-    expectRefusal(sendMessage(reviewer), "conversation_closed"));
+    expectActionError(sendMessage(reviewer), "conversation_closed"));
 });

@@ -7,7 +7,7 @@ import {
   makeOffer,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getShowing,
   listNotifications,
   listRecipients,
@@ -56,7 +56,7 @@ describe("with a booking on Jan 14", () => {
   });
 
   test("an earlier date is refused until the wholesaler has been warned", () =>
-    expectRefusal(
+    expectActionError(
       moveClosingDate({ closingDate: "2027-01-13" }),
       "closing_strands_showings",
     ));

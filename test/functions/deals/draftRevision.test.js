@@ -8,7 +8,7 @@ import {
   rejectDeal,
   submitDeal,
 } from "../../support/server/index.js";
-import { expectRefusal, startServer } from "../helpers.js";
+import { expectActionError, startServer } from "../helpers.js";
 
 let server;
 
@@ -34,17 +34,17 @@ describe("a submission that names a draft revision", () => {
   });
 
   test("is refused after another device edited the draft", () =>
-    expectRefusal(submitRevision({ revision: "second" }), "draft_changed"));
+    expectActionError(submitRevision({ revision: "second" }), "draft_changed"));
 
   test("is refused after another device deleted the draft", () =>
-    expectRefusal(submitRevision(null), "draft_changed"));
+    expectActionError(submitRevision(null), "draft_changed"));
 });
 
 test("a resubmission is refused after another device discarded the working copy", async () => {
   const deal = await rejectDeal(server, await submitDeal(server));
   const owner = getOwner(deal);
 
-  await expectRefusal(
+  await expectActionError(
     server.callAction(owner, "deals.resubmit", {
       dealId: deal.id,
       version: deal.version,

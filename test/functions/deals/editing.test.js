@@ -15,7 +15,7 @@ import {
   viewReport,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getReview,
   listEvents,
@@ -74,7 +74,7 @@ describe("a rejected deal", () => {
   });
 
   test("can't be resubmitted with no change and no reply", async () => {
-    await expectRefusal(resubmitDeal(server, deal), "nothing_changed");
+    await expectActionError(resubmitDeal(server, deal), "nothing_changed");
   });
 
   test("can be resubmitted with only a reply", async () => {
@@ -93,7 +93,7 @@ describe("a rejected deal", () => {
   test("can't be resubmitted from a device that missed the latest rejection", async () => {
     await rejectDeal(server, await resubmitDeal(server, deal, LOWER_PRICE));
 
-    await expectRefusal(
+    await expectActionError(
       resubmitDeal(server, deal, { content: { askingPrice: 100_000 } }),
       "deal_changed",
     );
@@ -131,7 +131,7 @@ describe("a live deal", () => {
   });
 
   test("stays live when neither price nor occupancy changes", async () => {
-    await expectRefusal(
+    await expectActionError(
       callAsOwner("revise", { askingPrice: 135_000, occupancy: "vacant" }),
       "nothing_changed",
     );
@@ -166,14 +166,14 @@ describe("a live deal", () => {
   });
 
   test("can't move its closing date into the past", async () => {
-    await expectRefusal(
+    await expectActionError(
       callAsOwner("moveClosingDate", { closingDate: "2027-01-01" }),
       "closing_passed",
     );
   });
 
   test("can't be archived", async () => {
-    await expectRefusal(
+    await expectActionError(
       callAsOwner("archive", { archived: true }),
       "wrong_status",
     );

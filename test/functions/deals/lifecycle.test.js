@@ -7,7 +7,7 @@ import {
   getDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getOutcome,
   getReview,
   listEvents,
@@ -128,5 +128,5 @@ test.each([
   await advanceTo(status);
   const user = await createUser(server, "wholesaler");
 
-  await expectRefusal(makeMove(move, { user }), "not_found");
+  await expectActionError(makeMove(move, { user }), "not_found");
 });

@@ -8,7 +8,7 @@ import {
 } from "../../support/server/index.js";
 import { dumpDatabase } from "../../support/stack/dumpDatabase.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getShowing,
   listNotifications,
@@ -39,7 +39,7 @@ describe("a buyer's complaint", () => {
   });
 
   test("can't be repeated", () =>
-    expectRefusal(fileComplaint(), "already_reported"));
+    expectActionError(fileComplaint(), "already_reported"));
 
   test("is erased with the buyer's account", async () => {
     await server.callAction(buyer, "accounts.deleteAccount");

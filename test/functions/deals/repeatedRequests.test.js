@@ -14,7 +14,7 @@ import {
   viewReport,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   listEvents,
   listNotifications,
   startServer,
@@ -78,7 +78,7 @@ test("a refused request succeeds under the same id once its cause is gone", asyn
   const buyer = await createApprovedBuyer(server);
   const sendBooking = () =>
     callWithFixedId(buyer, "showings.book", buildSlotInput(window));
-  await expectRefusal(sendBooking(), "report_unread");
+  await expectActionError(sendBooking(), "report_unread");
 
   await viewReport(server, buyer, window.dealId);
 
@@ -92,7 +92,10 @@ test("a request id that is reused with other input is refused", async () => {
     callWithFixedId(reviewer, "reviews.addNote", { dealId, text });
   await addNote("Called the seller.");
 
-  await expectRefusal(addNote("Called the title company."), "request_reused");
+  await expectActionError(
+    addNote("Called the title company."),
+    "request_reused",
+  );
 });
 
 test("two users may use the same request id", async () => {

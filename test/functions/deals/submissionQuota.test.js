@@ -8,7 +8,7 @@ import {
   submitDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getOutcome,
   getOutcomes,
   startServer,
@@ -33,7 +33,10 @@ test("the 26th waiting submission is refused, and its draft is kept", async () =
   await submitAnotherDeal();
   await server.db.doc(draftPath).set({ values: "{}", round: 0, savedAt: 1 });
 
-  await expectRefusal(submitAnotherDeal({ id: "extra" }), "submission_limit");
+  await expectActionError(
+    submitAnotherDeal({ id: "extra" }),
+    "submission_limit",
+  );
 
   expect(await getDocument(server, draftPath)).not.toBeNull();
 });

@@ -8,7 +8,7 @@ import {
   submitDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getReview,
   NOW,
@@ -96,11 +96,11 @@ test.each([
 test("another user's photo is refused", async () => {
   const { photos } = buildDealContent({ uid: "someone-else" });
 
-  await expectRefusal(submitContent({ photos }), "foreign_file");
+  await expectActionError(submitContent({ photos }), "foreign_file");
 });
 
 test("a closing date that has passed in every time zone is refused", async () => {
-  await expectRefusal(
+  await expectActionError(
     submitContent({ closingDate: "2027-01-10" }),
     "closing_passed",
   );

@@ -10,7 +10,7 @@ import {
   rejectDeal,
   resubmitDeal,
 } from "../../support/server/index.js";
-import { expectRefusal, getShowing, listRecipients } from "../helpers.js";
+import { expectActionError, getShowing, listRecipients } from "../helpers.js";
 import { startMarket } from "./market.js";
 
 let server, reviewer, wholesaler, buyer, deal, callDealAction, offer;
@@ -126,7 +126,7 @@ describe("withdrawing a buyer's approval", () => {
     expect(
       await getDocument(server, `buyerQualifications/${buyer.uid}`),
     ).toMatchObject({ status: "denied", explanation });
-    await expectRefusal(makeOffer(server, buyer, deal), "not_allowed");
+    await expectActionError(makeOffer(server, buyer, deal), "not_allowed");
   });
 
   test("cancels their showings and lapses their offers", async () => {
@@ -145,6 +145,6 @@ describe("withdrawing a buyer's approval", () => {
   test("is refused the second time", async () => {
     await withdrawApproval();
 
-    await expectRefusal(withdrawApproval(), "application_decided");
+    await expectActionError(withdrawApproval(), "application_decided");
   });
 });

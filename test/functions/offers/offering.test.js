@@ -9,7 +9,7 @@ import {
   viewReport,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getSortedUids,
   listNotifications,
   listRecipients,
@@ -57,7 +57,7 @@ test("an offer needs a view of the current report", async () => {
     report: buildReport({ asIsValue: 130_000 }),
   });
 
-  await expectRefusal(
+  await expectActionError(
     callDealAction(buyer, "makeOffer", buildOfferTerms(server)),
     "report_unread",
   );
@@ -67,13 +67,13 @@ test.each([
   ["2027-01-09", "closing_passed"],
   ["2027-01-26", "offer_after_closing"],
 ])("an offer to close on %s is refused with %s", (closingDate, reason) =>
-  expectRefusal(makeOffer(server, buyer, deal, { closingDate }), reason),
+  expectActionError(makeOffer(server, buyer, deal, { closingDate }), reason),
 );
 
 test("a deal past its closing date takes no offer", async () => {
   server.setClock(Date.parse("2027-01-27T15:00Z"));
 
-  await expectRefusal(makeOffer(server, buyer, deal), "offers_closed");
+  await expectActionError(makeOffer(server, buyer, deal), "offers_closed");
 });
 
 test("a withdrawn offer can be made again", async () => {
@@ -92,7 +92,7 @@ test("an offer at the revision limit can't be changed", async () => {
   const { id } = await makeOffer(server, buyer, deal);
   await server.db.doc(`offers/${id}`).update({ revision: MAX_OFFER_REVISIONS });
 
-  await expectRefusal(
+  await expectActionError(
     makeOffer(server, buyer, deal, { amount: 140_000 }),
     "offer_limit",
   );

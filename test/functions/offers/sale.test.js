@@ -14,7 +14,7 @@ import {
   submitDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getSortedUids,
   listEvents,
@@ -63,13 +63,16 @@ describe("marking under contract", () => {
   test("is refused once the offer has changed", async () => {
     await makeOffer(server, buyer, deal, { amount: 100_000 });
 
-    await expectRefusal(chooseOffer(server, deal, offer), "offer_changed");
+    await expectActionError(chooseOffer(server, deal, offer), "offer_changed");
   });
 
   test("is refused once the offer is withdrawn", async () => {
     await callDealAction(buyer, "withdrawOffer");
 
-    await expectRefusal(chooseOffer(server, deal, offer), "offer_not_pending");
+    await expectActionError(
+      chooseOffer(server, deal, offer),
+      "offer_not_pending",
+    );
   });
 });
 
@@ -77,7 +80,10 @@ describe("under contract", () => {
   beforeEach(() => chooseOffer(server, deal, offer));
 
   test("the chosen offer can't be withdrawn", () =>
-    expectRefusal(callDealAction(buyer, "withdrawOffer"), "offer_not_pending"));
+    expectActionError(
+      callDealAction(buyer, "withdrawOffer"),
+      "offer_not_pending",
+    ));
 
   test("only the chosen buyer gets the reviewer's contact", async () => {
     const { name, phone, email } = reviewer;
@@ -86,7 +92,7 @@ describe("under contract", () => {
       phone,
       email,
     });
-    await expectRefusal(
+    await expectActionError(
       callDealAction(otherBuyer, "getReviewerContact"),
       "not_found",
     );
@@ -163,7 +169,7 @@ describe("under contract", () => {
     });
 
     test.each(["markSold", "markFellThrough"])("refuses %s", (action) =>
-      expectRefusal(callDealAction(reviewer, action), "wrong_status"),
+      expectActionError(callDealAction(reviewer, action), "wrong_status"),
     );
 
     test("is listed as fell through, not as under contract", async () => {

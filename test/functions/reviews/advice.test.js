@@ -9,7 +9,7 @@ import {
 } from "../../support/server/index.js";
 import {
   buildRejection,
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   listEvents,
   startServer,
@@ -151,7 +151,7 @@ test.each([
     { reason: "time", target: "2027-01-17" },
   ],
 ])("an item with %s is refused", async (_, item) => {
-  await expectRefusal(
+  await expectActionError(
     rejectDeal(server, deal, {
       ...buildRejection([]),
       advice: { items: [item] },

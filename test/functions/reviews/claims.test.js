@@ -9,7 +9,7 @@ import {
 } from "../../support/server/index.js";
 import {
   createMany,
-  expectRefusal,
+  expectActionError,
   getReview,
   NOW,
   startServer,
@@ -116,7 +116,7 @@ describe("a kept deal", () => {
   test("can't be kept again after 20 hours", async () => {
     server.advanceClock(20 * HOUR);
 
-    await expectRefusal(keepDeal(reviewer), "keep_expired");
+    await expectActionError(keepDeal(reviewer), "keep_expired");
   });
 
   test("is free once its keeper stops keeping it and leaves", async () => {
@@ -127,7 +127,7 @@ describe("a kept deal", () => {
   });
 
   test("can't be released by a colleague", async () => {
-    await expectRefusal(keepDeal(colleague, false), "claim_held");
+    await expectActionError(keepDeal(colleague, false), "claim_held");
   });
 
   test("is no longer kept after a takeover", async () => {

@@ -15,7 +15,7 @@ import {
   makeOffer,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getReview,
   getSortedUids,
@@ -114,19 +114,22 @@ describe("a correction", () => {
   });
 
   test("is refused when it changes nothing", async () => {
-    await expectRefusal(correctReport({ items: [ROOF] }), "report_unchanged");
+    await expectActionError(
+      correctReport({ items: [ROOF] }),
+      "report_unchanged",
+    );
   });
 
   test("is refused when a colleague corrected the report first", async () => {
     await correctReport();
 
-    await expectRefusal(correctReport(), "report_changed");
+    await expectActionError(correctReport(), "report_changed");
   });
 
   test("is refused once the deal has left the market", async () => {
     await callAsOwner("deals.withdraw");
 
-    await expectRefusal(correctReport(), "wrong_status");
+    await expectActionError(correctReport(), "wrong_status");
   });
 });
 

@@ -13,7 +13,7 @@ import {
   submitDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getOutcomes,
   getReview,
   listEvents,
@@ -99,7 +99,7 @@ describe("accepting", () => {
   ])("with %s is refused and publishes nothing", async (_, fields) => {
     const input = { dealId: deal.id, version: deal.version, ...fields };
 
-    await expectRefusal(
+    await expectActionError(
       server.callAction(reviewer, "reviews.accept", input),
       "invalid_input",
     );
@@ -125,7 +125,7 @@ describe("a report's photos", () => {
   });
 
   test("may not be the wholesaler's photos of another deal", async () => {
-    await expectRefusal(
+    await expectActionError(
       acceptWithPhotos(deal, [buildMediaKey(getOwner(deal))]),
       "foreign_file",
     );
@@ -158,7 +158,7 @@ describe("rejecting", () => {
     ["10 characters", "Too pricey"],
     ["10 characters padded with spaces", "  Too            pricey     "],
   ])("with advice of %s is refused", async (_, text) => {
-    await expectRefusal(
+    await expectActionError(
       rejectDeal(server, deal, { reviewer, advice: { text } }),
       "invalid_input",
     );
@@ -234,7 +234,7 @@ describe("conflicting decisions", () => {
     await server.db.doc(draftPath).set(draft);
     await acceptDeal(server, deal);
 
-    await expectRefusal(
+    await expectActionError(
       rejectDeal(server, deal, { reviewer }),
       "already_accepted",
     );
@@ -248,6 +248,9 @@ describe("conflicting decisions", () => {
   ])("a reviewer with round 1 open can't %s round 2", async (_, decideDeal) => {
     await resubmitDeal(server, await rejectDeal(server, deal), LOWER_PRICE);
 
-    await expectRefusal(decideDeal(server, deal, { reviewer }), "deal_changed");
+    await expectActionError(
+      decideDeal(server, deal, { reviewer }),
+      "deal_changed",
+    );
   });
 });

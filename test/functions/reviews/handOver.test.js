@@ -11,7 +11,7 @@ import {
   REVIEWER_FIGURES,
   submitDeal,
 } from "../../support/server/index.js";
-import { expectRefusal, getReview, startServer } from "../helpers.js";
+import { expectActionError, getReview, startServer } from "../helpers.js";
 
 let server, author, colleague, deal, photoKey, reportForm;
 
@@ -103,7 +103,7 @@ describe("a started report", () => {
   });
 
   test("can't be copied before its draft reaches the server", async () => {
-    await expectRefusal(copyReport(), "report_unavailable");
+    await expectActionError(copyReport(), "report_unavailable");
   });
 });
 
@@ -169,7 +169,7 @@ describe("a rejected address that is submitted as a new deal", () => {
       content: { address: "420 Alder Street" },
     });
 
-    await expectRefusal(copyReport(neighbor), "not_found");
+    await expectActionError(copyReport(neighbor), "not_found");
   });
 });
 

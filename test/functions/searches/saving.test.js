@@ -7,7 +7,12 @@ import {
   saveSearch,
   writeDocuments,
 } from "../../support/server/index.js";
-import { expectRefusal, getOutcomes, NOW, startServer } from "../helpers.js";
+import {
+  expectActionError,
+  getOutcomes,
+  NOW,
+  startServer,
+} from "../helpers.js";
 
 let server, buyer;
 
@@ -51,7 +56,7 @@ test("a search is stored with its owner and bounding box", async () => {
 test("a 21st search is refused", async () => {
   await seedSearches(20);
 
-  await expectRefusal(saveSearch(server, buyer), "search_limit");
+  await expectActionError(saveSearch(server, buyer), "search_limit");
 });
 
 test("of two saves racing to be the 20th, one is refused", async () => {
@@ -78,7 +83,7 @@ test("a search can be edited at the limit", async () => {
 test("another buyer's search can't be edited", async () => {
   await seedSearches(1);
 
-  await expectRefusal(
+  await expectActionError(
     editSearch(await createApprovedBuyer(server), "search-0"),
     "not_found",
   );

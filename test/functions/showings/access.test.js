@@ -12,7 +12,7 @@ import {
 } from "../../support/server/index.js";
 import {
   createMany,
-  expectRefusal,
+  expectActionError,
   getOutcomes,
   getShowing,
   listNotifications,
@@ -65,7 +65,7 @@ describe("access instructions", () => {
   test("are refused a millisecond earlier", async () => {
     server.advanceClock(-1);
 
-    await expectRefusal(readInstructions(), "access_too_early");
+    await expectActionError(readInstructions(), "access_too_early");
   });
 
   test.each([
@@ -81,13 +81,13 @@ describe("access instructions", () => {
   ])("are refused once %s", async (_, endBooking) => {
     await endBooking();
 
-    await expectRefusal(readInstructions(), "showing_closed");
+    await expectActionError(readInstructions(), "showing_closed");
   });
 
   test("are refused to another buyer", async () => {
     buyer = await createApprovedBuyer(server);
 
-    await expectRefusal(readInstructions(), "not_found");
+    await expectActionError(readInstructions(), "not_found");
   });
 
   test("are refused for a stored booking that lies after the closing date", async () => {
@@ -95,7 +95,7 @@ describe("access instructions", () => {
       .doc(`deals/${deal.id}`)
       .update({ closingDate: "2027-01-13" });
 
-    await expectRefusal(readInstructions(), "slot_after_closing");
+    await expectActionError(readInstructions(), "slot_after_closing");
   });
 
   test("are stored nowhere but on the review", async () => {
@@ -213,7 +213,7 @@ describe("a buyer with showings of eleven houses in one day", () => {
       await cancel(laterShowing);
     }
 
-    await expectRefusal(readInstructions(), "access_limit");
+    await expectActionError(readInstructions(), "access_limit");
   });
 
   test("can read one of the ten again at the door", async () => {

@@ -11,7 +11,7 @@ import {
   runQuery,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getShowing,
   getSortedUids,
   listRecipients,
@@ -87,7 +87,7 @@ describe("a vacant deal", () => {
   test("takes none of the days when one overlaps an open window", async () => {
     await addTimes(deal, ["2027-01-13"], [buildRange(9, 12)]);
 
-    await expectRefusal(
+    await expectActionError(
       addTimes(deal, ["2027-01-12", "2027-01-13"], [buildRange(11, 14)]),
       "times_overlap",
     );
@@ -137,7 +137,7 @@ describe("a vacant deal", () => {
       "times_too_far",
     ],
   ])("refuses windows that %s", async (_, day, ranges, reason) => {
-    await expectRefusal(addTimes(deal, [day], ranges), reason);
+    await expectActionError(addTimes(deal, [day], ranges), reason);
   });
 
   test("takes no times once it has left the market", async () => {
@@ -145,7 +145,7 @@ describe("a vacant deal", () => {
       dealId: deal.id,
     });
 
-    await expectRefusal(addWindow(server, deal), "deal_not_live");
+    await expectActionError(addWindow(server, deal), "deal_not_live");
   });
 
   test("is listed as needing times until it has one, and again when that is removed", async () => {
@@ -185,7 +185,7 @@ describe("a vacant deal", () => {
     const window = await addWindow(server, deal);
     await bookShowing(server, await createApprovedBuyer(server), window);
 
-    await expectRefusal(removeWindow(window, 0), "times_booked");
+    await expectActionError(removeWindow(window, 0), "times_booked");
   });
 
   describe("closing one slot", () => {
@@ -210,7 +210,7 @@ describe("a vacant deal", () => {
       const window = await addWindow(server, deal);
       await bookShowing(server, await createApprovedBuyer(server), window);
 
-      await expectRefusal(closeSlot(window.start), "times_booked");
+      await expectActionError(closeSlot(window.start), "times_booked");
     });
 
     test("lists the deal as needing times if it was the last", async () => {
@@ -246,7 +246,7 @@ describe("an occupied deal", () => {
   });
 
   test("refuses an open window", async () => {
-    await expectRefusal(
+    await expectActionError(
       addWindow(server, deal, buildRange(9, 12)),
       "slot_off_grid",
     );

@@ -11,7 +11,7 @@ import {
   listDocuments,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getShowing,
   getSortedUids,
   listNotifications,
@@ -110,14 +110,14 @@ describe("a booking", () => {
 
 describe("booking is refused", () => {
   test("with no report view", async () => {
-    await expectRefusal(bookWithoutViewing(0), "report_unread");
+    await expectActionError(bookWithoutViewing(0), "report_unread");
   });
 
   test("with a view of an older report version", async () => {
     await bookSlot(0);
     await correctReport();
 
-    await expectRefusal(bookWithoutViewing(1), "report_unread");
+    await expectActionError(bookWithoutViewing(1), "report_unread");
   });
 
   test("when the deal is not live", async () => {
@@ -125,27 +125,27 @@ describe("booking is refused", () => {
       dealId: deal.id,
     });
 
-    await expectRefusal(bookSlot(0), "deal_not_live");
+    await expectActionError(bookSlot(0), "deal_not_live");
   });
 
   test.each([
     ["before", -1],
     ["at the end of", 8],
   ])("%s the window", async (_, index) => {
-    await expectRefusal(bookSlot(index), "slot_outside_window");
+    await expectActionError(bookSlot(index), "slot_outside_window");
   });
 
   test("in another deal's window", async () => {
     const otherDeal = await createLiveDeal(server);
 
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, { ...window, dealId: otherDeal.id }),
       "slot_outside_window",
     );
   });
 
   test("off the half-hour grid", async () => {
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, window, window.start + 15 * MINUTE),
       "slot_off_grid",
     );
@@ -154,7 +154,7 @@ describe("booking is refused", () => {
   test("for a taken slot, and writes no showing", async () => {
     const showing = await bookSlot(0, await createApprovedBuyer(server));
 
-    await expectRefusal(bookSlot(0), "slot_taken");
+    await expectActionError(bookSlot(0), "slot_taken");
 
     expect(await listDocuments(server, "showings")).toEqual([showing]);
   });
@@ -162,13 +162,13 @@ describe("booking is refused", () => {
   test("from the moment the slot starts", async () => {
     server.setClock(window.start);
 
-    await expectRefusal(bookSlot(0), "slot_past");
+    await expectActionError(bookSlot(0), "slot_past");
   });
 
   test("beyond 14 days", async () => {
     const lateWindow = await addWindow(server, deal, { day: "2027-01-25" });
 
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, lateWindow, NOW + 14 * DAY + SLOT),
       "slot_too_far",
     );
@@ -209,7 +209,7 @@ describe("an occupied home", () => {
   test("can't be booked a millisecond later", async () => {
     server.setClock(fixedSlot.start - 48 * HOUR + 1);
 
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, fixedSlot),
       "slot_needs_notice",
     );

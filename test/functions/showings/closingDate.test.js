@@ -6,7 +6,7 @@ import {
   createLiveDeal,
   getOwner,
 } from "../../support/server/index.js";
-import { expectRefusal, getReview, startServer } from "../helpers.js";
+import { expectActionError, getReview, startServer } from "../helpers.js";
 
 let server, deal, window;
 
@@ -32,7 +32,7 @@ test("a time on the closing date can be booked", async () => {
 });
 
 test("no time can be opened after the closing date", async () => {
-  await expectRefusal(
+  await expectActionError(
     addWindow(server, deal, { day: "2027-01-21" }),
     "slot_after_closing",
   );
@@ -42,7 +42,7 @@ test("an open time can't be booked two days after the closing date", async () =>
   await moveClosingDate("2027-01-12");
   server.advanceClock(3 * DAY);
 
-  await expectRefusal(bookWindow(), "slot_after_closing");
+  await expectActionError(bookWindow(), "slot_after_closing");
 });
 
 test("a deal needs times once its closing date moves before all of them", async () => {

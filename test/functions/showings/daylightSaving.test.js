@@ -6,7 +6,7 @@ import {
   createLiveDeal,
   DEAL_POSITION,
 } from "../../support/server/index.js";
-import { expectRefusal, startServer } from "../helpers.js";
+import { expectActionError, startServer } from "../helpers.js";
 
 const PHOENIX = { lat: 33.4484, lng: -112.074 };
 const WINDOW_ROCK = { lat: 35.6806, lng: -109.0526 };
@@ -87,7 +87,10 @@ test.each([
 test("2:30 is refused where the clocks skip it", async () => {
   const deal = await createDealBefore(SPRING_FORWARD);
 
-  await expectRefusal(getUtcStart(deal, SPRING_FORWARD, 2.5), "time_skipped");
+  await expectActionError(
+    getUtcStart(deal, SPRING_FORWARD, 2.5),
+    "time_skipped",
+  );
 });
 
 test("2:30 exists on that day in Phoenix", async () => {
@@ -111,7 +114,7 @@ describe("an occupied home's notice", () => {
   }
 
   test("isn't met by 48 clock hours when the clocks spring forward", async () => {
-    await expectRefusal(
+    await expectActionError(
       bookTenOClock(SPRING_FORWARD, "2027-03-12T10:00:00-05:00"),
       "slot_needs_notice",
     );

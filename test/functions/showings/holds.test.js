@@ -8,7 +8,7 @@ import {
   listDocuments,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getShowing,
   listNotifications,
   startServer,
@@ -46,7 +46,7 @@ describe("a buyer who holds two showings", () => {
     rescheduleFirst(buildSlotInput(window, getSlotStart(index)));
 
   test("can't book a third", async () => {
-    await expectRefusal(bookSlot(2), "showing_limit");
+    await expectActionError(bookSlot(2), "showing_limit");
   });
 
   test("can book another deal", async () => {
@@ -62,7 +62,7 @@ describe("a buyer who holds two showings", () => {
   test("can't book another deal at the same time", async () => {
     const otherWindow = await addWindow(server, await createLiveDeal(server));
 
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, otherWindow),
       "showing_overlap",
     );
@@ -72,7 +72,7 @@ describe("a buyer who holds two showings", () => {
     const otherWindow = await addWindow(server, await createLiveDeal(server));
     await bookShowing(server, buyer, otherWindow, getSlotStart(4));
 
-    await expectRefusal(rescheduleTo(4), "showing_overlap");
+    await expectActionError(rescheduleTo(4), "showing_overlap");
   });
 
   test("is told from when to when a showing moved, like the host and wholesaler", async () => {
@@ -114,13 +114,13 @@ describe("a buyer who holds two showings", () => {
     await rescheduleTo(4);
     server.setClock(first.end);
 
-    await expectRefusal(bookSlot(6), "showing_limit");
+    await expectActionError(bookSlot(6), "showing_limit");
   });
 
   test("keeps the old booking when rescheduling to a taken slot", async () => {
     await bookSlot(4, await createApprovedBuyer(server));
 
-    await expectRefusal(rescheduleTo(4), "slot_taken");
+    await expectActionError(rescheduleTo(4), "slot_taken");
 
     expect(await getShowing(server, first)).toEqual(first);
     expect(await listTakenStarts()).toEqual([0, 1, 4].map(getSlotStart));
@@ -135,13 +135,13 @@ describe("a buyer who holds two showings", () => {
   test("can't reschedule one that has started", async () => {
     server.setClock(first.start);
 
-    await expectRefusal(rescheduleTo(4), "showing_started");
+    await expectActionError(rescheduleTo(4), "showing_started");
   });
 
   test("can't reschedule one onto another deal", async () => {
     const otherWindow = await addWindow(server, await createLiveDeal(server));
 
-    await expectRefusal(
+    await expectActionError(
       rescheduleFirst(buildSlotInput(otherWindow)),
       "not_found",
     );

@@ -12,7 +12,7 @@ import {
   listDocuments,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getShowing,
   getSortedUids,
   listNotifications,
@@ -57,11 +57,11 @@ describe("cancelling", () => {
   test("is refused from the start on", async () => {
     server.setClock(showing.start);
 
-    await expectRefusal(callOnShowing(buyer, "cancel"), "showing_started");
+    await expectActionError(callOnShowing(buyer, "cancel"), "showing_started");
   });
 
   test("is refused for another buyer", async () => {
-    await expectRefusal(
+    await expectActionError(
       callOnShowing(await createApprovedBuyer(server), "cancel"),
       "not_found",
     );
@@ -71,7 +71,7 @@ describe("cancelling", () => {
     await callOnShowing(buyer, "cancel");
     await bookShowing(server, await createApprovedBuyer(server), window);
 
-    await expectRefusal(callOnShowing(buyer, "cancel"), "showing_closed");
+    await expectActionError(callOnShowing(buyer, "cancel"), "showing_closed");
 
     expect(await listDocuments(server, "bookedSlots")).toHaveLength(1);
   });
@@ -112,7 +112,7 @@ describe("cancelling", () => {
     async (action, getUser, input) => {
       await rescheduleTo(showing.start + HOUR);
 
-      await expectRefusal(
+      await expectActionError(
         callOnShowing(getUser(), action, { ...input, start: showing.start }),
         "showing_moved",
       );
@@ -147,14 +147,14 @@ describe("an outcome", () => {
     await callOnShowing(buyer, "cancel");
     server.setClock(showing.end);
 
-    await expectRefusal(
+    await expectActionError(
       callOnShowing(reviewer, "recordOutcome", { status: "no_show" }),
       "showing_closed",
     );
   });
 
   test("is refused before the start", async () => {
-    await expectRefusal(
+    await expectActionError(
       callOnShowing(reviewer, "recordOutcome", { status: "no_show" }),
       "showing_not_started",
     );

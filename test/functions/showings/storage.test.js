@@ -11,7 +11,7 @@ import {
   listDocuments,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getReview,
   listRecipients,
   startServer,
@@ -80,7 +80,7 @@ describe("after migration, a booking in format 1", () => {
   test("blocks an overlapping one", async () => {
     const otherWindow = await addWindow(server, await createLiveDeal(server));
 
-    await expectRefusal(
+    await expectActionError(
       bookShowing(server, buyer, otherWindow),
       "showing_overlap",
     );

@@ -4,7 +4,7 @@ import {
   offsetPosition,
   submitDeal,
 } from "../../support/server/index.js";
-import { expectRefusal, startServer } from "../helpers.js";
+import { expectActionError, startServer } from "../helpers.js";
 import { buildSales, requestEstimate, storeSales } from "./helpers.js";
 
 async function setUpDeal(sales, content) {
@@ -112,7 +112,7 @@ test("a round that had too few sales is estimated after an import", async () => 
 
 test("a version that is not a submission is not found", async () => {
   const { server, deal } = await setUpDeal([]);
-  await expectRefusal(
+  await expectActionError(
     requestEstimate(server, { ...deal, submissionVersion: 2 }),
     "not_found",
   );

@@ -10,7 +10,7 @@ import {
   submitDeal,
 } from "../../support/server/index.js";
 import {
-  expectRefusal,
+  expectActionError,
   getLastEvent,
   getReview,
   startServer,
@@ -136,7 +136,7 @@ test("a sale dated in the future is refused", async () => {
     ...OWN_SELECTION,
     ownSales: [{ ...OWN_SALE, soldOn: "2027-06-01" }],
   };
-  await expectRefusal(
+  await expectActionError(
     acceptDeal(server, await submitDeal(server), { compSelection }),
     "invalid_input",
   );

@@ -1,10 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import { DAY } from "@gablemark/domain";
-import { fillFields, renderApp, tapControl } from "../../support/app";
+import {
+  callActionAs,
+  fillFields,
+  renderApp,
+  tapControl,
+} from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { buildReport } from "../../support/server/inputs.js";
 import { dropFirstResponse } from "../offline/support/network";
-import { callActionAs } from "./support";
 
 const dealId = DEAL_IDS.live;
 

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import {
+  callActionAs,
   fillFields,
   getTopLayer,
   renderApp,
   tapControl,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
-import { callActionAs } from "./support";
 
 const dealId = DEAL_IDS.live;
 

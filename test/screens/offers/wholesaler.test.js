@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { DAY } from "@gablemark/domain";
 import {
+  callActionAs,
   chooseDay,
   renderApp,
   tapControl,
   waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
-import { callActionAs } from "./support";
 
 const dealId = DEAL_IDS.live;
 

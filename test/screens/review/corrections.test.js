@@ -1,4 +1,5 @@
 import {
+  callActionAs,
   fillFields,
   getTopLayer,
   renderApp,
@@ -13,7 +14,6 @@ import {
 } from "@gablemark/domain";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { getDocument } from "../../support/server/documents.js";
-import { callAs } from "./support/reviewSteps";
 
 const FOUNDATION_CHANGE = "Failed, $15,000 (was Good, $0)";
 
@@ -30,7 +30,7 @@ const getFoundationCost = ({ items }) =>
 async function changePrice(app) {
   const dealId = DEAL_IDS.live;
   const deal = await getDocument(app, `deals/${dealId}`);
-  await callAs(app, deal.wholesalerId, "deals.revise", {
+  await callActionAs(app, deal.wholesalerId, "deals.revise", {
     dealId,
     askingPrice: deal.askingPrice - 1_000,
     occupancy: deal.occupancy,
@@ -74,7 +74,7 @@ describe("a correction in progress", () => {
   });
 
   test("is published on top of a colleague's", async () => {
-    await callAs(app, "sam", "reviews.correctReport", {
+    await callActionAs(app, "sam", "reviews.correctReport", {
       dealId,
       reportVersion: 1,
       report: { ...(await getReportInput(app)), asIsValue: 111_000 },
@@ -98,7 +98,7 @@ describe("a correction in progress", () => {
 
   test("stays unpublished when a colleague accepts the new price", async () => {
     const { version } = await changePrice(app);
-    await callAs(app, "sam", "reviews.accept", {
+    await callActionAs(app, "sam", "reviews.accept", {
       dealId,
       version,
       report: await getReportInput(app),
@@ -124,7 +124,7 @@ describe("a draft that lost the race to a colleague's accept", () => {
     app = await renderApp({ user: "Renee", path: `queue/${dealId}` });
     await tapControl("Start report");
     await tapControl("Foundation: Rebuild $15,000");
-    await callAs(app, "sam", "reviews.accept", {
+    await callActionAs(app, "sam", "reviews.accept", {
       dealId,
       version: 1,
       report: reportFormSchema.parse({
@@ -166,7 +166,7 @@ describe("a draft that lost the race to a colleague's accept", () => {
 test("accepting a new price warns of a colleague's correction in progress", async () => {
   const dealId = DEAL_IDS.live;
   const app = await renderApp({ user: "Sam", path: `records/${dealId}` });
-  await callAs(app, "renee", "reviews.recordProgress", {
+  await callActionAs(app, "renee", "reviews.recordProgress", {
     dealId,
     round: 2,
     systemsDone: 10,

@@ -1,8 +1,8 @@
-import { renderApp, tapControl } from "../../support/app";
+import { callActionAs, renderApp, tapControl } from "../../support/app";
 import { screen } from "@testing-library/react-native";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { getDocument } from "../../support/server/documents.js";
-import { callAs, finishReport } from "./support/reviewSteps";
+import { finishReport } from "./support/reviewSteps";
 
 const dealId = DEAL_IDS.submitted;
 
@@ -11,13 +11,13 @@ test("an unsent report doesn't follow a deal to another address", async () => {
   await tapControl("Start report");
   await finishReport();
   await tapControl("Back");
-  await callAs(app, "sam", "reviews.reject", {
+  await callActionAs(app, "sam", "reviews.reject", {
     dealId,
     version: 1,
     advice: { text: "The contract names a different house." },
   });
   const { content } = await getDocument(app, `deals/${dealId}/events/1`);
-  await callAs(app, "dana", "deals.resubmit", {
+  await callActionAs(app, "dana", "deals.resubmit", {
     dealId,
     version: 2,
     content: { ...content, address: "7 Oak St" },

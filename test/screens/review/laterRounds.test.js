@@ -1,22 +1,13 @@
 import {
+  callActionAs,
   fillFields,
   renderApp,
   tapControl,
-  waitUntilSettled,
 } from "../../support/app";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { BLANK_REPORT_FORM } from "@gablemark/domain";
-import { runNamedAction } from "../../../functions/actions.js";
 import { DEAL_IDS, getEmail } from "../../support/screens/scenario.js";
 import { getDocument, listDocuments } from "../../support/server/documents.js";
-
-/** Runs the server action `name` as `uid`, as another device would. */
-async function callAction({ db, uid }, name, input) {
-  await act(() =>
-    runNamedAction({ db, now: Date.now() }, name, { uid, input }),
-  );
-  await waitUntilSettled();
-}
 
 describe("after a colleague decides the round that a reviewer had drafted", () => {
   const dealId = DEAL_IDS.submitted;
@@ -30,13 +21,13 @@ describe("after a colleague decides the round that a reviewer had drafted", () =
     });
     const { wholesalerId } = await getDocument({ db }, `deals/${dealId}`);
     const { content } = await getDocument({ db }, `deals/${dealId}/events/1`);
-    await callAction({ db, uid: colleague.id }, "reviews.reject", {
+    await callActionAs({ db }, colleague.id, "reviews.reject", {
       dealId,
       version: 1,
       advice: { text: "The price has to come down." },
       ...rejectionFields,
     });
-    await callAction({ db, uid: wholesalerId }, "deals.resubmit", {
+    await callActionAs({ db }, wholesalerId, "deals.resubmit", {
       dealId,
       version: 2,
       content: { ...content, askingPrice: 109_750 },
@@ -130,7 +121,7 @@ describe("an item that the wholesaler only replied to", () => {
 test("a revised deal says that it was live", async () => {
   const { db } = await renderApp({ user: "Renee", path: "queue" });
   const deal = await getDocument({ db }, `deals/${DEAL_IDS.withoutTimes}`);
-  await callAction({ db, uid: deal.wholesalerId }, "deals.revise", {
+  await callActionAs({ db }, deal.wholesalerId, "deals.revise", {
     dealId: deal.id,
     askingPrice: deal.askingPrice - 1000,
     occupancy: deal.occupancy,

@@ -6,7 +6,7 @@ import {
   displayZonedMoment,
   displayZonedRange,
 } from "../../../utils/times";
-import { tapControl, waitUntilSettled } from "../../support/app";
+import { callActionAs, tapControl, waitUntilSettled } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 
 const SHOWING = { user: "Jordan", path: "showings/:showingId" };
@@ -33,8 +33,9 @@ describe("a canceled showing", () => {
   });
 
   test("offers other deals once its deal has left the market", async () => {
-    const { callAs, showing } = await renderWithShowing(SHOWING);
-    await callAs(showing.wholesalerId, "deals.withdraw", {
+    const app = await renderWithShowing(SHOWING);
+    const { showing } = app;
+    await callActionAs(app, showing.wholesalerId, "deals.withdraw", {
       dealId: showing.dealId,
     });
 

@@ -1,6 +1,4 @@
-import { act } from "@testing-library/react-native";
-import { renderApp, waitUntilSettled } from "../../support/app";
-import { runNamedAction } from "../../../functions/actions.js";
+import { callActionAs, renderApp } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { listDocuments } from "../../support/server/documents.js";
 
@@ -13,13 +11,6 @@ export async function renderWithShowing(options) {
     buyerId: "jordan",
   });
 
-  async function callAs(uid, name, input) {
-    await act(() =>
-      runNamedAction({ db: app.db, now: Date.now() }, name, { uid, input }),
-    );
-    await waitUntilSettled();
-  }
-
   async function buildSlotInput(start) {
     const windows = await listDocuments(app, "availabilityWindows", { dealId });
     const { id } = windows.find(
@@ -31,22 +22,21 @@ export async function renderWithShowing(options) {
   return {
     ...app,
     showing,
-    callAs,
     buildSlotInput,
     getStatus: () => app.db.documents.get(`showings/${showing.id}`).status,
     callOff: () =>
-      callAs(showing.reviewerId, "showings.callOff", {
+      callActionAs(app, showing.reviewerId, "showings.callOff", {
         showingId: showing.id,
         explanation: "The street is closed.",
       }),
     /** To 10:00 AM EST. */
     reschedule: async () =>
-      callAs("jordan", "showings.reschedule", {
+      callActionAs(app, "jordan", "showings.reschedule", {
         showingId: showing.id,
         ...(await buildSlotInput(showing.end)),
       }),
     setInstructions: (instructions) =>
-      callAs(showing.reviewerId, "showings.setAccess", {
+      callActionAs(app, showing.reviewerId, "showings.setAccess", {
         dealId,
         instructions,
       }),

@@ -6,6 +6,7 @@ import App from "../../../App";
 import appConfig from "../../../app.config.js";
 import SystemDateTimePicker from "../../../components/fields/SystemDateTimePicker";
 import { createSeedServer } from "../../../dev/seed/seedServer.js";
+import { runNamedAction } from "../../../functions/actions.js";
 import calendar from "../../../services/CalendarService";
 import secureStore from "../../../services/SecureStoreService";
 import { buildPath, getEmail, seedScenario } from "../screens/scenario.js";
@@ -60,6 +61,14 @@ export async function waitUntilSettled() {
   for (let step = 0; step < stepCount; step++) {
     await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS / stepCount));
   }
+}
+
+/** Runs the action `name` as `uid`, as another device would, and lets the rendered app see the result. */
+export async function callActionAs({ db }, uid, name, input) {
+  await act(() =>
+    runNamedAction({ db, now: Date.now() }, name, { uid, input }),
+  );
+  await waitUntilSettled();
 }
 
 const createAdapters = () => ({
