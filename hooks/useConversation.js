@@ -5,6 +5,7 @@ import { EMPTY_CONVERSATION } from "@gablemark/domain";
 import { useConnectivity } from "../context/ConnectivityContext";
 import { useSession } from "../context/SessionContext";
 import {
+  buildAwaitedConversationsQuery,
   buildConversationQuery,
   buildMessagesQuery,
   buildMessagesWithFilesQuery,
@@ -44,6 +45,13 @@ export function useOwnUnreadMessageCount(dealId) {
   const { uid } = useSession();
   const { data } = useSubscription(buildUnreadConversationsQuery(uid));
   return data?.find(({ id }) => id === dealId)?.unreadCounts.wholesaler ?? 0;
+}
+
+/** The ids of the wholesaler's deals on which a reviewer waits for their answer. Empty while loading. */
+export function useDealIdsAwaitingAnswer() {
+  const { uid } = useSession();
+  const { data = [] } = useSubscription(buildAwaitedConversationsQuery(uid));
+  return data.map(({ id }) => id);
 }
 
 function subscribeToAppState(onChange) {

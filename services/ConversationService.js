@@ -20,3 +20,11 @@ export const buildUnreadConversationsQuery = (wholesalerId) => ({
     ["unreadCounts.wholesaler", ">", 0],
   ],
 });
+
+export const buildAwaitedConversationsQuery = (wholesalerId) => ({
+  collection: "conversations",
+  where: [
+    ["wholesalerId", "==", wholesalerId],
+    ["waitingOn", "==", "wholesaler"],
+  ],
+});

@@ -6,7 +6,6 @@ import {
   isOverdue,
   needsNewClosingDate,
 } from "@gablemark/domain";
-import useCopyDeal from "../../hooks/useCopyDeal";
 import useNow from "../../hooks/useNow";
 import { displayMoment } from "../../utils/times";
 import Card from "../common/Card";
@@ -20,6 +19,7 @@ import SaleFigures from "../offers/SaleFigures";
 import ClosingChip from "./ClosingChip";
 import ClosingDateSheet from "./ClosingDateSheet";
 import { SLOW_REVIEW } from "./MyDealRow";
+import SendAgainButton from "./SendAgainButton";
 import StatusChip from "./StatusChip";
 
 /** By display status: `(deal, now)` to the props of Intro. */
@@ -89,7 +89,6 @@ export const ActivityFigures = ({ activity }) => (
 /** The wholesaler's lead card, which says where the deal stands and what happens next, and its offers. */
 function DealStanding({ deal, content, activity }) {
   const now = useNow();
-  const copyDeal = useCopyDeal(deal, content);
   const [isEditingDate, setIsEditingDate] = useState(false);
   return (
     <>
@@ -113,9 +112,7 @@ function DealStanding({ deal, content, activity }) {
             onPress={() => setIsEditingDate(true)}
           />
         )}
-        {deal.fellThrough && (
-          <PillButton label="Send it again" onPress={copyDeal} />
-        )}
+        {deal.fellThrough && <SendAgainButton deal={deal} content={content} />}
       </Card>
       <ReceivedOffers
         deal={deal}

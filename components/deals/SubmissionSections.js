@@ -1,17 +1,13 @@
 import Section from "../common/Section";
-import PhotoMosaic from "../media/PhotoMosaic";
 import CompsSection from "./CompsSection";
 import DealSpread from "./DealSpread";
 import PrivateSection from "./PrivateSection";
 import PropertySections from "./PropertySections";
 
-/** A deal as it was last submitted, for its wholesaler and for reviewers. */
+/** A deal as it was last submitted, without its photos, for its wholesaler and for reviewers. */
 function SubmissionSections({ deal, content }) {
   return (
     <>
-      <Section title="Photos">
-        <PhotoMosaic photos={content.photos} />
-      </Section>
       <Section title="The numbers">
         <DealSpread deal={deal} />
       </Section>

@@ -4,6 +4,7 @@ import {
   formatDay,
   formatDollars,
   isOfferPending,
+  isTakingOffers,
   wasOfferChosen,
 } from "@gablemark/domain";
 import ContactRow from "../../components/account/ContactRow";
@@ -89,22 +90,37 @@ function PendingOfferFooter({ offer, onEdit }) {
   );
 }
 
+function OtherDealsButton() {
+  const navigation = useNavigation();
+  return (
+    <PillButton
+      label="See other deals"
+      grow
+      onPress={() => navigation.navigate(...toTab("Feed"))}
+    />
+  );
+}
+
+function NewOfferButton({ dealId, onPress }) {
+  const { status, data: deal } = useDeal(dealId);
+  const now = useNow();
+  if (status !== "loading" && !isTakingOffers(deal, now))
+    return <OtherDealsButton />;
+  return <PillButton label="Make a new offer" grow onPress={onPress} />;
+}
+
 function OfferFooter({ offer }) {
   const navigation = useNavigation();
-  const handleEdit = () =>
-    navigation.navigate("MakeOffer", { dealId: offer.dealId });
+  const { dealId } = offer;
+  const handleEdit = () => navigation.navigate("MakeOffer", { dealId });
   if (isOfferPending(offer))
     return <PendingOfferFooter offer={offer} onEdit={handleEdit} />;
   return (
     <Footer>
       {offer.status === "withdrawn" ? (
-        <PillButton label="Make a new offer" grow onPress={handleEdit} />
+        <NewOfferButton dealId={dealId} onPress={handleEdit} />
       ) : (
-        <PillButton
-          label="See other deals"
-          grow
-          onPress={() => navigation.navigate(...toTab("Feed"))}
-        />
+        <OtherDealsButton />
       )}
     </Footer>
   );

@@ -1,5 +1,6 @@
 import { findLatestSubmission, formatDollars } from "@gablemark/domain";
 import Card from "../../components/common/Card";
+import Collapsible from "../../components/common/Collapsible";
 import Intro from "../../components/common/Intro";
 import PillButton from "../../components/common/PillButton";
 import ConversationRow from "../../components/conversation/ConversationRow";
@@ -13,6 +14,7 @@ import Timeline from "../../components/deals/Timeline";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
+import PhotoMosaic from "../../components/media/PhotoMosaic";
 import SaleFooter, { hasSaleActions } from "../../components/offers/SaleFooter";
 import SaleSection from "../../components/offers/SaleSection";
 import InternalNotes from "../../components/review/InternalNotes";
@@ -20,7 +22,7 @@ import RecordLinks from "../../components/review/RecordLinks";
 import WholesalerSection from "../../components/review/WholesalerSection";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import useDealHistory from "../../hooks/useDealHistory";
-import { displayPlace, displaySize } from "../../utils/deals";
+import { displayPlace, displaySize, joinWithDots } from "../../utils/deals";
 
 function Record({ deal, events, navigation }) {
   const activity = useDealActivity(deal);
@@ -50,11 +52,12 @@ function Record({ deal, events, navigation }) {
         )
       }
     >
+      <PhotoMosaic photos={content.photos} />
       <Card>
         <StatusLine deal={deal} />
         <Intro
           title={formatDollars(deal.askingPrice)}
-          text={displaySize(deal)}
+          text={joinWithDots("Asking price", displaySize(deal))}
         />
         {isLive && <ActivityFigures activity={activity.data} />}
       </Card>
@@ -64,7 +67,12 @@ function Record({ deal, events, navigation }) {
       <ConversationRow dealId={deal.id} />
       <RecordLinks deal={deal} />
       <Timeline events={events} />
-      <SubmissionSections deal={deal} content={content} />
+      <Collapsible
+        title="The full submission"
+        summary="Numbers, facts, documents and comps"
+      >
+        <SubmissionSections deal={deal} content={content} />
+      </Collapsible>
       <WholesalerSection deal={deal} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { EditList } from "../../components/advice/FixesSummary";
 import ResubmitSheet from "../../components/advice/ResubmitSheet";
 import Notice from "../../components/common/Notice";
 import PillButton from "../../components/common/PillButton";
+import Section from "../../components/common/Section";
 import ConversationRow from "../../components/conversation/ConversationRow";
 import DealStanding from "../../components/deals/DealStanding";
 import OwnerActions from "../../components/deals/OwnerActions";
@@ -19,6 +20,7 @@ import UnsentEdits from "../../components/deals/UnsentEdits";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
+import PhotoMosaic from "../../components/media/PhotoMosaic";
 import BookedTimes from "../../components/showings/BookedTimes";
 import { useDealActivity } from "../../hooks/useDealActivity";
 import useDealHistory from "../../hooks/useDealHistory";
@@ -45,6 +47,9 @@ function Detail({ deal, events, unsentValues, children, ...screen }) {
           text="Below is the deal as you submitted it, without your unsent edits."
         />
       )}
+      <Section title="Photos">
+        <PhotoMosaic photos={content.photos} />
+      </Section>
       <SubmissionSections deal={deal} content={content} />
       <OwnerActions
         deal={deal}

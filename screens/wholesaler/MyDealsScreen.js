@@ -13,6 +13,7 @@ import CountFilter from "../../components/deals/CountFilter";
 import DraftRow from "../../components/deals/DraftRow";
 import MyDealRow from "../../components/deals/MyDealRow";
 import ListScreen from "../../components/layout/ListScreen";
+import { useDealIdsAwaitingAnswer } from "../../hooks/useConversation";
 import { useNewDealDrafts } from "../../hooks/useDraft";
 import useNow from "../../hooks/useNow";
 import {
@@ -29,6 +30,9 @@ const GROUPS = {
   "On the market": ["live", "under_contract"],
   Closed: ["sold", "withdrawn", "fell_through"],
 };
+
+/** A rejected deal has its own task, and a closed one needs no answer. */
+const QUESTION_STATUSES = ["submitted", "live", "under_contract"];
 
 const FILTER_LABELS = { submitted: "In review", live: "Live", sold: "Sold" };
 
@@ -59,13 +63,26 @@ function FirstDeal() {
   );
 }
 
-/** The lead card's headline, and the deal that its button opens. */
-function findNextTask({ unsentEdits, dealsToFix, toFixCount, closingDeal }) {
+/** The lead card's headline, and the deal and screen that its button opens. */
+function findNextTask({
+  unsentEdits,
+  questionedDeal,
+  dealsToFix,
+  toFixCount,
+  closingDeal,
+}) {
   if (unsentEdits.length > 0)
     return {
       title: "Some edits weren’t sent",
       buttonLabel: "See the edits",
       deal: { id: unsentEdits[0].dealId },
+    };
+  if (questionedDeal)
+    return {
+      title: "A reviewer has a question",
+      buttonLabel: "Read and answer",
+      deal: questionedDeal,
+      screen: "Conversation",
     };
   if (dealsToFix.length > 0)
     return {
@@ -99,7 +116,8 @@ function Overview({ task, counts, statusFilter, onFilterChange, onOpen }) {
       {task.deal && (
         <PillButton
           label={task.buttonLabel}
-          onPress={() => onOpen(task.deal)}
+          kind="outline"
+          onPress={() => onOpen(task.deal, task.screen)}
         />
       )}
     </Card>
@@ -116,6 +134,7 @@ function MyDealsScreen({ navigation }) {
   // Asked for separately, so that an old rejection can't fall off the first page.
   const rejected = useDealsToFix();
   const closingDeal = useFirstClosingDeal();
+  const awaitingIds = useDealIdsAwaitingAnswer();
   const deals = latest.data ?? [];
   const toFix = (rejected.data ?? []).filter(
     ({ id }) =>
@@ -132,12 +151,17 @@ function MyDealsScreen({ navigation }) {
     deals.length > 0 && `${deals[0].updatedAt} ${toFix.length}`,
   );
 
-  const handleOpen = ({ id }) =>
-    navigation.navigate("DealDetail", { dealId: id });
+  const handleOpen = ({ id }, screen = "DealDetail") =>
+    navigation.navigate(screen, { dealId: id });
   const handleDraft = (dealId) => navigation.navigate("NewDeal", { dealId });
 
   const task = findNextTask({
     unsentEdits,
+    questionedDeal: deals.find(
+      (deal) =>
+        awaitingIds.includes(deal.id) &&
+        QUESTION_STATUSES.includes(getDisplayStatus(deal)),
+    ),
     dealsToFix: toFix,
     toFixCount: Math.max(counts?.toFix ?? 0, toFix.length),
     closingDeal,

@@ -61,6 +61,7 @@ const QUERIES = {
     ["buildMessagesQuery", "live"],
     ["buildMessagesWithFilesQuery", "live"],
     ["buildUnreadConversationsQuery", "wholesaler"],
+    ["buildAwaitedConversationsQuery", "wholesaler"],
     ["buildOwnDealsQuery", "wholesaler"],
     ["buildOwnDealsByStatusQuery", "wholesaler", "submitted"],
     ["buildOwnDealsAtAddressQuery", "wholesaler", "43215|418 alder st"],

@@ -88,6 +88,15 @@ describe("an open offer", () => {
     expect(screen.getByText("You withdrew this offer.")).toBeOnTheScreen();
   });
 
+  test("once withdrawn invites no new one on a deal that has left the market", async () => {
+    const app = await renderOffer();
+
+    await callActionAs(app, "grant", "deals.withdrawOffer", { dealId });
+    await callActionAs(app, "dana", "deals.withdraw", { dealId });
+
+    expect(getButton("See other deals")).toBeOnTheScreen();
+  });
+
   test("can't be changed while the deal is back in review", async () => {
     const app = await renderOffer();
 

@@ -45,6 +45,16 @@ describe("a deal that fell through", () => {
     expect(screen.getByText("With our reviewers")).toBeOnTheScreen();
   });
 
+  test("leads to the new deal once that is sent", async () => {
+    await renderDeal(DEAL_IDS.fellThrough);
+    await tapControl("Send it again");
+    await tapControl(/^Submit/);
+
+    await tapControl("Back");
+
+    expect(screen.getByText("Open the new deal")).toBeOnTheScreen();
+  });
+
   test("makes one draft on a double tap", async () => {
     const { backend } = await renderDeal(DEAL_IDS.fellThrough);
     const countDrafts = () =>
@@ -116,6 +126,16 @@ describe("My Deals", () => {
     await tapControl("Check the closing date");
 
     expect(screen.getByText("Your contract has run out")).toBeOnTheScreen();
+  });
+
+  test("leads to a reviewer's unanswered question", async () => {
+    const app = await renderApp({ user: "Dana" });
+    const text = "Can you send the contract?";
+    await callActionAs(app, "renee", "deals.sendMessage", { dealId, text });
+
+    await tapControl("Read and answer");
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test("shows the days to closing", async () => {

@@ -16,6 +16,7 @@ const EQUALITY_FIELDS = new Set([
   "status",
   "updatedAt",
   "userId",
+  "waitingOn",
   "wholesalerId",
 ]);
 
