@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
-import { dealToForm, isAfterClosing } from "@gablemark/domain";
+import { dealToForm, isAfterClosing, mediaKeysIn } from "@gablemark/domain";
 import { useDraftStores } from "../context/DraftStoresContext";
+import { announce, announceFailure } from "../utils/announce";
 import useNow from "./useNow";
 
 /**
@@ -10,10 +11,10 @@ import useNow from "./useNow";
  */
 export default function useCopyDeal(deal, content, unsentValues) {
   const navigation = useNavigation();
-  const { drafts } = useDraftStores();
+  const { drafts, uploads } = useDraftStores();
   const now = useNow();
 
-  return function copyDeal() {
+  function copyDeal() {
     // The first tap of a double tap has already opened a copy.
     if (!navigation.isFocused()) return;
     const id = randomUUID();
@@ -28,5 +29,21 @@ export default function useCopyDeal(deal, content, unsentValues) {
       },
     );
     navigation.navigate("NewDeal", { dealId: id });
-  };
+  }
+
+  async function copyWorkingCopy() {
+    const workingCopy = { id: deal.id, round: deal.round };
+    try {
+      if (await uploads.shareFiles(workingCopy, mediaKeysIn(unsentValues)))
+        copyDeal();
+      else
+        announce(
+          "Some files aren’t uploaded yet. Copy the deal once they are.",
+        );
+    } catch (error) {
+      announceFailure(error, "copyDeal");
+    }
+  }
+
+  return unsentValues ? copyWorkingCopy : copyDeal;
 }

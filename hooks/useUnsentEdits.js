@@ -33,13 +33,15 @@ export function useDiscardUnsentEdits({
   id,
   photos,
   documents,
+  ownFileKeys,
   sentMessageCount,
 }) {
   const { unsentEdits, uploads } = useDraftStores();
   return useTask(async () => {
     await unsentEdits.remove(id);
     // After an attempt to send them, a message may list the files.
-    if (sentMessageCount === undefined)
-      uploads.removeUnused(mediaKeysIn([photos, documents]));
+    if (sentMessageCount !== undefined) return;
+    const keys = mediaKeysIn([photos, documents]);
+    uploads.removeUnused(keys.filter((key) => ownFileKeys.includes(key)));
   }, "discardUnsentEdits");
 }

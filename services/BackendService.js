@@ -24,6 +24,7 @@ import {
 } from "firebase/firestore";
 import { httpsCallable } from "firebase/functions";
 import { fromSnapshot } from "@gablemark/domain";
+import { monitorCalls } from "./CallMonitor";
 
 const CALL_TIMEOUT_MS = 30_000;
 
@@ -80,6 +81,18 @@ export function createBackend({ auth, db, functions }) {
     }
   }
 
+  /** `name` is "subject.action". */
+  async function sendCall(name, input = {}, requestId) {
+    const [subject, action] = name.split(".");
+    const callable = httpsCallable(functions, subject, {
+      timeout: CALL_TIMEOUT_MS,
+    });
+    const request = { action, input, ...(requestId && { requestId }) };
+    return (await callable(request)).data;
+  }
+
+  const { call, isResponseOverdue } = monitorCalls(sendCall);
+
   return {
     /** `confirmed` is false until the server has answered: offline, a listener reports an empty cache. */
     watch: (query, onData, onError) =>
@@ -112,21 +125,19 @@ export function createBackend({ auth, db, functions }) {
 
     transact,
 
-    /** Counts an empty, public collection: the cheapest request that has no cold start. */
-    ping: () => countDocuments({ collection: "heartbeat" }),
+    /**
+     * Counts an empty, public collection: the cheapest request that has no cold start.
+     * The functions are checked too, but only while a call has had no response.
+     */
+    async ping() {
+      if (isResponseOverdue()) await call("accounts.getTime");
+      await countDocuments({ collection: "heartbeat" });
+    },
     disconnect: () => disableNetwork(db),
     /** Restarts Firestore's streams, which also ends their backoff. The SDK runs both steps in order. */
     reconnect: () => Promise.all([disableNetwork(db), enableNetwork(db)]),
 
-    /** `name` is "subject.action". */
-    async call(name, input = {}, requestId) {
-      const [subject, action] = name.split(".");
-      const send = httpsCallable(functions, subject, {
-        timeout: CALL_TIMEOUT_MS,
-      });
-      return (await send({ action, input, ...(requestId && { requestId }) }))
-        .data;
-    },
+    call,
 
     watchIdentity: (listener) =>
       onAuthStateChanged(auth, (user) =>

@@ -51,7 +51,8 @@ export function createDrafts({
     byId: {},
     loaded: false,
     hasServerList: false,
-    deviceFull: false,
+    // The drafts whose latest write to the device failed.
+    unstoredIds: [],
     latestRemoteDeletion: null,
   }));
   const timers = new Map();
@@ -61,15 +62,21 @@ export function createDrafts({
   const getDraft = (id) => store.getState().byId[id];
   const listDrafts = () => Object.values(store.getState().byId);
 
+  function setStored(id, isStored) {
+    const { unstoredIds } = store.getState();
+    const wasStored = !unstoredIds.includes(id);
+    if (isStored === wasStored) return;
+    const otherIds = unstoredIds.filter((otherId) => otherId !== id);
+    store.setState({ unstoredIds: isStored ? otherIds : [...otherIds, id] });
+  }
+
   function putDraft(draft) {
     store.setState(({ byId }) => ({ byId: { ...byId, [draft.id]: draft } }));
     storage.write(`draft/${draft.id}`, draft).then(
-      () => {
-        if (store.getState().deviceFull) store.setState({ deviceFull: false });
-      },
+      () => setStored(draft.id, true),
       (error) => {
         reportError(error, "saveDraft");
-        store.setState({ deviceFull: true });
+        setStored(draft.id, false);
       },
     );
   }

@@ -6,7 +6,7 @@ import {
 } from "@gablemark/domain";
 import { buildTimelineQuery } from "./DealService";
 import mergeDraftValues from "./mergeDraftValues";
-import { getBaseParts, parseParts } from "./rebaseDraft";
+import { getBaseParts, listOwnFileKeys, parseParts } from "./rebaseDraft";
 
 /**
  * Edits to a deal's draft that were only on this device when another device submitted it.
@@ -17,6 +17,7 @@ import { getBaseParts, parseParts } from "./rebaseDraft";
  * @property {string[]} lines One for each changed field.
  * @property {object[]} photos
  * @property {object[]} documents
+ * @property {string[]} ownFileKeys The files that were added in the draft. Any other belongs to an earlier submission.
  * @property {number} [sentMessageCount] Set from the first attempt to send them.
  */
 
@@ -59,6 +60,7 @@ export function createUnsentEdits({ backend, storage }) {
         id: `${draft.id}/${draft.round}`,
         dealId: draft.id,
         address: content.address,
+        ownFileKeys: listOwnFileKeys(parseParts(draft)),
       });
     },
 

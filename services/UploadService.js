@@ -8,6 +8,7 @@ import {
   storedKeys,
 } from "@gablemark/domain";
 import { reportError, settleAndReport } from "../utils/errors";
+import { listOwnFileKeys, SHARED_FILE } from "./rebaseDraft";
 
 const BACKOFF = { retries: 3, minTimeout: 500, factor: 2 };
 
@@ -146,9 +147,11 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     if (keys.length === 0 || !drafts.deletesFiles) return;
     await drafts.sync(draft.id);
     if (await drafts.wasSent(draft)) return;
-    const { files, ...parts } = drafts.getParts(draft);
+    const { files = {}, ...parts } = drafts.getParts(draft);
     const keysInUse = mediaKeysIn(parts);
-    await removeFromMediaStore(keys.filter((key) => !keysInUse.includes(key)));
+    const isUnused = (key) =>
+      !keysInUse.includes(key) && files[key] !== SHARED_FILE;
+    await removeFromMediaStore(keys.filter(isUnused));
   }
 
   const removeFromMediaStore = (keys) =>
@@ -161,11 +164,32 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     deleteFiles(draft, keys).catch((error) =>
       reportError(error, "deleteFiles"),
     );
-  const listDraftFileKeys = (draft) => Object.keys(getDraftFiles(draft));
+  const listDraftFileKeys = (draft) => listOwnFileKeys(drafts.getParts(draft));
+
+  /**
+   * Stops every device from deleting these files with `draft`, so that another draft can list them.
+   * Resolves to false if one is not in the MediaStore. Rejects if the server can't be reached.
+   */
+  async function shareFiles(draft, keys) {
+    const files = getDraftFiles(draft);
+    const addedKeys = keys.filter((key) => key in files);
+    if (addedKeys.length === 0) return true;
+    if (addedKeys.some((key) => files[key] === false)) return false;
+    const sharedEntries = addedKeys.map((key) => [key, SHARED_FILE]);
+    drafts.save(draft, {
+      files: { ...files, ...Object.fromEntries(sharedEntries) },
+    });
+    await drafts.sync(draft.id);
+    // The sync drops any file that another device has deleted.
+    const { files: syncedFiles, ...parts } = drafts.getParts(draft);
+    const keysInUse = mediaKeysIn(parts);
+    return addedKeys.every((key) => keysInUse.includes(key));
+  }
 
   return {
     store,
     retry,
+    shareFiles,
     setBatch: (draftId, batch) =>
       store.setState(({ batches }) => ({
         batches: { ...batches, [draftId]: batch },

@@ -52,7 +52,12 @@ export const toBase = ({ values, round, revision }) => ({
   revision,
 });
 
-const listFileKeys = (draft) => Object.keys(parseParts(draft).files ?? {});
+/** The value in a draft's `files` for a file that a copy of the draft lists too. */
+export const SHARED_FILE = "shared";
+
+/** The keys of the files that are deleted with the draft that has these parts. */
+export const listOwnFileKeys = ({ files = {} }) =>
+  Object.keys(files).filter((key) => files[key] !== SHARED_FILE);
 
 function stringifyWithoutFiles({ files = {}, ...parts }, omittedKeys) {
   const isRetained = (key) => !omittedKeys.includes(key);
@@ -68,7 +73,7 @@ function stringifyWithoutFiles({ files = {}, ...parts }, omittedKeys) {
 
 /** The draft's `values` without the files that were added in it. */
 export function getValuesWithoutFiles(draft) {
-  const keys = listFileKeys(draft);
+  const keys = listOwnFileKeys(parseParts(draft));
   if (keys.length === 0) return draft.values;
   return stringifyWithoutFiles(parseParts(draft), keys);
 }
@@ -76,7 +81,7 @@ export function getValuesWithoutFiles(draft) {
 /** Deleting a draft also deletes the files that it had uploaded, so the restored draft must not list them. */
 function restoreDeletedDraft(local) {
   const serverCopies = [local.base, ...(local.pendingWrites ?? [])];
-  const deletedKeys = serverCopies.flatMap(listFileKeys);
+  const deletedKeys = serverCopies.map(parseParts).flatMap(listOwnFileKeys);
   const { files, ...parts } = parseParts(local);
   const deletedFileCount = mediaKeysIn(parts).filter((key) =>
     deletedKeys.includes(key),

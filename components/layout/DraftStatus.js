@@ -1,17 +1,19 @@
 import { useStore } from "zustand";
 import { useDraftStores } from "../../context/DraftStoresContext";
 
-function describe({ byId, deviceFull }, id) {
+function describeDraftStatus({ byId, unstoredIds }, id) {
   const draft = byId[id];
   if (!draft || draft.discarded) return "Saves as you go";
   if (draft.synced) return "Draft saved";
-  return deviceFull ? "Not saved: this device is full" : "Saved on this device";
+  return unstoredIds.includes(id)
+    ? "Not saved: this device is full"
+    : "Saved on this device";
 }
 
 /** Where a draft is saved, as text. A component of its own, so that saving redraws nothing else. */
 function DraftStatus({ id }) {
   return useStore(useDraftStores().drafts.store, (state) =>
-    describe(state, id),
+    describeDraftStatus(state, id),
   );
 }
 

@@ -32,7 +32,8 @@ export function summarizeSubmission(
     repairEstimate: content.repairEstimate,
     closingDate: content.closingDate,
     occupancy: content.occupancy,
-    coverKey: content.photos[0].key,
+    // A migration can meet a deleted wholesaler's submission, which has no photos.
+    coverKey: content.photos[0]?.key ?? null,
     isRevision: action === "revise",
     flagReasons: listFlagReasons(content, {
       settings,

@@ -6,6 +6,7 @@ import {
 } from "../../support/app";
 import { act, screen } from "@testing-library/react-native";
 import { dealFormSchema } from "@gablemark/domain";
+import { createConnectionError } from "../../support/app/errors";
 import { DEAL_IDS } from "../../support/screens/scenario";
 import { listDocuments } from "../../support/server/documents";
 import { dropFirstResponse } from "./support/network";
@@ -35,11 +36,14 @@ async function openCompleteDraft(options) {
     ...app,
     dealId,
     deleteElsewhere: () => runElsewhere(() => app.db.doc(draftPath).delete()),
-    submitElsewhere() {
+    submitElsewhere(editContent = (content) => content) {
       const values = JSON.parse(app.db.documents.get(draftPath).values).deal;
       const { content } = dealFormSchema(values, "2027-03-02").parse(values);
       return runElsewhere(() =>
-        app.backend.call("deals.submit", { dealId, content }),
+        app.backend.call("deals.submit", {
+          dealId,
+          content: editContent(content),
+        }),
       );
     },
   };
@@ -86,6 +90,28 @@ test("a deleted draft is not submitted by a device whose listener has stalled", 
 
   expect(db.documents.has(`deals/${dealId}`)).toBe(false);
   expect(screen.getByText(/deleted on your other device/)).toBeOnTheScreen();
+});
+
+test("discarding missed edits keeps a photo of the deal that was copied", async () => {
+  // No write is acknowledged, so the photo that the submission lacks counts as added here.
+  const { adapters, submitElsewhere, setOnline } = await openCompleteDraft({
+    backendOverrides: (backend) => ({
+      async transact(callback) {
+        await backend.transact(callback);
+        throw createConnectionError();
+      },
+    }),
+  });
+  await setOnline(false);
+  await submitElsewhere((content) => ({
+    ...content,
+    photos: content.photos.slice(1),
+  }));
+  await setOnline(true);
+  await tapControl("Discard these edits");
+  await tapControl("Discard");
+
+  expect(adapters.mediaStore.remove).not.toHaveBeenCalled();
 });
 
 describe("an offline edit that missed the submission", () => {

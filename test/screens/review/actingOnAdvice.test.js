@@ -1,6 +1,6 @@
 import { fillFields, renderApp, tapControl } from "../../support/app";
 import { act, screen } from "@testing-library/react-native";
-import { OUTLOOKS, REASONS } from "@gablemark/domain";
+import { dealToForm, OUTLOOKS, REASONS } from "@gablemark/domain";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { getDocument } from "../../support/server/documents.js";
 
@@ -94,6 +94,32 @@ describe("an unsent edit", () => {
 
     expect(screen.getByLabelText("Asking price")).toHaveDisplayValue("98,000");
   });
+});
+
+test("discarding the changes keeps a new photo that a copy of the deal lists", async () => {
+  const { db, adapters } = await renderApp({ user: "Dana", path: "my-deals" });
+  const dealId = DEAL_IDS.overpriced;
+  const key = "photo/dana/12345678.jpg";
+  const { content } = await getDocument({ db }, `deals/${dealId}/events/1`);
+  const photos = [...content.photos, { key, shot: null }];
+  const parts = {
+    deal: dealToForm({ ...content, photos }),
+    files: { [key]: true },
+  };
+  await act(() =>
+    db
+      .doc(`users/dana/dealDrafts/${dealId}`)
+      .set({ values: JSON.stringify(parts), round: 1, savedAt: 1 }),
+  );
+  await tapControl(/88 Quarry Bend/);
+  await tapControl(/^Copy to a new draft/);
+  await tapControl("Back");
+  await tapControl(/^Edit/);
+  await tapControl("Discard changes");
+  await tapControl("Discard changes");
+
+  expect(db.documents.has(`users/dana/dealDrafts/${dealId}`)).toBe(false);
+  expect(adapters.mediaStore.remove).not.toHaveBeenCalled();
 });
 
 test("a target that leaves a $100 fee is not applied in one tap", async () => {

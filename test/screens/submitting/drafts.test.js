@@ -77,13 +77,21 @@ describe("on a full device", () => {
     expect(server.getValues(DRAFT.id)).toEqual({ form: DEAL });
   });
 
-  test("deviceFull is set until a write succeeds", async () => {
+  test("the draft counts as unstored until a write succeeds", async () => {
     const { phone, freeSpace } = await startFullDevice();
-    expect(phone.getState().deviceFull).toBe(true);
+    expect(phone.getState().unstoredIds).toEqual([DRAFT.id]);
 
     freeSpace();
     await phone.editDeal({ price: "90" });
-    expect(phone.getState().deviceFull).toBe(false);
+    expect(phone.getState().unstoredIds).toEqual([]);
+  });
+
+  test("storing another draft does not mark it as stored", async () => {
+    const { phone, freeSpace } = await startFullDevice();
+    freeSpace();
+    phone.drafts.save({ id: "deal-2", round: 0 }, { form: DEAL });
+    await waitUntilSynced();
+    expect(phone.getState().unstoredIds).toEqual([DRAFT.id]);
   });
 });
 

@@ -275,3 +275,11 @@ describe("removing a photo", () => {
     expect(storedFiles.has(key)).toBe(true);
   });
 });
+
+test("a photo can't be shared with another draft until it is uploaded", async () => {
+  const app = await startApp({ isOnline: false });
+  const key = await app.addPhoto();
+  app.drafts.save(DRAFT, { form: { photos: [{ key }] } });
+
+  expect(await app.uploads.shareFiles(DRAFT, [key])).toBe(false);
+});
