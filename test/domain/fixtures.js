@@ -118,13 +118,13 @@ export const sendAdvice = (form, context) =>
   composeAdvice(buildAdviceFormSchema(context).parse(form), context);
 
 /** The timeline after the round of `context` is decided. `decision` has `advice` for a rejection. */
-export function appendRound(context, { advice, verdicts }) {
+export function appendRound(context, decision) {
   const { earlierEvents, deal, today } = context;
   const round = earlierEvents.length / 2 + 1;
   const at = Date.parse(today);
-  const action = advice ? "reject" : "accept";
+  const action = decision.advice ? "reject" : "accept";
   return [
-    { action, round, version: round * 2, at, advice, verdicts },
+    { action, round, version: round * 2, at, ...decision },
     { action: "submit", round, version: round * 2 - 1, at, content: deal },
     ...earlierEvents,
   ];

@@ -1,4 +1,8 @@
-import { DECISION_ACTIONS, roundOf } from "../lifecycle.js";
+import {
+  DECISION_ACTIONS,
+  PUBLICATION_ACTIONS,
+  roundOf,
+} from "../lifecycle.js";
 import { priceDeal } from "../pricing.js";
 import { utcDay } from "../time.js";
 import { checkAdvice, isItemFixed } from "./checklist.js";
@@ -14,7 +18,7 @@ import { RESOLVED } from "./schema.js";
  *   before: import("../typedefs.js").DealContent,
  *   isReopened: boolean,
  * }} OutstandingItem `round`, `advice` and `before` belong to the rejection that last raised it,
- *   except that a price, ARV or repairs item always rests on the latest rejection's `advice`.
+ *   except that a price, ARV or repairs item always rests on the reviewers' latest figures.
  */
 
 /** The items of `advice`, with its free text as one more. */
@@ -31,15 +35,19 @@ function listAdviceItems({ items, text }) {
   return [...items, generalItem];
 }
 
-const listDecisions = (events) =>
+/** Newest first. */
+const listEventsByAction = (events, actions) =>
   events
-    .filter(({ action }) => DECISION_ACTIONS.includes(action))
+    .filter(({ action }) => actions.includes(action))
     .sort((first, second) => second.version - first.version);
 
 /** The latest item that was raised for each reason in `events`, newest first. */
 export function listRaisedItems(events) {
   const itemsByReason = new Map();
-  for (const { advice, round } of listDecisions(events)) {
+  for (const { advice, round } of listEventsByAction(
+    events,
+    DECISION_ACTIONS,
+  )) {
     if (!advice) continue;
     const before = roundOf(events, round).submission.content;
     for (const item of listAdviceItems(advice)) {
@@ -48,6 +56,23 @@ export function listRaisedItems(events) {
     }
   }
   return [...itemsByReason.values()];
+}
+
+/** The `advice` of `round`, on the figures of the latest report that was published after it, if any. */
+function applyPublishedFigures({ advice, round }, events) {
+  const [publication] = listEventsByAction(events, PUBLICATION_ACTIONS);
+  if (!publication || publication.round < round) return advice;
+  const figures = {
+    arv: publication.assessedArv,
+    repairs: publication.totalRepairs,
+  };
+  return {
+    ...advice,
+    figures,
+    reviewerFigures: figures,
+    repairList: [],
+    valuation: publication.valuation ?? null,
+  };
 }
 
 /** An earlier round's `item`, drafted again on the figures of `advice` and the amounts of `content`. */
@@ -102,9 +127,9 @@ function isFixUndone({ item, wasFixed, decided, after }) {
 export function listOutstandingItems({ events, content, replies, today }) {
   const raisedItems = listRaisedItems(events);
   if (raisedItems.length === 0) return [];
-  const [decision] = listDecisions(events);
+  const [decision] = listEventsByAction(events, DECISION_ACTIONS);
   const decided = roundOf(events, decision.round).submission.content;
-  const [{ advice }] = raisedItems;
+  const advice = applyPublishedFigures(raisedItems[0], events);
   const { standard } = advice;
   const items = raisedItems.map((item) =>
     item.round < decision.round
