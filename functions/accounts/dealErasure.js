@@ -107,8 +107,12 @@ async function eraseDeal(server, deal, isErasable) {
   }
 
   const review = await readPath(server, `reviews/${deal.id}`);
-  if (review?.coverKey && isErasable(review.coverKey))
-    await db.doc(`reviews/${deal.id}`).update({ coverKey: null });
+  await db.doc(`reviews/${deal.id}`).update({
+    // They hold a lockbox code, and can name the wholesaler.
+    accessInstructions: "",
+    coverKey:
+      review.coverKey && isErasable(review.coverKey) ? null : review.coverKey,
+  });
   await db.doc(`deals/${deal.id}`).update({
     ...ERASED_PUBLIC_CONTENT,
     photoKeys: deal.photoKeys.filter(isRetained),

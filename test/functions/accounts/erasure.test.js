@@ -8,6 +8,7 @@ import {
   createId,
   createLiveDeal,
   createUser,
+  getReviewer,
   rejectDeal,
   resubmitDeal,
   saveSearch,
@@ -73,7 +74,11 @@ async function addWholesalerHistory(wholesaler) {
     content: { documents: [] },
     replies: { general: reply, [item.reason]: reply },
   });
-  await acceptDeal(server, deal);
+  deal = await acceptDeal(server, deal);
+  await server.callAction(getReviewer(deal), "showings.setAccess", {
+    dealId: deal.id,
+    instructions: text,
+  });
   await saveDraft(wholesaler, "dealDrafts", {
     text,
     photoKeys: [photoKeys[0], await uploadFile(wholesaler, "photo")],
