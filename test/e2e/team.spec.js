@@ -56,7 +56,7 @@ test("Closing soon lists rows with their wholesaler, price gap and top flag", as
   await tapControl(page, "Closing soon", "radio");
 
   await expect(getByTestId(page, "queue-row")).toHaveText([
-    /2 Urgent St.*Wes Holloway.*\$2,500 over.*Photos missing.*Closes in/,
+    /2 Urgent St.*Wes Holloway.*\$2,500 over.*Contract not shown.*Closes in/,
   ]);
 });
 
