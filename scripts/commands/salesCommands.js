@@ -24,11 +24,15 @@ const formatCauses = (heading, causes) =>
 
 /** `outcome` is what happened to the sales: "ready" or "imported". */
 function formatSummary(summary, outcome) {
-  const { saleCount, outdatedCount, skippedRows, ignoredCells } = summary;
+  const { saleCount, outdatedCount, skippedRows, ignoredCells, emptyFields } =
+    summary;
   const skippedCount = skippedRows.reduce((total, row) => total + row.count, 0);
   return [
     ...formatCauses("Rows skipped:", skippedRows),
     ...formatCauses("Values left out of sales that were kept:", ignoredCells),
+    saleCount > 0 &&
+      emptyFields.length > 0 &&
+      `No values found for: ${emptyFields.join(", ")}. If the file has them, name their columns with --columns.`,
     outdatedCount > 0 &&
       `Over 24 months old, so not used in estimates: ${outdatedCount}`,
     `${saleCount} sales ${outcome}, ${skippedCount} skipped`,

@@ -6,6 +6,15 @@ import { openTable } from "./table.js";
 
 const DATE_ORDER_HINT = `Add --date-order ${DATE_ORDERS.join(" or ")}.`;
 
+/** The sale's property for each optional column that an estimate uses. */
+const OPTIONAL_SALE_FIELDS = {
+  type: "propertyType",
+  beds: "beds",
+  baths: "baths",
+  year: "yearBuilt",
+  lot: "lotSqft",
+};
+
 /** `examples` maps each result of detectDateOrder to the first row that gave it. */
 function chooseDateOrder(examples) {
   const orders = DATE_ORDERS.filter((order) => examples[order]);
@@ -71,6 +80,7 @@ function countCause(counters, { message, text }, rowNumber) {
  * @property {number} saleCount
  * @property {number} outdatedCount Sales too old for an estimate.
  * @property {{ cause: string, count: number, rowNumber: number, text?: string }[]} skippedRows
+ * @property {string[]} emptyFields The optional fields that no sale has, as --columns names them.
  * @property {SalesSummary["skippedRows"]} ignoredCells Optional values left out of sales that were kept.
  */
 
@@ -123,6 +133,7 @@ export async function openSalesFile(
       const counts = { saleCount: 0, outdatedCount: 0 };
       const skippedRows = {};
       const ignoredCells = {};
+      let emptyFields = Object.keys(OPTIONAL_SALE_FIELDS);
       let checkedCount = 0;
       for await (const row of parseRows()) {
         onProgress?.(++checkedCount, rowCount);
@@ -132,12 +143,16 @@ export async function openSalesFile(
         }
         digest.update(JSON.stringify(row.sale));
         counts.saleCount++;
+        emptyFields = emptyFields.filter(
+          (field) => row.sale[OPTIONAL_SALE_FIELDS[field]] === null,
+        );
         if (row.sale.soldOn < earliestDay) counts.outdatedCount++;
         for (const error of row.ignoredCells)
           countCause(ignoredCells, error, row.rowNumber);
       }
       return {
         ...counts,
+        emptyFields,
         id: digest.digest("hex").slice(0, 12),
         skippedRows: Object.values(skippedRows),
         ignoredCells: Object.values(ignoredCells),

@@ -44,6 +44,13 @@ test("an import reports its progress", async () => {
   expect(onProgress).toHaveBeenLastCalledWith("Saved 20 of 20 sales");
 });
 
+test("the summary names an optional field that no sale has", async () => {
+  const output = await importSales(startServer(), [
+    { ...SALES[0], yearBuilt: null },
+  ]);
+  expect(output).toMatch(/^No values found for: year\./m);
+});
+
 test("a file with no usable sale is an error", () =>
   expect(
     importSales(startServer(), [{ ...SALES[0], price: 0 }]),
