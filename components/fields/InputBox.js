@@ -7,7 +7,6 @@ import {
 } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import theme from "../../styles/theme";
-import AppText from "../common/AppText";
 import Icon from "../common/Icon";
 import { IsPresentedContext } from "../modals/AppModal";
 import { useFocusOrder } from "./FocusOrder";
@@ -27,6 +26,7 @@ export const fieldBox = {
 
 function InputBox({
   ref,
+  Input = TextInput,
   label,
   prefix,
   invalid,
@@ -74,16 +74,7 @@ function InputBox({
         </View>
       )}
       <View style={styles.body}>
-        {/* An unseen copy of the text gives a multi-line box its height on every platform. */}
-        {multiline && (
-          <AppText
-            aria-hidden
-            style={[styles.input, styles.sizer, tall && styles.tall]}
-          >
-            {`${props.value || props.placeholder || ""} `}
-          </AppText>
-        )}
-        <TextInput
+        <Input
           ref={inputRef}
           aria-label={label}
           aria-invalid={invalid}
@@ -95,7 +86,8 @@ function InputBox({
           onBlur={handleBlur}
           style={[
             styles.input,
-            multiline && styles.overSizer,
+            multiline && styles.multiline,
+            tall && styles.tall,
             compact && styles.compact,
           ]}
           {...(!multiline && returnKeyProps)}
@@ -126,15 +118,8 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  sizer: { opacity: 0 },
   tall: { minHeight: theme.size.textArea },
-  overSizer: {
-    position: "absolute",
-    width: "100%",
-    height: "100%",
-    textAlignVertical: "top",
-    overflow: "hidden",
-  },
+  multiline: { textAlignVertical: "top" },
   compact: { paddingHorizontal: theme.space.sm, textAlign: "right" },
 });
 

@@ -1,24 +1,13 @@
-import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useImperativeHandle, useState } from "react";
+import { get, useController, useFormState } from "react-hook-form";
+import { TextInput } from "react-native";
 import FieldFrame from "./FieldFrame";
 import InputBox from "./InputBox";
 
-/**
- * A text input bound to the form around it. `shownValue` is displayed while the
- * form's value is null, and `error` is a message from outside the form's schema.
- *
- * `normalize({ text, previousText, previousValue })` returns the form's value for an
- * edit. The input shows that value only after it loses focus, because replacing the
- * text of a focused input moves its caret.
- */
-function TextField({
+/** The only component of a TextField that renders on each keystroke. */
+function BoundTextInput({
+  ref,
   name,
-  label,
-  hideLabel,
-  optional,
-  hint,
-  error,
-  grow,
   shownValue,
   normalize,
   onChanged,
@@ -26,13 +15,17 @@ function TextField({
   ...props
 }) {
   const {
-    field: { ref, value: formValue, onChange, onBlur: markTouched },
-    fieldState,
+    field: {
+      ref: registerInput,
+      value: formValue,
+      onChange,
+      onBlur: markTouched,
+    },
   } = useController({ name });
+  useImperativeHandle(registerInput, () => ref.current, [ref]);
   const [edit, setEdit] = useState(null);
   const value = formValue ?? shownValue ?? "";
   const displayedText = edit?.value === value ? edit.text : value;
-  const message = error ?? fieldState.error?.message;
 
   function handleChangeText(text) {
     const nextValue = normalize
@@ -46,9 +39,40 @@ function TextField({
   function handleBlur() {
     setEdit(null);
     markTouched();
-    onBlur?.();
+    onBlur();
   }
 
+  return (
+    <TextInput
+      ref={ref}
+      value={displayedText}
+      onChangeText={handleChangeText}
+      onBlur={handleBlur}
+      {...props}
+    />
+  );
+}
+
+/**
+ * A text input bound to the form around it. `shownValue` is displayed while the
+ * form's value is null, and `error` is a message from outside the form's schema.
+ *
+ * `normalize({ text, previousText, previousValue })` returns the form's value for an
+ * edit. The input shows that value only after it loses focus, because replacing the
+ * text of a focused input moves its caret. `onChanged` receives that value.
+ */
+function TextField({
+  name,
+  label,
+  hideLabel,
+  optional,
+  hint,
+  error,
+  grow,
+  ...props
+}) {
+  const { errors } = useFormState({ name, exact: true });
+  const message = error ?? get(errors, name)?.message;
   return (
     <FieldFrame
       label={!hideLabel && label}
@@ -58,12 +82,10 @@ function TextField({
       grow={grow}
     >
       <InputBox
-        ref={ref}
+        Input={BoundTextInput}
+        name={name}
         label={label}
-        value={displayedText}
         invalid={Boolean(message)}
-        onChangeText={handleChangeText}
-        onBlur={handleBlur}
         {...props}
       />
     </FieldFrame>

@@ -11,10 +11,15 @@ function ignoreNativeDriverWarning() {
   };
 }
 
-/** PickerField's unused trigger has no height, but a browser would still tab to it. */
-function hidePickerTriggers() {
+/**
+ * PickerField's unused trigger has no height, but a browser would still tab to it.
+ * A phone's multi-line input grows with its text, and a browser's does so only on request.
+ */
+function addPhoneStyles() {
   const style = document.createElement("style");
-  style.textContent = '[data-testid="picker-trigger"] { visibility: hidden }';
+  style.textContent = `
+    [data-testid="picker-trigger"] { visibility: hidden }
+    textarea { field-sizing: content }`;
   document.head.append(style);
 }
 
@@ -32,8 +37,8 @@ function revokeReleasedImages() {
 }
 
 export function installLibraryShims() {
+  addPhoneStyles();
   freezeDocumentTitle();
-  hidePickerTriggers();
   ignoreNativeDriverWarning();
   revokeReleasedImages();
 }
