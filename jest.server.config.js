@@ -8,7 +8,8 @@ import {
 /** The tests that need the test stack, which `npm run test:server` starts. */
 export default {
   testTimeout: 60_000,
-  maxWorkers: MAX_WORKERS,
+  // One more than the cores, because these tests also wait on locks and timeouts.
+  maxWorkers: MAX_WORKERS + 1,
   workerIdleMemoryLimit: WORKER_MEMORY_LIMIT,
   projects: [
     {

@@ -78,11 +78,17 @@ describe("runMigrations", () => {
     await expectVisits("1");
   });
 
-  test("visits each document once when two runs overlap", async () => {
-    await Promise.all([
-      migrateItems(buildMigration(1)),
-      migrateItems(buildMigration(1)),
-    ]);
+  test("visits each document once when another run finishes between two pages", async () => {
+    const runTransaction = server.db.runTransaction.bind(server.db);
+    jest
+      .spyOn(server.db, "runTransaction")
+      .mockImplementationOnce(async (migrateFirstPage) => {
+        const progress = await runTransaction(migrateFirstPage);
+        await migrateItems(buildMigration(1));
+        return progress;
+      });
+
+    await migrateItems(buildMigration(1));
     await expectVisits("1");
   });
 });
