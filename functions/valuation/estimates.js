@@ -48,13 +48,11 @@ export const estimate = {
       sales,
       retainedIds: review.carriedCompSelection?.saleIds ?? [],
     });
-    await db
-      .doc(getEstimatePath(input))
-      .set({
-        ...roundEstimate,
-        importIds,
-        expiresAt: new Date(now + ESTIMATE_TTL_MS),
-      });
+    await db.doc(getEstimatePath(input)).set({
+      ...roundEstimate,
+      importIds,
+      expiresAt: new Date(now + ESTIMATE_TTL_MS),
+    });
     return roundEstimate;
   },
 };
