@@ -109,7 +109,8 @@ for (const [user, states] of groupStatesByUser(DATA_STATES)) {
     });
   });
 
-  test(`errors for ${user}`, async ({ openApp }) => {
+  test(`errors for ${user}`, async ({ openApp, expectErrors }) => {
+    expectErrors(/^Unexpected error in \w+ FirebaseError: .*\/invalid/);
     const page = await openAppAs(openApp, user, { path: "/profile" });
     await page.route(LISTEN_URL, failListenRequest);
     await captureVariants(page, states, {
