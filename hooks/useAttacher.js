@@ -10,13 +10,13 @@ import {
   prepareDocument,
   recoverPickedDocuments,
 } from "../services/DocumentService";
+import { DeviceWriteError } from "../services/LocalFileService";
 import {
   downscalePhoto,
   validatePhoto,
   pickPhotos,
   recoverPickedPhotos,
 } from "../services/PhotoService";
-import { DeviceWriteError } from "../services/UploadService";
 import { announce } from "../utils/announce";
 import { reportError } from "../utils/errors";
 import { useDraftList } from "./useDraft";

@@ -19,20 +19,24 @@ async function fetchStoredUri(mediaStore, key) {
   }
 }
 
-/** The props with which an expo-image loads a photo: from the device while it waits to upload, then from the store. */
+/** The props with which an expo-image loads a photo: from the device while that has a copy, otherwise from the store. */
 export default function usePhotoSource(key, { thumbnail }) {
   const { mediaStore } = useAdapters();
   const { isOnline } = useConnectivity();
   const { uploads } = useDraftStores();
-  const isWaiting = useStore(uploads.store, ({ byKey }) => key in byKey);
+  const isOnDevice = useStore(
+    uploads.store,
+    ({ byKey, uploadedPhotoKeys }) =>
+      key in byKey || uploadedPhotoKeys.includes(key),
+  );
   const areUploadsLoaded = useStore(uploads.store, ({ loaded }) => loaded);
   const storedKey = thumbnail ? thumbnailKey(key) : key;
-  const requestKey = `photo ${storedKey} ${isWaiting} ${isOnline}`;
+  const requestKey = `photo ${storedKey} ${isOnDevice} ${isOnline}`;
   const retriedKey = useRef(null);
 
   // A store's URLs may expire, so the image cache is keyed by the photo's key.
   const fetchSource = async () => ({
-    uri: await (isWaiting
+    uri: await (isOnDevice
       ? uploads.getLocalUri(storedKey)
       : fetchStoredUri(mediaStore, storedKey)),
     cacheKey: storedKey,

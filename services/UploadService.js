@@ -4,20 +4,18 @@ import { createStore } from "zustand";
 import {
   mediaKey,
   mediaKeysIn,
+  mediaKind,
   mediaType,
   storedKeys,
 } from "@gablemark/domain";
 import { reportError, settleAndReport } from "../utils/errors";
+import { createLocalFiles } from "./LocalFileService";
 import { listOwnFileKeys, SHARED_FILE } from "./rebaseDraft";
 
 const BACKOFF = { retries: 3, minTimeout: 500, factor: 2 };
 
 /** Four attempts and their backoff take under two minutes. */
 const STALL_TIMEOUT_MS = 25_000;
-
-export class DeviceWriteError extends Error {}
-
-const toLocalFileName = (key) => key.replaceAll("/", "_");
 
 /** Rejects after STALL_TIMEOUT_MS without progress: on a weak signal a request may never settle. */
 function putWithTimeout(mediaStore, key, file, onProgress) {
@@ -45,6 +43,9 @@ function putWithTimeout(mediaStore, key, file, onProgress) {
  * until it has arrived. Its draft lists it under `files`, as true once sent, so
  * that another device knows not to submit it yet.
  *
+ * An uploaded photo stays on the device, in `uploadedPhotoKeys`, until the next start:
+ * a mounted image may not have loaded its file yet.
+ *
  * Picking outlasts the form step that started it, so its state is here too, by draft id:
  * batches     { isPicking, pendingCount (picked files that are not yet queued) }
  * rejections  for each field's name, the messages about files that its latest pick refused
@@ -52,10 +53,12 @@ function putWithTimeout(mediaStore, key, file, onProgress) {
 export function createUploads({ mediaStore, device, storage, drafts, uid }) {
   const store = createStore(() => ({
     byKey: {},
+    uploadedPhotoKeys: [],
     batches: {},
     rejections: {},
     loaded: false,
   }));
+  const localFiles = createLocalFiles({ device, storage });
   let isOnline = false;
   let isProcessingQueue = false;
 
@@ -76,16 +79,26 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       files: { ...getDraftFiles(draft), [key]: isUploaded },
     });
 
-  /** Never rejects, so that a failed cleanup can't stop the queue. */
-  async function dequeueUpload(key) {
-    store.setState(({ byKey: { [key]: removed, ...byKey } }) => ({ byKey }));
-    await settleAndReport([storage.remove(`upload/${key}`)], "dequeueUpload");
-    await settleAndReport(
-      storedKeys(key).map((storedKey) =>
-        device.deleteFile(toLocalFileName(storedKey)),
-      ),
-      "deleteFile",
+  async function removeFromDevice(key) {
+    store.setState(
+      ({ byKey: { [key]: removed, ...byKey }, uploadedPhotoKeys }) => ({
+        byKey,
+        uploadedPhotoKeys: uploadedPhotoKeys.filter(
+          (otherKey) => otherKey !== key,
+        ),
+      }),
     );
+    await localFiles.removeFiles(key);
+  }
+
+  async function retainUploadedPhoto(key) {
+    store.setState(
+      ({ byKey: { [key]: removed, ...byKey }, uploadedPhotoKeys }) => ({
+        byKey,
+        uploadedPhotoKeys: [...uploadedPhotoKeys, key],
+      }),
+    );
+    await localFiles.markUploaded(key);
   }
 
   async function putFiles(key) {
@@ -94,7 +107,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       for (const [index, storedKey] of keys.entries()) {
         if (!isQueued(key)) return;
         const file = {
-          uri: await device.getFileUri(toLocalFileName(storedKey)),
+          uri: await localFiles.getUri(storedKey),
           mimeType: mediaType(storedKey),
         };
         await putWithTimeout(mediaStore, storedKey, file, (fraction) =>
@@ -122,7 +135,8 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       return;
     }
     if (getDraftFiles(draft)[key] === false) setUploaded(draft, key, true);
-    await dequeueUpload(key);
+    if (mediaKind(key) === "photo") await retainUploadedPhoto(key);
+    else await removeFromDevice(key);
   }
 
   async function processQueue() {
@@ -143,7 +157,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
    * first, so that no device can submit them. Submitted files are shared, and stay.
    */
   async function deleteFiles(draft, keys) {
-    await Promise.all(keys.map(dequeueUpload));
+    await Promise.all(keys.map(removeFromDevice));
     if (keys.length === 0 || !drafts.deletesFiles) return;
     await drafts.sync(draft.id);
     if (await drafts.wasSent(draft)) return;
@@ -215,14 +229,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
         ownerId: uid,
         random: randomUUID(),
       });
-      try {
-        for (const [index, storedKey] of storedKeys(key).entries())
-          await device.saveFile(uris[index], toLocalFileName(storedKey));
-        await storage.write(`upload/${key}`, { key, draft });
-      } catch (cause) {
-        await dequeueUpload(key);
-        throw new DeviceWriteError(`Could not store ${key}`, { cause });
-      }
+      await localFiles.saveFiles({ key, draft }, uris);
       setUploaded(draft, key, false);
       putUpload({ key, draft });
       retry(key);
@@ -236,15 +243,15 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
     removeAll: (draft) => tryDeleteFiles(draft, listDraftFileKeys(draft)),
     /** For files that no draft or submission lists. */
     async removeUnused(keys) {
-      await Promise.all(keys.map(dequeueUpload));
+      await Promise.all(keys.map(removeFromDevice));
       await settleAndReport([removeFromMediaStore(keys)], "deleteFiles");
     },
-    getLocalUri: (stored) => device.getFileUri(toLocalFileName(stored)),
+    getLocalUri: localFiles.getUri,
     async restore() {
-      const saved = await storage.readAll("upload/");
-      saved.forEach((upload) =>
-        putUpload({ ...upload, status: "waiting", progress: 0 }),
-      );
+      for (const record of await localFiles.listRecords()) {
+        if (record.isUploaded) localFiles.removeFiles(record.key);
+        else putUpload({ ...record, status: "waiting", progress: 0 });
+      }
       store.setState({ loaded: true });
       processQueue();
     },
@@ -256,12 +263,4 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
           .forEach(({ key }) => retry(key));
     },
   };
-}
-
-/** Deletes a user's waiting files from the device. */
-export async function deleteWaitingFiles({ device, storage }) {
-  const keys = (await storage.readAll("upload/")).flatMap(({ key }) =>
-    storedKeys(key),
-  );
-  await Promise.all(keys.map((key) => device.deleteFile(toLocalFileName(key))));
 }

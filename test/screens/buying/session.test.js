@@ -61,7 +61,7 @@ test("sign-out completes even if a waiting file cannot be deleted", async () => 
 
   expect(screen.getByText("Send code")).toBeVisible();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
-  expect(takeErrorReports()).toEqual(["deleteWaitingFiles"]);
+  expect(takeErrorReports()).toEqual(["deleteFile"]);
 });
 
 test("sign-out deletes a file that was handed to another app", async () => {

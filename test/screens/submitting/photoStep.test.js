@@ -1,5 +1,7 @@
 import { buildPickerResult, deferResult, picker } from "./support/photoMocks";
 import { screen } from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { Image } from "expo-image";
 import { Linking } from "react-native";
 import device from "../../../services/DeviceService";
 import {
@@ -61,6 +63,19 @@ describe("denied access", () => {
     expect(app.getCallInputs("deals.submit")).toHaveLength(1);
     expect(screen.getByText("With our reviewers")).toBeVisible();
   });
+});
+
+test("the file that a tile was given still exists after its upload", async () => {
+  const app = await openStep("photos", { adapters: { device } });
+  const finishUpload = deferResult(app.adapters.mediaStore.put);
+  await chooseFromLibrary({});
+  const { uri } = screen.UNSAFE_getAllByType(Image).at(-1).props.source;
+
+  finishUpload();
+  await waitUntilSettled();
+
+  expect(screen.queryByRole("progressbar", { name: /^Uploading/ })).toBeNull();
+  expect(new File(uri).exists).toBe(true);
 });
 
 test("one tap on an expected shot adds a labeled photo, with no modal under the picker", async () => {

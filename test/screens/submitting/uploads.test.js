@@ -8,12 +8,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { storedKeys } from "@gablemark/domain";
 import device from "../../../services/DeviceService";
 import { createDrafts } from "../../../services/DraftService";
+import eraseUserData from "../../../services/eraseUserData";
+import { DeviceWriteError } from "../../../services/LocalFileService";
 import { createUserStorage } from "../../../services/StorageService";
-import {
-  createUploads,
-  DeviceWriteError,
-  deleteWaitingFiles,
-} from "../../../services/UploadService";
+import { createUploads } from "../../../services/UploadService";
 import { createDraftServer } from "./support/draftServer";
 
 const DRAFT = { id: "deal-1", round: 0 };
@@ -70,14 +68,63 @@ beforeEach(async () => {
   };
 });
 
-test("a finished upload is recorded in its draft and leaves the device", async () => {
+test("a finished upload is recorded in its draft", async () => {
   const app = await startApp();
   const key = await app.addPhoto();
   await waitUntilIdle();
 
   expect([...storedFiles.keys()]).toEqual(storedKeys(key));
   expect(server.getValues(DRAFT.id).files).toEqual({ [key]: true });
+});
+
+test("an uploaded document leaves the device at once", async () => {
+  const app = await startApp();
+  await app.uploads.add(DRAFT, {
+    kind: "paper",
+    extension: "jpg",
+    uris: [writeImage({ width: 2048 })],
+  });
+  await waitUntilIdle();
+
+  expect(storedFiles.size).toBe(1);
   expect(listQueuedFiles()).toEqual([]);
+});
+
+describe("an uploaded photo", () => {
+  let app;
+  let key;
+
+  beforeEach(async () => {
+    app = await startApp();
+    key = await app.addPhoto();
+    await waitUntilIdle();
+  });
+
+  test("stays on the device while the app runs", () => {
+    expect(listQueuedFiles()).toHaveLength(2);
+  });
+
+  test("leaves the device at the next start, without a second upload", async () => {
+    app.stop();
+    mediaStore.put.mockClear();
+    await startApp();
+    await waitUntilIdle();
+
+    expect(listQueuedFiles()).toEqual([]);
+    expect(mediaStore.put).not.toHaveBeenCalled();
+  });
+
+  test("leaves the device when it is removed", async () => {
+    await app.uploads.remove(DRAFT, key);
+
+    expect(listQueuedFiles()).toEqual([]);
+  });
+
+  test("leaves the device at sign-out", async () => {
+    await eraseUserData({ device, storage: app.storage });
+
+    expect(listQueuedFiles()).toEqual([]);
+  });
 });
 
 test("progress covers the thumbnail and the full photo", async () => {
@@ -223,7 +270,7 @@ describe("offline", () => {
     await app.addPhoto();
     expect(listQueuedFiles()).toHaveLength(2);
 
-    await deleteWaitingFiles({ device, storage: app.storage });
+    await eraseUserData({ device, storage: app.storage });
     expect(listQueuedFiles()).toEqual([]);
   });
 });
