@@ -43,7 +43,7 @@ export {
  * @property {(item: object) => string} [getOutlook] For more than a quick fix.
  * @property {(value: any, target: any) => boolean} [meetsTarget]
  * @property {(change: ItemChange) => any} [getCurrentTarget] For a target that moves with the date.
- * @property {(change: ItemChange) => ?{ state?: "met" | "added", shortfall?: string }} [checkEvidence]
+ * @property {(change: ItemChange) => ?{ state?: "met" | "added", shortfall?: string, text?: string }} [checkEvidence]
  * @property {string} [documentKind] A new document of this kind makes the item "added".
  * @property {{ label: string, field?: string }} [evidence] The button that opens the form where evidence goes.
  */

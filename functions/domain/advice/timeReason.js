@@ -94,9 +94,20 @@ export const time = {
   },
 
   checkEvidence(change) {
-    const { target } = change.item;
-    return time.getCurrentTarget(change) === target
-      ? null
-      : { shortfall: `${formatDay(target)} no longer leaves enough time.` };
+    const { item, before, after, reviewPolicy, today } = change;
+    const target = time.getCurrentTarget(change);
+    const hasTargetMoved = target !== item.target;
+    if (!hasTargetMoved && after.closingDate === before.closingDate)
+      return null;
+    // A format 1 item has no `note`, because the reviewer's own words are in its `text`.
+    const isTextDrafted = "note" in item;
+    return {
+      text: isTextDrafted
+        ? time.draftText({ target }, { deal: after, reviewPolicy, today })
+        : item.text,
+      shortfall: hasTargetMoved
+        ? `${formatDay(item.target)} no longer leaves enough time.`
+        : null,
+    };
   },
 };

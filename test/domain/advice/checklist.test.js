@@ -100,6 +100,35 @@ test("a target date that has come too near is open, with a new date to aim for",
   });
 });
 
+test("a date item's text asks for the new date to aim for", () => {
+  expect(checkReason("time", { today: "2027-02-15" }).text).toContain(
+    "close on Mar 1, 2027 or later",
+  );
+});
+
+test("a date item's text names the closing date that is still too early", () => {
+  expect(
+    checkReason("time", { changes: { closingDate: "2027-02-10" } }).text,
+  ).toContain("Your contract closes on Feb 10, 2027");
+});
+
+test("a format 1 date item keeps the reviewer's text", () => {
+  const [checked] = checkAdvice({
+    items: [
+      { reason: "time", target: "2027-02-19", text: "Ask for two more weeks." },
+    ],
+    before: HOUSE,
+    after: HOUSE,
+    standard: STANDARD,
+    today: "2027-02-15",
+  });
+
+  expect(checked).toMatchObject({
+    currentTarget: "2027-03-01",
+    text: "Ask for two more weeks.",
+  });
+});
+
 describe("comps for an ARV of $230,000", () => {
   test.each([207_000, 300_000])("at %i are added", (price) => {
     const changes = { comps: buildComps(price) };
