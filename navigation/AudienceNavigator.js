@@ -16,20 +16,21 @@ import TabBar from "./TabBar";
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const pathsOf = (routes) =>
+const getPaths = (routes) =>
   Object.fromEntries(
     Object.entries(routes).map(([name, { path }]) => [name, path]),
   );
 
-function linksFor({ tabs, stack }) {
+function buildLinkingOptions({ tabs, stack }, initialUrl) {
   const screens = {
-    ...(tabs && { Home: { screens: pathsOf(tabs) } }),
-    ...pathsOf(stack),
+    ...(tabs && { Home: { screens: getPaths(tabs) } }),
+    ...getPaths(stack),
   };
   // The first screen goes under any linked one, so Back always has somewhere to go.
   return {
     prefixes: ["gablemark://"],
     config: { initialRouteName: Object.keys(screens)[0], screens },
+    ...(initialUrl && { getInitialURL: () => initialUrl }),
   };
 }
 
@@ -48,12 +49,16 @@ const guarded = ({ children, navigation, route: { params } }) => (
   </ErrorBoundary>
 );
 
-function AudienceNavigator({ audience }) {
+/** `initialUrl` replaces the URL that launched the app. */
+function AudienceNavigator({ audience, initialUrl }) {
   const { tabs, stack } = ROUTES[audience];
   const { pushSender } = useAdapters();
   const { markRead } = useMarkRead();
   const container = useNavigationContainerRef();
-  const linking = useMemo(() => linksFor(ROUTES[audience]), [audience]);
+  const linking = useMemo(
+    () => buildLinkingOptions(ROUTES[audience], initialUrl),
+    [audience, initialUrl],
+  );
   const animation = useReducedMotion() ? "none" : "default";
   const [isReady, setIsReady] = useState(false);
 

@@ -3,6 +3,7 @@ import { InboxProvider } from "../context/InboxContext";
 import { useSession } from "../context/SessionContext";
 import { DraftStoresProvider } from "../context/DraftStoresContext";
 import useEraseDeletedAccounts from "../hooks/useEraseDeletedAccounts";
+import usePendingLink from "../hooks/usePendingLink";
 import useRequiredUpdate from "../hooks/useRequiredUpdate";
 import LaunchScreen from "../screens/entry/LaunchScreen";
 import ShutOutScreen from "../screens/entry/ShutOutScreen";
@@ -21,6 +22,7 @@ const LOOKUPS = {
 function RootNavigator() {
   const { status, uid, profile } = useSession();
   const requiredUpdate = useRequiredUpdate();
+  const pendingUrl = usePendingLink(status === "ready");
   useEraseDeletedAccounts();
   // Unmounts DraftStoresProvider, so an outdated app neither syncs nor removes a draft.
   if (requiredUpdate) return <UpdateRequiredScreen {...requiredUpdate} />;
@@ -35,7 +37,11 @@ function RootNavigator() {
     <SWRConfig key={uid} value={LOOKUPS}>
       <DraftStoresProvider>
         <InboxProvider>
-          <AudienceNavigator key={audience} audience={audience} />
+          <AudienceNavigator
+            key={audience}
+            audience={audience}
+            initialUrl={pendingUrl}
+          />
         </InboxProvider>
       </DraftStoresProvider>
     </SWRConfig>

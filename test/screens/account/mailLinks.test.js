@@ -1,5 +1,6 @@
-import { renderApp, tapControl } from "../../support/app";
-import { screen } from "@testing-library/react-native";
+import { renderApp, tapControl, waitUntilSettled } from "../../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 
 const ADVICE_LINK = `open?kind=deal_rejected&dealId=${DEAL_IDS.rejected}&notificationId=advice-1`;
@@ -32,6 +33,30 @@ test("a link to a tab opens that tab", async () => {
   await renderApp({ user: "Caleb", path: "open?kind=qualification_decided" });
 
   expect(screen.getByRole("button", { name: "Apply again" })).toBeOnTheScreen();
+});
+
+test("a link tapped while signed out opens after sign-in", async () => {
+  let signIn;
+  Linking.addEventListener.mockClear();
+  await renderApp({
+    user: "Dana",
+    backendOverrides: (backend) => ({
+      watchIdentity(listener) {
+        signIn = () => backend.watchIdentity(listener);
+        listener(null);
+        return () => {};
+      },
+    }),
+  });
+  for (const [, handleUrl] of Linking.addEventListener.mock.calls)
+    act(() => handleUrl({ url: `gablemark://${ADVICE_LINK}` }));
+
+  act(() => void signIn());
+  await waitUntilSettled();
+
+  expect(
+    screen.getByRole("button", { name: /See the math/ }),
+  ).toBeOnTheScreen();
 });
 
 test("a link marks its notification as read", async () => {
