@@ -1,12 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { toTab } from "../../utils/destinations";
 import EmptyState from "../common/EmptyState";
-import PillButton from "../common/PillButton";
 import LoadedScreen from "../layout/LoadedScreen";
+import OtherDealsButton from "./OtherDealsButton";
 
 /** A buyer's screen about one deal, which may leave the market while it is open. */
 function ListingScreen(props) {
-  const navigation = useNavigation();
   return (
     <LoadedScreen
       gone={
@@ -16,10 +13,7 @@ function ListingScreen(props) {
           title="No longer available"
           text="This deal has left the market. Any showing you had booked for it is canceled."
         >
-          <PillButton
-            label="See other deals"
-            onPress={() => navigation.navigate(...toTab("Feed"))}
-          />
+          <OtherDealsButton />
         </EmptyState>
       }
       {...props}

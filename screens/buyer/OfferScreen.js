@@ -19,6 +19,7 @@ import RowGroup, { Divider } from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
 import { Row } from "../../components/common/Stack";
 import StatusChip from "../../components/deals/StatusChip";
+import OtherDealsButton from "../../components/feed/OtherDealsButton";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
@@ -33,7 +34,6 @@ import {
   useWithdrawOffer,
 } from "../../hooks/useOffers";
 import { displayCity } from "../../utils/deals";
-import { toTab } from "../../utils/destinations";
 import { displayMoment } from "../../utils/times";
 
 const TITLE = "Your offer";
@@ -90,22 +90,11 @@ function PendingOfferFooter({ offer, onEdit }) {
   );
 }
 
-function OtherDealsButton() {
-  const navigation = useNavigation();
-  return (
-    <PillButton
-      label="See other deals"
-      grow
-      onPress={() => navigation.navigate(...toTab("Feed"))}
-    />
-  );
-}
-
 function NewOfferButton({ dealId, onPress }) {
   const { status, data: deal } = useDeal(dealId);
   const now = useNow();
   if (status !== "loading" && !isTakingOffers(deal, now))
-    return <OtherDealsButton />;
+    return <OtherDealsButton grow />;
   return <PillButton label="Make a new offer" grow onPress={onPress} />;
 }
 
@@ -120,7 +109,7 @@ function OfferFooter({ offer }) {
       {offer.status === "withdrawn" ? (
         <NewOfferButton dealId={dealId} onPress={handleEdit} />
       ) : (
-        <OtherDealsButton />
+        <OtherDealsButton grow />
       )}
     </Footer>
   );

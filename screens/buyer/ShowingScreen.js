@@ -8,6 +8,7 @@ import PillButton from "../../components/common/PillButton";
 import RowGroup from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
 import { Row } from "../../components/common/Stack";
+import OtherDealsButton from "../../components/feed/OtherDealsButton";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
@@ -25,7 +26,6 @@ import { useDeal } from "../../hooks/useDeal";
 import useNow from "../../hooks/useNow";
 import { useShowing } from "../../hooks/useShowings";
 import { displayPlace } from "../../utils/deals";
-import { toTab } from "../../utils/destinations";
 import { directionsLink, openLink } from "../../utils/links";
 import { displayDate, displayZonedRange } from "../../utils/times";
 
@@ -70,11 +70,7 @@ function RebookFooter({ dealId, now, navigation }) {
     </Footer>
   ) : (
     <Footer>
-      <PillButton
-        label="See other deals"
-        grow
-        onPress={() => navigation.navigate(...toTab("Feed"))}
-      />
+      <OtherDealsButton grow />
     </Footer>
   );
 }
