@@ -3,9 +3,9 @@ import {
   buildApplicationsQuery,
   buildQualificationQuery,
 } from "../services/AccountService";
-import useDraftAction from "./useDraftAction";
 import usePaged from "./usePaged";
 import useServerAction from "./useServerAction";
+import useSubmitDraft from "./useSubmitDraft";
 import useSubscription from "./useSubscription";
 
 export const useOwnQualification = () =>
@@ -14,7 +14,10 @@ export const useOwnQualification = () =>
   });
 
 export const useSendApplication = () =>
-  useDraftAction("accounts.apply", useSession().uid);
+  useSubmitDraft("accounts.apply", {
+    draftId: useSession().uid,
+    part: "application",
+  });
 
 /** For reviewers. */
 export const useBuyerQualification = (buyerId) =>

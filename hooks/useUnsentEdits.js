@@ -22,7 +22,7 @@ export function useSendUnsentEdits(edits) {
     const firstIndex = edits.sentMessageCount ?? 0;
     for (let index = firstIndex; index < messages.length; index++) {
       await unsentEdits.save({ ...edits, sentMessageCount: index });
-      await sendMessage({ dealId: edits.dealId, ...messages[index] });
+      await sendMessage({ dealId: edits.draftId, ...messages[index] });
     }
     await unsentEdits.remove(edits.id);
     announce("Sent to the reviewers. You’ll find it in Messages.");

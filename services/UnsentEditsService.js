@@ -1,19 +1,22 @@
 import { createStore } from "zustand";
 import {
+  buildApplicationForm,
   dealToForm,
+  describeUnsentApplicationEdits,
   describeUnsentEdits,
   findLatestSubmission,
 } from "@gablemark/domain";
+import { buildQualificationQuery } from "./AccountService";
 import { buildTimelineQuery } from "./DealService";
 import mergeDraftValues from "./mergeDraftValues";
 import { getBaseParts, listOwnFileKeys, parseParts } from "./rebaseDraft";
 
 /**
- * Edits to a deal's draft that were only on this device when another device submitted it.
+ * Edits to a deal's or an application's draft that were only on this device when another device submitted it.
  * @typedef {object} UnsentEdits
  * @property {string} id
- * @property {string} dealId
- * @property {string} address
+ * @property {string} draftId The deal's id, or the applicant's uid.
+ * @property {string} subject Completes "Your edits to".
  * @property {string[]} lines One for each changed field.
  * @property {object[]} photos
  * @property {object[]} documents
@@ -21,8 +24,40 @@ import { getBaseParts, listOwnFileKeys, parseParts } from "./rebaseDraft";
  * @property {number} [sentMessageCount] Set from the first attempt to send them.
  */
 
+async function readSubmittedDeal(backend, dealId) {
+  const { content, replies } = findLatestSubmission(
+    await backend.list(buildTimelineQuery(dealId)),
+  );
+  return {
+    subject: content.address,
+    values: { ...dealToForm(content), replies },
+  };
+}
+
+async function readSubmittedApplication(backend, uid) {
+  const application = await backend.read(buildQualificationQuery(uid).doc);
+  return {
+    subject: "your application",
+    values: buildApplicationForm(application),
+  };
+}
+
+/** By role. `part` names the form in its draft. */
+const SUBMITTED_FORMS = {
+  wholesaler: {
+    part: "deal",
+    readSubmission: readSubmittedDeal,
+    describeEdits: describeUnsentEdits,
+  },
+  buyer: {
+    part: "application",
+    readSubmission: readSubmittedApplication,
+    describeEdits: describeUnsentApplicationEdits,
+  },
+};
+
 /** Stores UnsentEdits on the device until the user sends or discards them. */
-export function createUnsentEdits({ backend, storage }) {
+export function createUnsentEdits({ backend, storage, role }) {
   const store = createStore(() => ({ byId: {} }));
 
   const addToStore = (edits) =>
@@ -39,16 +74,17 @@ export function createUnsentEdits({ backend, storage }) {
 
     /** Stores whatever `draft` changed that the submission lacks. */
     async saveFromDraft(draft) {
-      const editedValues = parseParts(draft).deal;
+      const { part, readSubmission, describeEdits } = SUBMITTED_FORMS[role];
+      const editedValues = parseParts(draft)[part];
       if (!editedValues) return;
-      const { content, replies } = findLatestSubmission(
-        await backend.list(buildTimelineQuery(draft.id)),
+      const { subject, values: submittedValues } = await readSubmission(
+        backend,
+        draft.id,
       );
-      const submittedValues = { ...dealToForm(content), replies };
-      const description = describeUnsentEdits(
+      const description = describeEdits(
         submittedValues,
         mergeDraftValues({
-          base: getBaseParts(draft).deal,
+          base: getBaseParts(draft)[part],
           local: editedValues,
           remote: submittedValues,
         }),
@@ -58,8 +94,8 @@ export function createUnsentEdits({ backend, storage }) {
       await saveEdits({
         ...description,
         id: `${draft.id}/${draft.round}`,
-        dealId: draft.id,
-        address: content.address,
+        draftId: draft.id,
+        subject,
         ownFileKeys: listOwnFileKeys(parseParts(draft)),
       });
     },

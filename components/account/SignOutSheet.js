@@ -47,7 +47,7 @@ function SignOutSheet({ onClose }) {
         <Notice
           tone="caution"
           title="Edits that weren’t sent"
-          text={`Your edits to ${formatList(unsentEdits.map(({ address }) => address))} are only on this device. Open the deal to send them first.`}
+          text={`Your edits to ${formatList(unsentEdits.map(({ subject }) => subject))} are only on this device, so signing out loses them.`}
         />
       )}
     </ConfirmSheet>

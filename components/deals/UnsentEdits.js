@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { formatCount } from "@gablemark/domain";
+import { useSession } from "../../context/SessionContext";
 import {
   useDiscardUnsentEdits,
   useSendUnsentEdits,
@@ -16,10 +17,8 @@ import UploadSummary from "../media/UploadSummary";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import SendButton from "../modals/SendButton";
 
-function UnsentEditsCard({ edits }) {
-  const { dealId, lines, photos, documents } = edits;
-  const { pendingCount } = useDraftUploads(dealId);
-  const send = useSendUnsentEdits(edits);
+function UnsentEditsCard({ edits, isSending = false, children }) {
+  const { lines, photos, documents } = edits;
   const discard = useDiscardUnsentEdits(edits);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -28,7 +27,7 @@ function UnsentEditsCard({ edits }) {
       <Notice
         tone="caution"
         title="These edits missed the submission"
-        text="They were only on this device when the deal was sent, so the reviewers haven’t seen them."
+        text="They were only on this device when it was sent, so the reviewers haven’t seen them."
       />
       <RowGroup bare>
         {lines.map((line, index) => (
@@ -43,25 +42,18 @@ function UnsentEditsCard({ edits }) {
           </ListRow>
         )}
       </RowGroup>
-      <UploadSummary draftId={dealId} showsPending />
-      <SendButton
-        task={send}
-        label="Send as a message"
-        icon="chatbubble-outline"
-        disabled={pendingCount > 0}
-        onPress={send.run}
-      />
+      {children}
       <TextButton
         centered
         label="Discard these edits"
         color="danger"
-        disabled={send.busy}
+        disabled={isSending}
         onPress={() => setIsConfirmingDiscard(true)}
       />
       {isConfirmingDiscard && (
         <ConfirmSheet
           title="Discard these edits?"
-          text="The deal stays as it was submitted."
+          text="What was submitted stays as it is."
           confirmLabel="Discard"
           keepLabel="Keep them"
           onConfirm={discard.run}
@@ -74,10 +66,33 @@ function UnsentEditsCard({ edits }) {
   );
 }
 
-function UnsentEdits({ dealId }) {
-  return useUnsentEdits()
-    .filter((edits) => edits.dealId === dealId)
-    .map((edits) => <UnsentEditsCard key={edits.id} edits={edits} />);
+function UnsentDealEditsCard({ edits }) {
+  const { pendingCount } = useDraftUploads(edits.draftId);
+  const send = useSendUnsentEdits(edits);
+  return (
+    <UnsentEditsCard edits={edits} isSending={send.busy}>
+      <UploadSummary draftId={edits.draftId} showsPending />
+      <SendButton
+        task={send}
+        label="Send as a message"
+        icon="chatbubble-outline"
+        disabled={pendingCount > 0}
+        onPress={send.run}
+      />
+    </UnsentEditsCard>
+  );
 }
 
-export default UnsentEdits;
+export function UnsentDealEdits({ dealId }) {
+  return useUnsentEdits()
+    .filter(({ draftId }) => draftId === dealId)
+    .map((edits) => <UnsentDealEditsCard key={edits.id} edits={edits} />);
+}
+
+/** An application has no conversation, so its edits can only be read and discarded. */
+export function UnsentApplicationEdits() {
+  const { uid } = useSession();
+  return useUnsentEdits()
+    .filter(({ draftId }) => draftId === uid)
+    .map((edits) => <UnsentEditsCard key={edits.id} edits={edits} />);
+}

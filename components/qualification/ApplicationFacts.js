@@ -1,10 +1,11 @@
-import { formatDollars, FUNDS_TYPES } from "@gablemark/domain";
+import {
+  formatDollars,
+  FUNDS_TYPES,
+  listApplicationDocuments,
+} from "@gablemark/domain";
 import FactList from "../common/FactList";
 import RowGroup from "../common/RowGroup";
 import DocumentRow from "../media/DocumentRow";
-
-export const documentsOf = ({ documentKeys, documentNames }) =>
-  documentKeys.map((key, at) => ({ key, name: documentNames[at] }));
 
 /** "Cash, up to $250,000" */
 export const describeFunds = ({ fundsType, maxPurchase }) =>
@@ -22,7 +23,7 @@ function ApplicationFacts({ application }) {
         ]}
       />
       <RowGroup bare>
-        {documentsOf(application).map((document) => (
+        {listApplicationDocuments(application).map((document) => (
           <DocumentRow key={document.key} document={document} />
         ))}
       </RowGroup>

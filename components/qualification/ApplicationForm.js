@@ -1,8 +1,8 @@
 import { FormProvider } from "react-hook-form";
 import {
   applicationFormSchema,
-  asTyped,
   BLANK_APPLICATION_FORM,
+  buildApplicationForm,
   FUNDS_TYPES,
 } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
@@ -17,7 +17,6 @@ import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
 import DocumentsField from "../media/DocumentsField";
 import SendButton from "../modals/SendButton";
-import { documentsOf } from "./ApplicationFacts";
 import MarketsField, { addMarket } from "./MarketsField";
 
 /** `earlier` is a denied application to start from. */
@@ -27,15 +26,7 @@ function ApplicationForm({ earlier }) {
   const draft = { id: uid, round: earlier?.round ?? 0 };
   const form = useDraftForm(draft, "application", {
     schema: applicationFormSchema,
-    initial: earlier
-      ? {
-          ...BLANK_APPLICATION_FORM,
-          fundsType: earlier.fundsType,
-          maxPurchase: asTyped(earlier.maxPurchase),
-          markets: earlier.marketPlaces,
-          documents: documentsOf(earlier),
-        }
-      : BLANK_APPLICATION_FORM,
+    initial: earlier ? buildApplicationForm(earlier) : BLANK_APPLICATION_FORM,
   });
   const apply = useSendApplication();
   const hasErrors = Object.keys(form.formState.errors).length > 0;

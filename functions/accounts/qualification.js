@@ -8,6 +8,10 @@ import {
   mediaOwner,
   throwIf,
 } from "@gablemark/domain";
+import {
+  draftRevisionField,
+  requireCurrentDraft,
+} from "../lib/draftRevision.js";
 import { notify } from "../notifications/notify.js";
 import { endBuyerOffers, readBuyerOffers } from "../offers/accounts.js";
 import {
@@ -20,22 +24,23 @@ const getDraftPath = (uid) => `users/${uid}/applicationDrafts/${uid}`;
 
 export const apply = {
   allowedRoles: ["buyer"],
-  input: applicationSchema,
+  input: applicationSchema.extend({ draftRevision: draftRevisionField }),
   reads: (input, uid) => ({
     earlier: `buyerQualifications/${uid}`,
     draft: getDraftPath(uid),
   }),
-  change(
-    { db, tx, uid, now, input: { markets, documents, ...funds } },
-    { earlier, draft },
-  ) {
+  change(context, { earlier, draft }) {
+    const { db, tx, uid, now } = context;
+    const { fundsType, maxPurchase, markets, documents } = context.input;
     throwIf(earlier && earlier.status !== "denied", "application_open");
+    requireCurrentDraft(context, { draft });
     throwIf(
       documents.some(({ key }) => mediaOwner(key) !== uid),
       "foreign_file",
     );
     tx.set(db.doc(`buyerQualifications/${uid}`), {
-      ...funds,
+      fundsType,
+      maxPurchase,
       userId: uid,
       status: "pending",
       markets: markets.map(({ name }) => name),

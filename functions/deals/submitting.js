@@ -11,6 +11,10 @@ import {
   repliesSchema,
   versionField,
 } from "@gablemark/domain";
+import {
+  draftRevisionField,
+  requireCurrentDraft,
+} from "../lib/draftRevision.js";
 import { readPath } from "../lib/store.js";
 import { timeZoneAt } from "../places/timeZone.js";
 import { buildQueueRow } from "../reviews/queueRow.js";
@@ -18,11 +22,6 @@ import { indexDealForSearch } from "../reviews/search.js";
 import { planTimesForRound } from "../showings/newRound.js";
 import { getClosingReminderTime } from "./closingDate.js";
 import { requireTimely } from "./datedRules.js";
-import {
-  draftRevisionField,
-  getDraftReads,
-  requireCurrentDraft,
-} from "./draftRevision.js";
 import {
   dealInput,
   transitionDeal,
@@ -93,6 +92,9 @@ async function openRound(
   tx.delete(db.doc(`users/${uid}/dealDrafts/${deal.id}`));
   return result;
 }
+
+const getDraftReads = ({ dealId, draftRevision }, uid) =>
+  draftRevision ? { draft: `users/${uid}/dealDrafts/${dealId}` } : {};
 
 export const submit = {
   allowedRoles: [MOVES.submit.actor],

@@ -11,7 +11,6 @@ import {
   MOST_VALUE,
   paragraphsField,
   createInputSchema,
-  typedDollars,
 } from "./fields.js";
 import { mediaKeyField } from "./media.js";
 import { readPhone } from "./typing.js";
@@ -96,25 +95,6 @@ export const applicationSchema = z.strictObject({
     .max(MOST_DOCUMENTS, `Add up to ${MOST_DOCUMENTS} documents.`)
     .refine((documents) => allDistinct(documents.map(({ key }) => key))),
 });
-
-export const BLANK_APPLICATION_FORM = {
-  fundsType: null,
-  maxPurchase: "",
-  markets: [],
-  marketQuery: "",
-  documents: [],
-};
-
-export const applicationFormSchema = applicationSchema
-  .extend({
-    maxPurchase: typedDollars(applicationSchema.shape.maxPurchase),
-    marketQuery: z
-      .string()
-      .trim()
-      .max(0, "Choose this market from the list, or clear it.")
-      .optional(),
-  })
-  .transform(({ marketQuery, ...application }) => application);
 
 /** Why a reviewer denied a buyer or cancelled a showing. */
 export const explanationSchema = z.strictObject({

@@ -15,6 +15,7 @@ export * from "./advice/reasons.js";
 export * from "./advice/schema.js";
 export * from "./advice/sellerPage.js";
 export * from "./advice/workingCopy.js";
+export * from "./applicationForm.js";
 export * from "./appVersion.js";
 export * from "./changes.js";
 export * from "./closingDate.js";

@@ -1,5 +1,5 @@
-import { BLANK_APPLICATION_FORM } from "./accounts.js";
 import { BLANK_ADVICE_FORM } from "./advice/adviceForm.js";
+import { BLANK_APPLICATION_FORM } from "./applicationForm.js";
 import { CONTENT_DEFAULTS, PUBLIC_CONTENT_DEFAULTS } from "./dealFieldRules.js";
 import { BLANK_DEAL_FORM } from "./dealForm.js";
 import { BLANK_REPORT_FORM, mapSystems } from "./reportForm.js";

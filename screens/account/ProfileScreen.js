@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { contactSchema, ROLES } from "@gablemark/domain";
+import { contactSchema, isApprovedBuyer, ROLES } from "@gablemark/domain";
 import CloseAccountSheet from "../../components/account/CloseAccountSheet";
 import ContactFields from "../../components/account/ContactFields";
 import LegalLinks from "../../components/account/LegalLinks";
@@ -12,6 +12,7 @@ import ListRow from "../../components/common/ListRow";
 import PillButton from "../../components/common/PillButton";
 import RowGroup from "../../components/common/RowGroup";
 import Section from "../../components/common/Section";
+import { UnsentApplicationEdits } from "../../components/deals/UnsentEdits";
 import Screen from "../../components/layout/Screen";
 import FormSheet from "../../components/modals/FormSheet";
 import { useSession } from "../../context/SessionContext";
@@ -48,6 +49,7 @@ function ProfileScreen() {
           onPress={() => setSheet("contact")}
         />
       </Card>
+      {isApprovedBuyer(profile) && <UnsentApplicationEdits />}
       <NoticeSettings />
       <Section title="Account">
         <RowGroup>

@@ -4,6 +4,7 @@ import EmptyState from "../../components/common/EmptyState";
 import Loaded from "../../components/common/Loaded";
 import PillButton from "../../components/common/PillButton";
 import Section from "../../components/common/Section";
+import { UnsentApplicationEdits } from "../../components/deals/UnsentEdits";
 import Screen from "../../components/layout/Screen";
 import ApplicationFacts from "../../components/qualification/ApplicationFacts";
 import ApplicationForm from "../../components/qualification/ApplicationForm";
@@ -69,6 +70,7 @@ function QualificationScreen() {
           <Standing key={application?.round} application={application} />
         )}
       </Loaded>
+      <UnsentApplicationEdits />
     </Screen>
   );
 }

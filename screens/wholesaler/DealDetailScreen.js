@@ -16,7 +16,7 @@ import DealStanding from "../../components/deals/DealStanding";
 import OwnerActions from "../../components/deals/OwnerActions";
 import SubmissionSections from "../../components/deals/SubmissionSections";
 import Timeline from "../../components/deals/Timeline";
-import UnsentEdits from "../../components/deals/UnsentEdits";
+import { UnsentDealEdits } from "../../components/deals/UnsentEdits";
 import Footer from "../../components/layout/Footer";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
@@ -37,7 +37,7 @@ function Detail({ deal, events, unsentValues, children, ...screen }) {
       scrollKey={deal.status}
       {...screen}
     >
-      <UnsentEdits dealId={deal.id} />
+      <UnsentDealEdits dealId={deal.id} />
       {children}
       <ConversationRow dealId={deal.id} />
       <Timeline events={events} />

@@ -75,7 +75,7 @@ function findNextTask({
     return {
       title: "Some edits weren’t sent",
       buttonLabel: "See the edits",
-      deal: { id: unsentEdits[0].dealId },
+      deal: { id: unsentEdits[0].draftId },
     };
   if (questionedDeal)
     return {

@@ -9,7 +9,7 @@ import { dealFormSchema } from "@gablemark/domain";
 import { createConnectionError } from "../../support/app/errors";
 import { DEAL_IDS } from "../../support/screens/scenario";
 import { listDocuments } from "../../support/server/documents";
-import { dropFirstResponse } from "./support/network";
+import { dropFirstResponse, stallListener } from "./support/network";
 
 const MISSED_EDITS_TITLE = "These edits missed the submission";
 
@@ -76,14 +76,7 @@ test("the form closes when another device deletes its draft", async () => {
 
 test("a deleted draft is not submitted by a device whose listener has stalled", async () => {
   const { db, dealId, deleteElsewhere } = await openCompleteDraft({
-    backendOverrides: (backend) => ({
-      watch(query, onData, onError) {
-        if (!query.collection?.endsWith("/dealDrafts"))
-          return backend.watch(query, onData, onError);
-        onData({ data: [], confirmed: true });
-        return () => {};
-      },
-    }),
+    backendOverrides: stallListener("dealDrafts"),
   });
   await deleteElsewhere();
   await tapControl("Submit");

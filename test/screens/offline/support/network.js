@@ -42,3 +42,13 @@ export const dropFirstResponse = (actionName) => (backend) => {
     },
   };
 };
+
+/** Backend overrides with which the listener on `collectionId` delivers one empty snapshot and no more. */
+export const stallListener = (collectionId) => (backend) => ({
+  watch(query, onData, onError) {
+    if (!query.collection?.endsWith(`/${collectionId}`))
+      return backend.watch(query, onData, onError);
+    onData({ data: [], confirmed: true });
+    return () => {};
+  },
+});
