@@ -16,3 +16,6 @@ jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 
 // React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
+
+// The preset's mock retains every call, and React's scheduler makes one for each rendered component.
+performance.now = Date.now;

@@ -10,7 +10,7 @@ export const MAX_WORKERS = Math.min(availableParallelism(), 4);
  * A worker retains the modules of each file that it has run. At 3 GB it can take longer
  * to exit than the 500 ms that Jest allows, and is force-exited with no handle open.
  */
-export const WORKER_MEMORY_LIMIT = "800MB";
+export const WORKER_MEMORY_LIMIT = "1200MB";
 
 const PRESETS = { ios, android };
 const SCRIPTS = "\\.[jt]sx?$";
@@ -64,7 +64,9 @@ export function nodeProject(displayName, patterns) {
 export function phoneProjects(patterns, overrides) {
   return Object.entries(PRESETS).map(([platform, preset]) => {
     const [transformer, options] = preset.transform[SCRIPTS];
-    const babel = [transformer, { ...options, presets: ["babel-preset-expo"] }];
+    // Without `engine`, Babel also compiles the syntax that a phone's Hermes runs natively.
+    const caller = { ...options.caller, engine: "hermes" };
+    const babel = [transformer, { caller, presets: ["babel-preset-expo"] }];
     return {
       ...shared,
       displayName: platform,
