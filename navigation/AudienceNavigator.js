@@ -30,7 +30,7 @@ function buildLinkingOptions({ tabs, stack }, initialUrl) {
   return {
     prefixes: ["gablemark://"],
     config: { initialRouteName: Object.keys(screens)[0], screens },
-    ...(initialUrl && { getInitialURL: () => initialUrl }),
+    ...(initialUrl !== undefined && { getInitialURL: () => initialUrl }),
   };
 }
 
@@ -49,7 +49,7 @@ const guarded = ({ children, navigation, route: { params } }) => (
   </ErrorBoundary>
 );
 
-/** `initialUrl` replaces the URL that launched the app. */
+/** Unless undefined, `initialUrl` replaces the URL that launched the app, which the system never clears. */
 function AudienceNavigator({ audience, initialUrl }) {
   const { tabs, stack } = ROUTES[audience];
   const { pushSender } = useAdapters();

@@ -59,6 +59,26 @@ test("a link tapped while signed out opens after sign-in", async () => {
   ).toBeOnTheScreen();
 });
 
+test("the link that launched the app does not open again after a second sign-in", async () => {
+  let signIn;
+  const { backend } = await renderApp({
+    user: "Dana",
+    path: ADVICE_LINK,
+    backendOverrides: ({ watchIdentity }) => ({
+      watchIdentity(listener) {
+        signIn = () => watchIdentity(listener);
+        return signIn();
+      },
+    }),
+  });
+  await act(backend.signOut);
+
+  act(() => void signIn());
+  await waitUntilSettled();
+
+  expect(screen.getByRole("tab", { name: /Deals/ })).toBeSelected();
+});
+
 test("a link marks its notification as read", async () => {
   const { backend } = await renderApp({ user: "Dana", path: ADVICE_LINK });
 
