@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 import { formatCount } from "@gablemark/domain";
 import { useAdapters } from "../context/AdaptersContext";
@@ -20,6 +20,7 @@ import {
 import { announce } from "../utils/announce";
 import { reportError } from "../utils/errors";
 import { useDraftList } from "./useDraft";
+import useIsMountedRef from "./useIsMountedRef";
 
 /** Storage key of { draftId, fieldName, details }: the field that last opened a picker. */
 const PICKER_TARGET = "picker-target";
@@ -41,17 +42,6 @@ function announceRejections(messages) {
       `${formatCount(otherCount, "more wasn’t", "more weren’t")} added.`,
     );
   announce(lines.join("\n"));
-}
-
-function useIsMountedRef() {
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-  return isMounted;
 }
 
 /**

@@ -4,11 +4,17 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 const isSystemBack = ({ type, source }) =>
   type === "POP" || (type === "GO_BACK" && source === undefined);
 
-/** While `isEnabled`, iOS's swipe and Android's back button call `onBack` instead of leaving the screen. */
-export default function useSystemBack(isEnabled, onBack) {
+/**
+ * While `isEnabled`, iOS's swipe and Android's back button call `onBack` instead of leaving the screen.
+ * A push or link that would close the screen calls `onExternalNavigation(resume)`, if that is given.
+ */
+export default function useSystemBack(isEnabled, onBack, onExternalNavigation) {
   const navigation = useNavigation();
   usePreventRemove(isEnabled, ({ data: { action } }) => {
+    const resumeNavigation = () => navigation.dispatch(action);
     if (isSystemBack(action)) onBack();
-    else navigation.dispatch(action);
+    else if (onExternalNavigation && action.source === undefined)
+      onExternalNavigation(resumeNavigation);
+    else resumeNavigation();
   });
 }

@@ -17,8 +17,9 @@ export default function useTask(task, operation = "runTask") {
       return { status: "succeeded", data };
     } catch (error) {
       reportError(error, operation);
-      setState({ busy: false, error: describeError(error) });
-      return { status: "failed" };
+      const description = describeError(error);
+      setState({ busy: false, error: description });
+      return { status: "failed", error: description };
     } finally {
       isRunning.current = false;
     }

@@ -22,11 +22,11 @@ function ScreenFrame({
 }) {
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  const { requestClose, discardPrompt } = useDiscardGuard(
+  const { requestClose, confirmDiscard, discardPrompt } = useDiscardGuard(
     hasUnsavedChanges,
     navigation.goBack,
   );
-  useSystemBack(hasUnsavedChanges, requestClose);
+  useSystemBack(hasUnsavedChanges, requestClose, confirmDiscard);
 
   return (
     <KeyboardAvoidingView

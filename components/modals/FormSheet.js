@@ -1,4 +1,5 @@
 import { FormProvider } from "react-hook-form";
+import useFormTask from "../../hooks/useFormTask";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import PillButton from "../common/PillButton";
 import SendButton from "./SendButton";
@@ -17,6 +18,7 @@ function FormSheet({
   children,
 }) {
   const form = useSchemaForm(schema, values);
+  const submission = useFormTask(form, { busy: task?.busy, run: onSubmit });
   const button = {
     label: submitLabel,
     kind,
@@ -24,8 +26,13 @@ function FormSheet({
   };
 
   async function submitForm(parsedValues) {
-    const result = await onSubmit(parsedValues);
-    if (!task || result.status === "succeeded") onClose();
+    if (task) {
+      const { status } = await submission.run(parsedValues);
+      if (status === "succeeded") onClose();
+    } else {
+      await onSubmit(parsedValues);
+      onClose();
+    }
   }
 
   return (
@@ -38,7 +45,7 @@ function FormSheet({
           <PillButton {...button} />
         )
       }
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={submission.hasUnsavedChanges}
       onClose={onClose}
     >
       <FormProvider {...form}>{children}</FormProvider>

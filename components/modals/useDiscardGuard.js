@@ -4,20 +4,23 @@ import PillButton from "../common/PillButton";
 import { Column, Row } from "../common/Stack";
 
 /**
- * Returns `requestClose`, which calls `onClose` or first asks, and `discardPrompt`, which
- * is null unless it is asking. The prompt replaces the footer: a sheet of its own would
- * have to close together with the one under it, which iOS cannot do.
+ * Returns `requestClose`, which calls `onClose` or first asks; `confirmDiscard(onDiscard)`, which
+ * asks before another exit; and `discardPrompt`, which is null unless it is asking.
+ * The prompt replaces the footer: a sheet of its own would have to close together with
+ * the one under it, which iOS cannot do.
  */
 export default function useDiscardGuard(hasUnsavedChanges, onClose) {
-  const [isAsking, setIsAsking] = useState(false);
-  if (isAsking && !hasUnsavedChanges) setIsAsking(false);
+  const [pendingExit, setPendingExit] = useState(null);
+  if (pendingExit && !hasUnsavedChanges) setPendingExit(null);
+
+  const confirmDiscard = (onDiscard) => setPendingExit({ onDiscard });
 
   function requestClose() {
-    if (hasUnsavedChanges) setIsAsking(true);
+    if (hasUnsavedChanges) confirmDiscard(onClose);
     else onClose();
   }
 
-  const discardPrompt = isAsking ? (
+  const discardPrompt = pendingExit ? (
     <Column gap="sm">
       <Notice tone="danger" text="Discard what you entered?" />
       <Row>
@@ -25,16 +28,16 @@ export default function useDiscardGuard(hasUnsavedChanges, onClose) {
           label="Discard"
           kind="dangerOutline"
           grow
-          onPress={onClose}
+          onPress={pendingExit.onDiscard}
         />
         <PillButton
           label="Keep editing"
           grow
-          onPress={() => setIsAsking(false)}
+          onPress={() => setPendingExit(null)}
         />
       </Row>
     </Column>
   ) : null;
 
-  return { requestClose, discardPrompt };
+  return { requestClose, confirmDiscard, discardPrompt };
 }

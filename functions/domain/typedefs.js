@@ -128,7 +128,7 @@
 /**
  * What a task's `run` resolves to. It never rejects.
  * @template T
- * @typedef {{ status: "succeeded", data: T } | { status: "failed" | "alreadyRunning" }} TaskResult
+ * @typedef {{ status: "succeeded", data: T } | { status: "failed", error?: { reason: string, message: string } } | { status: "alreadyRunning" }} TaskResult
  */
 
 /**

@@ -26,6 +26,7 @@ import TextField from "../../components/fields/TextField";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import { useDeal } from "../../hooks/useDeal";
+import useFormTask from "../../hooks/useFormTask";
 import useNow from "../../hooks/useNow";
 import useObservedTask from "../../hooks/useObservedTask";
 import { useMakeOffer, useOwnOffer } from "../../hooks/useOffers";
@@ -96,7 +97,8 @@ function OfferForm({ deal, offer, reportView }) {
     note: offer?.note ?? "",
   });
   const dealId = deal.id;
-  const makeOffer = useObservedTask(useMakeOffer(), {
+  const offerTask = useFormTask(form, useMakeOffer());
+  const makeOffer = useObservedTask(offerTask, {
     isApplied: (terms) =>
       isOfferPending(offer) &&
       offer.reportVersion === deal.reportVersion &&
@@ -120,7 +122,7 @@ function OfferForm({ deal, offer, reportView }) {
       lead
       title={isOfferPending(offer) ? "Change your offer" : TITLE}
       subtitle={deal.address}
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={offerTask.hasUnsavedChanges}
       footer={
         <SendFooter
           label="Send offer"

@@ -15,6 +15,7 @@ import LoadedScreen from "../../components/layout/LoadedScreen";
 import Screen from "../../components/layout/Screen";
 import SendFooter from "../../components/layout/SendFooter";
 import ConfirmSheet from "../../components/modals/ConfirmSheet";
+import useFormTask from "../../hooks/useFormTask";
 import {
   useDeleteSearch,
   useSavedSearches,
@@ -31,7 +32,7 @@ function SearchEditor({ search, onDone }) {
     criteria: criteriaToForm(criteriaOf(search)),
     placeQuery: "",
   });
-  const save = useSaveSearch();
+  const save = useFormTask(form, useSaveSearch());
   const removal = useDeleteSearch();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -48,7 +49,7 @@ function SearchEditor({ search, onDone }) {
   return (
     <Screen
       title="Edit search"
-      hasUnsavedChanges={form.formState.isDirty && !save.busy}
+      hasUnsavedChanges={save.hasUnsavedChanges}
       action={
         <IconButton
           icon="trash-outline"

@@ -22,6 +22,7 @@ import PlaceCard from "../../components/showings/PlaceCard";
 import TimePill from "../../components/showings/TimePill";
 import { useAddTimes, useBookableWindows } from "../../hooks/useAvailability";
 import useDealHistory from "../../hooks/useDealHistory";
+import useFormTask from "../../hooks/useFormTask";
 import usePropertyToday from "../../hooks/usePropertyToday";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import { announce } from "../../utils/announce";
@@ -69,7 +70,7 @@ function AddTimes({ deal, events, onDone }) {
     from: 9 * 60,
     to: 17 * 60,
   });
-  const addition = useAddTimes();
+  const addition = useFormTask(form, useAddTimes());
   const [days, starts, from, to] = useWatch({
     control: form.control,
     name: ["days", "starts", "from", "to"],
@@ -103,7 +104,7 @@ function AddTimes({ deal, events, onDone }) {
       lead
       title="Add times"
       subtitle={deal.address}
-      hasUnsavedChanges={form.formState.isDirty && !addition.busy}
+      hasUnsavedChanges={addition.hasUnsavedChanges}
       notice={
         invalidDays && (
           <InvalidTimesNotice

@@ -12,6 +12,7 @@ import {
   Platform,
   Pressable,
 } from "react-native";
+import { DEAL_IDS } from "../../support/screens/scenario";
 import { openDraft, openStep } from "../submitting/support/dealForm";
 
 const getTopScreen = () => screen.UNSAFE_getAllByType("RNSScreen").at(-1);
@@ -73,6 +74,57 @@ test("the header's arrow asks before it discards edited filters", async () => {
   await tapControl(/^Back$/);
 
   expect(screen.getByText("Discard what you entered?")).toBeVisible();
+});
+
+describe("a push that would close edited filters", () => {
+  beforeEach(async () => {
+    const { adapters } = await renderApp({ user: "Jordan", path: "filters" });
+    await fillFields({ "Highest price": "90,000" });
+    const [openPush] = adapters.pushSender.onOpen.mock.lastCall;
+    act(() => openPush({ kind: "showing_reminder" }));
+    await waitUntilSettled();
+  });
+
+  test("keeps them when the user chooses Keep editing", async () => {
+    await tapControl("Keep editing");
+    expect(screen.getByLabelText("Highest price")).toHaveDisplayValue("90,000");
+  });
+
+  test("opens its destination when the user chooses Discard", async () => {
+    await tapControl("Discard");
+    expect(screen.getByRole("tab", { name: /Showings/ })).toBeSelected();
+  });
+});
+
+describe("leaving an offer while it is being sent", () => {
+  let rejectCall;
+
+  beforeEach(async () => {
+    await renderApp({
+      user: "Jordan",
+      path: `deals/${DEAL_IDS.live}/offer`,
+      backendOverrides: (backend) => ({
+        call: (name, ...args) =>
+          name === "deals.makeOffer"
+            ? new Promise((resolve, reject) => (rejectCall = reject))
+            : backend.call(name, ...args),
+      }),
+    });
+    await fillFields({ "Your offer": "90,000" });
+    await tapControl(/^Send/);
+    await tapControl(/^Back$/);
+  });
+
+  test("does not offer to discard it", () => {
+    expect(screen.queryByText("Discard what you entered?")).toBeNull();
+  });
+
+  test("still shows its refusal", async () => {
+    rejectCall({ details: { reason: "deal_changed" } });
+    await waitUntilSettled();
+
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
 });
 
 test("closing the pin's sheet asks before it discards a placed pin", async () => {
