@@ -3,6 +3,8 @@ import { MINUTE } from "@gablemark/domain";
 import { reportError } from "../utils/errors";
 
 const MAX_POSITION_AGE = 10 * MINUTE;
+/** With precise location turned off, the system reports a radius of kilometers. */
+const MAX_PRECISE_RADIUS_METERS = 100;
 
 /** The device's position, or null when it is denied or unknown. Shows a prompt only when `ask` is true. */
 export async function findPosition({ ask, precise = false }) {
@@ -21,6 +23,7 @@ export async function findPosition({ ask, precise = false }) {
         accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Low,
         mayShowUserSettingsDialog: ask,
       }));
+    if (precise && coords.accuracy > MAX_PRECISE_RADIUS_METERS) return null;
     return { lat: coords.latitude, lng: coords.longitude };
   } catch (error) {
     reportError(error, "findPosition");

@@ -5,7 +5,7 @@ import { usePlaceSearch } from "../../hooks/usePlaces";
 
 /**
  * Moves the city, state and ZIP code of a full address in the street field into their
- * own fields. Mount it whenever that field is not being edited.
+ * own fields. Mount it whenever neither that field nor the city is being edited.
  */
 function AddressSplitter() {
   const { getValues, setValue } = useFormContext();

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
-import { mayContainPlace, readZip } from "@gablemark/domain";
+import { getLocationReset, mayContainPlace, readZip } from "@gablemark/domain";
 import Card from "../common/Card";
 import { Row } from "../common/Stack";
 import NumberField from "../fields/NumberField";
@@ -33,20 +33,24 @@ function PlaceStep() {
   const form = useFormContext();
   const [editedField, setEditedField] = useState(null);
 
+  function setValues(values) {
+    for (const [name, value] of Object.entries(values))
+      form.setValue(name, value);
+  }
+
   function handleChoose({ street, city, state, zip, lat, lng, wholeCity }) {
+    if (street) setValues(getLocationReset(form.getValues(), city) ?? {});
     const hasCloserPin =
       form.getValues("pinPlaced") ||
       (wholeCity && readZip(form.getValues("zip")).value);
-    const values = {
+    setValues({
       city,
       state,
       ...(street && { address: street }),
       // A city's central ZIP is only a guess, so that one is left for them to type.
       ...(!wholeCity && { zip }),
       ...(!hasCloserPin && { lat, lng }),
-    };
-    for (const [name, value] of Object.entries(values))
-      form.setValue(name, value);
+    });
     setEditedField(null);
     if (wholeCity) form.setFocus("zip");
   }
@@ -64,7 +68,7 @@ function PlaceStep() {
 
   return (
     <>
-      {editedField !== "address" && <AddressSplitter />}
+      {!["address", "city"].includes(editedField) && <AddressSplitter />}
       <Card>
         <TextField
           {...getFieldProps("address")}

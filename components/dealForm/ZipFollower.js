@@ -30,6 +30,7 @@ function ZipFollower() {
   const place = useZipPlace();
   const pinPlaced = useWatch({ name: "pinPlaced" });
   const lastResolved = useRef({ zip, lat: getValues("lat") });
+  const autofilled = useRef({});
 
   useEffect(() => {
     // Until a new ZIP resolves, no pin is better than the previous ZIP's.
@@ -50,8 +51,10 @@ function ZipFollower() {
     if (isPinAtPreviousAddress) setValue("pinPlaced", false);
     for (const name of ["city", "state"]) {
       const text = getValues(name).trim();
-      if (text === "" || text === lastResolved.current[name])
+      if (text === "" || text === autofilled.current[name]) {
         setValue(name, place[name]);
+        autofilled.current[name] = place[name];
+      }
     }
     lastResolved.current = place;
   }, [zip, place, pinPlaced, getValues, setValue]);

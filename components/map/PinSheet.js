@@ -28,7 +28,11 @@ function PinSheet({ start, onPlace, onClose }) {
     setHasLocationFailed(!position);
     if (!position) return;
     setMovedPin(position);
-    setRegion({ ...position, radiusMiles: 0.5 });
+    setRegion({
+      ...position,
+      radiusMiles: 0.5,
+      moveId: (region.moveId ?? 0) + 1,
+    });
   }
 
   return (
@@ -66,7 +70,7 @@ function PinSheet({ start, onPlace, onClose }) {
       {hasLocationFailed && (
         <Notice
           tone="caution"
-          text="We couldn’t get your position. Tap the map instead, or allow location in Settings."
+          text="We couldn’t get your exact position. Tap the map instead, or allow precise location in Settings."
         />
       )}
     </Sheet>

@@ -38,7 +38,9 @@ function ApplicationForm({ earlier }) {
     if (query) {
       const { status, data } = await placeSearch.run(query);
       if (status === "alreadyRunning") return;
-      if (data?.places.length === 1) addMarket(form, data.places[0]);
+      // A result with a `street` matched only the end of the text.
+      const places = data?.places ?? [];
+      if (places.length === 1 && !places[0].street) addMarket(form, places[0]);
     }
     await form.handleSubmit(apply.run)();
   }

@@ -5,6 +5,8 @@ const PART_SEPARATOR = /[ ,]{0,8}[\r\n\t;|·•][\s,]*/g;
 const LEADING_DECORATION = /^[^\p{L}\p{N}#]*(?:(?:property )?address: ?)?/iu;
 const COUNTRY_AND_PUNCTUATION =
   /([ ,]{1,8}(u\.?s\.?a?|united states( of america)?))?[ ,."”]{0,8}$/i;
+const COUNTY_AFTER_ZIP =
+  /(?<=\d{5}(?:-\d{4})?)[ ,]{1,8}\(?[\p{L}.'’ -]{1,40} (?:county|parish)\)?$/iu;
 
 const HYPHEN_BEFORE_ZIP = /(?<=\p{L}{2}) ?[-–] ?(?=\d{5}(?:-\d{4})?$)/u;
 const TRAILING_ZIP =
@@ -13,13 +15,14 @@ const TRAILING_ZIP =
 const UNIT_DESIGNATOR =
   /(?:#|\b(?:apt|apartment|unit|suite|ste|box|lot)\.?) ?$/i;
 
-/** A pasted address as one line, with commas between its parts and no country. */
+/** A pasted address as one line, with commas between its parts and no trailing country or county. */
 export const normalizeAddressText = (text) =>
   removeInvisibleCharacters(text)
     .replace(PART_SEPARATOR, ", ")
     .replace(/\s+/g, " ")
     .replace(LEADING_DECORATION, "")
-    .replace(COUNTRY_AND_PUNCTUATION, "");
+    .replace(COUNTRY_AND_PUNCTUATION, "")
+    .replace(COUNTY_AFTER_ZIP, "");
 
 export const trimSeparators = (text) => text.replace(/^[ ,]+|[ ,–—-]+$/g, "");
 

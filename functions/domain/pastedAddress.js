@@ -57,6 +57,13 @@ function findNamedPlace(address, places) {
   );
 }
 
+/** The values that clear the previous address's ZIP code and pin if `city` is another one, or null. */
+export function getLocationReset(values, city) {
+  const isAnotherCity =
+    values.city.trim() !== "" && !isSameName(values.city, city);
+  return isAnotherCity ? NO_LOCATION : null;
+}
+
 function removeRepeatedCity({ address, city }) {
   const commaIndex = address.lastIndexOf(",");
   return commaIndex > 0 && isSameName(address.slice(commaIndex + 1), city)
@@ -88,7 +95,5 @@ export function splitPastedAddress(values, places) {
   const state =
     TRAILING_STATE_CODE.exec(cityAndState)?.[1].toUpperCase() ?? place.state;
   if (pastedZip) return { address, city, state, zip: pastedZip };
-  const isAnotherCity =
-    values.city.trim() !== "" && !isSameName(values.city, city);
-  return { address, city, state, ...(isAnotherCity && NO_LOCATION) };
+  return { address, city, state, ...getLocationReset(values, city) };
 }

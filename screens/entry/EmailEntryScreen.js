@@ -10,6 +10,7 @@ import { Column } from "../../components/common/Stack";
 import TextButton from "../../components/common/TextButton";
 import TextField from "../../components/fields/TextField";
 import BrandScreen from "../../components/layout/BrandScreen";
+import { ScrollIntoView } from "../../components/layout/FormScrollView";
 import SendButton from "../../components/modals/SendButton";
 import useSchemaForm from "../../hooks/useSchemaForm";
 import useSignIn from "../../hooks/useSignIn";
@@ -43,17 +44,19 @@ function EmailEntryScreen({ navigation }) {
             <AppText>We’ll email you a six-digit code.</AppText>
           </Column>
           <FormProvider {...form}>
-            <TextField
-              name="email"
-              label="Email"
-              placeholder="you@example.com"
-              inputMode="email"
-              autoComplete="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-              returnKeyType="send"
-              onSubmitEditing={() => handleSend()}
-            />
+            <ScrollIntoView>
+              <TextField
+                name="email"
+                label="Email"
+                placeholder="you@example.com"
+                inputMode="email"
+                autoComplete="email"
+                autoCapitalize="none"
+                autoCorrect={false}
+                returnKeyType="send"
+                onSubmitEditing={() => handleSend()}
+              />
+            </ScrollIntoView>
           </FormProvider>
           <SendButton task={request} label="Send code" onPress={handleSend} />
           <TextButton centered label="I have a code" onPress={handleHasCode} />

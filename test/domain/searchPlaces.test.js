@@ -223,6 +223,7 @@ describe("splitPastedAddress", () => {
     '"40 Oak Blvd, Jersey City, NJ 07310"',
     "📍 Address: 40 Oak Blvd · Jersey City, NJ 07310",
     "40 Oak Blvd, Jersey City, Hudson County, NJ 07310",
+    "40 Oak Blvd, Jersey City, NJ 07310 (Hudson County)",
   ])("%j gives the same parts as clean text", async (address) => {
     expect(await splitAddress(address)).toEqual({
       address: "40 Oak Blvd",

@@ -39,6 +39,17 @@ test("a pin asks for a new, accurate position", async () => {
   );
 });
 
+test("an approximate position places no pin", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValueOnce({
+    coords: { latitude: 40.01, longitude: -82.97, accuracy: 3000 },
+  });
+  await tapControl("I’m at the property");
+
+  expect(
+    screen.getByRole("button", { name: "Put the pin here" }),
+  ).toBeDisabled();
+});
+
 test("a denied permission points to the map", async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({
     granted: false,

@@ -29,6 +29,10 @@ const SEARCH_RESULTS = {
   "Columbus, OH": [COLUMBUS],
   Columbus: [COLUMBUS, { ...COLUMBUS, state: "GA" }],
   "San Juan, PR": [],
+  43215: [buildPlace("Columbus", "OH", "43215")],
+  "5 Oak St, Columbus, OH": [{ ...COLUMBUS, street: "5 Oak St" }],
+  "78251, 78253": [{ ...SAN_ANTONIO, street: "78251" }],
+  "412 Fair Ave, NE": [],
 };
 
 const backendOverrides = (backend) => ({
@@ -164,6 +168,32 @@ describe("the place step", () => {
     ).toBeVisible();
   });
 
+  test("keeps a typed state through a second ZIP code", async () => {
+    await fillFields({ City: "Columbus", State: "OH", "ZIP code": "43215" });
+    await fillFields({ "ZIP code": "34215" });
+    expectFieldText("State", "OH");
+  });
+
+  test("replaces the city that an earlier ZIP code filled in", async () => {
+    await fillFields({ "ZIP code": "43215" });
+    await fillFields({ "ZIP code": "34215" });
+    expectFieldText("City", "Cortez");
+    expectFieldText("State", "FL");
+  });
+
+  test("clears the ZIP code when an address in another city is chosen", async () => {
+    await fillFields({ "ZIP code": "78253" });
+    await fillFields({ "Street address": "5 Oak St, Columbus, OH" });
+    await tapControl(/Columbus, OH/);
+    expectFieldText("ZIP code", "");
+  });
+
+  test("keeps the end of a street that a half-typed city repeats", async () => {
+    await fillFields({ "Street address": "412 Fair Ave, NE" });
+    await fillFields({ City: "Ne" });
+    expectFieldText("Street address", "412 Fair Ave, NE");
+  });
+
   test("says that a territory is not covered", async () => {
     await fillFields({ City: "San Juan, PR" });
     expect(screen.getByText("We don’t cover Puerto Rico.")).toBeVisible();
@@ -192,10 +222,13 @@ describe("a market that is typed but not chosen", () => {
     expect(markets.at(-1).name).toBe("Columbus, OH");
   });
 
-  test("stops the application when it matches several", async () => {
-    await applyWithMarket("Columbus");
-    expect(
-      screen.getByText("Choose this market from the list, or clear it."),
-    ).toBeVisible();
-  });
+  test.each(["Columbus", "78251, 78253"])(
+    "stops the application when %j is not one place",
+    async (text) => {
+      await applyWithMarket(text);
+      expect(
+        screen.getByText("Choose this market from the list, or clear it."),
+      ).toBeVisible();
+    },
+  );
 });
