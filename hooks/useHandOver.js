@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { useDebouncedCallback } from "use-debounce";
 import { useStore } from "zustand";
 import {
+  applyCorrection,
   getReviewPartName,
   listReportChanges,
   listStartedReports,
@@ -50,11 +51,20 @@ function useProgressSync({ review, isCorrection, isEnabled, countSystems }) {
   }, [drafts, isEnabled, sendProgress]);
 }
 
-/** Shows colleagues how many systems the reviewer's own report has. */
+function countCorrectedSystems(publishedForm, form) {
+  const hasChanges = listReportChanges(publishedForm, form).length > 0;
+  return hasChanges ? readReportForm(form).systemsDone : 0;
+}
+
+/** Shows colleagues how many systems the reviewer's own report, or the correction carried into it, has. */
 export function useReportProgress({ review }, isEnabled) {
   function countSystems(parts) {
     const report = parts[getReviewPartName("report", review.round)];
-    return report ? readReportForm(report).systemsDone : 0;
+    if (report) return readReportForm(report).systemsDone;
+    const { carriedReport } = applyCorrection(parts, review);
+    return carriedReport
+      ? countCorrectedSystems(review.carriedReport, carriedReport)
+      : 0;
   }
   useProgressSync({ review, isCorrection: false, isEnabled, countSystems });
 }
@@ -62,11 +72,8 @@ export function useReportProgress({ review }, isEnabled) {
 /** Shows colleagues whether `correction`, from useCorrectionDraft, has unpublished changes. */
 export function useCorrectionProgress(review, { publishedForm, readForm }) {
   const isEnabled = useConnectivity().isOnline && review.status === "live";
-  function countSystems(parts) {
-    const form = readForm(parts);
-    const hasChanges = listReportChanges(publishedForm, form).length > 0;
-    return hasChanges ? readReportForm(form).systemsDone : 0;
-  }
+  const countSystems = (parts) =>
+    countCorrectedSystems(publishedForm, readForm(parts));
   useProgressSync({ review, isCorrection: true, isEnabled, countSystems });
 }
 

@@ -11,7 +11,7 @@ export const useReport = (dealId) =>
 
 /** Skips the device's cache, so that a correction never starts from an outdated version. */
 export const useCurrentReport = (dealId) =>
-  useSubscription(buildReportQuery(dealId));
+  useSubscription(dealId && buildReportQuery(dealId));
 
 /** Every version of a report, the current one first. For reviewers. */
 export function useReportVersions(dealId) {

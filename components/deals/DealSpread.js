@@ -1,3 +1,4 @@
+import { isAssessed } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
 import { usePublishedValuation } from "../../hooks/useValuation";
 import FrozenCompsButton from "../valuation/FrozenCompsButton";
@@ -20,11 +21,9 @@ function DealSpread({ deal, header, children }) {
       askingPrice={deal.askingPrice}
       arv={deal.assessedArv ?? deal.arvEstimate}
       repairs={deal.totalRepairs ?? deal.repairEstimate}
-      source={
-        deal.reportVersion > 0 ? "On our assessed figures." : estimateSource
-      }
+      source={isAssessed(deal) ? "On our assessed figures." : estimateSource}
     >
-      {deal.reportVersion > 0 && <PublishedComps deal={deal} />}
+      {isAssessed(deal) && <PublishedComps deal={deal} />}
       {children}
     </SpreadCard>
   );

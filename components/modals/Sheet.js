@@ -7,7 +7,6 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useAnimatedTo from "../../hooks/useAnimatedTo";
-import useReducedMotion from "../../hooks/useReducedMotion";
 import theme from "../../styles/theme";
 import AppText from "../common/AppText";
 import IconButton from "../common/IconButton";
@@ -16,15 +15,14 @@ import FormScrollView from "../layout/FormScrollView";
 import AppModal from "./AppModal";
 import useDiscardGuard from "./useDiscardGuard";
 
-/** While a sheet slides in, its buttons pass under the finger, where a double tap would press one. */
-function useIsSlidingIn() {
-  const isMotionReduced = useReducedMotion();
+/** A sheet's buttons can appear under the finger, where a double tap would press one. */
+function useIsOpening() {
   const [hasSettled, setHasSettled] = useState(false);
   useEffect(() => {
     const timeoutId = setTimeout(() => setHasSettled(true), theme.motion.slow);
     return () => clearTimeout(timeoutId);
   }, []);
-  return !isMotionReduced && !hasSettled;
+  return !hasSettled;
 }
 
 /**
@@ -45,7 +43,7 @@ function Sheet({
   );
   const insets = useSafeAreaInsets();
   const translateY = useAnimatedTo(0, theme.size.tile);
-  const isSlidingIn = useIsSlidingIn();
+  const isOpening = useIsOpening();
   return (
     <AppModal transparent label={title} onClose={requestClose}>
       <KeyboardAvoidingView
@@ -54,7 +52,7 @@ function Sheet({
         onAccessibilityEscape={requestClose}
         style={[
           styles.backdrop,
-          isSlidingIn && styles.untouchable,
+          isOpening && styles.untouchable,
           { paddingTop: insets.top + theme.space.xl },
         ]}
       >

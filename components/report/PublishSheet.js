@@ -21,6 +21,7 @@ import { describeFailedUploads } from "./reportMessages";
 function PublishSheet({
   report,
   publishedForm,
+  requiresChange = false,
   deal,
   reviewPolicy,
   failedKeys,
@@ -37,7 +38,7 @@ function PublishSheet({
   const changes =
     publishedForm && listReportChanges(publishedForm, reportToForm(report));
   const error =
-    changes?.length === 0
+    requiresChange && changes.length === 0
       ? getActionErrorMessage("report_unchanged")
       : describeFailedUploads(report.items, failedKeys);
   const warnings = [

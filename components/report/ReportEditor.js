@@ -36,7 +36,8 @@ function PublishFooter({ showErrors, ...footer }) {
 /**
  * The Damage Report form, saved as `part` of a draft. `deal` is the submission's
  * content with its time zone. `publish` holds the footer button's props and `confirmation` the
- * PublishSheet's. A correction passes `publishedForm`. `children` go under the totals, inside the form.
+ * PublishSheet's. `publishedForm` is the report that it replaces.
+ * `children` go under the totals, inside the form.
  */
 function ReportEditor({
   deal,

@@ -1,5 +1,5 @@
 import { useFormContext } from "react-hook-form";
-import { isSystemBlank, SOUND_PRESET, SYSTEMS } from "@gablemark/domain";
+import { isSystemUntouched, SOUND_PRESET, SYSTEMS } from "@gablemark/domain";
 import useDebouncedWatch from "../../hooks/useDebouncedWatch";
 import PillButton from "../common/PillButton";
 import RowGroup from "../common/RowGroup";
@@ -8,7 +8,7 @@ import { applyPreset } from "./PresetTiles";
 import SystemRow from "./SystemRow";
 
 const listBlankSystems = ({ systems }) =>
-  Object.keys(SYSTEMS).filter((system) => isSystemBlank(systems[system]));
+  Object.keys(SYSTEMS).filter((system) => isSystemUntouched(systems[system]));
 
 function RestAreSoundButton() {
   const form = useFormContext();

@@ -12,6 +12,12 @@ function UnpublishedChanges({ publishedForm, onDiscard }) {
     listReportChanges(publishedForm, values),
   );
   const [isConfirming, setIsConfirming] = useState(false);
+
+  function handleDiscard() {
+    setIsConfirming(false);
+    onDiscard();
+  }
+
   if (changes.length === 0) return null;
   return (
     <Notice
@@ -29,10 +35,10 @@ function UnpublishedChanges({ publishedForm, onDiscard }) {
       {isConfirming && (
         <ConfirmSheet
           title="Discard your changes?"
-          text="The report goes back to the version that buyers see."
+          text="The report goes back to the version that was last published."
           confirmLabel="Discard changes"
           keepLabel="Keep them"
-          onConfirm={onDiscard}
+          onConfirm={handleDiscard}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import {
   findUnsentRound,
   formatCount,
+  isAssessed,
   listReportChanges,
 } from "@gablemark/domain";
 import { useCorrectionDraft } from "../../hooks/useCorrection";
@@ -44,7 +45,7 @@ function RecordLinks({ deal }) {
   const parts = useDraftValues({ id: deal.id, round: deal.round });
   const [sheet, setSheet] = useState(null);
   const unsentRound = findUnsentRound(parts, deal);
-  const hasReport = deal.reportVersion > 0;
+  const wasLive = deal.reportVersion > 0;
   const openScreen = (screen) =>
     navigation.navigate(screen, { dealId: deal.id });
   const closeSheet = () => setSheet(null);
@@ -61,7 +62,7 @@ function RecordLinks({ deal }) {
             onPress={() => setSheet("draft")}
           />
         )}
-        {hasReport && (
+        {isAssessed(deal) && (
           <ListRow
             icon="document-text-outline"
             title="Read the Damage Report"
@@ -76,7 +77,7 @@ function RecordLinks({ deal }) {
             onPress={() => openScreen("CorrectReport")}
           />
         )}
-        {hasReport && (
+        {wasLive && (
           <ListRow
             icon="calendar-outline"
             title="Showing Calendar"

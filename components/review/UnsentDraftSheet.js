@@ -104,14 +104,16 @@ function DraftContents({ reviewCase, parts, onClose }) {
   return (
     <>
       <FactList facts={facts} />
-      {deal.status === "live" && publishedReport && (
-        <CorrectionPicker
-          review={review}
-          report={publishedReport}
-          unsentForm={report}
-          onClose={onClose}
-        />
-      )}
+      {deal.status === "live" &&
+        round >= review.addressRound &&
+        publishedReport && (
+          <CorrectionPicker
+            review={review}
+            report={publishedReport}
+            unsentForm={report}
+            onClose={onClose}
+          />
+        )}
       {(items.length > 0 || Boolean(report.summary)) && (
         <Section title="Your report">
           {Boolean(report.summary) && <AppText>{report.summary}</AppText>}

@@ -7,6 +7,7 @@ import {
 } from "../lib/paging.js";
 import { countOf, readPaths } from "../lib/store.js";
 import { eraseOffersAndComplaints } from "../offers/accounts.js";
+import { clearReportProgress } from "../reviews/handOver.js";
 import { eraseDeals, readContractedPhotoKeys } from "./dealErasure.js";
 import { scheduleFileRemoval } from "./fileRemoval.js";
 
@@ -50,6 +51,10 @@ export async function erasePersonalData(server, { id: uid, role }) {
   async function deleteWithFiles(documents, refs) {
     const keyLists = await Promise.all(documents.map(listErasableKeys));
     await scheduleFileRemoval(server, keyLists.flat());
+    if (role === "reviewer")
+      await Promise.all(
+        documents.map(({ id }) => clearReportProgress(server, id, uid)),
+      );
     await deleteDocuments(server, refs);
   }
 

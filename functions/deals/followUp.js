@@ -1,13 +1,24 @@
-import { PUBLICATION_ACTIONS } from "@gablemark/domain";
+import { isAfterClosing, PUBLICATION_ACTIONS } from "@gablemark/domain";
 import { resumeOwnerErasure } from "../accounts/closing.js";
 import { stopWaitingOnWholesaler } from "../conversations/marking.js";
 import { readPath } from "../lib/store.js";
 import { scheduleReviewDraftExpiry } from "../reviews/draftExpiry.js";
-import { markRepeatedAddress } from "../reviews/sameAddress.js";
+import {
+  markRepeatedAddress,
+  refreshDuplicateMarks,
+} from "../reviews/sameAddress.js";
 import {
   alertMatchingBuyers,
   alertNewlyMatchingBuyers,
 } from "../searches/alerts.js";
+
+/** After one of these, a deal no longer makes another at its address a duplicate. */
+const ADDRESS_RELEASING_ACTIONS = [
+  "reject",
+  "withdraw",
+  "markSold",
+  "markFellThrough",
+];
 
 /** Work that follows an event but shouldn't slow the tap that caused it. Safe to repeat. */
 export async function followUpDealEvent(server, dealId, event) {
@@ -15,10 +26,13 @@ export async function followUpDealEvent(server, dealId, event) {
   await stopWaitingOnWholesaler(server, dealId, event);
   if (event.action === "markFellThrough")
     await resumeOwnerErasure(server, dealId);
+  if (ADDRESS_RELEASING_ACTIONS.includes(event.action))
+    await refreshDuplicateMarks(server, dealId);
   const isPublication = PUBLICATION_ACTIONS.includes(event.action);
   if (!isPublication && !event.content) return;
   const deal = await readPath(server, `deals/${dealId}`);
   if (deal?.status !== event.status || deal.round !== event.round) return;
+  if (isPublication && isAfterClosing(deal, server.now)) return;
 
   if (event.action === "accept") {
     await alertMatchingBuyers(server, deal);

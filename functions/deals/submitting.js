@@ -1,14 +1,16 @@
 import {
   buildAddressKey,
-  diffContent,
   DEAL_FIELDS,
   dealContentSchema,
   dealSpread,
+  diffContent,
+  getPublicFields,
+  isAssessed,
+  isSameAddress,
   mediaOwner,
   MOVES,
-  getPublicFields,
-  throwIf,
   repliesSchema,
+  throwIf,
   versionField,
 } from "@gablemark/domain";
 import {
@@ -39,6 +41,13 @@ const readsForRound = (input) => ({
   settings: "settings/review",
 });
 
+const NO_ASSESSMENT = {
+  assessedArv: null,
+  asIsValue: null,
+  totalRepairs: null,
+  bigTicketCount: null,
+};
+
 /** Puts content in front of the reviewers, whichever transition led there. */
 async function openRound(
   context,
@@ -60,15 +69,18 @@ async function openRound(
     deal,
     { ...content, timeZone },
   );
+  const isAnotherHouse = isAssessed(deal) && !isSameAddress(deal, content);
+  const assessmentReset = isAnotherHouse ? NO_ASSESSMENT : {};
 
   const result = await transitionDeal(context, deal, action, {
     changes: {
       ...getPublicFields(content),
+      ...assessmentReset,
       wholesalerId: uid,
       round,
       timeZone,
       addressKey: buildAddressKey(content),
-      spread: dealSpread({ ...deal, ...content }),
+      spread: dealSpread({ ...deal, ...content, ...assessmentReset }),
       submissionVersion: deal.version + 1,
       reportVersion: deal.reportVersion,
       submittedAt: new Date(now),
@@ -82,7 +94,10 @@ async function openRound(
     review: {
       ...buildQueueRow(context, { deal, content, action, timeZone, settings }),
       ...reviewFields,
-      closingReminderAt: getClosingReminderTime({ ...content, timeZone }),
+      // A revision keeps the closing date, whose reminder may have been sent.
+      ...(action !== "revise" && {
+        closingReminderAt: getClosingReminderTime({ ...content, timeZone }),
+      }),
     },
   });
   indexDealForSearch(context, deal, content);

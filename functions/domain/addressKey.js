@@ -14,6 +14,15 @@ const mapWordsToNumbers = (toWords) =>
 const CARDINALS = mapWordsToNumbers((number) => numberToWords.toWords(number));
 const ORDINALS = mapWordsToNumbers(numberToWords.toWordsOrdinal);
 
+const ORDINAL_SPELLINGS = [...ORDINALS].map(([name, number]) => [
+  name,
+  numberToWords.toOrdinal(number),
+]);
+
+/** ["fifth", "5th"] for either of those, and [] for a word that is not an ordinal. */
+export const listOrdinalSpellings = (word) =>
+  ORDINAL_SPELLINGS.find((spellings) => spellings.includes(word)) ?? [];
+
 const TRAILING_SUFFIX = new RegExp(
   `\\B(${[...FULL_SUFFIXES.values()].join("|")})$`,
 );

@@ -82,3 +82,6 @@ export const reportSchema = z
       allDistinct(covered) && covered.length === Object.keys(SYSTEMS).length
     );
   }, "Cover every system once.");
+
+/** True once a report has been published for the deal's current address. */
+export const isAssessed = (deal) => Boolean(deal.assessedArv);

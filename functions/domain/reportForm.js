@@ -105,6 +105,16 @@ export const pickReportFigures = (form) => ({
 export const isSystemBlank = ({ rating, cost, notApplicable }) =>
   rating === null && cost === "" && !notApplicable;
 
+export const isSystemUntouched = (values) =>
+  isSystemBlank(values) &&
+  !values.unseen &&
+  values.notes === "" &&
+  values.photoKeys.length === 0;
+
+/** `report` is a report form, or null. */
+export const hasEditedSystems = (report) =>
+  report !== null && !Object.values(report.systems).every(isSystemUntouched);
+
 const listValidationErrors = ({ error }) =>
   (error?.issues ?? []).map(({ path, message }) => ({
     field: path[0],

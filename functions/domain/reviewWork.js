@@ -1,15 +1,21 @@
 import { dequal } from "dequal";
-import { BLANK_REPORT_FORM, mapSystems } from "./reportForm.js";
+import {
+  BLANK_REPORT_FORM,
+  isSystemUntouched,
+  mapSystems,
+  readReportForm,
+} from "./reportForm.js";
 
 /** The report form that a round starts from. `unsent` fills only the systems and fields that `carried` left blank. */
 export function mergeCarriedReport({ carried, unsent }) {
   if (!carried || !unsent) return carried ?? unsent ?? BLANK_REPORT_FORM;
+  if (readReportForm(carried).errors.length === 0) return carried;
   const filledFields = Object.entries(carried).filter(([, value]) => value);
   return {
     ...unsent,
     ...Object.fromEntries(filledFields),
     systems: mapSystems((system) =>
-      dequal(carried.systems[system], BLANK_REPORT_FORM.systems[system])
+      isSystemUntouched(carried.systems[system])
         ? unsent.systems[system]
         : carried.systems[system],
     ),

@@ -1,3 +1,4 @@
+import { listOrdinalSpellings } from "./addressKey.js";
 import { normalizeAddressText } from "./addressText.js";
 import { listWordSpellings } from "./addressWords.js";
 import { findState } from "./states.js";
@@ -39,9 +40,13 @@ const buildTermMap = (terms) =>
 /** A word's other spellings match only whole, so that "street" finds "Elm St" but "park" doesn't find "Elm Pkwy". */
 export function buildDealSearchTerms({ address, city, state, zip }) {
   const words = splitWords(`${address} ${city}`);
+  const spellings = [
+    ...words.flatMap(listWordSpellings),
+    ...words.flatMap(listOrdinalSpellings),
+  ];
   return buildTermMap([
     ...[...words, ...splitWords(`${state} ${zip}`)].flatMap(listPrefixes),
-    ...words.flatMap(listWordSpellings).flatMap(splitWords).map(toTerm),
+    ...spellings.flatMap(splitWords).map(toTerm),
   ]);
 }
 

@@ -29,10 +29,10 @@
  * @property {?{ outlook: ?string, mustFix: number }} adviceSummary
  * @property {boolean} archived
  * @property {number} [liveAt] This and the following fields exist once reportVersion > 0.
- * @property {number} [assessedArv]
- * @property {number} [asIsValue]
- * @property {number} [totalRepairs]
- * @property {number} [bigTicketCount]
+ * @property {?number} [assessedArv] This and the following fields are null after a change of address.
+ * @property {?number} [asIsValue]
+ * @property {?number} [totalRepairs]
+ * @property {?number} [bigTicketCount]
  */
 
 /**

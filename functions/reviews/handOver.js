@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 import {
   asTyped,
   getReviewPartName,
+  hasEditedSystems,
   idField,
   listCorrectionPartNames,
   mapSystems,
@@ -13,6 +14,7 @@ import {
   versionField,
 } from "@gablemark/domain";
 import { dealInput, requireVisible } from "../deals/transitionDeal.js";
+import { readPath } from "../lib/store.js";
 import { readsReview } from "./claims.js";
 import { getDealAndReviewReads, sharePhotos } from "./decisions.js";
 
@@ -38,6 +40,16 @@ export const recordProgress = {
     });
   },
 };
+
+/** Stops showing a reviewer's progress on a deal, before their draft of it is erased. */
+export async function clearReportProgress(server, dealId, reviewerId) {
+  const path = `reviews/${dealId}`;
+  const review = await readPath(server, path);
+  if (review?.startedReports[reviewerId] > 0)
+    await server.db
+      .doc(path)
+      .set({ startedReports: { [reviewerId]: 0 } }, { merge: true });
+}
 
 const allowReportPhotos = ({ db, tx, input }, report) =>
   tx.set(
@@ -100,7 +112,7 @@ export const copyEarlierReport = {
       arv: asTyped(carriedFigures?.arv) || (carriedReport?.assessedArv ?? ""),
       repairs: asTyped(carriedFigures?.repairs),
     };
-    if (!carriedReport) return { figures, report: null };
+    if (!hasEditedSystems(carriedReport)) return { figures, report: null };
     if (sourceDeal.wholesalerId !== deal.wholesalerId)
       return { figures, report: pickReportFigures(carriedReport) };
     allowReportPhotos(context, carriedReport);

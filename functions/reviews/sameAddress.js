@@ -1,4 +1,4 @@
-import { DECISION_ACTIONS } from "@gablemark/domain";
+import { DECISION_ACTIONS, hasEditedSystems } from "@gablemark/domain";
 import {
   dealInput,
   readsDeal,
@@ -31,6 +31,15 @@ export async function markRepeatedAddress(server, deal) {
   });
 }
 
+/** Marks the waiting deals at the address of `dealId` again. */
+export async function refreshDuplicateMarks(server, dealId) {
+  const deal = await readPath(server, `deals/${dealId}`);
+  if (!deal) return;
+  for (const other of await findDealsAtAddress(server, deal)) {
+    if (other.status === "submitted") await markRepeatedAddress(server, other);
+  }
+}
+
 async function readSubmissionHistory(context, deal) {
   const { db } = context;
   const [review, decisions, notes] = await Promise.all([
@@ -56,7 +65,7 @@ async function readSubmissionHistory(context, deal) {
     decisions,
     notes,
     figures: review.carriedFigures ?? { arv: null, repairs: null },
-    hasReport: review.carriedReport !== null,
+    hasReport: hasEditedSystems(review.carriedReport),
   };
 }
 

@@ -100,6 +100,7 @@ function Correction({ deal, report, review, reviewPolicy, navigation }) {
       confirmation={{
         title: "Publish this correction?",
         text: "Showings and offers stand. Their buyers and the wholesaler are told what changed.",
+        requiresChange: true,
       }}
       onPublish={publishTask.run}
     >

@@ -1,10 +1,17 @@
-import { listArvDoubts, prefillReport } from "@gablemark/domain";
+import {
+  isAssessed,
+  listArvDoubts,
+  prefillReport,
+  reportToForm,
+} from "@gablemark/domain";
 import LoadedScreen from "../../components/layout/LoadedScreen";
 import ReportEditor from "../../components/report/ReportEditor";
+import UnpublishedChanges from "../../components/report/UnpublishedChanges";
 import CaseBanner from "../../components/review/CaseBanner";
 import { useClaim } from "../../hooks/useClaim";
 import useDecision from "../../hooks/useDecision";
 import { useUncopiedEditsAuthor } from "../../hooks/useHandOver";
+import { useCurrentReport } from "../../hooks/useReport";
 import useReviewAdvice from "../../hooks/useReviewAdvice";
 import useReviewCase from "../../hooks/useReviewCase";
 import useReviewDraft from "../../hooks/useReviewDraft";
@@ -20,6 +27,10 @@ function Acceptance({ reviewCase, navigation }) {
   const editsAuthor = useUncopiedEditsAuthor(reviewCase);
   const colleague = useClaim(reviewCase);
   const accept = useDecision("accept", reviewCase);
+  const publishedReport = useCurrentReport(
+    isOpen && isAssessed(deal) ? deal.id : null,
+  ).data;
+  const publishedForm = publishedReport && reportToForm(publishedReport);
 
   function listReviewWarnings(report) {
     const arvDoubts = listArvDoubts({
@@ -54,6 +65,7 @@ function Acceptance({ reviewCase, navigation }) {
         propertyType: submission.content.propertyType,
         today,
       })}
+      publishedForm={publishedForm}
       notice={<CaseBanner reviewCase={reviewCase} colleague={colleague} />}
       publish={{ task: accept, label: "Accept and publish", disabled: !isOpen }}
       confirmation={{
@@ -63,7 +75,14 @@ function Acceptance({ reviewCase, navigation }) {
       }}
       onPublish={(finished) => accept.run({ report: finished })}
       onReject={isOpen && handleReject}
-    />
+    >
+      {publishedForm && (
+        <UnpublishedChanges
+          publishedForm={publishedForm}
+          onDiscard={() => reviewDraft.saveValues({ report: publishedForm })}
+        />
+      )}
+    </ReportEditor>
   );
 }
 

@@ -1,5 +1,6 @@
 import {
   BLANK_REPORT_FORM,
+  mapSystems,
   mergeCarriedReport,
   prefillReport,
   readReportForm,
@@ -61,4 +62,25 @@ describe("prefillReport", () => {
 
     expect(getApplicableSystems(report, "land")).toContain("plumbing");
   });
+});
+
+test("an unsent summary does not replace the drafted one of a finished report", () => {
+  const carried = {
+    ...BLANK_REPORT_FORM,
+    systems: mapSystems((system) => ({
+      ...BLANK_REPORT_FORM.systems[system],
+      rating: 4,
+      cost: "0",
+    })),
+    asIsValue: "140,000",
+    assessedArv: "205,000",
+    basis: "visit",
+    assessedOn: "2027-01-05",
+  };
+  const unsent = {
+    ...BLANK_REPORT_FORM,
+    summary: "The foundation has failed and",
+  };
+
+  expect(mergeCarriedReport({ carried, unsent }).summary).toBeNull();
 });

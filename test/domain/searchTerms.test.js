@@ -66,3 +66,17 @@ describe("Dana Whitfield-Ruiz, +1 614 555 0142", () => {
 test("punctuation alone gives no terms", () => {
   expect(listDealQueryTerms("../* #")).toEqual([]);
 });
+
+test.each([
+  ["9 Fifth Ave", "5th"],
+  ["9 5th Ave", "fifth"],
+])("a deal at %s matches %j", (address, text) => {
+  const termMap = buildDealSearchTerms({
+    address,
+    city: "Dayton",
+    state: "OH",
+    zip: "45402",
+  });
+
+  expect(hasEveryTerm(termMap, listDealQueryTerms(text))).toBe(true);
+});

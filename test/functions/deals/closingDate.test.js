@@ -1,6 +1,7 @@
 import { remindOfClosingDates } from "../../../functions/deals/closingDate.js";
 import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import {
+  acceptDeal,
   addWindow,
   bookShowing,
   getDeal,
@@ -85,6 +86,17 @@ describe("the reminder", () => {
   test("is sent once, three days ahead", async () => {
     expect(await countRemindersAt(REMINDER_TIME - 1)).toBe(0);
     expect(await countRemindersAt(REMINDER_TIME)).toBe(1);
+    expect(await countRemindersAt(REMINDER_TIME + 1)).toBe(1);
+  });
+
+  test("isn't repeated after a price change", async () => {
+    await countRemindersAt(REMINDER_TIME);
+    await callDealAction(wholesaler, "revise", {
+      askingPrice: 100_000,
+      occupancy: deal.occupancy,
+    });
+    await acceptDeal(server, await getDeal(server, deal));
+
     expect(await countRemindersAt(REMINDER_TIME + 1)).toBe(1);
   });
 

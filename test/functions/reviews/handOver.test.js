@@ -1,17 +1,30 @@
-import { reportFormSchema, reportToForm } from "@gablemark/domain";
+import {
+  BLANK_REPORT_FORM,
+  listStartedReports,
+  reportFormSchema,
+  reportToForm,
+} from "@gablemark/domain";
+import { deleteUser } from "../../../functions/accounts/closing.js";
+import { followUpDealEvent } from "../../../functions/deals/followUp.js";
 import { markRepeatedAddress } from "../../../functions/reviews/sameAddress.js";
 import {
   acceptDeal,
   buildMediaKey,
   buildReport,
   createUser,
+  getDeal,
   getOwner,
   rejectDeal,
   resubmitDeal,
   REVIEWER_FIGURES,
   submitDeal,
 } from "../../support/server/index.js";
-import { expectActionError, getReview, startServer } from "../helpers.js";
+import {
+  expectActionError,
+  getLastEvent,
+  getReview,
+  startServer,
+} from "../helpers.js";
 
 let server, author, colleague, deal, photoKey, reportForm;
 
@@ -75,6 +88,19 @@ describe("a started report", () => {
     await recordProgress();
 
     expect((await getReview(server, deal)).startedReports).toEqual({});
+  });
+
+  test("stops showing when its author is removed", async () => {
+    await saveDraft({ report1: reportForm });
+    await server.callAction(author, "reviews.recordProgress", {
+      dealId: deal.id,
+      round: 1,
+      systemsDone: 4,
+    });
+
+    await deleteUser(server, author.uid);
+
+    expect(listStartedReports(await getReview(server, deal))).toEqual([]);
   });
 
   test("is copied with its figures and without the unsent advice", async () => {
@@ -173,6 +199,30 @@ describe("a rejected address that is submitted as a new deal", () => {
   });
 });
 
+test("a rejection's blank report is not copied over a new deal's", async () => {
+  await rejectDeal(server, deal, { reportDraft: BLANK_REPORT_FORM });
+
+  const { report } = await callAsColleague(
+    "copyEarlierReport",
+    await submitDeal(server),
+    { sourceDealId: deal.id },
+  );
+
+  expect(report).toBeNull();
+});
+
+test("a withdrawn deal stops marking a waiting one as a duplicate", async () => {
+  const newDeal = await submitDeal(server);
+  await markRepeatedAddress(server, newDeal);
+  await server.callAction(getOwner(deal), "deals.withdraw", {
+    dealId: deal.id,
+  });
+
+  await followUpDealEvent(server, deal.id, await getLastEvent(server, deal));
+
+  expect((await getReview(server, newDeal)).isDuplicate).toBe(false);
+});
+
 describe("a resubmission", () => {
   async function resubmitAt(address) {
     await resubmitDeal(server, await rejectWithReport(), {
@@ -186,6 +236,31 @@ describe("a resubmission", () => {
       addressRound: 2,
       carriedFigures: null,
       carriedReport: null,
+    });
+  });
+
+  test("at another address drops the figures that were published for the first", async () => {
+    await acceptDeal(server, deal);
+    await server.callAction(getOwner(deal), "deals.revise", {
+      dealId: deal.id,
+      askingPrice: 100_000,
+      occupancy: deal.occupancy,
+    });
+    const rejected = await rejectDeal(server, await getDeal(server, deal));
+
+    await resubmitDeal(server, rejected, {
+      content: {
+        address: "7 Oak St",
+        askingPrice: 60_000,
+        arvEstimate: 120_000,
+        repairEstimate: 20_000,
+      },
+    });
+
+    expect(await getDeal(server, deal)).toMatchObject({
+      assessedArv: null,
+      totalRepairs: null,
+      spread: 40_000,
     });
   });
 

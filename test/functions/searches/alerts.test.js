@@ -87,6 +87,15 @@ test("several matching searches give their buyer one alert", async () => {
   expect(await listAlerted()).toEqual([buyer.uid]);
 });
 
+test("a deal past its closing date gives no alert", async () => {
+  await saveSearch(server, buyer);
+  await server.db.doc(`deals/${deal.id}`).update({ closingDate: "2027-01-01" });
+
+  await runTrigger();
+
+  expect(await listAlerted()).toEqual([]);
+});
+
 test("a suspended buyer gets no alert", async () => {
   await saveSearch(server, buyer);
   await suspendUser(server, buyer.uid);

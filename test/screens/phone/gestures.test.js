@@ -7,6 +7,7 @@ import {
 } from "../../support/app";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
+  AccessibilityInfo,
   DeviceEventEmitter,
   FlatList,
   Platform,
@@ -143,14 +144,18 @@ test("closing the pin's sheet asks before it discards a placed pin", async () =>
   expect(screen.getByText("Discard what you entered?")).toBeVisible();
 });
 
-test("a sheet ignores the second tap of a double tap while it slides in", async () => {
-  await renderApp({ user: "Owen", path: "profile" });
-  fireEvent.press(screen.getByRole("button", { name: /^Sign out/ }));
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  await tapControl("Sign out");
+test.each([true, false])(
+  "a sheet ignores the second tap of a double tap, with Reduce Motion %s",
+  async (isMotionReduced) => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
+    await renderApp({ user: "Owen", path: "profile" });
+    fireEvent.press(screen.getByRole("button", { name: /^Sign out/ }));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    await tapControl("Sign out");
 
-  expect(screen.getByText("Sign out?")).toBeVisible();
-});
+    expect(screen.getByText("Sign out?")).toBeVisible();
+  },
+);
 
 test("tapping the current tab scrolls its list to the top", async () => {
   await renderApp({ user: "Jordan", path: "deals" });

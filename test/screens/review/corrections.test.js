@@ -38,6 +38,12 @@ async function changePrice(app) {
   return getDocument(app, `deals/${dealId}`);
 }
 
+async function openRepricedReport(app) {
+  await changePrice(app);
+  await tapControl("Review this deal");
+  await tapControl("Review report");
+}
+
 async function publishCorrection() {
   await tapControl("Publish correction");
   await tapControl("Publish to buyers");
@@ -87,13 +93,38 @@ describe("a correction in progress", () => {
   });
 
   test("carries into the round that a price change opens", async () => {
-    await changePrice(app);
-    await tapControl("Review this deal");
-    await tapControl("Review report");
+    await openRepricedReport(app);
 
     expect(screen.getByTestId("system-foundation")).toHaveTextContent(
       /\$15,000$/,
     );
+  });
+
+  test("still shows to colleagues after its author opens that round", async () => {
+    await changePrice(app);
+    await tapControl("Review this deal");
+
+    expect(await getDocument(app, `reviews/${dealId}`)).toMatchObject({
+      startedReports: { renee: 10 },
+    });
+  });
+
+  test("is named before that round is accepted", async () => {
+    await openRepricedReport(app);
+    await tapControl("Accept and publish");
+
+    expect(getTopLayer().getByText(FOUNDATION_CHANGE)).toBeVisible();
+  });
+
+  test("can be discarded in that round", async () => {
+    await openRepricedReport(app);
+    await tapControl("Discard");
+    await tapControl("Discard changes");
+    await tapControl("Accept and publish");
+    await tapControl("Publish to buyers");
+
+    const report = await getReport(app);
+    expect([report.version, getFoundationCost(report)]).toEqual([2, 0]);
   });
 
   test("stays unpublished when a colleague accepts the new price", async () => {
@@ -172,9 +203,7 @@ test("accepting a new price warns of a colleague's correction in progress", asyn
     systemsDone: 10,
     isCorrection: true,
   });
-  await changePrice(app);
-  await tapControl("Review this deal");
-  await tapControl("Review report");
+  await openRepricedReport(app);
   await tapControl("Accept and publish");
 
   expect(

@@ -1,6 +1,7 @@
 import { buildPickerResult, picker } from "../submitting/support/photoMocks";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
+  fillFields,
   getTopLayer,
   renderApp,
   takeErrorReports,
@@ -41,6 +42,17 @@ describe("a preset on a row", () => {
       "Major work is needed on the roof. The other systems are sound.",
     );
   });
+});
+
+test("The rest are sound leaves an unrated system that has a note", async () => {
+  await openEditor();
+  fireEvent.press(screen.getByTestId("system-roof"));
+  await waitUntilSettled();
+  await fillFields({ Notes: "Active leak over the kitchen." });
+  await tapControl("Close");
+  await tapControl("The rest are sound");
+
+  expect(screen.getByTestId("system-roof")).toHaveTextContent(/Needs a rating/);
 });
 
 test("implausible values are named before anything is sent", async () => {
@@ -129,6 +141,7 @@ describe("the reviewer's own photo", () => {
     const { adapters } = await openEditor();
     adapters.mediaStore.put.mockRejectedValue(new Error("Refused"));
     await addRoofPhoto();
+    await tapControl(/^Roof: Replace/);
     await tapControl("Done");
     await finishReport();
     await waitUntilSettled();
