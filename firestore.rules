@@ -195,7 +195,8 @@ service cloud.firestore {
         && viewId == incoming().dealId + '_' + request.auth.uid
         && incoming().buyerId == request.auth.uid
         && incoming().viewedAt == request.time
-        && get(dealPath(incoming().dealId)).data.status == 'live'
+        && (get(dealPath(incoming().dealId)).data.status == 'live'
+          || isChosenBuyer(incoming().dealId))
         && get(dealPath(incoming().dealId)).data.reportVersion == incoming().reportVersion;
     }
 

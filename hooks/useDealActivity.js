@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useId } from "react";
 import { useSession } from "../context/SessionContext";
 import { buildInboxQuery } from "../services/InboxService";
@@ -13,10 +14,13 @@ export function useDealActivity(deal) {
   const inbox = useSubscription(
     hasActivity ? { ...buildInboxQuery(uid), limit: 1 } : null,
   );
+  // Nobody is notified of their own change, to the deal or on another screen.
+  const isFocused = useIsFocused();
   const queryResult = useLookup(
     "deals.activity",
-    inbox.status === "loading" ? null : { dealId: deal.id },
-    [useId(), inbox.data?.[0]?.id],
+    isFocused && inbox.status !== "loading" ? { dealId: deal.id } : null,
+    [useId(), inbox.data?.[0]?.id, deal.version],
   );
-  return hasActivity ? queryResult : { ...queryResult, data: undefined };
+  const isCurrent = hasActivity && queryResult.status !== "failed";
+  return isCurrent ? queryResult : { ...queryResult, data: undefined };
 }

@@ -2,6 +2,7 @@ import { rankOffers } from "@gablemark/domain";
 import { useSession } from "../context/SessionContext";
 import {
   buildDealOffersQuery,
+  buildOwnActiveOffersQuery,
   buildOwnOfferQuery,
   buildOwnOffersQuery,
 } from "../services/OfferService";
@@ -16,8 +17,19 @@ export const useOwnOffer = (dealId) =>
     cacheKey: `offer/${dealId}/`,
   });
 
-export const useOwnOffers = () =>
-  usePaged(buildOwnOffersQuery(useSession().uid), { cacheKey: "my-offers" });
+/** The latest first, in pages. An active offer is included even if its page is not loaded. */
+export function useOwnOffers() {
+  const { uid } = useSession();
+  const latest = usePaged(buildOwnOffersQuery(uid), { cacheKey: "my-offers" });
+  const activeOffers = useSubscription(
+    latest.hasMore ? buildOwnActiveOffersQuery(uid) : null,
+  ).data;
+  if (!latest.hasMore || !activeOffers) return latest;
+  const olderOffers = activeOffers.filter(
+    ({ id }) => !latest.data.some((offer) => offer.id === id),
+  );
+  return { ...latest, data: [...latest.data, ...olderOffers] };
+}
 
 /** Every offer on a deal, highest first. For reviewers. */
 export function useDealOffers(dealId) {

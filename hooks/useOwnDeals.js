@@ -27,16 +27,25 @@ export function useOwnDealsByStatus(status) {
   });
 }
 
-/** The wholesaler's open deal at the address in `content`, or undefined. */
-export function useOwnDuplicate({ address, zip }) {
+function useOwnDealsAtAddress({ address, zip }) {
   const { uid } = useSession();
   const { data } = useSubscription(
     address && zip
       ? buildOwnDealsAtAddressQuery(uid, buildAddressKey({ address, zip }))
       : null,
   );
-  return data?.find((deal) => !deal.archived && !deal.fellThrough);
+  return (data ?? []).filter((deal) => !deal.archived && !deal.fellThrough);
 }
+
+/** The wholesaler's open deal at the address in `content`, or undefined. */
+export const useOwnDuplicate = (content) =>
+  useOwnDealsAtAddress(content).find(({ status }) => status !== "sold");
+
+/** The wholesaler's later submission of the same house, or undefined. */
+export const useReplacementDeal = (deal) =>
+  useOwnDealsAtAddress(deal).find(
+    ({ submittedAt }) => submittedAt > deal.submittedAt,
+  );
 
 /** The live deal whose contract runs out first, if that is within the reminder's days. */
 export function useFirstClosingDeal() {

@@ -40,7 +40,11 @@ export const buildOwnDealsAtAddressQuery = (uid, addressKey) => ({
   where: [
     ["wholesalerId", "==", uid],
     ["addressKey", "==", addressKey],
-    ["status", "in", ["submitted", "rejected", "live", "under_contract"]],
+    [
+      "status",
+      "in",
+      ["submitted", "rejected", "live", "under_contract", "sold"],
+    ],
   ],
   limit: 20,
 });

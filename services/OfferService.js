@@ -8,6 +8,15 @@ export const buildOwnOffersQuery = (uid) => ({
   orderBy: ["updatedAt", "desc"],
 });
 
+export const buildOwnActiveOffersQuery = (uid) => ({
+  collection: "offers",
+  where: [
+    ["buyerId", "==", uid],
+    ["status", "in", ["open", "paused", "chosen"]],
+  ],
+  limit: 50,
+});
+
 export const buildDealOffersQuery = (dealId) => ({
   collection: "offers",
   where: [["dealId", "==", dealId]],

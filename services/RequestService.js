@@ -29,17 +29,26 @@ export function createRequestSender({ backend, storage }, actionName) {
   const isStored = APPENDING_ACTIONS.includes(actionName);
   const storageKey = toStorageKey(actionName);
   let pendingRequest = null;
+  let hasWriteFailed = false;
+
+  async function storeRequest() {
+    try {
+      await storage.write(storageKey, pendingRequest);
+      hasWriteFailed = false;
+    } catch (error) {
+      reportStorageError(error);
+      hasWriteFailed = true;
+    }
+  }
 
   async function getRequestId(input) {
     const inputJson = JSON.stringify(input);
-    if (isStored)
-      pendingRequest ??= await storage
-        .read(storageKey)
-        .catch(reportStorageError);
+    // Another screen's sender may have replaced or removed the stored request.
+    if (isStored && !hasWriteFailed)
+      pendingRequest = await storage.read(storageKey).catch(reportStorageError);
     if (pendingRequest?.inputJson !== inputJson)
       pendingRequest = { inputJson, requestId: randomUUID() };
-    if (isStored)
-      await storage.write(storageKey, pendingRequest).catch(reportStorageError);
+    if (isStored) await storeRequest();
     return pendingRequest.requestId;
   }
 

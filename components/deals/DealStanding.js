@@ -12,8 +12,10 @@ import Card from "../common/Card";
 import Figures from "../common/Figures";
 import FillMeter from "../common/FillMeter";
 import Intro from "../common/Intro";
+import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import { Row } from "../common/Stack";
+import TextButton from "../common/TextButton";
 import ReceivedOffers from "../offers/ReceivedOffers";
 import SaleFigures from "../offers/SaleFigures";
 import ClosingChip from "./ClosingChip";
@@ -76,12 +78,12 @@ export function StatusLine({ deal }) {
   );
 }
 
-export const ActivityFigures = ({ activity }) => (
+export const ActivityFigures = ({ activity: { data } }) => (
   <Figures
     figures={[
-      { label: "Read the report", value: activity?.reportViews ?? "–" },
-      { label: "Showings booked", value: activity?.bookings ?? "–" },
-      { label: "Upcoming", value: activity?.upcoming ?? "–" },
+      { label: "Read the report", value: data?.reportViews ?? "–" },
+      { label: "Showings booked", value: data?.bookings ?? "–" },
+      { label: "Upcoming", value: data?.upcoming ?? "–" },
     ]}
   />
 );
@@ -105,6 +107,15 @@ function DealStanding({ deal, content, activity }) {
           />
         )}
         {deal.status === "live" && <ActivityFigures activity={activity} />}
+        {activity.status === "failed" && (
+          <Notice tone="caution" text="Its offers and showings didn’t load.">
+            <TextButton
+              label="Try again"
+              color="caution"
+              onPress={activity.retry}
+            />
+          </Notice>
+        )}
         <SaleFigures deal={deal} contractPrice={content.contractPrice} />
         {needsNewClosingDate(deal, now) && (
           <PillButton
@@ -116,7 +127,7 @@ function DealStanding({ deal, content, activity }) {
       </Card>
       <ReceivedOffers
         deal={deal}
-        offers={activity?.offers ?? []}
+        offers={activity.data?.offers ?? []}
         contractPrice={content.contractPrice}
       />
       {isEditingDate && (

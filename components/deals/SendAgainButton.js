@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import useCopyDeal from "../../hooks/useCopyDeal";
-import { useOwnDuplicate } from "../../hooks/useOwnDeals";
+import { useReplacementDeal } from "../../hooks/useOwnDeals";
 import Notice from "../common/Notice";
 import PillButton from "../common/PillButton";
 import TextButton from "../common/TextButton";
@@ -9,10 +9,8 @@ import TextButton from "../common/TextButton";
 function SendAgainButton({ deal, content }) {
   const navigation = useNavigation();
   const copyDeal = useCopyDeal(deal, content);
-  const newDeal = useOwnDuplicate(content);
-  const isSentAgain = newDeal?.submittedAt > deal.submittedAt;
-  if (!isSentAgain)
-    return <PillButton label="Send it again" onPress={copyDeal} />;
+  const newDeal = useReplacementDeal(deal);
+  if (!newDeal) return <PillButton label="Send it again" onPress={copyDeal} />;
   return (
     <Notice text="You’ve sent this house again.">
       <TextButton

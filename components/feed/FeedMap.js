@@ -57,11 +57,11 @@ function describeCoverage({ deals, hasMore, canLookFurther }, isOnline) {
 }
 
 /** The matching deals in view. `center` is where to start when the search names no place. */
-function FeedMap({ criteria, sort, center, onCriteria, onOpen }) {
+function FeedMap({ criteria, sort, center, cameraKey, onCriteria, onOpen }) {
   const { MapView } = useAdapters();
   const circle = searchCircle(criteria);
   const { region, view, hasMoved, moveTo, handleRegionChange, markSearched } =
-    useFeedCamera({ circle, center });
+    useFeedCamera({ circle, center, resetKey: cameraKey });
   const feed = useFeed(criteria, sort, {
     bounds: view?.bounds ?? null,
     firstPage: MAX_COUNTED_DEALS + 1,

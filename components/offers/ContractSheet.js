@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { formatDay, formatDollars } from "@gablemark/domain";
 import { useDealTransition } from "../../hooks/useDealActions";
+import useLateRefusalToast from "../../hooks/useLateRefusalToast";
 import { useDealOffers } from "../../hooks/useOffers";
 import usePerson from "../../hooks/usePerson";
 import { joinWithDots } from "../../utils/deals";
@@ -46,7 +47,9 @@ function OfferRadioRow({ offer, contractPrice, ...row }) {
 
 /** Marks a live deal under contract with one of its open offers, or with none. */
 function ContractSheet({ deal, contractPrice, onClose }) {
-  const transition = useDealTransition("markUnderContract");
+  const transition = useLateRefusalToast(
+    useDealTransition("markUnderContract"),
+  );
   const offersResult = useDealOffers(deal.id);
   // `{ offer }` as the offer was when it was tapped, where a null offer is "None of these".
   const [selection, setSelection] = useState(null);

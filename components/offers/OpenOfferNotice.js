@@ -1,5 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatDay, hasReadReport, isDayAfterClosing } from "@gablemark/domain";
+import {
+  describeDealTerms,
+  formatDay,
+  hasReadReport,
+  isDayAfterClosing,
+} from "@gablemark/domain";
 import { useMakeOffer } from "../../hooks/useOffers";
 import usePropertyToday from "../../hooks/usePropertyToday";
 import { useReportView } from "../../hooks/useReportView";
@@ -25,7 +30,7 @@ function NewerReportNotice({ offer, deal }) {
     <>
       <Notice
         tone="caution"
-        text="There’s a newer Damage Report than the one you offered on."
+        text={`There’s a newer Damage Report than the one you offered on. ${describeDealTerms(deal)}`}
       >
         {hasRead ? (
           <TextButton

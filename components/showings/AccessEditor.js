@@ -10,6 +10,7 @@ import { formatPagedCount } from "../../utils/deals";
 import { displayZonedMoment } from "../../utils/times";
 import AppText from "../common/AppText";
 import ListRow from "../common/ListRow";
+import Notice from "../common/Notice";
 import RowGroup from "../common/RowGroup";
 import TextButton from "../common/TextButton";
 import TextField from "../fields/TextField";
@@ -22,16 +23,31 @@ const hasCurrentInstructions = (showing, review) =>
 
 function InstructionsSheet({ review, onClose }) {
   const saving = useSaveAccessInstructions();
+  const { id: dealId, accessInstructions } = review;
+  const [openedInstructions] = useState(accessInstructions);
+  const wasWarned = saving.error?.reason === "access_changed";
+  const previousInstructions = wasWarned
+    ? accessInstructions
+    : openedInstructions;
   return (
     <FormSheet
       title="Access instructions"
       schema={accessSchema}
-      values={{ instructions: review.accessInstructions }}
+      values={{ instructions: openedInstructions }}
       submitLabel="Save"
       task={saving}
-      onSubmit={(values) => saving.run({ dealId: review.id, ...values })}
+      onSubmit={(values) =>
+        saving.run({ dealId, previousInstructions, ...values })
+      }
       onClose={onClose}
     >
+      {accessInstructions !== openedInstructions && !saving.busy && (
+        <Notice
+          tone="caution"
+          title="Saved since you opened this"
+          text={accessInstructions || "No instructions"}
+        />
+      )}
       <TextField
         name="instructions"
         label="How to get in"

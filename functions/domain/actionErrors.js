@@ -228,6 +228,10 @@ export const ACTION_ERRORS = {
     "failed-precondition",
     "The access instructions appear 24 hours before the showing.",
   ],
+  access_changed: [
+    "aborted",
+    "These changed while you were editing. Check the saved text, then save again to replace it.",
+  ],
   access_limit: [
     "resource-exhausted",
     "You’ve opened the instructions for ten houses in 24 hours, which is the limit. Try again nearer the start.",

@@ -13,6 +13,7 @@ import {
 import { formatDollars } from "./money.js";
 import { hasReadReport } from "./reportViews.js";
 import { isAfterClosing } from "./slots.js";
+import { OCCUPANCIES } from "./vocabulary.js";
 import { formatCount } from "./words.js";
 
 /** Each revision notifies the wholesaler and every reviewer. */
@@ -129,3 +130,7 @@ export const rankOffers = (offers) =>
       right.amount - left.amount ||
       left.closingDate.localeCompare(right.closingDate),
   );
+
+/** The two fields that a wholesaler can revise under an open offer. */
+export const describeDealTerms = ({ askingPrice, occupancy }) =>
+  `The asking price is ${formatDollars(askingPrice)}, and the property is ${OCCUPANCIES[occupancy].label.toLowerCase()}.`;

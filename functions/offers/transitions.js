@@ -1,4 +1,9 @@
-import { formatDay, formatDollars, isSameAddress } from "@gablemark/domain";
+import {
+  describeDealTerms,
+  formatDay,
+  formatDollars,
+  isSameAddress,
+} from "@gablemark/domain";
 import { notify } from "../notifications/notify.js";
 import {
   readChosenOffers,
@@ -33,7 +38,7 @@ const OFFER_TRANSITIONS = {
   accept: (offer, deal) => ({
     fields: { status: "open" },
     title: "Your offer is open again",
-    detail: `It’s back at ${formatDollars(deal.askingPrice)}. Read the new Damage Report, then keep, change or withdraw your offer of ${formatDollars(offer.amount)}.`,
+    detail: `${describeDealTerms(deal)} Read the new Damage Report, then keep, change or withdraw your offer of ${formatDollars(offer.amount)}.`,
   }),
   archive: () => DEAL_WITHDRAWN_LAPSE,
   withdraw: () => DEAL_WITHDRAWN_LAPSE,

@@ -24,14 +24,23 @@ function describeAccessChange({ input, now }, showing) {
     : "They appear in the app 24 hours before the start.";
 }
 
+/** `previousInstructions` is the text that the reviewer saw, so that a colleague's newer code is not overwritten. */
 export const setAccess = {
   allowedRoles: ["reviewer"],
-  input: dealInput(accessSchema.shape),
+  input: dealInput({
+    ...accessSchema.shape,
+    previousInstructions: accessSchema.shape.instructions.optional(),
+  }),
   reads: readsReview,
   async change(context, { review }) {
     const { db, tx, now, input } = context;
     throwIf(!review, "not_found");
     if (input.instructions === review.accessInstructions) return;
+    const { previousInstructions = review.accessInstructions } = input;
+    throwIf(
+      previousInstructions !== review.accessInstructions,
+      "access_changed",
+    );
     const showings = await readHeldShowings(context, review.id);
     tx.update(db.doc(`reviews/${review.id}`), {
       accessInstructions: input.instructions,

@@ -15,7 +15,7 @@ import { WHOLE_COUNTRY } from "../../utils/deals";
 
 const STARTING_MILES = 12;
 
-function Feed({ scrollKey, onOpen, ...choices }) {
+function Feed({ scrollKey, cameraKey, onOpen, ...choices }) {
   const { criteria, onCriteria, sort } = choices;
   const [view, setView] = useState("list");
   // The map is where location earns its prompt; the list uses it only once it is allowed.
@@ -35,6 +35,7 @@ function Feed({ scrollKey, onOpen, ...choices }) {
           <Page lead>{controls}</Page>
         </View>
         <FeedMap
+          cameraKey={cameraKey}
           criteria={criteria}
           sort={sort}
           center={
@@ -88,6 +89,7 @@ function FeedScreen({ navigation, route }) {
   }
   return (
     <Feed
+      cameraKey={route.params}
       criteria={criteria}
       onCriteria={setCriteria}
       sort={sort}

@@ -59,7 +59,7 @@ function Record({ deal, events, navigation }) {
           title={formatDollars(deal.askingPrice)}
           text={joinWithDots("Asking price", displaySize(deal))}
         />
-        {isLive && <ActivityFigures activity={activity.data} />}
+        {isLive && <ActivityFigures activity={activity} />}
       </Card>
       <DealComplaints dealId={deal.id} />
       <SaleSection deal={deal} />

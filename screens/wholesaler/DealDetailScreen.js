@@ -113,7 +113,7 @@ function StandingDeal({ deal, events }) {
       <DealStanding
         deal={deal}
         content={findLatestSubmission(events).content}
-        activity={activity.data}
+        activity={activity}
       />
       {deal.status === "live" && <BookedTimes deal={deal} />}
     </Detail>

@@ -82,6 +82,7 @@ const QUERIES = {
     ["buildSavedSearchesQuery", "buyer"],
     ["buildOwnOfferQuery", "live", "buyer"],
     ["buildOwnOffersQuery", "buyer"],
+    ["buildOwnActiveOffersQuery", "buyer"],
     ["buildDealQuery", "live"],
     ["buildReportQuery", "live"],
     ["buildValuationQuery", "live"],

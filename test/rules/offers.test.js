@@ -1,3 +1,4 @@
+import { recordReportView } from "../../services/FeedService.js";
 import { buildDeal, buildProfiles, USERS } from "./fixtures.js";
 import { isAllowed, setUpRulesProject } from "./rulesProject.js";
 
@@ -39,6 +40,21 @@ describe.each(["deals/signed", "damageReports/signed", "valuations/signed"])(
     test("is closed to a chosen buyer who is no longer approved", async () => {
       expect(await canRead("deniedBuyer", path)).toBe(false);
     });
+  },
+);
+
+test.each([
+  ["buyer", true],
+  ["otherBuyer", false],
+])(
+  "%s recording a report view under contract is allowed: %s",
+  async (userName, expected) => {
+    const request = recordReportView(getBackend(USERS[userName]), {
+      dealId: "signed",
+      buyerId: userName,
+      reportVersion: buildDeal("under_contract").reportVersion,
+    });
+    expect(await isAllowed(request)).toBe(expected);
   },
 );
 

@@ -197,3 +197,20 @@ test("after approval is withdrawn, an old notification opens the reason", async 
 
   expect(screen.getByText(explanation)).toBeOnTheScreen();
 });
+
+test("an open offer stays listed behind a page of newer lapsed ones", async () => {
+  const { db } = await renderApp({ user: "Jordan", path: "saved" });
+  const offer = db.documents.get(`offers/${DEAL_IDS.extremeLive}_jordan`);
+  for (let index = 0; index < 20; index++) {
+    const dealId = `lapsed-${index}`;
+    db.documents.set(`offers/${dealId}_jordan`, {
+      ...offer,
+      dealId,
+      status: "lapsed",
+      updatedAt: Date.now(),
+    });
+  }
+  await tapControl("Offers", "tab");
+
+  expect(screen.getByText("Waiting for an answer")).toBeVisible();
+});

@@ -8,6 +8,7 @@ import {
   waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
+import { dropFirstResponse } from "../offline/support/network";
 
 const dealId = DEAL_IDS.live;
 
@@ -145,4 +146,29 @@ describe("My Deals", () => {
       /Closes in 24 days/,
     );
   });
+});
+
+test("offers that did not load can be requested again", async () => {
+  await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.live}`,
+    backendOverrides: dropFirstResponse("deals.activity"),
+  });
+  await tapControl("Try again");
+
+  expect(screen.getByText("$7,000 fee")).toBeVisible();
+});
+
+test("the count of showings follows an earlier closing date", async () => {
+  const app = await renderApp({
+    user: "Dana",
+    path: `my-deals/${DEAL_IDS.live}`,
+  });
+  await callActionAs(app, "dana", "deals.moveClosingDate", {
+    dealId: DEAL_IDS.live,
+    closingDate: "2027-03-02",
+    bookings: 3,
+  });
+
+  expect(screen.getByLabelText("Upcoming: 0")).toBeVisible();
 });

@@ -17,6 +17,7 @@ import {
   dropFirstResponse,
   neverSettle,
 } from "./support/network";
+import { listDocuments } from "../../support/server/documents";
 
 test("a server that does not answer shows Offline and disables Schedule", async () => {
   await renderApp({
@@ -193,3 +194,20 @@ test.each([...APPENDING_ACTIONS, ...ACTIONS_AWAITING_NOTIFICATION])(
   "%s is a server action",
   (name) => expect(ACTIONS).toHaveProperty(name),
 );
+
+test("a change is sent again after its response was lost and another screen undid it", async () => {
+  const app = await renderApp({
+    user: "Jordan",
+    path: "saved",
+    backendOverrides: dropFirstResponse("searches.save"),
+  });
+  await tapControl("Alerts for Columbus flips", "switch");
+  await tapControl("Edit Columbus flips");
+  await tapControl("Alert me to new matches", "switch");
+  await tapControl("Save changes");
+  await tapControl("Alerts for Columbus flips", "switch");
+
+  expect(
+    await listDocuments(app, "savedCriteria", { label: "Columbus flips" }),
+  ).toMatchObject([{ notify: false }]);
+});

@@ -1,7 +1,13 @@
 import { renderWithShowing } from "./support";
 import { screen } from "@testing-library/react-native";
 import { overlaps } from "@gablemark/domain";
-import { getTopLayer, renderApp, tapControl } from "../../support/app";
+import {
+  callActionAs,
+  fillFields,
+  getTopLayer,
+  renderApp,
+  tapControl,
+} from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { listDocuments } from "../../support/server/documents.js";
 
@@ -95,5 +101,33 @@ describe("Every day until closing, over days that have times already,", () => {
 
   test("names both zones when the clocks change in between", () => {
     expect(screen.getByText(/\(EST, then EDT\)/)).toBeVisible();
+  });
+});
+
+describe("instructions that a colleague changes during an edit", () => {
+  const dealId = DEAL_IDS.live;
+  let app;
+  const readInstructions = async () =>
+    (await app.backend.read(`reviews/${dealId}`)).accessInstructions;
+
+  beforeEach(async () => {
+    app = await renderApp({ user: "Renee", path: `calendar/${dealId}` });
+    await tapControl(/^Access instructions/);
+    await fillFields({ "How to get in": "Code 4172. Park in the alley." });
+    await callActionAs(app, "sam", "showings.setAccess", {
+      dealId,
+      instructions: "Code 9001.",
+    });
+    await tapControl("Save");
+  });
+
+  test("are not overwritten by the first save", async () => {
+    expect(await readInstructions()).toBe("Code 9001.");
+  });
+
+  test("are replaced by a second save", async () => {
+    await tapControl("Save");
+
+    expect(await readInstructions()).toBe("Code 4172. Park in the alley.");
   });
 });
