@@ -31,11 +31,12 @@ const USUAL_HEADERS = {
 
 const REQUIRED_FIELDS = ["price", "date", "sqft", "lat", "lng"];
 
-/** A slash becomes "per", so that "$/Square Feet" is not the size. */
+/** "$" and "/" become words, so that neither "$ SqFt" nor "Price/SqFt" is the size. */
 const normalizeHeader = (header) =>
   header
     .normalize("NFKC")
     .toLowerCase()
+    .replaceAll("$", "usd")
     .replaceAll("/", "per")
     .replace(/[^\p{L}\p{N}]/gu, "");
 

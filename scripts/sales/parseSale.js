@@ -117,8 +117,10 @@ function parseSoldOn({ date }, format) {
 
 function parseRequiredFields(cells, format) {
   const status = normalizeLabel(cells.status ?? "");
-  if (status && (!SOLD_STATUS.test(status) || /\bnot\b/.test(status)))
+  if (status && (!SOLD_STATUS.test(status) || /\b(not|pending)\b/.test(status)))
     throw new CellError("not sold", cells.status);
+  if (LEASE.test(status))
+    throw new CellError("lease, not a sale", cells.status);
   if (LEASE.test(normalizeLabel(cells["listing-type"] ?? "")))
     throw new CellError("lease, not a sale", cells["listing-type"]);
   const propertyType = parsePropertyType(cells.type ?? "", format.namedTypes);

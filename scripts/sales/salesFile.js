@@ -105,9 +105,10 @@ export async function openSalesFile(
 
   async function* parseRows() {
     const isRepeat = createRepeatDetector(rowCount);
-    function parseRow({ cells, hasExtraCells }) {
+    function parseRow({ cells, hasExtraCells, isTruncated }) {
       if (hasExtraCells)
         return { skipped: { message: "more cells than the header" } };
+      if (isTruncated) return { skipped: { message: "last row is cut off" } };
       const result = parseSale(cells, format);
       return result.sale && isRepeat(result.sale.id)
         ? { skipped: { message: "repeat of an earlier row" } }

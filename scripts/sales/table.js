@@ -75,7 +75,7 @@ async function findHeader(path, namedColumns) {
 
 /**
  * Finds a file's delimiter, header and columns. Returns a function that streams the data
- * rows as { rowNumber, cells, hasExtraCells }, with `cells` keyed by field.
+ * rows as { rowNumber, cells, hasExtraCells, isTruncated }, with `cells` keyed by field.
  */
 export async function openTable(path, namedColumns) {
   const header = await findHeader(path, namedColumns);
@@ -91,13 +91,24 @@ export async function openTable(path, namedColumns) {
 
   return async function* readRows() {
     const records = readRecords(path, { delimiter: header.delimiter });
+    let row = null;
+    let rowCount = 0;
+    let shortRowCount = 0;
     for await (const { record, rowNumber } of records) {
       if (rowNumber <= header.rowNumber || !isDataRow(record)) continue;
+      if (row) yield row;
       const cells = {};
       for (const [field, index] of columns)
         cells[field] = cleanCell(record[index]);
       const hasExtraCells = record.slice(header.names.length).some(hasText);
-      yield { rowNumber, cells, hasExtraCells };
+      const isShort = record.length < header.names.length;
+      row = { rowNumber, cells, hasExtraCells, isShort };
+      rowCount++;
+      if (isShort) shortRowCount++;
     }
+    if (!row) return;
+    // An interrupted download can end inside a number.
+    const isTruncated = row.isShort && shortRowCount === 1 && rowCount > 1;
+    yield { ...row, isTruncated };
   };
 }

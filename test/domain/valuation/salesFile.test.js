@@ -243,3 +243,22 @@ test.each([
 ])("a file is refused with: %s", (message, content, options) =>
   expect(readCsv(content, options)).rejects.toThrow(message),
 );
+
+test("a last row that is cut off is skipped", async () => {
+  const csv = buildCsv({}, { address: "6 Willow Rd" }).slice(0, -7);
+  expect((await readCsv(csv)).skippedRows).toMatchObject([
+    { cause: "last row is cut off" },
+  ]);
+});
+
+test.each(["Closed - Leased", "Rented/Closed", "Pending Close"])(
+  "the status %j is not a sale",
+  async (status) => {
+    expect((await readCsv(buildCsv({ status }))).sales).toEqual([]);
+  },
+);
+
+test("a price per square foot is not read as the size", () =>
+  expectCleanResult(
+    buildCsv({ sqft: undefined, "$ SqFt": "151", "Total SqFt": "1420" }),
+  ));
