@@ -122,7 +122,14 @@ function ItemActions({ item, isNext, working, onApply, onEdit }) {
         />
       )}
       {sheet === "seller" && (
-        <SellerPageSheet advice={advice} deal={deal} onClose={handleClose} />
+        <SellerPageSheet
+          advice={advice}
+          deal={{
+            ...deal,
+            askingPrice: content.askingPrice ?? deal.askingPrice,
+          }}
+          onClose={handleClose}
+        />
       )}
     </>
   );

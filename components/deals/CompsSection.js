@@ -1,4 +1,4 @@
-import { formatDollars, calculateCompsValue } from "@gablemark/domain";
+import { assessComps, formatDollars } from "@gablemark/domain";
 import useToday from "../../hooks/useToday";
 import AppText from "../common/AppText";
 import RowGroup from "../common/RowGroup";
@@ -6,7 +6,7 @@ import Section from "../common/Section";
 import CompRow from "./CompRow";
 
 function CompsSection({ content: { comps, sqft } }) {
-  const value = calculateCompsValue({ comps, sqft, today: useToday() });
+  const { value } = assessComps({ comps, sqft }, useToday());
   if (comps.length === 0) return null;
   return (
     <Section title="Submitted comps">

@@ -1,3 +1,4 @@
+import { buildAddressKey } from "./addressKey.js";
 import { calculateMedian } from "./valuation/statistics.js";
 import { formatCount } from "./words.js";
 
@@ -27,11 +28,23 @@ export function listCompErrors(comp, { sqft, today }) {
   ].filter(Boolean);
 }
 
-/** Median price per square foot of the usable comps, times the area. Null with fewer than three. */
-export function calculateCompsValue({ comps, sqft, today }) {
-  const rates = comps
-    .filter((comp) => listCompErrors(comp, { sqft, today }).length === 0)
-    .map((comp) => comp.price / comp.sqft);
-  if (rates.length < MIN_USABLE_COMPS) return null;
-  return Math.round(calculateMedian(rates) * sqft);
+/**
+ * A deal's `usableComps` by address key, so that a sale entered twice counts once. Their `value`
+ * is the median price per square foot times the area, or null with fewer than three.
+ */
+export function assessComps({ comps, sqft }, today) {
+  const usableComps = new Map(
+    comps
+      .filter((comp) => listCompErrors(comp, { sqft, today }).length === 0)
+      .map((comp) => [
+        buildAddressKey({ address: comp.address, zip: "" }),
+        comp,
+      ]),
+  );
+  const rates = [...usableComps.values()].map((comp) => comp.price / comp.sqft);
+  const value =
+    rates.length < MIN_USABLE_COMPS
+      ? null
+      : Math.round(calculateMedian(rates) * sqft);
+  return { usableComps, value };
 }

@@ -31,6 +31,7 @@ export * from "./errorReports.js";
 export * from "./fields.js";
 export * from "./geo.js";
 export * from "./investing.js";
+export * from "./itemizedRepairs.js";
 export * from "./lifecycle.js";
 export * from "./media.js";
 export * from "./money.js";

@@ -1,4 +1,5 @@
 import { BLANK_ADVICE_FORM } from "./advice/adviceForm.js";
+import { sumItemizedRepairs, wereRepairsItemized } from "./itemizedRepairs.js";
 import { mergeCarriedReport } from "./reviewWork.js";
 import { asTyped } from "./typing.js";
 import { applyCorrection } from "./unsentWork.js";
@@ -53,13 +54,16 @@ export function readReviewValues({ parts, round, review }) {
     "arv",
     asTyped(carriedFigures?.arv) || carriedReport?.assessedArv,
   );
-  const repairs = readFigure("repairs", asTyped(carriedFigures?.repairs));
   const report =
     saved.report ??
     mergeCarriedReport({
       carried: carriedReport,
       unsent: findUnsent("report"),
     });
+  const carriedRepairs = wereRepairsItemized({ carriedFigures, carriedReport })
+    ? sumItemizedRepairs(report)
+    : carriedFigures?.repairs;
+  const repairs = readFigure("repairs", asTyped(carriedRepairs));
   return {
     figures: { arv, repairs },
     report: { ...report, assessedArv: arv },

@@ -12,6 +12,7 @@ import {
   SYSTEM_COUNT,
   throwIf,
   versionField,
+  wereRepairsItemized,
 } from "@gablemark/domain";
 import { dealInput, requireVisible } from "../deals/transitionDeal.js";
 import { readPath } from "../lib/store.js";
@@ -110,7 +111,9 @@ export const copyEarlierReport = {
     const { carriedFigures, carriedReport } = sourceReview;
     const figures = {
       arv: asTyped(carriedFigures?.arv) || (carriedReport?.assessedArv ?? ""),
-      repairs: asTyped(carriedFigures?.repairs),
+      repairs: wereRepairsItemized(sourceReview)
+        ? ""
+        : asTyped(carriedFigures?.repairs),
     };
     if (!hasEditedSystems(carriedReport)) return { figures, report: null };
     if (sourceDeal.wholesalerId !== deal.wholesalerId)

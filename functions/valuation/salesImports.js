@@ -1,4 +1,4 @@
-import { deleteQueryResults, forEachPage } from "../lib/paging.js";
+import { forEachPage } from "../lib/paging.js";
 import { readPath, readPaths, transact } from "../lib/store.js";
 import { buildStoredSale, listOtherVersions } from "./storedSale.js";
 
@@ -51,7 +51,7 @@ export async function saveSalesImport(server, salesImport, sales, onProgress) {
     onProgress?.(savedCount);
   }
   // Rounds that had too few sales are estimated again when they are next opened.
-  await deleteQueryResults(
+  await invalidateEstimates(
     server,
     db.collection("estimates").where("estimate", "==", null),
   );
@@ -59,7 +59,7 @@ export async function saveSalesImport(server, salesImport, sales, onProgress) {
 }
 
 /**
- * Stored estimates hold copies of sales. One that used the import loses the deleted sales,
+ * Stored estimates hold copies of sales. Each one in the query loses any deleted sales,
  * so that a decision in progress still freezes the others, and is computed again on its next opening.
  */
 function invalidateEstimates(server, estimatesQuery) {

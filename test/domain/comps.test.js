@@ -1,7 +1,4 @@
-import {
-  listCompErrors,
-  calculateCompsValue,
-} from "../../functions/domain/index.js";
+import { listCompErrors, assessComps } from "../../functions/domain/index.js";
 import { buildComp, TODAY } from "./fixtures.js";
 
 describe("listCompErrors", () => {
@@ -37,13 +34,16 @@ describe("listCompErrors", () => {
   });
 });
 
-describe("calculateCompsValue", () => {
+describe("assessComps", () => {
   const buildComps = (pricesPerSqft) =>
     pricesPerSqft.map((rate) =>
-      buildComp({ price: rate * 1_100, sqft: 1_100 }),
+      buildComp({
+        address: `${rate} Birch St`,
+        price: rate * 1_100,
+        sqft: 1_100,
+      }),
     );
-  const getValue = (comps) =>
-    calculateCompsValue({ comps, sqft: 1_000, today: TODAY });
+  const getValue = (comps) => assessComps({ comps, sqft: 1_000 }, TODAY).value;
 
   test.each([
     [[103, 98], null],

@@ -124,3 +124,21 @@ describe("a format 1 draft that was saved in round 2", () => {
     expect(readValues(parts, { round: 3 }).advice).toEqual(BLANK_ADVICE_FORM);
   });
 });
+
+test("carried repairs that were the report's total follow the new round's report", () => {
+  const buildReport = (cost) =>
+    buildReportForm({
+      systems: { roof: { cost: "28k" }, foundation: { cost } },
+    });
+
+  const { figures } = readValues(
+    { report2: buildReport("2k") },
+    {
+      round: 2,
+      carriedFigures: { arv: 205_000, repairs: 60_000 },
+      carriedReport: buildReport("32k"),
+    },
+  );
+
+  expect(figures.repairs).toBe("30,000");
+});

@@ -29,6 +29,8 @@ export function listPriceRows({ target, plan }) {
 /** The reviewer's comps as { label, detail, value } rows under the value that they give, for the ARV item in text and mail. */
 function listCompRows(item, { valuation }) {
   if (item.reason !== "arv" || !valuation) return [];
+  const differsFromComps =
+    item.target !== null && item.target !== valuation.value;
   return [
     {
       label: "Our comps, adjusted to match",
@@ -39,6 +41,14 @@ function listCompRows(item, { valuation }) {
       detail: `${formatDollars(price)} on ${formatDay(soldOn)}`,
       value: formatDollars(adjustedPrice),
     })),
+    ...(differsFromComps
+      ? [
+          {
+            label: "Our value, allowing for condition",
+            value: formatDollars(item.target),
+          },
+        ]
+      : []),
   ];
 }
 

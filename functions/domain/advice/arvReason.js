@@ -1,35 +1,10 @@
 import { dequal } from "dequal";
-import { buildAddressKey } from "../addressKey.js";
-import {
-  calculateCompsValue,
-  listCompErrors,
-  MIN_USABLE_COMPS,
-} from "../comps.js";
+import { assessComps, listCompErrors, MIN_USABLE_COMPS } from "../comps.js";
 import { formatDollars } from "../money.js";
 import { formatCount, formatList, joinSentences } from "../words.js";
 
 const isWithinTenPercent = (arvEstimate, value) =>
   arvEstimate * 100 <= value * 110;
-
-/** A deal's usable comps by address key, so that a sale entered twice counts once, and the value that they give. */
-function assessComps({ comps, sqft }, today) {
-  const usableComps = new Map(
-    comps
-      .filter((comp) => listCompErrors(comp, { sqft, today }).length === 0)
-      .map((comp) => [
-        buildAddressKey({ address: comp.address, zip: "" }),
-        comp,
-      ]),
-  );
-  return {
-    usableComps,
-    value: calculateCompsValue({
-      comps: [...usableComps.values()],
-      sqft,
-      today,
-    }),
-  };
-}
 
 /** @param {import("./reasons.js").ItemChange} change */
 export function checkComps({ before, after, today }) {
@@ -65,9 +40,11 @@ export function listArvDoubts({ deal, figures, estimate, today }) {
     );
 }
 
-function describeWhyOursDiffer(value, { valuation }) {
+function describeWhyOursDiffer(value, { deal, valuation }) {
   const opening = `Your comps give ${formatDollars(value)} by price per square foot alone`;
-  return valuation
+  const doOurCompsDisagree =
+    valuation && !isWithinTenPercent(deal.arvEstimate, valuation.value);
+  return doOurCompsDisagree
     ? `${opening}, while we compared ${formatCount(valuation.comps.length, "nearby sale")} and adjusted for size, rooms, age, lot and date.`
     : `${opening}, which doesn’t allow for condition, age or lot.`;
 }

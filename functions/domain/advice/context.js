@@ -1,9 +1,8 @@
 import { isSameAddress } from "../addressKey.js";
-import { typedDollars } from "../fields.js";
+import { listItemizedRepairs } from "../itemizedRepairs.js";
 import { roundOf } from "../lifecycle.js";
 import { sum } from "../money.js";
 import { priceDeal } from "../pricing.js";
-import { reportItemSchema } from "../report.js";
 import { BLANK_REPORT_FORM, readSystemForm } from "../reportForm.js";
 import { listOutstandingItems } from "./history.js";
 
@@ -24,19 +23,6 @@ import { listOutstandingItems } from "./history.js";
  * @property {?{ value: number, comps: object[] }} valuation The reviewer's chosen comps.
  * @property {boolean} isDuplicate
  */
-
-const costField = typedDollars(reportItemSchema.shape.cost);
-
-/** A cost counts before its system is rated, so that the largest systems can be named quickly. */
-const listRepairs = (systems) =>
-  systems
-    .map(([system, { cost, photoKeys }]) => ({
-      system,
-      cost: costField.safeParse(cost).data ?? 0,
-      photoKeys,
-    }))
-    .filter(({ cost }) => cost > 0)
-    .sort((first, second) => second.cost - first.cost);
 
 /** The wholesaler's least favorable estimates of this house since a price item, so that improving them never clears it. */
 function getClaimedFigures(deal, earlierEvents) {
@@ -74,7 +60,7 @@ export function buildReviewContext({
   const systems = Object.entries(report.systems).filter(
     ([, { notApplicable }]) => !notApplicable,
   );
-  const repairList = listRepairs(systems);
+  const repairList = listItemizedRepairs(report);
   const itemizedTotal = sum(repairList.map(({ cost }) => cost));
   const isReportComplete = systems.every(
     ([system, values]) =>

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import {
   DECISION_ACTIONS,
   PUBLICATION_ACTIONS,
@@ -75,7 +76,7 @@ function applyPublishedFigures({ advice, round }, events) {
   };
 }
 
-/** An earlier round's `item`, drafted again on the figures of `advice` and the amounts of `content`. */
+/** `item`, drafted again on the figures of `advice` and the amounts of `content`. */
 function redraftItem(item, { advice, content, decided, today }) {
   const { figures, reviewerFigures, standard, repairList, valuation } = advice;
   // Format 1 didn't record whose the figures were.
@@ -110,6 +111,26 @@ function redraftItem(item, { advice, content, decided, today }) {
   return { ...item, ...redrafted, advice: { ...advice, items }, before: deal };
 }
 
+/** A price that rests on the wholesaler's own figures follows them when they become less favorable. */
+function applyConcededFigures(item, { content, decided, today }) {
+  const { figures, reviewerFigures } = item.advice;
+  if (item.reason !== "price" || !reviewerFigures) return item;
+  const concededFigures = {
+    arv:
+      reviewerFigures.arv ??
+      Math.min(figures.arv, content.arvEstimate ?? Infinity),
+    repairs:
+      reviewerFigures.repairs ??
+      Math.max(figures.repairs, content.repairEstimate ?? 0),
+  };
+  if (dequal(concededFigures, figures)) return item;
+  const advice = { ...item.advice, figures: concededFigures, demand: null };
+  return {
+    ...redraftItem(item, { advice, content, decided, today }),
+    note: item.note,
+  };
+}
+
 /** True if `after` takes back what `item` was resolved on: its fix, or the value that the reviewer settled for. */
 function isFixUndone({ item, wasFixed, decided, after }) {
   if (isItemFixed(item)) return false;
@@ -134,14 +155,19 @@ export function listOutstandingItems({ events, content, replies, today }) {
   const items = raisedItems.map((item) =>
     item.round < decision.round
       ? redraftItem(item, { advice, content, decided, today })
-      : item,
+      : applyConcededFigures(item, { content, decided, today }),
   );
-  const itemsAtDecision = checkAdvice({
-    items,
-    after: decided,
-    standard,
-    today: utcDay(decision.at),
-  });
+
+  function wasFixedAtDecision(item) {
+    // A date that comes too near reopens its item. Comps that only grow old do not.
+    const checkDay = item.reason === "time" ? utcDay(decision.at) : today;
+    return checkAdvice({
+      items: [item],
+      after: decided,
+      standard,
+      today: checkDay,
+    }).every(isItemFixed);
+  }
 
   return checkAdvice({ items, after: content, replies, standard, today })
     .map((item) => ({
@@ -155,7 +181,7 @@ export function listOutstandingItems({ events, content, replies, today }) {
         !item.isReopened ||
         isFixUndone({
           item,
-          wasFixed: isItemFixed(itemsAtDecision[index]),
+          wasFixed: wasFixedAtDecision(items[index]),
           decided,
           after: content,
         }),

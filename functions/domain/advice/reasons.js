@@ -14,11 +14,7 @@ import { time } from "./timeReason.js";
 
 export { listArvDoubts } from "./arvReason.js";
 export { findMissingShots, findPendingShots } from "./photosReason.js";
-export {
-  describeClosing,
-  getMinClosingDate,
-  isClosingTooSoon,
-} from "./timeReason.js";
+export { describeClosing, getMinClosingDate } from "./timeReason.js";
 
 /**
  * @typedef {import("./context.js").ReviewContext} ReviewContext

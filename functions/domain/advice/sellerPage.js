@@ -39,7 +39,10 @@ export function getOfferTerms(advice, deal) {
   const target = findItem(advice, "price")?.target;
   if (!target) return { salePrice: deal.askingPrice, advisedOffer: null };
   const plan = buildPricePlan({ target, deal, reviewPolicy: advice.standard });
-  return { salePrice: target, advisedOffer: plan.sellerPrice };
+  return {
+    salePrice: Math.min(target, deal.askingPrice),
+    advisedOffer: plan.sellerPrice,
+  };
 }
 
 function findOfferError(offer, { salePrice, contractPrice }) {

@@ -15,7 +15,7 @@ export function describeClosing(closingDate, today) {
 export const getMinClosingDate = ({ deal, reviewPolicy, today }) =>
   plusDays(today, leastDaysToClosing(reviewPolicy, deal.occupancy));
 
-export const isClosingTooSoon = (context) =>
+const isClosingTooSoon = (context) =>
   context.deal.closingDate !== null &&
   context.deal.closingDate < getMinClosingDate(context);
 
@@ -94,11 +94,10 @@ export const time = {
   },
 
   checkEvidence(change) {
-    const { item, before, after, reviewPolicy, today } = change;
+    const { item, after, reviewPolicy, today } = change;
     const target = time.getCurrentTarget(change);
     const hasTargetMoved = target !== item.target;
-    if (!hasTargetMoved && after.closingDate === before.closingDate)
-      return null;
+
     // A format 1 item has no `note`, because the reviewer's own words are in its `text`.
     const isTextDrafted = "note" in item;
     return {

@@ -95,7 +95,7 @@ describe("arv", () => {
     expect(
       getText("arv", {
         deal: { comps: buildComps(230_000) },
-        valuation: { comps: Array(6).fill({}) },
+        valuation: { value: 205_000, comps: Array(6).fill({}) },
       }),
     ).toBe(
       "We put the after-repair value at $205,000; you have $230,000. Your comps give $230,000 by price per square foot alone, while we compared 6 nearby sales and adjusted for size, rooms, age, lot and date. Use our figure, or back up yours with a sale that is a closer match.",
@@ -109,6 +109,24 @@ describe("arv", () => {
 
     expect(formatAdvice(advice)).toContain(
       "Our comps, adjusted to match: $205,000\n88 Birch St ($210,000 on Nov 20, 2026): $205,000",
+    );
+  });
+
+  test("does not blame the gap on comps of ours that support their value", () => {
+    const valuation = { value: 232_000, comps: Array(6).fill({}) };
+
+    expect(
+      getText("arv", { deal: { comps: buildComps(230_000) }, valuation }),
+    ).toContain("doesn’t allow for condition");
+  });
+
+  test("says why our value differs from our comps", () => {
+    const comps = [buildComp({ adjustedPrice: 189_000 })];
+    const context = buildContext({ valuation: { value: 189_000, comps } });
+    const { advice } = sendAdvice(buildAdviceForm({ arv: {} }), context);
+
+    expect(formatAdvice(advice)).toContain(
+      "Our value, allowing for condition: $205,000",
     );
   });
 

@@ -118,8 +118,20 @@ function expectAmountsToAgree({ advice, context: { deal } }) {
   if (costs.length > 0) expect(sum(costs)).toBe(repairs);
 }
 
+/** [arv, repairs] for a price of the latest round: ours, or else the least favorable of theirs. */
+function getConcededFigures({ figures, reviewerFigures }, content) {
+  return [
+    reviewerFigures.arv ?? Math.min(figures.arv, content.arvEstimate),
+    reviewerFigures.repairs ??
+      Math.max(figures.repairs, content.repairEstimate),
+  ];
+}
+
 /** An item of an earlier round, unjudged or reopened by `content`, rests on the latest figures. */
-function expectEarlierItemsToAgree({ advice, context, events }, content) {
+function expectEarlierItemsToAgree(
+  { advice, context, events, round },
+  content,
+) {
   const { today } = context;
   const items = listOutstandingItems({ events, content, today });
   const { arv, repairs } = advice.figures;
@@ -127,7 +139,12 @@ function expectEarlierItemsToAgree({ advice, context, events }, content) {
 
   expect(findItem({ items }, "arv")?.target ?? arv).toBe(arv);
   expect(findItem({ items }, "repairs")?.target ?? repairs).toBe(repairs);
-  if (priceItem) expect(readAmounts(priceItem.text)).toEqual([arv, repairs]);
+  if (priceItem)
+    expect(readAmounts(priceItem.text)).toEqual(
+      priceItem.round === round
+        ? getConcededFigures(advice, content)
+        : [arv, repairs],
+    );
   if (priceItem?.target)
     expect(priceItem.target).toBeLessThanOrEqual(calculateMaxPrice(advice));
 }

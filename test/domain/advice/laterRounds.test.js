@@ -7,7 +7,6 @@ import {
   readAdviceForm,
 } from "@gablemark/domain";
 import {
-  appendRound,
   buildAdviceForm,
   buildContext,
   buildDeal,
@@ -15,23 +14,15 @@ import {
   buildPhoto,
   HOUSE,
   NO_FIGURES,
-  sendAdvice,
   TODAY,
 } from "../fixtures.js";
+import { rejectRounds } from "./rejectRounds.js";
 
 const TEXT = "Please confirm who holds the keys.";
 const RESOLVED = { isIncluded: false };
 const WITH_TITLE_REPORT = {
   documents: [...HOUSE.documents, buildDocument("title")],
 };
-
-/** The timeline after rejecting each of `rounds`: { items, text, ...context overrides }. */
-const rejectRounds = (...rounds) =>
-  rounds.reduce((earlierEvents, { items = {}, text = "", ...overrides }) => {
-    const context = buildContext({ ...overrides, earlierEvents });
-    const form = buildAdviceForm(items, { text });
-    return appendRound(context, sendAdvice(form, context));
-  }, []);
 
 const getLastAdvice = (...rounds) => rejectRounds(...rounds)[0].advice;
 

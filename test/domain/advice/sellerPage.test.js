@@ -113,3 +113,11 @@ test.each([
 
   expect(readSellerOffer({ name, text }, terms)).toMatchObject(expected);
 });
+
+test("the fee rests on an asking price that is already under the target", () => {
+  const { advice, deal } = sendPriceAdvice();
+
+  expect(
+    getOfferTerms(advice, { ...deal, askingPrice: 105_000 }).salePrice,
+  ).toBe(105_000);
+});

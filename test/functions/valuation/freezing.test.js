@@ -59,6 +59,25 @@ test("a rejection freezes the comps that the reviewer saw", async () => {
   expect((await getLastEvent(server, deal)).advice.valuation).toEqual(expected);
 });
 
+test("an import under review keeps comps that were too few for an estimate", async () => {
+  const server = startServer();
+  const sales = buildSales().slice(0, 3);
+  await storeSales(server, sales);
+  const deal = await submitDeal(server);
+  const { candidates, estimate } = await requestEstimate(server, deal);
+  expect(estimate).toBeNull();
+
+  await storeSales(server, sales);
+  await acceptDeal(server, deal, {
+    compSelection: {
+      ...DEFAULT_COMP_SELECTION,
+      saleIds: candidates.map(({ id }) => id),
+    },
+  });
+
+  expect((await getPublished(server, deal)).comps).toHaveLength(3);
+});
+
 test("the published comps outlast their import", async () => {
   const { server, importId, deal, compSelection, expected } =
     await setUpEstimatedDeal();
