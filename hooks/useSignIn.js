@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useAdapters } from "../context/AdaptersContext";
 
 /** The server accepts a used code again only with the same id, so this device can retry after a lost reply. */
-const SIGN_IN_REQUEST_ID = randomUUID();
+let signInRequestId = randomUUID();
 
 /** The two requests of a sign-in. Each rejects on failure, so run it in a task. */
 export default function useSignIn() {
@@ -13,9 +13,10 @@ export default function useSignIn() {
       const { token } = await backend.call(
         "accounts.verifyCode",
         { email, code },
-        SIGN_IN_REQUEST_ID,
+        signInRequestId,
       );
       await backend.signIn(token);
+      signInRequestId = randomUUID();
     },
   };
 }

@@ -34,7 +34,7 @@ function ChannelToggle({ setting, channel, kinds }) {
       <View style={setEnabled.busy && styles.saving}>
         <Toggle
           label={`${setting}: ${CHANNEL_NAMES[channel]}`}
-          value={kinds.some((kind) => wantsNotice(profile, channel, kind))}
+          value={kinds.every((kind) => wantsNotice(profile, channel, kind))}
           onChange={setEnabled.run}
         />
       </View>

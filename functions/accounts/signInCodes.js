@@ -75,7 +75,7 @@ export async function issueCode(server, email) {
 
 /**
  * Takes a code whose mail failed out of the counts. It stays valid only if the mail `mayArrive`.
- * If `isAddressRefused`, it still counts for its client, which could otherwise fill the mail queue.
+ * Then, or if `isAddressRefused`, it still counts for its client, which could otherwise fill the mail queue.
  */
 export const refundCode = (
   server,
@@ -91,7 +91,7 @@ export const refundCode = (
       : log.sends.filter((send) => send.hash !== hash);
     writeLog(context, email, { ...log, sends });
     incrementCounter(context, getTotalCounterPath(context), "sent", -1);
-    if (!isAddressRefused)
+    if (!isAddressRefused && !mayArrive)
       incrementCounter(context, getClientCounterPath(context), "sent", -1);
   });
 

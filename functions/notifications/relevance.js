@@ -1,5 +1,6 @@
+import { isApprovedBuyer } from "@gablemark/domain";
 import { isClosingReminderCurrent } from "../deals/closingDate.js";
-import { countOf, readPath } from "../lib/store.js";
+import { countOf, readPath, readPaths } from "../lib/store.js";
 import {
   isOfferInvitationCurrent,
   isOfferNotificationCurrent,
@@ -10,13 +11,16 @@ import { isShowingNotificationCurrent } from "../showings/notifications.js";
 // Mail and push can be hours late after an outage, so each attempt first checks that
 // the notification is still true. The inbox keeps it either way, as dated history.
 
-/** Returns a check that the deal has `status`, in the round that the notification was about. */
-const createStatusCheck =
-  (status) =>
-  async (server, { dealId, sentAt }) => {
-    const deal = await readPath(server, `deals/${dealId}`);
-    return deal?.status === status && deal.submittedAt <= sentAt;
-  };
+/** True if `deal` has `status`, in the round that the notification was about. */
+const hasStatusSince = (deal, status, { sentAt }) =>
+  deal?.status === status && deal.submittedAt <= sentAt;
+
+const createStatusCheck = (status) => async (server, notification) =>
+  hasStatusSince(
+    await readPath(server, `deals/${notification.dealId}`),
+    status,
+    notification,
+  );
 
 const isDealSubmitted = createStatusCheck("submitted");
 
@@ -32,9 +36,22 @@ async function isLatestQualificationDecision(server, { userId, sentAt }) {
   return qualification?.decidedAt === sentAt;
 }
 
-async function isLatestReport(server, { dealId, sentAt }) {
-  const report = await readPath(server, `damageReports/${dealId}`);
-  return report.publishedAt === sentAt;
+async function isRepairTotalCurrent(server, { dealId, totalRepairs }) {
+  const deal = await readPath(server, `deals/${dealId}`);
+  return deal.totalRepairs === totalRepairs;
+}
+
+async function isAlertCurrent(server, alert) {
+  const [deal, buyer] = await readPaths(server, [
+    `deals/${alert.dealId}`,
+    `users/${alert.userId}`,
+  ]);
+  // An alert in format 1 has no `spread`.
+  return (
+    hasStatusSince(deal, "live", alert) &&
+    (alert.spread ?? deal.spread) === deal.spread &&
+    isApprovedBuyer(buyer)
+  );
 }
 
 async function isLatestDealEvent(server, { dealId, sentAt }) {
@@ -48,12 +65,12 @@ const CHECKS_BY_KIND = {
   deal_accepted: createStatusCheck("live"),
   deal_rejected: createStatusCheck("rejected"),
   deal_status_changed: isLatestDealEvent,
-  new_match: createStatusCheck("live"),
+  new_match: isAlertCurrent,
   offer_invited: isOfferInvitationCurrent,
   offer_received: isOfferNotificationCurrent,
   offer_updated: isOfferNotificationCurrent,
   qualification_decided: isLatestQualificationDecision,
-  report_corrected: isLatestReport,
+  report_corrected: isRepairTotalCurrent,
   review_due: areDealsStillWaiting,
 };
 

@@ -176,6 +176,7 @@ export const correctReport = {
     const recipientIds = new Set([deal.wholesalerId, ...buyerIds]);
     notifyOfDeal(context, recipientIds, deal, {
       kind: "report_corrected",
+      totalRepairs,
       body: describeCorrection(deal, reportChanges, totalRepairs),
     });
     return recordChange(context, deal, "correctReport", assessment);

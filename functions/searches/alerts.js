@@ -29,6 +29,7 @@ const sendAlerts = (server, deal, buyerIds, { title, priceNote = "" }) =>
     title,
     dealId: deal.id,
     address: deal.address,
+    spread: deal.spread,
     body: `${deal.address}, ${deal.city}: ${formatDollars(deal.askingPrice)}${priceNote}, with an estimated spread of ${formatDollars(deal.spread)}.`,
   });
 

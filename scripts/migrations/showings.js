@@ -42,3 +42,25 @@ export const bookingDeadlinesMigration = {
     ];
   },
 };
+
+/** Format 1 announced a moved showing as a booking. */
+export const movedShowingMutesMigration = {
+  description: "mute moved showings where bookings are muted",
+  collectionId: "users",
+  listWrites(context, { notificationSettings }, path) {
+    const changedEntries = Object.entries(notificationSettings?.muted ?? {})
+      .filter(
+        ([, kinds]) =>
+          kinds.includes("showing_booked") && !kinds.includes("showing_moved"),
+      )
+      .map(([channel, kinds]) => [channel, [...kinds, "showing_moved"]]);
+    if (changedEntries.length === 0) return [];
+    const muted = {
+      ...notificationSettings.muted,
+      ...Object.fromEntries(changedEntries),
+    };
+    return [
+      [path, { notificationSettings: { ...notificationSettings, muted } }],
+    ];
+  },
+};

@@ -5,6 +5,7 @@ import {
   bookedShowingsMigration,
   bookingDeadlinesMigration,
   dealHoldsMigration,
+  movedShowingMutesMigration,
 } from "./showings.js";
 import { attributeDecisions, indexDeals, indexUsers } from "./reviewTeam.js";
 import { wholesalersMigration } from "./wholesalers.js";
@@ -35,4 +36,5 @@ export const MIGRATIONS = [
   { number: 8, ...reviewDraftExpiryMigration },
   { number: 9, ...addressKeysMigration },
   { number: 10, ...wholesalersMigration },
+  { number: 11, ...movedShowingMutesMigration },
 ];

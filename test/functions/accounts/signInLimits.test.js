@@ -206,11 +206,18 @@ test("a code that arrived still works after an unconfirmed resend", async () => 
   expect(await getOutcome(verifyCode(server, email, code))).toBe("ok");
 });
 
-test("a refused address counts for its client and not for everyone", async () => {
-  jest
-    .spyOn(server.mailer, "send")
-    .mockRejectedValueOnce({ command: "RCPT TO", responseCode: 550 });
-  await expectActionError(requestCode(server, email), "mail_failed");
-  const counters = await listDocuments(server, "mailTallies");
-  expect(counters.slice(-2)).toMatchObject([{ sent: 0 }, { sent: 1 }]);
-});
+test.each([
+  [
+    "mail_failed",
+    { command: "RCPT TO", responseCode: 550, response: "550 No such user" },
+  ],
+  ["mail_slow", new TimeoutError()],
+])(
+  "a code that ends in %s counts for its client and not for everyone",
+  async (reason, error) => {
+    jest.spyOn(server.mailer, "send").mockRejectedValueOnce(error);
+    await expectActionError(requestCode(server, email), reason);
+    const counters = await listDocuments(server, "mailTallies");
+    expect(counters.slice(-2)).toMatchObject([{ sent: 0 }, { sent: 1 }]);
+  },
+);

@@ -5,6 +5,7 @@ import { deliverNotification } from "../../../functions/notifications/deliver.js
 import { handleLinkRequest } from "../../../functions/notifications/links.js";
 import { notifyOnce } from "../../../functions/notifications/notify.js";
 import {
+  createApprovedBuyer,
   createLiveDeal,
   createUser,
   listDocuments,
@@ -32,7 +33,7 @@ beforeAll(async () => {
 afterAll(() => httpServer.close().closeAllConnections());
 
 beforeEach(async () => {
-  buyer = await createUser(server, "buyer");
+  buyer = await createApprovedBuyer(server);
   await notifyOnce(server, deal.id, [buyer.uid], {
     kind: "new_match",
     dealId: deal.id,

@@ -1,17 +1,21 @@
 import { HOUR, MINUTE } from "@gablemark/domain";
 import { runScheduledJobs } from "../../../functions/housekeeping.js";
 import { deliverNotification } from "../../../functions/notifications/deliver.js";
+import { alertMatchingBuyers } from "../../../functions/searches/alerts.js";
 import {
   addWindow,
   bookShowing,
   buildApplication,
+  buildReport,
   createApprovedBuyer,
   createDeniedBuyer,
   createLiveDeal,
   createUser,
   getOwner,
+  getReviewer,
   rejectDeal,
   resubmitDeal,
+  saveSearch,
   submitDeal,
 } from "../../support/server/index.js";
 import { listNotifications, startServer } from "../helpers.js";
@@ -124,5 +128,45 @@ describe("a reminder of two waiting deals", () => {
     await rejectDeal(server, newerDeal, { reviewer });
 
     expect(await deliverLate("review_due")).toEqual([]);
+  });
+});
+
+describe("a live deal whose report is corrected", () => {
+  let deal;
+
+  const correctReport = (reportVersion, cost, fields) =>
+    server.callAction(getReviewer(deal), "reviews.correctReport", {
+      dealId: deal.id,
+      reportVersion,
+      report: buildReport({
+        items: [{ system: "roof", rating: 2, cost }],
+        ...fields,
+      }),
+    });
+
+  beforeEach(async () => {
+    deal = await createLiveDeal(server);
+  });
+
+  test("is not announced with its earlier spread", async () => {
+    await saveSearch(server, await createApprovedBuyer(server));
+    await alertMatchingBuyers(server, deal);
+    await correctReport(1, 74_000);
+
+    expect(await listNotifications(server, "new_match")).toHaveLength(1);
+    expect(await deliverLate("new_match")).toEqual([]);
+  });
+
+  test.each([
+    [74_000, 2],
+    [80_000, 1],
+  ])("to $74,000 and then to %i sends %i mails", async (cost, expected) => {
+    await correctReport(1, 74_000);
+    server.advanceClock(MINUTE);
+    await correctReport(2, cost, {
+      summary: "The roof and its decking both need replacing.",
+    });
+
+    expect(await deliverLate("report_corrected")).toHaveLength(expected);
   });
 });

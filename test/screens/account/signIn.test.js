@@ -78,3 +78,16 @@ test("after a lost reply, Continue repeats the same request and signs in", async
   expect(second).toEqual(first);
   expect(signIn).toHaveBeenCalledWith("token-1");
 });
+
+test("a second sign-in does not repeat the request of the first", async () => {
+  const verifyCode = jest.fn(async () => ({ token: "token-1" }));
+  for (let count = 0; count < 2; count++) {
+    await enterEmail({ "accounts.verifyCode": verifyCode });
+    await tapControl("I have a code");
+    await fillFields({ "Six-digit code": "204816" });
+    screen.unmount();
+  }
+
+  const requestIds = verifyCode.mock.calls.map(([, requestId]) => requestId);
+  expect(new Set(requestIds).size).toBe(2);
+});
