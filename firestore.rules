@@ -129,6 +129,14 @@ service cloud.firestore {
         allow read, delete: if isSelf(uid);
         allow create, update: if savesDraft('reviewer');
       }
+
+      // Read only by account deletion.
+      match /files/{fileName} {
+        allow create, update: if isSelf(uid)
+          && incoming().keys().hasOnly(['key'])
+          && incoming().key is string
+          && incoming().key.size() <= 250;
+      }
     }
 
     match /buyerQualifications/{uid} {

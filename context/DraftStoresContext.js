@@ -35,10 +35,13 @@ function DraftStoresProvider({ children }) {
   const canSync = isOnline && areDraftsLoaded && !isProvisional;
 
   useEffect(() => {
-    uploads.restore();
     unsentEdits.restore();
     return drafts.start();
-  }, [drafts, uploads, unsentEdits]);
+  }, [drafts, unsentEdits]);
+
+  useEffect(() => {
+    if (areDraftsLoaded) uploads.restore();
+  }, [uploads, areDraftsLoaded]);
 
   useEffect(() => {
     drafts.setOnline(canSync);

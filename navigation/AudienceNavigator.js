@@ -50,7 +50,7 @@ const guarded = ({ children, navigation, route: { params } }) => (
 );
 
 /** Unless undefined, `initialUrl` replaces the URL that launched the app, which the system never clears. */
-function AudienceNavigator({ audience, initialUrl }) {
+function AudienceNavigator({ audience, initialUrl, onReady }) {
   const { tabs, stack } = ROUTES[audience];
   const { pushSender } = useAdapters();
   const { markRead } = useMarkRead();
@@ -71,11 +71,16 @@ function AudienceNavigator({ audience, initialUrl }) {
     });
   }, [tabs, isReady, pushSender, container, audience, markRead]);
 
+  function handleReady() {
+    setIsReady(true);
+    onReady?.();
+  }
+
   return (
     <NavigationContainer
       ref={container}
       linking={linking}
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation }}

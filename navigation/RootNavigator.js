@@ -22,7 +22,7 @@ const LOOKUPS = {
 function RootNavigator() {
   const { status, uid, profile } = useSession();
   const requiredUpdate = useRequiredUpdate();
-  const pendingUrl = usePendingLink(status === "ready");
+  const { pendingUrl, clearPendingUrl } = usePendingLink(status === "ready");
   useEraseDeletedAccounts();
   // Unmounts DraftStoresProvider, so an outdated app neither syncs nor removes a draft.
   if (requiredUpdate) return <UpdateRequiredScreen {...requiredUpdate} />;
@@ -41,6 +41,7 @@ function RootNavigator() {
             key={audience}
             audience={audience}
             initialUrl={pendingUrl}
+            onReady={clearPendingUrl}
           />
         </InboxProvider>
       </DraftStoresProvider>

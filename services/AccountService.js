@@ -15,3 +15,9 @@ export const updateProfile = (backend, uid, fields) =>
   backend.transact((transaction) =>
     transaction.update(buildUserQuery(uid).doc, fields),
   );
+
+/** Lets account deletion find a file that no draft or submission lists any more. */
+export const recordUploadedFile = (backend, uid, key) =>
+  backend.transact((transaction) =>
+    transaction.set(`users/${uid}/files/${key.split("/").at(-1)}`, { key }),
+  );

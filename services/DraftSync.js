@@ -118,8 +118,11 @@ export function createDraftSync({
 
   async function exchangeDraft(id) {
     const result = await backend.transact(async (transaction) => {
-      if (!localDrafts.get(id)) return null;
       const remote = await transaction.read(toPath(id));
+      if (!localDrafts.get(id)) {
+        if (remote) localDrafts.put(toSyncedDraft(remote));
+        return null;
+      }
       await pullDraft(transaction, id, remote);
       const draft = localDrafts.get(id);
       if (!draft || draft.synced) return null;

@@ -44,6 +44,8 @@ export function createLocalFiles({ device, storage }) {
         await removeFiles(key);
         throw new DeviceWriteError(`Could not store ${key}`, { cause });
       }
+      // A picker can return after sign-out, when no record is written.
+      if (storage.isErased()) await removeFiles(key);
     },
 
     /** Never rejects. After a failure, the next start uploads the file again. */

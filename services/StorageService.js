@@ -113,6 +113,7 @@ export function createUserStorage(uid) {
     readCacheValues: (isIncluded) => enqueue(() => readCacheValues(isIncluded)),
     writeCache: (name, value) => enqueue(() => writeCacheEntry(name, value)),
     clearCache: (prefix = "") => enqueue(() => removeCacheEntries(prefix)),
+    isErased: () => isErased,
     async erase() {
       isErased = true;
       await AsyncStorage.multiRemove(await listKeys(""));

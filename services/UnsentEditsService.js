@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { createStore } from "zustand";
 import {
   buildApplicationForm,
@@ -56,6 +57,23 @@ const SUBMITTED_FORMS = {
   },
 };
 
+const combineLists = (earlier, later) => [
+  ...earlier,
+  ...later.filter(
+    (entry) =>
+      !earlier.some((other) => JSON.stringify(other) === JSON.stringify(entry)),
+  ),
+];
+
+/** A picker can add files after the first edits were stored. */
+const combineEdits = (earlier, later) => ({
+  ...earlier,
+  lines: combineLists(earlier.lines, later.lines),
+  photos: combineLists(earlier.photos, later.photos),
+  documents: combineLists(earlier.documents, later.documents),
+  ownFileKeys: combineLists(earlier.ownFileKeys, later.ownFileKeys),
+});
+
 /** Stores UnsentEdits on the device until the user sends or discards them. */
 export function createUnsentEdits({ backend, storage, role }) {
   const store = createStore(() => ({ byId: {} }));
@@ -91,13 +109,18 @@ export function createUnsentEdits({ backend, storage, role }) {
       );
       if (!description) return;
 
-      await saveEdits({
+      const edits = {
         ...description,
-        id: `${draft.id}/${draft.round}`,
+        id: randomUUID(),
         draftId: draft.id,
         subject,
         ownFileKeys: listOwnFileKeys(parseParts(draft)),
-      });
+      };
+      const earlierEdits = Object.values(store.getState().byId).find(
+        ({ draftId, sentMessageCount }) =>
+          draftId === draft.id && sentMessageCount === undefined,
+      );
+      await saveEdits(earlierEdits ? combineEdits(earlierEdits, edits) : edits);
     },
 
     async remove(id) {

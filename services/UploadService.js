@@ -9,6 +9,7 @@ import {
   storedKeys,
 } from "@gablemark/domain";
 import { reportError, settleAndReport } from "../utils/errors";
+import { recordUploadedFile } from "./AccountService";
 import { createLocalFiles } from "./LocalFileService";
 import { listOwnFileKeys, SHARED_FILE } from "./rebaseDraft";
 
@@ -43,14 +44,21 @@ function putWithTimeout(mediaStore, key, file, onProgress) {
  * until it has arrived. Its draft lists it under `files`, as true once sent, so
  * that another device knows not to submit it yet.
  *
- * An uploaded photo stays on the device, in `uploadedPhotoKeys`, until the next start:
- * a mounted image may not have loaded its file yet.
+ * An uploaded photo stays on the device, in `uploadedPhotoKeys`, because a mounted image
+ * may not have loaded its file yet. `restore` deletes it once no draft lists it.
  *
  * Picking outlasts the form step that started it, so its state is here too, by draft id:
  * batches     { isPicking, pendingCount (picked files that are not yet queued) }
  * rejections  for each field's name, the messages about files that its latest pick refused
  */
-export function createUploads({ mediaStore, device, storage, drafts, uid }) {
+export function createUploads({
+  backend,
+  mediaStore,
+  device,
+  storage,
+  drafts,
+  uid,
+}) {
   const store = createStore(() => ({
     byKey: {},
     uploadedPhotoKeys: [],
@@ -104,6 +112,7 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
   async function putFiles(key) {
     const keys = storedKeys(key);
     try {
+      if (drafts.deletesFiles) await recordUploadedFile(backend, uid, key);
       for (const [index, storedKey] of keys.entries()) {
         if (!isQueued(key)) return;
         const file = {
@@ -247,12 +256,18 @@ export function createUploads({ mediaStore, device, storage, drafts, uid }) {
       await settleAndReport([removeFromMediaStore(keys)], "deleteFiles");
     },
     getLocalUri: localFiles.getUri,
+    /** Call it once the drafts are loaded. */
     async restore() {
-      for (const record of await localFiles.listRecords()) {
-        if (record.isUploaded) localFiles.removeFiles(record.key);
-        else putUpload({ ...record, status: "waiting", progress: 0 });
+      const draftKeys = mediaKeysIn(drafts.store.getState().byId);
+      const uploadedPhotoKeys = [];
+      for (const { isUploaded, ...upload } of await localFiles.listRecords()) {
+        if (!isUploaded)
+          putUpload({ ...upload, status: "waiting", progress: 0 });
+        else if (draftKeys.includes(upload.key))
+          uploadedPhotoKeys.push(upload.key);
+        else localFiles.removeFiles(upload.key);
       }
-      store.setState({ loaded: true });
+      store.setState({ uploadedPhotoKeys, loaded: true });
       processQueue();
     },
     setOnline(value) {

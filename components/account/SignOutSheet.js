@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { formatCount, formatList } from "@gablemark/domain";
+import { formatCount, formatList, sum } from "@gablemark/domain";
 import { useDraftStores } from "../../context/DraftStoresContext";
 import useSignOut from "../../hooks/useSignOut";
 import { useUnsentEdits } from "../../hooks/useUnsentEdits";
@@ -17,7 +17,9 @@ function SignOutSheet({ onClose }) {
   );
   const uploadCount = useStore(
     uploads.store,
-    ({ byKey }) => Object.keys(byKey).length,
+    ({ byKey, batches }) =>
+      Object.keys(byKey).length +
+      sum(Object.values(batches).map((batch) => batch?.pendingCount ?? 0)),
   );
   const unsyncedItems = [
     unsyncedCount > 0 && `changes to ${formatCount(unsyncedCount, "draft")}`,

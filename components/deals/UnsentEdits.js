@@ -18,7 +18,7 @@ import ConfirmSheet from "../modals/ConfirmSheet";
 import SendButton from "../modals/SendButton";
 
 function UnsentEditsCard({ edits, isSending = false, children }) {
-  const { lines, photos, documents } = edits;
+  const { subject, lines, photos, documents } = edits;
   const discard = useDiscardUnsentEdits(edits);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -27,7 +27,7 @@ function UnsentEditsCard({ edits, isSending = false, children }) {
       <Notice
         tone="caution"
         title="These edits missed the submission"
-        text="They were only on this device when it was sent, so the reviewers haven’t seen them."
+        text={`They were only on this device when ${subject} was sent, so they weren’t included.`}
       />
       <RowGroup bare>
         {lines.map((line, index) => (

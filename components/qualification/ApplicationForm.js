@@ -5,6 +5,7 @@ import {
   buildApplicationForm,
   FUNDS_TYPES,
 } from "@gablemark/domain";
+import { Keyboard, StyleSheet } from "react-native";
 import { useSession } from "../../context/SessionContext";
 import { useDraftForm } from "../../hooks/useDraft";
 import { usePlaceSearchTask } from "../../hooks/usePlaces";
@@ -13,6 +14,7 @@ import { optionsOf } from "../../utils/deals";
 import Card from "../common/Card";
 import Intro from "../common/Intro";
 import Notice from "../common/Notice";
+import { Column } from "../common/Stack";
 import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
 import DocumentsField from "../media/DocumentsField";
@@ -34,6 +36,7 @@ function ApplicationForm({ earlier }) {
 
   /** A market that was typed but not chosen is added if it matches exactly one place. */
   async function handleApply() {
+    Keyboard.dismiss();
     const query = form.getValues("marketQuery").trim();
     if (query) {
       const { status, data } = await placeSearch.run(query);
@@ -47,34 +50,36 @@ function ApplicationForm({ earlier }) {
 
   return (
     <FormProvider {...form}>
-      <Card gap="lg">
-        <Intro
-          title="Get pre-qualified"
-          text="Our deals are for buyers who can close. Show us that once, and every live deal opens to you."
-        />
-        {earlier && (
-          <Notice
-            tone="caution"
-            title="What the reviewer said"
-            text={earlier.explanation}
+      <Column gap="lg" style={apply.busy && styles.locked}>
+        <Card gap="lg">
+          <Intro
+            title="Get pre-qualified"
+            text="Our deals are for buyers who can close. Show us that once, and every live deal opens to you."
           />
-        )}
-        <ChoiceField
-          name="fundsType"
-          label="Proof of funds"
-          options={optionsOf(FUNDS_TYPES)}
-        />
-        <MoneyField name="maxPurchase" label="Most you can spend" />
-        <MarketsField />
-      </Card>
-      <Card>
-        <DocumentsField
-          draft={draft}
-          mediaKind="funds"
-          label="Bank statement or lender letter"
-          hint="Cover your account numbers first. One to five files: PDF, JPEG or PNG, 15 MB each. Only you and our reviewers can open them."
-        />
-      </Card>
+          {earlier && (
+            <Notice
+              tone="caution"
+              title="What the reviewer said"
+              text={earlier.explanation}
+            />
+          )}
+          <ChoiceField
+            name="fundsType"
+            label="Proof of funds"
+            options={optionsOf(FUNDS_TYPES)}
+          />
+          <MoneyField name="maxPurchase" label="Most you can spend" />
+          <MarketsField />
+        </Card>
+        <Card>
+          <DocumentsField
+            draft={draft}
+            mediaKind="funds"
+            label="Bank statement or lender letter"
+            hint="Cover your account numbers first. One to five files: PDF, JPEG or PNG, 15 MB each. Only you and our reviewers can open them."
+          />
+        </Card>
+      </Column>
       {hasErrors && (
         <Notice tone="danger" text="Check the fields marked above." />
       )}
@@ -87,5 +92,8 @@ function ApplicationForm({ earlier }) {
     </FormProvider>
   );
 }
+
+// An edit during the request would miss the application.
+const styles = StyleSheet.create({ locked: { pointerEvents: "none" } });
 
 export default ApplicationForm;

@@ -1,4 +1,5 @@
 import { storedKeys } from "@gablemark/domain";
+import { deleteUser } from "../../functions/accounts/closing.js";
 import {
   addWindow,
   bookShowing,
@@ -131,6 +132,25 @@ test.describe("photos", () => {
     await expect(failure).toBeHidden();
     await waitForUploads(page, 1);
     expect(await listFiles()).toHaveLength(2);
+  });
+
+  test("deleting the account erases an upload that no draft lists", async ({
+    page,
+    server,
+    wholesaler,
+  }) => {
+    await openPhotoStep(page);
+    await addPhotos(page, 1);
+    await waitForUploads(page, 1);
+    expect(await listFiles()).toHaveLength(2);
+    await page.close();
+    await server.db.recursiveDelete(
+      server.db.collection(`users/${wholesaler.uid}/dealDrafts`),
+    );
+
+    await deleteUser(server, wholesaler.uid);
+
+    expect(server.mediaStore.calls.toSorted()).toEqual(await listFiles());
   });
 
   test("an undecodable HEIC is named, and the rest go in", async ({ page }) => {

@@ -108,6 +108,12 @@ export const ACCESS_TABLE = [
   buildDraftRow("deniedBuyer", "applicationDrafts/deniedBuyer"),
   buildDraftRow("reviewer", "reviewDrafts/submitted"),
   {
+    path: "users/buyer/files/statement.pdf",
+    fields: { key: "funds/buyer/statement.pdf" },
+    update: { key: "funds/buyer/statement.pdf" },
+    allowed: { create: ["buyer"], update: ["buyer"] },
+  },
+  {
     path: "buyerQualifications/deniedBuyer",
     fields: { userId: "deniedBuyer", status: "denied" },
     update: { status: "approved" },

@@ -5,11 +5,12 @@ import {
   tapControl,
   waitUntilSettled,
 } from "../../support/app";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { listApplicationDocuments } from "@gablemark/domain";
 import { stallListener } from "./support/network";
 
 const APPLICATION_PATH = "buyerQualifications/caleb";
+const DRAFT_PATH = "users/caleb/applicationDrafts/caleb";
 const MISSED_EDIT = "Most you can spend: $333,000";
 
 async function openDeniedApplication(options) {
@@ -23,15 +24,42 @@ test("a draft that another device changed is not sent by one whose listener has 
     backendOverrides: stallListener("applicationDrafts"),
   });
   await fillFields({ "Most you can spend": "333k" });
-  await act(() =>
-    db
-      .doc("users/caleb/applicationDrafts/caleb")
-      .update({ revision: "other-device-1" }),
-  );
+  await act(() => db.doc(DRAFT_PATH).update({ revision: "other-device-1" }));
   await tapControl("Apply");
 
   expect(screen.getByText(/changed on your other device/)).toBeVisible();
   expect((await backend.read(APPLICATION_PATH)).status).toBe("denied");
+});
+
+test("an unedited form is not sent over a draft that its listener has missed", async () => {
+  const { db } = await openDeniedApplication({
+    backendOverrides: stallListener("applicationDrafts"),
+  });
+  const values = JSON.stringify({ application: { maxPurchase: "333,000" } });
+  await act(() =>
+    db.doc(DRAFT_PATH).set({ round: 1, revision: "other-device-1", values }),
+  );
+  await tapControl("Apply");
+
+  expect(screen.getByLabelText("Most you can spend")).toHaveDisplayValue(
+    "333,000",
+  );
+});
+
+test("the form takes no tap while it is being sent", async () => {
+  await openDeniedApplication({
+    backendOverrides: (backend) => ({
+      call: (name, ...args) =>
+        name === "accounts.apply"
+          ? new Promise(() => {})
+          : backend.call(name, ...args),
+    }),
+  });
+  await tapControl("Apply");
+  const [otherFundsType] = screen.getAllByRole("radio", { checked: false });
+  fireEvent.press(otherFundsType);
+
+  expect(otherFundsType).not.toBeChecked();
 });
 
 test("an application sent from this device leaves no missed edits", async () => {

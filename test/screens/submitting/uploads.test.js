@@ -34,10 +34,16 @@ async function startApp({ isOnline = true } = {}) {
   const user = { storage, uid: "wes", role: "wholesaler" };
   const backend = server.createClient();
   const drafts = createDrafts({ ...user, backend, onMissedSubmission() {} });
-  const uploads = createUploads({ ...user, mediaStore, device, drafts });
+  const uploads = createUploads({
+    ...user,
+    backend,
+    mediaStore,
+    device,
+    drafts,
+  });
   const stop = drafts.start();
-  await uploads.restore();
   await waitUntilIdle();
+  await uploads.restore();
   drafts.setOnline(true);
   uploads.setOnline(isOnline);
   return {
@@ -104,7 +110,17 @@ describe("an uploaded photo", () => {
     expect(listQueuedFiles()).toHaveLength(2);
   });
 
-  test("leaves the device at the next start, without a second upload", async () => {
+  test("stays on the device after a restart while its draft lists it", async () => {
+    app.stop();
+    await startApp({ isOnline: false });
+    await waitUntilIdle();
+
+    expect(listQueuedFiles()).toHaveLength(2);
+  });
+
+  test("leaves the device at the start after its submission, without a second upload", async () => {
+    server.submitDeal(DRAFT.id);
+    await waitUntilIdle();
     app.stop();
     mediaStore.put.mockClear();
     await startApp();
@@ -263,6 +279,14 @@ describe("offline", () => {
     await waitUntilIdle();
     expect(storedFiles.get(key)).toEqual({ width: 2048 });
     expect(server.getValues(DRAFT.id).files).toEqual({ [key]: true });
+  });
+
+  test("a photo that arrives after sign-out leaves no file", async () => {
+    const app = await startApp({ isOnline: false });
+    await eraseUserData({ device, storage: app.storage });
+    await app.addPhoto();
+
+    expect(listQueuedFiles()).toEqual([]);
   });
 
   test("signing out deletes the waiting files", async () => {
