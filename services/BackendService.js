@@ -20,10 +20,12 @@ import {
   serverTimestamp,
   setDoc,
   updateDoc,
+  waitForPendingWrites,
   where,
 } from "firebase/firestore";
 import { httpsCallable } from "firebase/functions";
 import { fromSnapshot } from "@gablemark/domain";
+import pTimeout from "p-timeout";
 import { monitorCalls } from "./CallMonitor";
 
 const CALL_TIMEOUT_MS = 30_000;
@@ -122,6 +124,8 @@ export function createBackend({ auth, db, functions }) {
       ),
     update: (path, fields) => updateDoc(doc(db, path), fields),
     remove: (path) => deleteDoc(doc(db, path)),
+    waitForWrites: () =>
+      pTimeout(waitForPendingWrites(db), { milliseconds: CALL_TIMEOUT_MS }),
 
     transact,
 

@@ -12,6 +12,13 @@ export const APPENDING_ACTIONS = [
   "searches.save",
 ];
 
+/** The server checks the buyer's report view, which the app shows before it has been written. */
+const ACTIONS_AFTER_REPORT_VIEW = [
+  "deals.makeOffer",
+  "showings.book",
+  "showings.reschedule",
+];
+
 const toStorageKey = (actionName) => `request/${actionName}`;
 
 /** A full device still sends the request. */
@@ -53,6 +60,8 @@ export function createRequestSender({ backend, storage }, actionName) {
   }
 
   return async function sendRequest(input = {}) {
+    if (ACTIONS_AFTER_REPORT_VIEW.includes(actionName))
+      await backend.waitForWrites();
     const requestId = await getRequestId(input);
     const result = await backend.call(actionName, input, requestId);
     pendingRequest = null;

@@ -83,8 +83,9 @@ export async function bookImminentShowing(replay, { hoursAgo, buyer }) {
   const { dealId, callAction } = replay;
   const { timeZone, reviewerId } = await readDeal(replay);
   const today = getDay(replay, timeZone, 0);
+  // From noon, 9:30 tomorrow is under 24 hours away even when the clocks go back.
   const isMorningPast =
-    replay.getTime(0) >= getZonedInstant(timeZone, today, 9.5 * 60);
+    replay.getTime(0) >= getZonedInstant(timeZone, today, 12 * 60);
   const slot = isMorningPast
     ? { dayOffset: 1, hour: 9.5 }
     : { dayOffset: 0, hour: 16 };

@@ -1,14 +1,16 @@
 import { DECISION_ACTIONS, REVIEW_DRAFT_TTL_MS } from "@gablemark/domain";
 import { readPaths, readQuery, transact } from "../lib/store.js";
 
-/** After a decision, sets the TTL of every reviewer's draft of the deal. Safe to repeat. */
+/** After a decision, sets the TTL of the other reviewers' drafts. The decider's app deletes its own. Safe to repeat. */
 export async function scheduleReviewDraftExpiry(server, dealId, event) {
   if (!DECISION_ACTIONS.includes(event.action)) return;
   const reviewers = await readQuery(
     server,
     server.db.collection("users").where("role", "==", "reviewer").select(),
   );
-  const paths = reviewers.map(({ id }) => `users/${id}/reviewDrafts/${dealId}`);
+  const paths = reviewers
+    .filter(({ id }) => id !== event.reviewerId)
+    .map(({ id }) => `users/${id}/reviewDrafts/${dealId}`);
   const expiresAt = new Date(server.now + REVIEW_DRAFT_TTL_MS);
 
   await transact(server, async (context) => {

@@ -18,6 +18,7 @@ import {
 import { expect, OFFLINE_ERRORS, test } from "./fixtures.js";
 import {
   fillFields,
+  getAppRoot,
   getByTestId,
   getControl,
   getField,
@@ -106,7 +107,7 @@ test("check 4: 10 characters of advice are blocked and 25 reach the wholesaler",
   await expect(getText(page, "Advice sent")).toBeVisible();
 
   const inboxPage = await openApp({ email: wholesaler.email, path: "/inbox" });
-  await tapControl(inboxPage, /Your deal needs changes/);
+  await tapControl(getAppRoot(inboxPage), /Your deal needs changes/);
   await expect(getByTestId(inboxPage, "advice-text")).toContainText(advice);
   expect(await listDocuments(server, "notifications")).toMatchObject([
     { kind: "deal_rejected", userId: wholesaler.uid },
@@ -217,7 +218,7 @@ test("check 9: an occupied slot 24 hours away gives the 48-hour notice", async (
   });
   await tapControl(page, /^\d+:\d\d/, "radio");
 
-  await expect(page.getByRole("status")).toContainText("48 hours");
+  await expect(getAppRoot(page).getByRole("status")).toContainText("48 hours");
   await expect(getControl(page, "Confirm")).toBeDisabled();
 });
 

@@ -119,7 +119,9 @@ test("sign-out leaves nothing of the user on the device and detaches its push to
 
   await expect(getControl(page, "Send code")).toBeVisible();
   await expect.poll(() => dumpDeviceStorage(page)).not.toContain(buyer.uid);
-  expect((await getProfile(server, buyer)).pushToken).toBeNull();
+  await expect
+    .poll(() => getProfile(server, buyer))
+    .toMatchObject({ pushToken: null });
 });
 
 test("signing out offline warns of an unsynced draft, then erases it", async ({

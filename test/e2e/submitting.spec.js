@@ -270,6 +270,7 @@ test.describe("a live deal with a booked showing", () => {
   }
 
   test.beforeEach(async ({ page, server, wholesaler }) => {
+    await expect(getText(page, "No deals yet")).toBeVisible();
     deal = await createLiveDeal(server, { wholesaler });
     await bookShowing(
       server,

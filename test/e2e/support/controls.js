@@ -12,6 +12,9 @@ export const getField = (scope, label) => getControl(scope, label, "textbox");
 export const getByTestId = (scope, testId) =>
   scope.getByTestId(testId).filter({ visible: true });
 
+/** Excludes sheets and the stand-in push banner, which repeats a notification's title. */
+export const getAppRoot = (page) => page.locator("#root");
+
 /** The topmost bottom sheet. */
 export const getSheet = (page) => page.getByRole("dialog").last();
 

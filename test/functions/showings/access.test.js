@@ -11,7 +11,6 @@ import {
   listDocuments,
 } from "../../support/server/index.js";
 import {
-  createMany,
   expectActionError,
   getOutcomes,
   getShowing,
@@ -193,17 +192,16 @@ describe("a buyer with showings of eleven houses in one day", () => {
   let laterShowings;
 
   beforeEach(async () => {
-    const windows = await createMany(10, async (index) => {
+    laterShowings = [];
+    for (let index = 0; index < 10; index++) {
       const otherDeal = await createLiveDeal(server, { reviewer });
       await setInstructions(INSTRUCTIONS, otherDeal);
-      return addWindow(server, otherDeal, {
+      const otherWindow = await addWindow(server, otherDeal, {
         day: "2027-01-14",
         from: 11 * 60 + index * 30,
       });
-    });
-    laterShowings = [];
-    for (const otherWindow of windows)
       laterShowings.push(await bookShowing(server, buyer, otherWindow));
+    }
     server.setClock(showing.start - HOUR);
   });
 

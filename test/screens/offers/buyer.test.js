@@ -5,6 +5,7 @@ import {
   fillFields,
   renderApp,
   tapControl,
+  waitUntilSettled,
 } from "../../support/app";
 import { DEAL_IDS } from "../../support/screens/scenario.js";
 import { buildReport } from "../../support/server/inputs.js";
@@ -213,4 +214,22 @@ test("an open offer stays listed behind a page of newer lapsed ones", async () =
   await tapControl("Offers", "tab");
 
   expect(screen.getByText("Waiting for an answer")).toBeVisible();
+});
+
+test("an offer is sent only once the report view has been written", async () => {
+  let resolveWrites;
+  const { getCallInputs } = await renderApp({
+    user: "Jordan",
+    path: `deals/${DEAL_IDS.live}/offer`,
+    backendOverrides: () => ({
+      waitForWrites: () => new Promise((resolve) => (resolveWrites = resolve)),
+    }),
+  });
+  await fillFields({ "Your offer": "90,000" });
+  await tapControl("Send offer");
+  expect(getCallInputs("deals.makeOffer")).toEqual([]);
+
+  resolveWrites();
+  await waitUntilSettled();
+  expect(getCallInputs("deals.makeOffer")).toHaveLength(1);
 });

@@ -67,6 +67,7 @@ export function createMemoryBackend({ db, user }) {
     list: readQuery,
     count: async (query) => (await readQuery(query)).length,
     transact: async (callback) => callback(documentMethods),
+    waitForWrites: async () => {},
     ping: async () => {},
     disconnect: async () => {},
     reconnect: async () => {},
