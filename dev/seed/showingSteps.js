@@ -1,4 +1,4 @@
-import { getZonedDay, plusDays, SLOT_MINUTES } from "@gablemark/domain";
+import { DAY, getZonedDay, plusDays, SLOT_MINUTES } from "@gablemark/domain";
 import { getZonedInstant } from "../../functions/lib/propertyTime.js";
 import { readPath } from "../../functions/lib/store.js";
 import { readOpenWindows } from "../../functions/showings/availability.js";
@@ -83,12 +83,11 @@ export async function bookImminentShowing(replay, { hoursAgo, buyer }) {
   const { dealId, callAction } = replay;
   const { timeZone, reviewerId } = await readDeal(replay);
   const today = getDay(replay, timeZone, 0);
-  // From noon, 9:30 tomorrow is under 24 hours away even when the clocks go back.
-  const isMorningPast =
-    replay.getTime(0) >= getZonedInstant(timeZone, today, 12 * 60);
-  const slot = isMorningPast
-    ? { dayOffset: 1, hour: 9.5 }
-    : { dayOffset: 0, hour: 16 };
+  const nextMorning = getZonedInstant(timeZone, plusDays(today, 1), 9.5 * 60);
+  const slot =
+    nextMorning - replay.getTime(0) <= DAY
+      ? { dayOffset: 1, hour: 9.5 }
+      : { dayOffset: 0, hour: 16 };
   await callAction({ uid: reviewerId, hoursAgo }, "showings.addTimes", {
     dealId,
     days: [plusDays(today, slot.dayOffset)],

@@ -13,6 +13,9 @@ function describeAmount(text) {
   return amount === null ? "no amount" : formatDollars(amount);
 }
 
+const describeFormBasis = (form) =>
+  form.basis && form.assessedOn ? describeBasis(form) : "not given";
+
 function describeAssessment({ notApplicable, rating, cost, unseen }) {
   if (notApplicable) return "Not applicable";
   const assessment = `${RATINGS[rating]?.label ?? "Not rated"}, ${describeAmount(cost)}`;
@@ -77,7 +80,7 @@ export function listReportChanges(before, after, beforeLabel = "was") {
     {
       label: "Basis",
       fields: ["basis", "assessedOn"],
-      text: describeChange(describeBasis(before), describeBasis(after)),
+      text: describeChange(describeFormBasis(before), describeFormBasis(after)),
     },
   ].filter(({ text }) => text);
 }

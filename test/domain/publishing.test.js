@@ -1,3 +1,4 @@
+import { BLANK_REPORT_FORM, listReportChanges } from "@gablemark/domain";
 import {
   applyCorrection,
   findUnsentRound,
@@ -176,4 +177,16 @@ test.each([
 ])("the unsent round of parts %j on %j is %s", (names, deal, expected) => {
   const parts = Object.fromEntries(names.map((name) => [name, {}]));
   expect(findUnsentRound(parts, deal)).toBe(expected);
+});
+
+test("a report with no basis yet can be compared", () => {
+  const dated = {
+    ...BLANK_REPORT_FORM,
+    basis: "visit",
+    assessedOn: "2027-01-05",
+  };
+
+  expect(listReportChanges(BLANK_REPORT_FORM, dated)).toMatchObject([
+    { text: "Visited Jan 5, 2027 (was not given)" },
+  ]);
 });

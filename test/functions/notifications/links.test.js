@@ -39,7 +39,10 @@ beforeEach(async () => {
     dealId: deal.id,
     body: deal.address,
   });
-  [alert] = await listDocuments(server, "notifications", { userId: buyer.uid });
+  [alert] = await listDocuments(server, "notifications", {
+    userId: buyer.uid,
+    kind: "new_match",
+  });
   await deliverNotification(server, alert.id);
   mail = server.mailer.calls.at(-1);
   openUrl = new URL(mail.text.match(/Open the deal: (\S+)/)[1]);
