@@ -7,6 +7,7 @@ import {
   buildClosedShowingsQuery,
   buildOwnShowingsQuery,
   buildShowingQuery,
+  buildUnmarkedShowingsQuery,
   buildUpcomingShowingsQuery,
 } from "../services/ShowingService";
 import { useMountTime } from "./useNow";
@@ -16,6 +17,7 @@ import useSubscription from "./useSubscription";
 
 const AGENDA_QUERY_BUILDERS = {
   booked: buildBookedShowingsQuery,
+  unmarked: buildUnmarkedShowingsQuery,
   closed: buildClosedShowingsQuery,
 };
 
@@ -62,9 +64,19 @@ export function useShowing(showingId) {
     : queryResult;
 }
 
-/** `listName` is "booked" or "closed". Without a `dealId`, it covers every deal. */
-export const useAgenda = (listName, dealId) =>
-  usePaged(AGENDA_QUERY_BUILDERS[listName](dealId));
+/**
+ * `listName` is "booked", "unmarked" (old, with no outcome) or "closed".
+ * Without a `dealId`, it covers every deal.
+ */
+export function useAgenda(listName, dealId) {
+  const mountTime = useMountTime();
+  const showings = usePaged(AGENDA_QUERY_BUILDERS[listName](dealId, mountTime));
+  const unmarked = useSubscription({
+    ...buildUnmarkedShowingsQuery(dealId, mountTime),
+    limit: 1,
+  });
+  return { showings, hasUnmarked: unmarked.data?.length > 0 };
+}
 
 export const useBookShowing = ({ isRescheduling }) =>
   useServerAction(isRescheduling ? "showings.reschedule" : "showings.book");

@@ -1,5 +1,8 @@
 import { BOOKING_DAYS, DAY, SLOT } from "@gablemark/domain";
 
+/** A showing with no outcome leaves the bookings this long after its start. */
+const UNMARKED_AGE_MS = 2 * DAY;
+
 const buildHorizonFilter = (now) => [
   "start",
   "<=",
@@ -52,13 +55,20 @@ export const buildUpcomingShowingsQuery = (uid, now) =>
     ["start", ">", new Date(now - SLOT)],
   );
 
-/** Without a `dealId`, these two cover every deal. */
-export const buildBookedShowingsQuery = (dealId) =>
-  buildShowingsQuery("asc", dealId && ["dealId", "==", dealId], [
-    "status",
-    "==",
-    "booked",
-  ]);
+const buildBookedQuery = (dealId, startFilter) =>
+  buildShowingsQuery(
+    "asc",
+    dealId && ["dealId", "==", dealId],
+    ["status", "==", "booked"],
+    startFilter,
+  );
+
+/** Without a `dealId`, these three cover every deal. */
+export const buildBookedShowingsQuery = (dealId, now) =>
+  buildBookedQuery(dealId, ["start", ">", new Date(now - UNMARKED_AGE_MS)]);
+
+export const buildUnmarkedShowingsQuery = (dealId, now) =>
+  buildBookedQuery(dealId, ["start", "<=", new Date(now - UNMARKED_AGE_MS)]);
 
 export const buildClosedShowingsQuery = (dealId) =>
   buildShowingsQuery("desc", dealId && ["dealId", "==", dealId], [

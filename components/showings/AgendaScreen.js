@@ -21,6 +21,13 @@ const LISTS = {
       text: "Bookings appear here the moment buyers make them.",
     },
   },
+  unmarked: {
+    label: "To mark",
+    empty: {
+      title: "Nothing left to mark",
+      text: "Every earlier showing is completed or a no-show.",
+    },
+  },
   closed: {
     label: "History",
     empty: {
@@ -59,7 +66,10 @@ function AgendaScreen({ dealId, children, ...screen }) {
   const now = useNow();
   const [list, setList] = useState("booked");
   const [openedId, setOpenedId] = useState(null);
-  const showings = useAgenda(list, dealId);
+  const { showings, hasUnmarked } = useAgenda(list, dealId);
+  const listOptions = optionsOf(LISTS).filter(
+    ({ value }) => value !== "unmarked" || hasUnmarked || list === value,
+  );
   const opened = showings.data?.find(({ id }) => id === openedId);
 
   // A slow save can finish after another booking's sheet has been opened.
@@ -90,7 +100,7 @@ function AgendaScreen({ dealId, children, ...screen }) {
       {children}
       <CapsuleSwitch
         label="Showings"
-        options={optionsOf(LISTS)}
+        options={listOptions}
         value={list}
         onChange={setList}
       />

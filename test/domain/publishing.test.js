@@ -1,4 +1,3 @@
-import { BLANK_REPORT_FORM, listReportChanges } from "@gablemark/domain";
 import {
   applyCorrection,
   findUnsentRound,

@@ -1,6 +1,6 @@
 import { renderWithShowing } from "./support";
 import { screen } from "@testing-library/react-native";
-import { overlaps } from "@gablemark/domain";
+import { DAY, overlaps } from "@gablemark/domain";
 import {
   callActionAs,
   fillFields,
@@ -129,5 +129,22 @@ describe("instructions that a colleague changes during an edit", () => {
     await tapControl("Save");
 
     expect(await readInstructions()).toBe("Code 4172. Park in the alley.");
+  });
+});
+
+describe("showings that have had no outcome for days", () => {
+  beforeEach(async () => {
+    jest.setSystemTime(Date.now() + 20 * DAY);
+    await renderApp({ user: "Renee", path: "calendar" });
+  });
+
+  test("are not listed among the bookings", () => {
+    expect(screen.getByText("No showings booked")).toBeVisible();
+  });
+
+  test("are listed under To mark", async () => {
+    await tapControl("To mark", "radio");
+
+    expect(screen.getAllByText("Mark completed or no-show")[0]).toBeVisible();
   });
 });
