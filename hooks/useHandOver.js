@@ -56,15 +56,16 @@ function countCorrectedSystems(publishedForm, form) {
   return hasChanges ? readReportForm(form).systemsDone : 0;
 }
 
-/** Shows colleagues how many systems the reviewer's own report, or the correction carried into it, has. */
+/** Shows colleagues how many systems the reviewer's own report has. On a deal that was live, only a changed report counts. */
 export function useReportProgress({ review }, isEnabled) {
   function countSystems(parts) {
     const report = parts[getReviewPartName("report", review.round)];
-    if (report) return readReportForm(report).systemsDone;
-    const { carriedReport } = applyCorrection(parts, review);
-    return carriedReport
-      ? countCorrectedSystems(review.carriedReport, carriedReport)
-      : 0;
+    if (review.isRevision)
+      return countCorrectedSystems(
+        review.carriedReport,
+        report ?? applyCorrection(parts, review).carriedReport,
+      );
+    return report ? readReportForm(report).systemsDone : 0;
   }
   useProgressSync({ review, isCorrection: false, isEnabled, countSystems });
 }

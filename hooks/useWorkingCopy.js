@@ -1,4 +1,8 @@
-import { checkWorkingCopy, dealToForm } from "@gablemark/domain";
+import {
+  checkWorkingCopy,
+  dealToForm,
+  resolveOutlook,
+} from "@gablemark/domain";
 import { useDraftStores } from "../context/DraftStoresContext";
 import { useDraftValues } from "./useDraft";
 import useToday from "./useToday";
@@ -16,11 +20,17 @@ export default function useWorkingCopy(dealId, rejected) {
   const { submission, rejection } = rejected;
   const draft = { id: dealId, round: rejection.round };
   const values = useDraftValues(draft).deal ?? dealToForm(submission.content);
+  const checked = useCheckWorkingCopy(rejected)(values);
+  // A price that was drafted again can be harder to meet than the one that was sent.
+  const outlook = resolveOutlook(
+    rejection.advice.outlook,
+    checked.items.filter(({ plan }) => plan),
+  );
   return {
-    ...useCheckWorkingCopy(rejected)(values),
+    ...checked,
     draft,
     values,
-    advice: rejection.advice,
+    advice: { ...rejection.advice, outlook },
     edit: (fields) =>
       drafts.save(draft, { deal: { ...values, ...fields } }, { deal: values }),
   };

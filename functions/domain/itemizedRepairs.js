@@ -16,7 +16,7 @@ export const listItemizedRepairs = (report) =>
     .filter(({ cost }) => cost > 0)
     .sort((first, second) => second.cost - first.cost);
 
-export const sumItemizedRepairs = (report) =>
+const sumItemizedRepairs = (report) =>
   sum(listItemizedRepairs(report).map(({ cost }) => cost));
 
 /** True if the latest decision's repair figure was its report's total, and so is not a typed figure. */

@@ -1,5 +1,5 @@
 import { BLANK_ADVICE_FORM } from "./advice/adviceForm.js";
-import { sumItemizedRepairs, wereRepairsItemized } from "./itemizedRepairs.js";
+import { wereRepairsItemized } from "./itemizedRepairs.js";
 import { mergeCarriedReport } from "./reviewWork.js";
 import { asTyped } from "./typing.js";
 import { applyCorrection } from "./unsentWork.js";
@@ -60,10 +60,9 @@ export function readReviewValues({ parts, round, review }) {
       carried: carriedReport,
       unsent: findUnsent("report"),
     });
-  const carriedRepairs = wereRepairsItemized({ carriedFigures, carriedReport })
-    ? sumItemizedRepairs(report)
-    : carriedFigures?.repairs;
-  const repairs = readFigure("repairs", asTyped(carriedRepairs));
+  const repairs = wereRepairsItemized({ carriedFigures, carriedReport })
+    ? (saved.repairs ?? "")
+    : readFigure("repairs", asTyped(carriedFigures?.repairs));
   return {
     figures: { arv, repairs },
     report: { ...report, assessedArv: arv },

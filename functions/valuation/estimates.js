@@ -48,9 +48,16 @@ export const estimate = {
       sales,
       retainedIds: review.carriedCompSelection?.saleIds ?? [],
     });
+    // A reviewer may already have chosen any sale of a stale estimate.
+    for (const sale of storedEstimate?.candidates ?? []) {
+      if (!roundEstimate.candidates.some(({ id }) => id === sale.id))
+        roundEstimate.candidates.push(sale);
+    }
     await db.doc(getEstimatePath(input)).set({
       ...roundEstimate,
-      importIds,
+      importIds: [
+        ...new Set([...importIds, ...(storedEstimate?.importIds ?? [])]),
+      ],
       expiresAt: new Date(now + ESTIMATE_TTL_MS),
     });
     return roundEstimate;

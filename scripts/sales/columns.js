@@ -31,13 +31,12 @@ const USUAL_HEADERS = {
 
 const REQUIRED_FIELDS = ["price", "date", "sqft", "lat", "lng"];
 
-/** "$" and "/" become words, so that neither "$ SqFt" nor "Price/SqFt" is the size. */
+/** Marks a rate with "per", so that neither "Price/SqFt" nor "$ SqFt" is the size. */
 const normalizeHeader = (header) =>
   header
     .normalize("NFKC")
     .toLowerCase()
-    .replaceAll("$", "usd")
-    .replaceAll("/", "per")
+    .replace(/\/|\$ ?(?=sq|sf)/g, "per")
     .replace(/[^\p{L}\p{N}]/gu, "");
 
 /** The units that a header may end in, as in "Sale Price (USD)". */

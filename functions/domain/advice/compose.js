@@ -1,7 +1,6 @@
 import { dequal } from "dequal";
-import { OUTLOOKS } from "../vocabulary.js";
 import { listRaisedItems } from "./history.js";
-import { GENERAL_REASON, REASONS } from "./reasons.js";
+import { GENERAL_REASON, REASONS, resolveOutlook } from "./reasons.js";
 import { RESOLVED, STILL_OPEN, UNCHECKED } from "./schema.js";
 
 // The app's preview and the server's rejection both come from composeAdvice. A reviewer
@@ -82,22 +81,6 @@ export function getDefaultVerdict(item, context) {
   }
   if (isSuperseded) return RESOLVED;
   return state === "added" ? UNCHECKED : STILL_OPEN;
-}
-
-/** The hardest outlook of `items`, and any harder. */
-export function listAllowedOutlooks(items) {
-  const outlooks = Object.keys(OUTLOOKS);
-  const indexes = items.map((item) =>
-    outlooks.indexOf(REASONS[item.reason].getOutlook?.(item)),
-  );
-  return outlooks.slice(Math.max(0, ...indexes));
-}
-
-/** Null for free text alone, unless the reviewer chose an outlook. */
-export function resolveOutlook(chosenOutlook, items) {
-  const allowedOutlooks = listAllowedOutlooks(items);
-  if (allowedOutlooks.includes(chosenOutlook)) return chosenOutlook;
-  return items.length > 0 ? allowedOutlooks[0] : null;
 }
 
 /** `text` after the earlier free text, if that is still open. */

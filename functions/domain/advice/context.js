@@ -69,7 +69,8 @@ export function buildReviewContext({
   // An unfinished report's total is a lower bound.
   const usesItemizedTotal =
     isReportComplete ||
-    itemizedTotal > (typedFigures.repairs ?? claimed.repairs);
+    (itemizedTotal > 0 &&
+      itemizedTotal >= (typedFigures.repairs ?? claimed.repairs));
   const figures = {
     arv: typedFigures.arv,
     repairs: usesItemizedTotal ? itemizedTotal : typedFigures.repairs,

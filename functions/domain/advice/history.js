@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { isSameAddress } from "../addressKey.js";
 import {
   DECISION_ACTIONS,
   PUBLICATION_ACTIONS,
@@ -7,7 +8,12 @@ import {
 import { priceDeal } from "../pricing.js";
 import { utcDay } from "../time.js";
 import { checkAdvice, isItemFixed } from "./checklist.js";
-import { FIGURE_REASONS, GENERAL_REASON, REASONS } from "./reasons.js";
+import {
+  FIGURE_REASONS,
+  GENERAL_REASON,
+  REASONS,
+  resolveOutlook,
+} from "./reasons.js";
 import { RESOLVED } from "./schema.js";
 
 // Which items are outstanding is never stored. Both sides derive it from the timeline.
@@ -108,13 +114,19 @@ function redraftItem(item, { advice, content, decided, today }) {
     ...advice.items.filter((other) => other.reason !== item.reason),
     redrafted,
   ];
-  return { ...item, ...redrafted, advice: { ...advice, items }, before: deal };
+  const outlook = resolveOutlook(advice.outlook, [redrafted]);
+  return {
+    ...item,
+    ...redrafted,
+    advice: { ...advice, items, outlook },
+    before: deal,
+  };
 }
 
 /** A price that rests on the wholesaler's own figures follows them when they become less favorable. */
-function applyConcededFigures(item, { content, decided, today }) {
+function redraftConcededPrice(item, { content, decided, today }) {
   const { figures, reviewerFigures } = item.advice;
-  if (item.reason !== "price" || !reviewerFigures) return item;
+  if (!reviewerFigures) return item;
   const concededFigures = {
     arv:
       reviewerFigures.arv ??
@@ -125,15 +137,32 @@ function applyConcededFigures(item, { content, decided, today }) {
   };
   if (dequal(concededFigures, figures)) return item;
   const advice = { ...item.advice, figures: concededFigures, demand: null };
-  return {
-    ...redraftItem(item, { advice, content, decided, today }),
-    note: item.note,
-  };
+  const redrafted = redraftItem(item, { advice, content, decided, today });
+  const isTargetLower = (redrafted.target ?? 0) < (item.target ?? 0);
+  return isTargetLower ? { ...redrafted, note: item.note } : item;
+}
+
+function applyConcededFigures(items, change) {
+  const priceItem = items.find(({ reason }) => reason === "price");
+  const concededItem = priceItem && redraftConcededPrice(priceItem, change);
+  if (concededItem === priceItem) return items;
+  // A repairs item opens the seller's page too, which reads the price from `advice`.
+  return items.map((item) => {
+    if (item === priceItem) return concededItem;
+    return item.reason === "repairs"
+      ? { ...item, advice: concededItem.advice }
+      : item;
+  });
 }
 
 /** True if `after` takes back what `item` was resolved on: its fix, or the value that the reviewer settled for. */
 function isFixUndone({ item, wasFixed, decided, after }) {
-  if (isItemFixed(item)) return false;
+  const isAboutAnotherHouse =
+    FIGURE_REASONS.includes(item.reason) &&
+    after.address !== null &&
+    after.zip !== null &&
+    !isSameAddress(item.before, after);
+  if (isItemFixed(item) || isAboutAnotherHouse) return false;
   if (wasFixed) return true;
   if (item.target === null) return false;
   const { field, meetsTarget } = REASONS[item.reason];
@@ -155,8 +184,9 @@ export function listOutstandingItems({ events, content, replies, today }) {
   const items = raisedItems.map((item) =>
     item.round < decision.round
       ? redraftItem(item, { advice, content, decided, today })
-      : applyConcededFigures(item, { content, decided, today }),
+      : item,
   );
+  const currentItems = applyConcededFigures(items, { content, decided, today });
 
   function wasFixedAtDecision(item) {
     // A date that comes too near reopens its item. Comps that only grow old do not.
@@ -169,7 +199,13 @@ export function listOutstandingItems({ events, content, replies, today }) {
     }).every(isItemFixed);
   }
 
-  return checkAdvice({ items, after: content, replies, standard, today })
+  return checkAdvice({
+    items: currentItems,
+    after: content,
+    replies,
+    standard,
+    today,
+  })
     .map((item) => ({
       ...item,
       isReopened:

@@ -1,3 +1,4 @@
+import { OUTLOOKS } from "../vocabulary.js";
 import { arv } from "./arvReason.js";
 import {
   access,
@@ -70,3 +71,19 @@ export const getItemTitle = (item) =>
   item.reason === GENERAL_REASON
     ? "Written advice"
     : REASONS[item.reason].getTitle(item);
+
+/** The hardest outlook of `items`, and any harder. */
+export function listAllowedOutlooks(items) {
+  const outlooks = Object.keys(OUTLOOKS);
+  const indexes = items.map((item) =>
+    outlooks.indexOf(REASONS[item.reason].getOutlook?.(item)),
+  );
+  return outlooks.slice(Math.max(0, ...indexes));
+}
+
+/** Null for free text alone, unless the reviewer chose an outlook. */
+export function resolveOutlook(chosenOutlook, items) {
+  const allowedOutlooks = listAllowedOutlooks(items);
+  if (allowedOutlooks.includes(chosenOutlook)) return chosenOutlook;
+  return items.length > 0 ? allowedOutlooks[0] : null;
+}

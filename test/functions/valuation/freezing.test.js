@@ -67,7 +67,8 @@ test("an import under review keeps comps that were too few for an estimate", asy
   const { candidates, estimate } = await requestEstimate(server, deal);
   expect(estimate).toBeNull();
 
-  await storeSales(server, sales);
+  await storeSales(server, buildSales({ seed: "later", count: 250 }));
+  await requestEstimate(server, deal);
   await acceptDeal(server, deal, {
     compSelection: {
       ...DEFAULT_COMP_SELECTION,

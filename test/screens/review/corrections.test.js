@@ -116,6 +116,16 @@ describe("a correction in progress", () => {
     expect(getTopLayer().getByText(FOUNDATION_CHANGE)).toBeVisible();
   });
 
+  test("stops showing to colleagues once it is discarded in that round", async () => {
+    await openRepricedReport(app);
+    await tapControl("Discard");
+    await tapControl("Discard changes");
+
+    expect(await getDocument(app, `reviews/${dealId}`)).toMatchObject({
+      startedReports: { renee: 0 },
+    });
+  });
+
   test("can be discarded in that round", async () => {
     await openRepricedReport(app);
     await tapControl("Discard");
