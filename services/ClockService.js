@@ -25,7 +25,8 @@ export async function measureClockOffset(backend) {
   if (receivedAt - sentAt > MIN_OFFSET_MS) return;
   const difference = now - receivedAt;
   const offset = Math.abs(difference) > MIN_OFFSET_MS ? difference : 0;
-  if (offset === clockStore.getState().offset) return;
+  // Each correction restarts the queries that depend on the time.
+  if (Math.abs(offset - clockStore.getState().offset) <= MIN_OFFSET_MS) return;
   clockStore.setState({ offset });
   await AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(offset));
 }

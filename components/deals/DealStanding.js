@@ -88,6 +88,15 @@ export const ActivityFigures = ({ activity: { data } }) => (
   />
 );
 
+export function ActivityError({ activity: { status, retry } }) {
+  if (status !== "failed") return null;
+  return (
+    <Notice tone="caution" text="The latest activity didn’t load.">
+      <TextButton label="Try again" color="caution" onPress={retry} />
+    </Notice>
+  );
+}
+
 /** The wholesaler's lead card, which says where the deal stands and what happens next, and its offers. */
 function DealStanding({ deal, content, activity }) {
   const now = useNow();
@@ -107,15 +116,7 @@ function DealStanding({ deal, content, activity }) {
           />
         )}
         {deal.status === "live" && <ActivityFigures activity={activity} />}
-        {activity.status === "failed" && (
-          <Notice tone="caution" text="Its offers and showings didn’t load.">
-            <TextButton
-              label="Try again"
-              color="caution"
-              onPress={activity.retry}
-            />
-          </Notice>
-        )}
+        <ActivityError activity={activity} />
         <SaleFigures deal={deal} contractPrice={content.contractPrice} />
         {needsNewClosingDate(deal, now) && (
           <PillButton

@@ -60,7 +60,7 @@ export const moveClosingDate = {
     transitionOffers(context, lateOffers, "moveClosingDate", changedDeal);
     return recordChange(context, deal, "moveClosingDate", {
       changes: { closingDate },
-      event: { closingDate },
+      event: { closingDate, wasExpired: isAfterClosing(deal, context.now) },
       review: {
         closingDate,
         closingReminderAt: getClosingReminderTime(changedDeal),

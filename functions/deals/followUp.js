@@ -5,7 +5,7 @@ import { readPath } from "../lib/store.js";
 import { scheduleReviewDraftExpiry } from "../reviews/draftExpiry.js";
 import {
   markRepeatedAddress,
-  refreshDuplicateMarks,
+  clearLastDuplicateMark,
 } from "../reviews/sameAddress.js";
 import {
   alertMatchingBuyers,
@@ -27,14 +27,15 @@ export async function followUpDealEvent(server, dealId, event) {
   if (event.action === "markFellThrough")
     await resumeOwnerErasure(server, dealId);
   if (ADDRESS_RELEASING_ACTIONS.includes(event.action))
-    await refreshDuplicateMarks(server, dealId);
+    await clearLastDuplicateMark(server, dealId);
   const isPublication = PUBLICATION_ACTIONS.includes(event.action);
-  if (!isPublication && !event.content) return;
+  if (!isPublication && !event.content && !event.wasExpired) return;
   const deal = await readPath(server, `deals/${dealId}`);
   if (deal?.status !== event.status || deal.round !== event.round) return;
   if (isPublication && isAfterClosing(deal, server.now)) return;
 
-  if (event.action === "accept") {
+  // Buyers who were alerted before the deal expired are not alerted again.
+  if (event.action === "accept" || event.wasExpired) {
     await alertMatchingBuyers(server, deal);
   } else if (event.action === "correctReport") {
     await alertNewlyMatchingBuyers(server, deal, event);

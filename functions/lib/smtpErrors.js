@@ -11,7 +11,7 @@ const MESSAGE_STATUS = /^5\.(0\.0|2\.3|3\.4|6\.\d+|7\.[01])$/;
 const RECIPIENT_RESPONSE_CODES = [550, 551, 553];
 
 const SENDER_FAULT_TEXT =
-  /sender|relay|quota|(rate|sending|daily|hourly) limit|per (hour|day)|\bauth|not verified|suspended|paused|credits|client host|ip address|(black|block)list/i;
+  /sender|relay|quota|(rate|sending|daily|hourly) limit|per (hour|day)|authenticat|\bauth|not verified|suspended|paused|credits|client host|ip address|(black|block)list/i;
 
 const readEnhancedStatus = ({ response }) =>
   String(response).match(/^\d{3}[ -](\d\.\d{1,3}\.\d{1,3})\b/)?.[1];

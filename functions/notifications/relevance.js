@@ -36,9 +36,9 @@ async function isLatestQualificationDecision(server, { userId, sentAt }) {
   return qualification?.decidedAt === sentAt;
 }
 
-async function isRepairTotalCurrent(server, { dealId, totalRepairs }) {
+async function areReportFiguresCurrent(server, { dealId, figures }) {
   const deal = await readPath(server, `deals/${dealId}`);
-  return deal.totalRepairs === totalRepairs;
+  return Object.entries(figures).every(([name, value]) => deal[name] === value);
 }
 
 async function isAlertCurrent(server, alert) {
@@ -49,7 +49,7 @@ async function isAlertCurrent(server, alert) {
   // An alert in format 1 has no `spread`.
   return (
     hasStatusSince(deal, "live", alert) &&
-    (alert.spread ?? deal.spread) === deal.spread &&
+    deal.spread >= (alert.spread ?? deal.spread) &&
     isApprovedBuyer(buyer)
   );
 }
@@ -70,7 +70,7 @@ const CHECKS_BY_KIND = {
   offer_received: isOfferNotificationCurrent,
   offer_updated: isOfferNotificationCurrent,
   qualification_decided: isLatestQualificationDecision,
-  report_corrected: isRepairTotalCurrent,
+  report_corrected: areReportFiguresCurrent,
   review_due: areDealsStillWaiting,
 };
 

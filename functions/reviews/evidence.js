@@ -13,13 +13,16 @@ const NEARBY_MILES = 3;
 const NEARBY_READ = 20;
 const MAX_SHOWN = 5;
 
+export const isActiveDeal = ({ status, fellThrough }) =>
+  ACTIVE.includes(status) && !fellThrough;
+
 export async function findDuplicates(server, deal) {
   const sameHome = server.db
     .collection("deals")
     .where("addressKey", "==", deal.addressKey)
     .where("status", "in", ACTIVE);
   return (await readQuery(server, sameHome.limit(MAX_SHOWN)))
-    .filter(({ id, fellThrough }) => id !== deal.id && !fellThrough)
+    .filter((other) => other.id !== deal.id && isActiveDeal(other))
     .map((other) => ({
       id: other.id,
       address: other.address,

@@ -171,12 +171,12 @@ export const correctReport = {
     ]);
 
     publishReport(context, docs);
-    const { totalRepairs } = assessment.changes;
+    const { totalRepairs, assessedArv, asIsValue } = assessment.changes;
     const buyerIds = showingsAndOffers.flat().map(({ buyerId }) => buyerId);
     const recipientIds = new Set([deal.wholesalerId, ...buyerIds]);
     notifyOfDeal(context, recipientIds, deal, {
       kind: "report_corrected",
-      totalRepairs,
+      figures: { totalRepairs, assessedArv, asIsValue },
       body: describeCorrection(deal, reportChanges, totalRepairs),
     });
     return recordChange(context, deal, "correctReport", assessment);

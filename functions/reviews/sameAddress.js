@@ -5,7 +5,7 @@ import {
   requireVisible,
 } from "../deals/transitionDeal.js";
 import { readPath, readQuery } from "../lib/store.js";
-import { findDuplicates } from "./evidence.js";
+import { findDuplicates, isActiveDeal } from "./evidence.js";
 
 const MAX_DEALS = 5;
 const MAX_DECISIONS_PER_DEAL = 3;
@@ -31,13 +31,14 @@ export async function markRepeatedAddress(server, deal) {
   });
 }
 
-/** Marks the waiting deals at the address of `dealId` again. */
-export async function refreshDuplicateMarks(server, dealId) {
+/** Clears the duplicate mark of the deal that `dealId` leaves alone at its address, if there is one. */
+export async function clearLastDuplicateMark(server, dealId) {
   const deal = await readPath(server, `deals/${dealId}`);
-  if (!deal) return;
-  for (const other of await findDealsAtAddress(server, deal)) {
-    if (other.status === "submitted") await markRepeatedAddress(server, other);
-  }
+  const activeDeals = deal ? await findDuplicates(server, deal) : [];
+  if (activeDeals.length !== 1 || isActiveDeal(deal)) return;
+  await server.db
+    .doc(`reviews/${activeDeals[0].id}`)
+    .update({ isDuplicate: false });
 }
 
 async function readSubmissionHistory(context, deal) {

@@ -6,6 +6,7 @@ import {
   isHeld,
   throwIf,
 } from "@gablemark/domain";
+import { z } from "zod/v3";
 import { dealInput } from "../deals/transitionDeal.js";
 import { readPaths, transact } from "../lib/store.js";
 import { readsReview } from "../reviews/claims.js";
@@ -29,7 +30,7 @@ export const setAccess = {
   allowedRoles: ["reviewer"],
   input: dealInput({
     ...accessSchema.shape,
-    previousInstructions: accessSchema.shape.instructions.optional(),
+    previousInstructions: z.string().max(1000).optional(),
   }),
   reads: readsReview,
   async change(context, { review }) {

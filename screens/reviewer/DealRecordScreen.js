@@ -6,6 +6,7 @@ import PillButton from "../../components/common/PillButton";
 import ConversationRow from "../../components/conversation/ConversationRow";
 import DealComplaints from "../../components/deals/DealComplaints";
 import {
+  ActivityError,
   ActivityFigures,
   StatusLine,
 } from "../../components/deals/DealStanding";
@@ -60,6 +61,7 @@ function Record({ deal, events, navigation }) {
           text={joinWithDots("Asking price", displaySize(deal))}
         />
         {isLive && <ActivityFigures activity={activity} />}
+        {isLive && <ActivityError activity={activity} />}
       </Card>
       <DealComplaints dealId={deal.id} />
       <SaleSection deal={deal} />

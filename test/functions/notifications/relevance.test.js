@@ -157,6 +157,13 @@ describe("a live deal whose report is corrected", () => {
     expect(await deliverLate("new_match")).toEqual([]);
   });
 
+  test("twice in its ARV sends only the second mail", async () => {
+    await correctReport(1, 74_000, { assessedArv: 310_000 });
+    await correctReport(2, 74_000, { assessedArv: 210_000 });
+
+    expect(await deliverLate("report_corrected")).toHaveLength(1);
+  });
+
   test.each([
     [74_000, 2],
     [80_000, 1],

@@ -30,6 +30,7 @@ test.each([
   ["message", "554 Message rejected: Email address is not verified", false],
   ["message", "554 Sending paused for this account", false],
   ["message", "554 5.7.1 Client host [192.0.2.1] blocked", false],
+  ["message", "550 5.7.1 Unauthenticated email is not accepted", false],
   ["dataCommand", "554 Transaction failed", false],
   ["sender", "550 5.1.1 Unknown user", false],
   ["login", "535 5.7.8 Bad credentials", false],

@@ -96,6 +96,19 @@ test("a deal past its closing date gives no alert", async () => {
   expect(await listAlerted()).toEqual([]);
 });
 
+test("extending a deal that was accepted after its closing date gives the alert", async () => {
+  await saveSearch(server, buyer);
+  await server.db.doc(`deals/${deal.id}`).update({ closingDate: "2027-01-01" });
+  await server.callAction(getOwner(deal), "deals.moveClosingDate", {
+    dealId: deal.id,
+    closingDate: "2027-02-10",
+  });
+
+  await runTrigger(await getLastEvent(server, deal));
+
+  expect(await listAlerted()).toEqual([buyer.uid]);
+});
+
 test("a suspended buyer gets no alert", async () => {
   await saveSearch(server, buyer);
   await suspendUser(server, buyer.uid);
