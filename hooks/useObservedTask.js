@@ -13,18 +13,18 @@ export default function useObservedTask(
   const isFocused = useIsFocused();
   const [sentInput, setSentInput] = useState(null);
   const [hasSucceeded, setHasSucceeded] = useState(false);
-  const isDraftDiscarded = useRef(false);
+  const hasCompleted = useRef(false);
   const isComplete =
     hasSucceeded || (sentInput !== null && isApplied(sentInput));
 
-  function discardDraftOnce() {
-    if (isDraftDiscarded.current) return;
-    isDraftDiscarded.current = true;
+  function completeOnce() {
+    if (hasCompleted.current) return;
+    hasCompleted.current = true;
     discardDraft?.();
   }
 
   const handleComplete = useEffectEvent(() => {
-    discardDraftOnce();
+    completeOnce();
     if (isFocused) onApplied();
   });
   useEffect(() => {
@@ -35,10 +35,12 @@ export default function useObservedTask(
     setSentInput(input);
     const result = await task.run(input);
     if (result.status === "succeeded") {
-      discardDraftOnce();
+      completeOnce();
       setHasSucceeded(true);
     }
-    return result;
+    return result.status === "failed" && hasCompleted.current
+      ? { status: "succeeded" }
+      : result;
   }
 
   return { ...task, error: isComplete ? null : task.error, run };

@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from "@react-navigation/native";
 
 /** iOS's swipe dispatches POP. Android's button dispatches GO_BACK with no `source`, unlike a screen's own `goBack`. */
 const isSystemBack = ({ type, source }) =>
@@ -10,11 +14,16 @@ const isSystemBack = ({ type, source }) =>
  */
 export default function useSystemBack(isEnabled, onBack, onExternalNavigation) {
   const navigation = useNavigation();
+  const route = useRoute();
   usePreventRemove(isEnabled, ({ data: { action } }) => {
     const resumeNavigation = () => navigation.dispatch(action);
-    if (isSystemBack(action)) onBack();
-    else if (onExternalNavigation && action.source === undefined)
+    if (isSystemBack(action)) {
+      onBack();
+    } else if (onExternalNavigation && action.source === undefined) {
+      if (!navigation.isFocused()) navigation.popTo(route.name, route.params);
       onExternalNavigation(resumeNavigation);
-    else resumeNavigation();
+    } else {
+      resumeNavigation();
+    }
   });
 }

@@ -59,7 +59,9 @@ export function createDraftSync({
 
     if (isRoundOver && local.round === round) {
       if (!local.synced && !local.discarded) await onMissedSubmission(local);
-      replaceDraft(id, remote && toSyncedDraft(remote));
+      const wasEditedMeanwhile = localDrafts.get(id) !== local;
+      if (wasEditedMeanwhile) await pullDraft(transaction, id, remote);
+      else replaceDraft(id, remote && toSyncedDraft(remote));
     } else if (hasRemoteChanged(local, remote)) {
       replaceDraft(id, rebaseDraft(local, remote, kind));
       if (local.synced && !remote) onRemoteDeletion(id);

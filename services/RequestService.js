@@ -36,26 +36,19 @@ export function createRequestSender({ backend, storage }, actionName) {
   const isStored = APPENDING_ACTIONS.includes(actionName);
   const storageKey = toStorageKey(actionName);
   let pendingRequest = null;
-  let hasWriteFailed = false;
-
-  async function storeRequest() {
-    try {
-      await storage.write(storageKey, pendingRequest);
-      hasWriteFailed = false;
-    } catch (error) {
-      reportStorageError(error);
-      hasWriteFailed = true;
-    }
-  }
 
   async function getRequestId(input) {
+    // An edit is safe to repeat, and another screen may have undone it since.
+    if (actionName === "searches.save" && input.searchId) return randomUUID();
     const inputJson = JSON.stringify(input);
-    // Another screen's sender may have replaced or removed the stored request.
-    if (isStored && !hasWriteFailed)
-      pendingRequest = await storage.read(storageKey).catch(reportStorageError);
+    if (isStored)
+      pendingRequest ??= await storage
+        .read(storageKey)
+        .catch(reportStorageError);
     if (pendingRequest?.inputJson !== inputJson)
       pendingRequest = { inputJson, requestId: randomUUID() };
-    if (isStored) await storeRequest();
+    if (isStored)
+      await storage.write(storageKey, pendingRequest).catch(reportStorageError);
     return pendingRequest.requestId;
   }
 

@@ -17,6 +17,7 @@ import { getBaseParts, listOwnFileKeys, parseParts } from "./rebaseDraft";
  * @typedef {object} UnsentEdits
  * @property {string} id
  * @property {string} draftId The deal's id, or the applicant's uid.
+ * @property {number} round The draft's.
  * @property {string} subject Completes "Your edits to".
  * @property {string[]} lines One for each changed field.
  * @property {object[]} photos
@@ -113,12 +114,15 @@ export function createUnsentEdits({ backend, storage, role }) {
         ...description,
         id: randomUUID(),
         draftId: draft.id,
+        round: draft.round,
         subject,
         ownFileKeys: listOwnFileKeys(parseParts(draft)),
       };
       const earlierEdits = Object.values(store.getState().byId).find(
-        ({ draftId, sentMessageCount }) =>
-          draftId === draft.id && sentMessageCount === undefined,
+        ({ draftId, round, sentMessageCount }) =>
+          draftId === draft.id &&
+          round === draft.round &&
+          sentMessageCount === undefined,
       );
       await saveEdits(earlierEdits ? combineEdits(earlierEdits, edits) : edits);
     },

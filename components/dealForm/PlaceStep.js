@@ -39,7 +39,10 @@ function PlaceStep() {
   }
 
   function handleChoose({ street, city, state, zip, lat, lng, wholeCity }) {
-    if (street) setValues(getLocationReset(form.getValues(), city) ?? {});
+    const isSameZip =
+      !wholeCity && zip === readZip(form.getValues("zip")).value;
+    if (street && !isSameZip)
+      setValues(getLocationReset(form.getValues(), city) ?? {});
     const hasCloserPin =
       form.getValues("pinPlaced") ||
       (wholeCity && readZip(form.getValues("zip")).value);

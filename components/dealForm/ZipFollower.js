@@ -49,6 +49,11 @@ function ZipFollower() {
       previousZip !== zip &&
       milesBetween(getValues(), place) > MAX_PIN_MILES_FROM_NEW_ZIP;
     if (isPinAtPreviousAddress) setValue("pinPlaced", false);
+    // In a reopened draft, the saved ZIP's own city counts as autofilled.
+    const isSavedZip =
+      !lastResolved.current.city && lastResolved.current.zip === zip;
+    if (isSavedZip && getValues("city") === place.city)
+      autofilled.current = { ...place };
     for (const name of ["city", "state"]) {
       const text = getValues(name).trim();
       if (text === "" || text === autofilled.current[name]) {

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { formatCount } from "@gablemark/domain";
 import { useSession } from "../../context/SessionContext";
+import { useOwnQualification } from "../../hooks/useQualification";
 import {
   useDiscardUnsentEdits,
   useSendUnsentEdits,
@@ -17,8 +18,13 @@ import UploadSummary from "../media/UploadSummary";
 import ConfirmSheet from "../modals/ConfirmSheet";
 import SendButton from "../modals/SendButton";
 
-function UnsentEditsCard({ edits, isSending = false, children }) {
-  const { subject, lines, photos, documents } = edits;
+function UnsentEditsCard({
+  edits,
+  subject = edits.subject,
+  isSending = false,
+  children,
+}) {
+  const { lines, photos, documents } = edits;
   const discard = useDiscardUnsentEdits(edits);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -89,10 +95,22 @@ export function UnsentDealEdits({ dealId }) {
     .map((edits) => <UnsentDealEditsCard key={edits.id} edits={edits} />);
 }
 
+function UnsentApplicationEditsCard({ edits }) {
+  const isSuperseded = useOwnQualification().data?.round > edits.round + 1;
+  return (
+    <UnsentEditsCard
+      edits={edits}
+      subject={isSuperseded ? "an earlier application" : edits.subject}
+    />
+  );
+}
+
 /** An application has no conversation, so its edits can only be read and discarded. */
 export function UnsentApplicationEdits() {
   const { uid } = useSession();
   return useUnsentEdits()
     .filter(({ draftId }) => draftId === uid)
-    .map((edits) => <UnsentEditsCard key={edits.id} edits={edits} />);
+    .map((edits) => (
+      <UnsentApplicationEditsCard key={edits.id} edits={edits} />
+    ));
 }

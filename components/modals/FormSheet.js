@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { FormProvider } from "react-hook-form";
 import useFormTask from "../../hooks/useFormTask";
 import useSchemaForm from "../../hooks/useSchemaForm";
@@ -22,16 +23,24 @@ function FormSheet({
   const button = {
     label: submitLabel,
     kind,
-    onPress: form.handleSubmit(submitForm),
+    onPress: () => form.handleSubmit(submitForm)(),
   };
+
+  // A send can succeed after the user has closed this sheet and opened another.
+  const wasClosed = useRef(false);
+  function handleClose() {
+    if (wasClosed.current) return;
+    wasClosed.current = true;
+    onClose();
+  }
 
   async function submitForm(parsedValues) {
     if (task) {
       const { status } = await submission.run(parsedValues);
-      if (status === "succeeded") onClose();
+      if (status === "succeeded") handleClose();
     } else {
       await onSubmit(parsedValues);
-      onClose();
+      handleClose();
     }
   }
 
@@ -46,7 +55,7 @@ function FormSheet({
         )
       }
       hasUnsavedChanges={submission.hasUnsavedChanges}
-      onClose={onClose}
+      onClose={handleClose}
     >
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { formatDay, formatDollars } from "@gablemark/domain";
 import { useDealTransition } from "../../hooks/useDealActions";
-import useLateRefusalToast from "../../hooks/useLateRefusalToast";
+import useLateFailureToast from "../../hooks/useLateFailureToast";
 import { useDealOffers } from "../../hooks/useOffers";
 import usePerson from "../../hooks/usePerson";
 import { joinWithDots } from "../../utils/deals";
@@ -47,7 +47,7 @@ function OfferRadioRow({ offer, contractPrice, ...row }) {
 
 /** Marks a live deal under contract with one of its open offers, or with none. */
 function ContractSheet({ deal, contractPrice, onClose }) {
-  const transition = useLateRefusalToast(
+  const transition = useLateFailureToast(
     useDealTransition("markUnderContract"),
   );
   const offersResult = useDealOffers(deal.id);

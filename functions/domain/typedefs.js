@@ -47,6 +47,7 @@
  * @property {Record<string, { text: string, disagrees: boolean }>} [replies] On a submission, by reason.
  * @property {import("./advice/compose.js").Advice} [advice] On a rejection.
  * @property {Record<string, string>} [verdicts] On a decision, by reason.
+ * @property {boolean} [wasExpired] On a moved closing date: the earlier one had passed.
  */
 
 /**

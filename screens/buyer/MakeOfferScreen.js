@@ -97,14 +97,14 @@ function OfferForm({ deal, offer, reportView }) {
     note: offer?.note ?? "",
   });
   const dealId = deal.id;
-  const offerTask = useFormTask(form, useMakeOffer());
-  const makeOffer = useObservedTask(offerTask, {
+  const offerTask = useObservedTask(useMakeOffer(), {
     isApplied: (terms) =>
       isOfferPending(offer) &&
       offer.reportVersion === deal.reportVersion &&
       hasSameOfferTerms(offer, terms),
     onApplied: handleSent,
   });
+  const makeOffer = useFormTask(form, offerTask);
   const sendOffer = (terms) => makeOffer.run({ dealId, ...terms });
 
   function handleSent() {
@@ -122,7 +122,7 @@ function OfferForm({ deal, offer, reportView }) {
       lead
       title={isOfferPending(offer) ? "Change your offer" : TITLE}
       subtitle={deal.address}
-      hasUnsavedChanges={offerTask.hasUnsavedChanges}
+      hasUnsavedChanges={makeOffer.hasUnsavedChanges}
       footer={
         <SendFooter
           label="Send offer"

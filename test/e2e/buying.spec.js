@@ -248,6 +248,8 @@ test("a denied buyer reads the reason, applies again and reaches the feed on app
   await expect(getByTestId(reviewerPage, "applicant")).toContainText(
     /Applied again.*\$150,000/,
   );
+  // The draft's last sync reads the application in a transaction, which an approval would abort.
+  await expect.poll(() => dumpDeviceStorage(page)).not.toContain("/draft/");
 
   await tapControl(reviewerPage, `Approve ${buyer.name}`);
   await tapControl(reviewerPage, "Approve this buyer");

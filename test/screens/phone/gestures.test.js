@@ -1,4 +1,5 @@
 import {
+  createConnectionError,
   fillFields,
   getOpenModals,
   renderApp,
@@ -120,6 +121,13 @@ describe("leaving an offer while it is being sent", () => {
     expect(screen.queryByText("Discard what you entered?")).toBeNull();
   });
 
+  test("says so if it gets no answer", async () => {
+    rejectCall(createConnectionError());
+    await waitUntilSettled();
+
+    expect(screen.getByText(/Check that it was saved/)).toBeOnTheScreen();
+  });
+
   test("still shows its refusal", async () => {
     rejectCall({ details: { reason: "deal_changed" } });
     await waitUntilSettled();
@@ -173,4 +181,38 @@ test("an error goes when an edit to another field resolves it", async () => {
 
   await fillFields({ "Lowest price": "20,000" });
   expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a slow save does not close the sheet that was opened after it", async () => {
+  let resolveSave;
+  await renderApp({
+    user: "Owen",
+    path: "profile",
+    backendOverrides: () => ({
+      transact: () => new Promise((resolve) => (resolveSave = resolve)),
+    }),
+  });
+  await tapControl("Edit name or phone");
+  await tapControl("Save");
+  await tapControl("Close");
+  await tapControl("Edit name or phone");
+
+  resolveSave();
+  await waitUntilSettled();
+
+  expect(getOpenModals()).toHaveLength(1);
+});
+test("a push brings a covered form forward to ask about its input", async () => {
+  const { adapters } = await renderApp({
+    user: "Jordan",
+    path: `deals/${DEAL_IDS.live}/offer`,
+  });
+  await fillFields({ "Your offer": "90,000" });
+  await tapControl(/^Run the numbers/);
+
+  const [openPush] = adapters.pushSender.onOpen.mock.lastCall;
+  act(() => openPush({ kind: "showing_reminder" }));
+  await waitUntilSettled();
+
+  expect(screen.getByText("Discard what you entered?")).toBeVisible();
 });

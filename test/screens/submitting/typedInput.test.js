@@ -156,6 +156,17 @@ test.each(["place", "summary"])(
   },
 );
 
+test("a reopened draft's city follows a corrected ZIP code", async () => {
+  const { db } = await openDraft({ backendOverrides });
+  await fillFields({ "ZIP code": "43215" });
+  screen.unmount();
+
+  await openDraft({ db, backendOverrides });
+  await fillFields({ "ZIP code": "34215" });
+
+  expectFieldText("City", "Cortez");
+});
+
 describe("the place step", () => {
   beforeEach(() => openDraft({ backendOverrides }));
 
