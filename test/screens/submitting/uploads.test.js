@@ -1,78 +1,16 @@
-import {
-  listCacheFiles,
-  listQueuedFiles,
-  readImage,
-  writeImage,
-} from "./support/photoMocks";
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { listCacheFiles } from "./support/photoMocks";
 import { storedKeys } from "@gablemark/domain";
-import device from "../../../services/DeviceService";
-import { createDrafts } from "../../../services/DraftService";
-import eraseUserData from "../../../services/eraseUserData";
-import { DeviceWriteError } from "../../../services/LocalFileService";
-import { createUserStorage } from "../../../services/StorageService";
-import { createUploads } from "../../../services/UploadService";
-import { createDraftServer } from "./support/draftServer";
+import {
+  DRAFT,
+  mediaStore,
+  server,
+  startApp,
+  storedFiles,
+  storeFile,
+  waitUntilIdle,
+} from "./support/uploadApp";
 
-const DRAFT = { id: "deal-1", round: 0 };
 const NETWORK_ERROR = new TypeError("Network request failed");
-
-/** Longer than three retries with backoff. */
-const waitUntilIdle = () => jest.advanceTimersByTimeAsync(10_000);
-
-let server;
-let storedFiles;
-let mediaStore;
-
-async function storeFile(key, { uri }) {
-  storedFiles.set(key, readImage(uri));
-}
-
-/** A second call models a restart: only AsyncStorage and files carry over. */
-async function startApp({ isOnline = true } = {}) {
-  const storage = createUserStorage("wes");
-  const user = { storage, uid: "wes", role: "wholesaler" };
-  const backend = server.createClient();
-  const drafts = createDrafts({ ...user, backend, onMissedSubmission() {} });
-  const uploads = createUploads({
-    ...user,
-    backend,
-    mediaStore,
-    device,
-    drafts,
-  });
-  const stop = drafts.start();
-  await waitUntilIdle();
-  await uploads.restore();
-  drafts.setOnline(true);
-  uploads.setOnline(isOnline);
-  return {
-    backend,
-    storage,
-    drafts,
-    uploads,
-    stop,
-    getUpload: (key) => uploads.store.getState().byKey[key],
-    addPhoto: () =>
-      uploads.add(DRAFT, {
-        kind: "photo",
-        extension: "jpg",
-        uris: [writeImage({ width: 640 }), writeImage({ width: 2048 })],
-      }),
-  };
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers();
-  jest.clearAllTimers();
-  await AsyncStorage.clear();
-  server = createDraftServer();
-  storedFiles = new Map();
-  mediaStore = {
-    put: jest.fn(storeFile),
-    remove: async (key) => storedFiles.delete(key),
-  };
-});
 
 test("a finished upload is recorded in its draft", async () => {
   const app = await startApp();
@@ -81,66 +19,6 @@ test("a finished upload is recorded in its draft", async () => {
 
   expect([...storedFiles.keys()]).toEqual(storedKeys(key));
   expect(server.getValues(DRAFT.id).files).toEqual({ [key]: true });
-});
-
-test("an uploaded document leaves the device at once", async () => {
-  const app = await startApp();
-  await app.uploads.add(DRAFT, {
-    kind: "paper",
-    extension: "jpg",
-    uris: [writeImage({ width: 2048 })],
-  });
-  await waitUntilIdle();
-
-  expect(storedFiles.size).toBe(1);
-  expect(listQueuedFiles()).toEqual([]);
-});
-
-describe("an uploaded photo", () => {
-  let app;
-  let key;
-
-  beforeEach(async () => {
-    app = await startApp();
-    key = await app.addPhoto();
-    await waitUntilIdle();
-  });
-
-  test("stays on the device while the app runs", () => {
-    expect(listQueuedFiles()).toHaveLength(2);
-  });
-
-  test("stays on the device after a restart while its draft lists it", async () => {
-    app.stop();
-    await startApp({ isOnline: false });
-    await waitUntilIdle();
-
-    expect(listQueuedFiles()).toHaveLength(2);
-  });
-
-  test("leaves the device at the start after its submission, without a second upload", async () => {
-    server.submitDeal(DRAFT.id);
-    await waitUntilIdle();
-    app.stop();
-    mediaStore.put.mockClear();
-    await startApp();
-    await waitUntilIdle();
-
-    expect(listQueuedFiles()).toEqual([]);
-    expect(mediaStore.put).not.toHaveBeenCalled();
-  });
-
-  test("leaves the device when it is removed", async () => {
-    await app.uploads.remove(DRAFT, key);
-
-    expect(listQueuedFiles()).toEqual([]);
-  });
-
-  test("leaves the device at sign-out", async () => {
-    await eraseUserData({ device, storage: app.storage });
-
-    expect(listQueuedFiles()).toEqual([]);
-  });
 });
 
 test("progress covers the thumbnail and the full photo", async () => {
@@ -235,16 +113,6 @@ describe("failures", () => {
 
     expect(mediaStore.put).toHaveBeenCalledTimes(1);
   });
-
-  test("a full device rejects the photo and keeps no part of it", async () => {
-    const app = await startApp();
-    jest
-      .spyOn(app.storage, "write")
-      .mockRejectedValue(new Error("SQLITE_FULL"));
-
-    await expect(app.addPhoto()).rejects.toThrow(DeviceWriteError);
-    expect(listQueuedFiles()).toEqual([]);
-  });
 });
 
 describe("offline", () => {
@@ -279,23 +147,6 @@ describe("offline", () => {
     await waitUntilIdle();
     expect(storedFiles.get(key)).toEqual({ width: 2048 });
     expect(server.getValues(DRAFT.id).files).toEqual({ [key]: true });
-  });
-
-  test("a photo that arrives after sign-out leaves no file", async () => {
-    const app = await startApp({ isOnline: false });
-    await eraseUserData({ device, storage: app.storage });
-    await app.addPhoto();
-
-    expect(listQueuedFiles()).toEqual([]);
-  });
-
-  test("signing out deletes the waiting files", async () => {
-    const app = await startApp({ isOnline: false });
-    await app.addPhoto();
-    expect(listQueuedFiles()).toHaveLength(2);
-
-    await eraseUserData({ device, storage: app.storage });
-    expect(listQueuedFiles()).toEqual([]);
   });
 });
 
