@@ -4,7 +4,7 @@ import {
   buildDealOffersQuery,
   buildOwnActiveOffersQuery,
   buildOwnOfferQuery,
-  buildOwnOffersQuery,
+  buildOwnPastOffersQuery,
 } from "../services/OfferService";
 import useLookup from "./useLookup";
 import usePaged from "./usePaged";
@@ -17,18 +17,24 @@ export const useOwnOffer = (dealId) =>
     cacheKey: `offer/${dealId}/`,
   });
 
-/** The latest first, in pages. An active offer is included even if its page is not loaded. */
+/** Pages through the active offers, then the past ones, so that newer past offers never hide an active one. */
 export function useOwnOffers() {
   const { uid } = useSession();
-  const latest = usePaged(buildOwnOffersQuery(uid), { cacheKey: "my-offers" });
-  const activeOffers = useSubscription(
-    latest.hasMore ? buildOwnActiveOffersQuery(uid) : null,
-  ).data;
-  if (!latest.hasMore || !activeOffers) return latest;
-  const olderOffers = activeOffers.filter(
-    ({ id }) => !latest.data.some((offer) => offer.id === id),
+  const active = usePaged(buildOwnActiveOffersQuery(uid), {
+    cacheKey: "my-offers/active",
+  });
+  const isActiveListComplete = active.status === "ready" && !active.hasMore;
+  const past = usePaged(
+    isActiveListComplete ? buildOwnPastOffersQuery(uid) : null,
+    { cacheKey: "my-offers/past" },
   );
-  return { ...latest, data: [...latest.data, ...olderOffers] };
+  if (!isActiveListComplete) return active;
+  if (!past.data) return active.data.length > 0 ? active : past;
+  // The two listeners report a change of status one after the other.
+  const pastOffers = past.data.filter(
+    ({ id }) => !active.data.some((offer) => offer.id === id),
+  );
+  return { ...past, data: [...active.data, ...pastOffers] };
 }
 
 /** Every offer on a deal, highest first. For reviewers. */

@@ -50,10 +50,10 @@ export const moveClosingDate = {
 
     const changedDeal = { ...deal, closingDate };
     const isExtension = isDayAfterClosing(deal, closingDate);
-    const offers = isExtension
-      ? []
-      : await readAffectedOffers(context, deal, "moveClosingDate");
-    await applyClosingDateToShowings(context, changedDeal, bookings);
+    const [offers] = await Promise.all([
+      isExtension ? [] : readAffectedOffers(context, deal, "moveClosingDate"),
+      applyClosingDateToShowings(context, changedDeal, bookings),
+    ]);
     const lateOffers = offers.filter((offer) =>
       isDayAfterClosing(changedDeal, offer.closingDate),
     );

@@ -81,7 +81,7 @@ const QUERIES = {
     ["buildQualificationQuery", "buyer"],
     ["buildSavedSearchesQuery", "buyer"],
     ["buildOwnOfferQuery", "live", "buyer"],
-    ["buildOwnOffersQuery", "buyer"],
+    ["buildOwnPastOffersQuery", "buyer"],
     ["buildOwnActiveOffersQuery", "buyer"],
     ["buildDealQuery", "live"],
     ["buildReportQuery", "live"],
