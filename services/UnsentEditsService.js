@@ -6,6 +6,7 @@ import {
   describeUnsentApplicationEdits,
   describeUnsentEdits,
   findLatestSubmission,
+  subtractValues,
 } from "@gablemark/domain";
 import { buildQualificationQuery } from "./AccountService";
 import { buildTimelineQuery } from "./DealService";
@@ -60,10 +61,7 @@ const SUBMITTED_FORMS = {
 
 const combineLists = (earlier, later) => [
   ...earlier,
-  ...later.filter(
-    (entry) =>
-      !earlier.some((other) => JSON.stringify(other) === JSON.stringify(entry)),
-  ),
+  ...subtractValues(later, earlier),
 ];
 
 /** A picker can add files after the first edits were stored. */

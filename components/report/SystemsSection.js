@@ -7,19 +7,19 @@ import Section from "../common/Section";
 import { applyPreset } from "./PresetTiles";
 import SystemRow from "./SystemRow";
 
-const listBlankSystems = ({ systems }) =>
+const listUntouchedSystems = ({ systems }) =>
   Object.keys(SYSTEMS).filter((system) => isSystemUntouched(systems[system]));
 
 function RestAreSoundButton() {
   const form = useFormContext();
-  const blankSystems = useDebouncedWatch(listBlankSystems);
+  const untouchedSystems = useDebouncedWatch(listUntouchedSystems);
 
   function handlePress() {
-    for (const system of listBlankSystems(form.getValues()))
+    for (const system of listUntouchedSystems(form.getValues()))
       applyPreset(form, system, SOUND_PRESET);
   }
 
-  if (blankSystems.length === 0) return null;
+  if (untouchedSystems.length === 0) return null;
   return (
     <PillButton
       label="The rest are sound"

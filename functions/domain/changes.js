@@ -23,7 +23,7 @@ function formatRow(content, label) {
 export const subtractFiles = (files, otherFiles) =>
   files.filter(({ key }) => !otherFiles.some((other) => other.key === key));
 
-const subtractValues = (values, otherValues) =>
+export const subtractValues = (values, otherValues) =>
   values.filter((value) => !otherValues.some((other) => dequal(other, value)));
 
 /** What differs between two versions of a deal's content. An edited comp is one removed and one added. */
